@@ -1,0 +1,116 @@
+import type { FileLocation, FileRef } from '../sources/fileRef';
+import type { Encoding } from '../text/encodings';
+import type { Language } from '../text/languages';
+import type { Conversion, Cursor, EncodingNotice, TextFormat, Unencodable } from '../text/textFormat';
+
+/** An open document as the screens see it: all but its text. The format is the one the next save will write. */
+export interface DocumentInfo extends TextFormat {
+    id: string;
+    fileRef: FileRef;
+    language: Language;
+    /** False for a file too large to highlight. */
+    highlight: boolean;
+    dirty: boolean;
+    notice: EncodingNotice | null;
+    /** Rises when the text is replaced from outside the editor page, which must then read it again. */
+    generation: number;
+}
+
+export type Pane = 'left' | 'right';
+
+export interface Workspace {
+    tabIds: string[];
+    /** The tab in the left pane, which is the only one unless `split`. */
+    activeTabId: string | null;
+    split: boolean;
+    rightPaneTabId: string | null;
+    /** The pane that commands act on and that a chosen tab appears in. */
+    focusedPane: Pane;
+    /** The left pane's share, from 0 to 1. */
+    splitRatio: number;
+    /** One pane above the other. */
+    stacked: boolean;
+}
+
+export interface WorkspaceState {
+    workspace: Workspace;
+    documents: Record<string, DocumentInfo>;
+    /** Newest first. */
+    recentFiles: FileRef[];
+}
+
+/** Where the user was in a document. */
+export interface ViewPosition {
+    cursor: Cursor;
+    /** The offset of the first text on show. */
+    scrollAnchor: number;
+}
+
+export interface TextHead {
+    generation: number;
+    /** How many edits this generation has had. */
+    revision: number;
+    length: number;
+    position: ViewPosition;
+}
+
+export interface Edit {
+    generation: number;
+    /** One more than the last. */
+    revision: number;
+    /** `ChangeSet.toJSON()`. */
+    changes: unknown;
+}
+
+export type OpenResult = { outcome: 'opened'; id: string } | { outcome: 'binary' };
+
+export type SaveResult =
+    | { outcome: 'saved' }
+    /** Nothing was written. The file changed or vanished since it was read, or Save as found the name taken. */
+    | { outcome: 'changed' | 'deleted' | 'exists' }
+    /** Nothing was written. `characters` lists the first of `total`. */
+    | { outcome: 'unencodable'; characters: Unencodable[]; total: number };
+
+/** The documents and tabs of one window. Text uses `\n` alone, whatever the file does. */
+export interface DocumentService {
+    state(): Promise<WorkspaceState>;
+
+    /** Shows the file in the focused pane, in its present tab if it has one. A missing file needs `create`. */
+    open(file: FileLocation, options?: { allowBinary?: boolean; create?: boolean }): Promise<OpenResult>;
+    /** Drops the tab, its unsaved edits and its draft. */
+    close(id: string): Promise<void>;
+    /** Shows a tab in a pane, the focused one by default, and focuses that pane. */
+    show(id: string, pane?: Pane): Promise<void>;
+    moveTab(id: string, index: number): Promise<void>;
+    arrange(layout: Partial<Pick<Workspace, 'split' | 'focusedPane' | 'splitRatio' | 'stacked'>>): Promise<void>;
+    clearRecentFiles(): Promise<void>;
+
+    /** Loads a restored tab on first use, and rejects if its file cannot be read. */
+    head(id: string): Promise<TextHead>;
+    /** Text from `from` to about `to`: a slice never ends inside a surrogate pair. */
+    slice(id: string, from: number, to: number): Promise<string>;
+    /** Rejects an edit that is out of order or of an older generation. */
+    edit(id: string, edit: Edit): Promise<void>;
+    rememberPosition(id: string, position: ViewPosition): Promise<void>;
+
+    /** Saves all edits made before this call. Rejects with the cause if the write fails. */
+    save(id: string, options?: { overwrite?: boolean; as?: FileLocation }): Promise<SaveResult>;
+    /** Reads the file again, dropping unsaved edits. A given encoding is remembered for the file. */
+    reopen(id: string, encoding?: Encoding): Promise<void>;
+    /** Reads again each clean document whose file has changed. */
+    refresh(): Promise<void>;
+    /** Takes effect at the next save. */
+    convert(id: string, conversion: Conversion): Promise<void>;
+    setLanguage(id: string, language: Language): Promise<void>;
+    /** Accepts the encoding in use, and remembers it for the file. */
+    dismissNotice(id: string): Promise<void>;
+
+    /** A file's text as it is stored, decoded as opening it would. */
+    storedText(file: FileLocation): Promise<string>;
+    /** Writes drafts and the workspace now. */
+    flush(): Promise<void>;
+}
+
+export function focusedTabId({ split, focusedPane, activeTabId, rightPaneTabId }: Workspace): string | null {
+    return split && focusedPane === 'right' ? rightPaneTabId : activeTabId;
+}

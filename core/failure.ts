@@ -1,0 +1,30 @@
+export type FailureCode =
+    | 'not-found'
+    | 'exists'
+    | 'permission-denied'
+    | 'read-only'
+    | 'disk-full'
+    | 'too-large'
+    | 'not-a-file'
+    | 'invalid-input'
+    | 'unreachable'
+    | 'cancelled'
+    | 'other';
+
+/** An error whose message is written for the user. Its code survives the trip from the desktop host. */
+export class Failure extends Error {
+    constructor(
+        readonly code: FailureCode,
+        message: string,
+    ) {
+        super(message);
+    }
+}
+
+export function isFailure(error: unknown, code: FailureCode): error is Failure {
+    return error instanceof Failure && error.code === code;
+}
+
+export function messageOf(error: unknown): string {
+    return error instanceof Error ? error.message : String(error);
+}

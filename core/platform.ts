@@ -1,0 +1,26 @@
+import type { FileSource } from './sources/fileSource';
+
+/** Small records that are private to the user. `set` is all or nothing. */
+export interface RecordStore {
+    get(key: string): Promise<string | null>;
+    set(key: string, value: string): Promise<void>;
+}
+
+/** Large values that are private to the user. `write` is all or nothing. Keys match `[\w.-]+`. */
+export interface BlobStore {
+    keys(): Promise<string[]>;
+    read(key: string): Promise<Uint8Array | null>;
+    write(key: string, bytes: Uint8Array): Promise<void>;
+    remove(key: string): Promise<void>;
+}
+
+/** Everything the core needs from a runtime. `mobile/platform` and `desktop` each provide one. */
+export interface Platform {
+    records: RecordStore;
+    drafts: BlobStore;
+    localFiles: FileSource;
+    /** Lower-case hexadecimal. */
+    sha256(bytes: Uint8Array): Promise<string>;
+    /** Unguessable, and usable in a file name. */
+    randomId(): string;
+}

@@ -1,0 +1,7 @@
+export interface SearchQuery {
+    pattern: string;
+    regex: boolean;
+    caseSensitive: boolean;
+    wholeWord: boolean;
+    replacement?: string;
+}

@@ -1,0 +1,22 @@
+import type { DocumentService, WorkspaceState } from './documents/documentService';
+import type { Settings, SettingsService } from './settings/settings';
+import type { FileService } from './sources/fileService';
+
+/**
+ * All that the screens can ask of the core. On desktop these calls cross a socket, so every method is asynchronous
+ * and takes and returns plain data. Calls start in the order they were made.
+ */
+export interface Services {
+    files: FileService;
+    documents: DocumentService;
+    settings: SettingsService;
+}
+
+/** What the core tells the screens unasked. An event arrives before the reply to the call that caused it. */
+export type ServiceEvent =
+    | { type: 'workspace'; state: WorkspaceState }
+    | { type: 'settings'; settings: Settings }
+    /** Work in the background failed, such as writing a draft. */
+    | { type: 'problem'; message: string };
+
+export type Emit = (event: ServiceEvent) => void;

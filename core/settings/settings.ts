@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { ENCODING_IDS } from '../text/encodings';
+import { LINE_ENDINGS } from '../text/lineEndings';
+
+export const THEMES = ['system', 'light', 'dark'] as const;
+export const FONT_SIZES = { min: 10, max: 32 } as const;
+export const TAB_WIDTHS = [2, 4, 8] as const;
+
+/** Every field has a default, so settings stored before a field existed still open. */
+export const settingsSchema = z.object({
+    theme: z.enum(THEMES).default('system'),
+    fontSize: z.int().min(FONT_SIZES.min).max(FONT_SIZES.max).default(14),
+    tabWidth: z.literal(TAB_WIDTHS).default(4),
+    softWrap: z.boolean().default(true),
+    showInvisibles: z.boolean().default(false),
+    defaultEncoding: z.enum(ENCODING_IDS).default('utf-8'),
+    defaultLineEnding: z.enum(LINE_ENDINGS).default('LF'),
+    showHiddenFiles: z.boolean().default(false),
+    sortFilesBy: z.enum(['name', 'modified', 'size']).default('name'),
+    sortFilesDescending: z.boolean().default(false),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+
+export interface SettingsService {
+    get(): Promise<Settings>;
+    update(changes: Partial<Settings>): Promise<void>;
+}

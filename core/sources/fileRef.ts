@@ -1,0 +1,29 @@
+export const SOURCE_KINDS = ['local', 'cloud', 'ftp', 'ftps', 'sftp', 'smb'] as const;
+export type SourceKind = (typeof SOURCE_KINDS)[number];
+
+/** Where a file or folder is, whether or not it exists. */
+export interface FileLocation {
+    source: SourceKind;
+    connectionId?: string;
+    /** Absolute within its source, with `/` between names. */
+    path: string;
+}
+
+export interface FileRef extends FileLocation {
+    /** `locationId` of the file. */
+    id: string;
+    name: string;
+    size: number;
+    /** ISO 8601. */
+    modifiedAt: string;
+}
+
+export interface FileEntry extends FileRef {
+    /** For a link, the kind of its target. `other` is a device, a pipe or a broken link. */
+    kind: 'file' | 'folder' | 'other';
+    linkTarget?: string;
+}
+
+export function locationId({ source, connectionId = '', path }: FileLocation): string {
+    return `${source}:${connectionId}:${path}`;
+}

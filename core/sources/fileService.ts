@@ -1,0 +1,46 @@
+import type { FileEntry, FileLocation, FileRef } from './fileRef';
+
+/** What to do when a name is taken. `fail` rejects with the code `exists` and changes nothing. */
+export type OnExisting = 'fail' | 'replace' | 'keep-both';
+
+/** File operations for the screens, the same for every source. */
+export interface FileService {
+    /** The folder in which Local starts. */
+    home(): Promise<FileLocation>;
+    list(folder: FileLocation): Promise<FileEntry[]>;
+    stat(location: FileLocation): Promise<FileEntry | null>;
+    read(file: FileLocation): Promise<Uint8Array>;
+    createFile(folder: FileLocation, name: string, bytes: Uint8Array, onExisting: OnExisting): Promise<FileEntry>;
+    createFolder(folder: FileLocation, name: string): Promise<FileEntry>;
+    /** Also renames: give the same folder and a new name. */
+    move(from: FileLocation, folder: FileLocation, name: string, onExisting: OnExisting): Promise<FileEntry>;
+    /** Also duplicates: give the same folder and `keep-both`. */
+    copy(from: FileLocation, folder: FileLocation, name: string, onExisting: OnExisting): Promise<FileEntry>;
+    remove(location: FileLocation): Promise<void>;
+}
+
+export interface LoadedFile {
+    fileRef: FileRef;
+    bytes: Uint8Array;
+    /** Opaque; it changes when the content does. */
+    version: string;
+}
+
+/** What a save expects to find: a version from an earlier load or save, no file, or anything. */
+export type Expectation = { version: string } | 'absent' | 'any';
+
+export type StoreResult =
+    | { outcome: 'stored'; fileRef: FileRef; version: string }
+    /** The expectation did not hold, and nothing was written. */
+    | { outcome: 'changed' | 'deleted' | 'exists' };
+
+/** How documents reach their files. */
+export interface DocumentFiles {
+    stat(location: FileLocation): Promise<FileEntry | null>;
+    /** Rejects with `too-large`, before reading, past `maxBytes`. */
+    load(file: FileLocation, maxBytes: number): Promise<LoadedFile>;
+    /** Checks the expectation, then replaces the file safely. */
+    store(file: FileLocation, bytes: Uint8Array, expected: Expectation): Promise<StoreResult>;
+    /** Tells of each file or folder that the app has moved or renamed, so that open tabs can follow. */
+    onMoved(listener: (from: FileLocation, to: FileLocation) => void): void;
+}

@@ -1,0 +1,50 @@
+import js from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'bench/**'];
+
+/** Keeps imports running one way: from the runtimes to the core. */
+const forbidImports = (files, group) => ({
+    files,
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { patterns: [{ group }] }] },
+});
+const workspace = (name) => [`@text-editor/${name}/*`, `../**/${name}/*`];
+
+export default defineConfig(
+    globalIgnores(['**/dist/', '**/.cache/', '**/.expo/', 'mobile/android/', 'mobile/ios/', 'test-results/']),
+    js.configs.recommended,
+    typescript.configs.recommended,
+    { languageOptions: { globals: globals.node }, rules: { eqeqeq: 'error' } },
+    {
+        files: ['{core,pages,mobile,desktop}/**/*.{ts,tsx}'],
+        ignores: TESTS,
+        extends: [typescript.configs.recommendedTypeChecked],
+        languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+        rules: {
+            '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+            '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
+            // Service methods are asynchronous by contract, and none of them uses `this`.
+            '@typescript-eslint/require-await': 'off',
+            '@typescript-eslint/unbound-method': 'off',
+        },
+    },
+    { files: ['mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+    {
+        files: ['**/*.cjs', 'mobile/**/*.js', 'mobile/**/*.expo.test.*'],
+        rules: { '@typescript-eslint/no-require-imports': 'off' },
+    },
+    forbidImports(
+        ['core/**'],
+        [...['mobile', 'desktop', 'pages'].flatMap(workspace), 'react', 'react-*', 'expo*', 'node:*'],
+    ),
+    forbidImports(
+        ['pages/**/*.ts'],
+        [...['mobile', 'desktop'].flatMap(workspace), 'react', 'react-*', 'expo*', 'node:*'],
+    ),
+    forbidImports(['desktop/**'], workspace('mobile')),
+    forbidImports(['mobile/**/*.{ts,tsx}'], [...workspace('desktop'), 'node:*']),
+);

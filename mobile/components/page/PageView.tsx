@@ -1,0 +1,55 @@
+import { type ReactElement, useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { WebView } from 'react-native-webview';
+import type { PageViewProps } from './pageViewProps';
+
+// A reserved name that never resolves. It gives the page an origin, which its workers need.
+const PAGE_URL = 'https://page.invalid/';
+
+export function PageView<ToPage, FromPage>({
+    ref,
+    html,
+    label,
+    onMessage,
+    style,
+}: PageViewProps<ToPage, FromPage>): ReactElement {
+    const webView = useRef<WebView>(null);
+    const [life, setLife] = useState(0);
+    const restart = (): void => setLife((count) => count + 1);
+
+    useImperativeHandle(
+        ref,
+        () => ({
+            post: (message) => webView.current?.postMessage(JSON.stringify(message)),
+            focus: () => webView.current?.requestFocus(),
+        }),
+        [],
+    );
+
+    return (
+        <View style={style}>
+            <WebView
+                key={life}
+                ref={webView}
+                accessibilityLabel={label}
+                source={{ html, baseUrl: PAGE_URL }}
+                onMessage={({ nativeEvent }) => onMessage(JSON.parse(nativeEvent.data) as FromPage)}
+                // An address outside the whitelist would go to the system browser, so all pass on to the check below.
+                originWhitelist={['*']}
+                onShouldStartLoadWithRequest={({ url }) => url === PAGE_URL || url === 'about:blank'}
+                onContentProcessDidTerminate={restart}
+                onRenderProcessGone={restart}
+                hideKeyboardAccessoryView
+                keyboardDisplayRequiresUserAction={false}
+                automaticallyAdjustContentInsets={false}
+                scrollEnabled={false}
+                overScrollMode="never"
+                setBuiltInZoomControls={false}
+                textZoom={100}
+                style={styles.webView}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({ webView: { backgroundColor: 'transparent' } });

@@ -1,0 +1,138 @@
+import type { CodeColors } from '@text-editor/pages/shared/appearance';
+
+export interface Palette {
+    page: string;
+    /** Sheets, bars and the page behind grouped rows. */
+    sheet: string;
+    /** A group of rows or a key, raised above `sheet`. */
+    card: string;
+    /** The fill of tonal controls, and of pressed rows. */
+    control: string;
+    text: string;
+    supporting: string;
+    divider: string;
+    accent: string;
+    onAccent: string;
+    danger: string;
+    scrim: string;
+}
+
+export interface Theme {
+    dark: boolean;
+    colors: Palette;
+    code: CodeColors;
+}
+
+type Scheme = 'light' | 'dark';
+
+const NEUTRAL: Record<Scheme, Palette> = {
+    light: {
+        page: '#FFFFFF',
+        sheet: '#F2F2F7',
+        card: '#FFFFFF',
+        control: '#E4E4E6',
+        text: '#000000',
+        supporting: '#5F5F64',
+        divider: '#C6C6C8',
+        accent: '#C80036',
+        onAccent: '#FFFFFF',
+        danger: '#B3261E',
+        scrim: '#00000080',
+    },
+    dark: {
+        page: '#000000',
+        sheet: '#1C1C1E',
+        card: '#2C2C2E',
+        control: '#353538',
+        text: '#FFFFFF',
+        supporting: '#B4B4B9',
+        divider: '#3A3A3C',
+        accent: '#FF7590',
+        onAccent: '#2B000A',
+        danger: '#FF8A80',
+        scrim: '#00000099',
+    },
+};
+
+const WARM: Record<Scheme, Palette> = {
+    light: {
+        page: '#FFF8F7',
+        sheet: '#FCEAE7',
+        card: '#FFF8F7',
+        control: '#FFDAD5',
+        text: '#231918',
+        supporting: '#534341',
+        divider: '#D8C2BE',
+        accent: '#904A41',
+        onAccent: '#FFFFFF',
+        danger: '#B3261E',
+        scrim: '#00000080',
+    },
+    dark: {
+        page: '#1A1110',
+        sheet: '#271D1C',
+        card: '#322826',
+        control: '#5D3F3B',
+        text: '#F1DEDC',
+        supporting: '#D8C2BE',
+        divider: '#534341',
+        accent: '#FFB4A9',
+        onAccent: '#561E18',
+        danger: '#FFB4AB',
+        scrim: '#00000099',
+    },
+};
+
+const SYNTAX = {
+    light: {
+        faint: '#68686E',
+        activeLine: '#0000000A',
+        selection: '#CFE3FF',
+        match: '#FFF0A8',
+        currentMatch: '#FFD98A',
+        added: '#DDF7E3',
+        removed: '#FFE4E4',
+        changed: '#FFF3CC',
+        keyword: '#A8135F',
+        string: '#0A6430',
+        number: '#1C3FCB',
+        comment: '#556069',
+        type: '#7A4600',
+        definition: '#6A2FB8',
+        property: '#075E78',
+    },
+    dark: {
+        faint: '#9A9AA0',
+        activeLine: '#FFFFFF12',
+        selection: '#1F3E5F',
+        match: '#463A08',
+        currentMatch: '#5C3B00',
+        added: '#10301A',
+        removed: '#3F1518',
+        changed: '#372D0A',
+        keyword: '#FF8FBE',
+        string: '#8FDFA4',
+        number: '#9DBEFF',
+        comment: '#A7B2BC',
+        type: '#F2C879',
+        definition: '#D0B0FF',
+        property: '#7FD6EE',
+    },
+} as const;
+
+/** Android gets warm Material tones; iOS and desktop get neutral surfaces. */
+export function createTheme(scheme: Scheme, system: string): Theme {
+    const colors = (system === 'android' ? WARM : NEUTRAL)[scheme];
+    const { page, text, divider, accent, danger } = colors;
+    return {
+        dark: scheme === 'dark',
+        colors,
+        code: { ...SYNTAX[scheme], background: page, text, divider, cursor: accent, invalid: danger },
+    };
+}
+
+export const TOUCH_TARGET = 44;
+export const GUTTER = 16;
+/** From this window width the layout is a tablet's. */
+export const WIDE_LAYOUT = 700;
+export const CODE_FONT = 'JetBrainsMono';

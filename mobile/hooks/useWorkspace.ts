@@ -1,0 +1,22 @@
+import { type DocumentInfo, focusedTabId, type WorkspaceState } from '@text-editor/core/documents/documentService';
+import { create } from 'zustand';
+
+/** A mirror that the document service keeps current. Change it through `services.documents`. */
+export const useWorkspace = create<WorkspaceState>(() => ({
+    workspace: {
+        tabIds: [],
+        activeTabId: null,
+        split: false,
+        rightPaneTabId: null,
+        focusedPane: 'left',
+        splitRatio: 0.5,
+        stacked: false,
+    },
+    documents: {},
+    recentFiles: [],
+}));
+
+export function focusedDocument({ workspace, documents }: WorkspaceState): DocumentInfo | undefined {
+    const id = focusedTabId(workspace);
+    return id === null ? undefined : documents[id];
+}

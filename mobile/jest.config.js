@@ -1,0 +1,13 @@
+// Runs the code that needs React Native or Expo, once as each phone system.
+const project = (system) => {
+    const preset = require(`jest-expo/${system}/jest-preset`);
+    return {
+        preset: `jest-expo/${system}`,
+        displayName: system,
+        testMatch: ['**/*.expo.test.ts?(x)'],
+        moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', ...preset.moduleNameMapper },
+        transformIgnorePatterns: [],
+    };
+};
+
+module.exports = { projects: ['ios', 'android'].map(project) };

@@ -1,0 +1,26 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { FileLocation } from '@text-editor/core/sources/fileRef';
+import type { Cursor } from '@text-editor/core/text/textFormat';
+
+/** A side of Compare: a file as it is stored, or an open document with its unsaved edits. */
+export type CompareSide = { file: FileLocation } | { documentId: string };
+
+export type TabRoutes = {
+    Files: { folder: FileLocation } | undefined;
+    Editor: { goTo: Cursor } | undefined;
+    Settings: undefined;
+};
+
+export type RootRoutes = {
+    Tabs: NavigatorScreenParams<TabRoutes>;
+    Compare: { left?: CompareSide; right?: CompareSide };
+    Shortcuts: undefined;
+};
+
+declare global {
+    // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its route types from here.
+    namespace ReactNavigation {
+        // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+        interface RootParamList extends RootRoutes {}
+    }
+}

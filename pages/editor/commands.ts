@@ -1,0 +1,22 @@
+/** What the app can ask the focused pane to do. */
+export type EditorCommand =
+    | 'left'
+    | 'right'
+    | 'up'
+    | 'down'
+    | 'lineStart'
+    | 'lineEnd'
+    | 'tab'
+    | 'outdent'
+    | 'undo'
+    | 'redo'
+    | 'selectAll'
+    | 'toggleComment'
+    | 'moveLineUp'
+    | 'moveLineDown'
+    | 'duplicateLine'
+    | 'deleteLine'
+    | 'findNext'
+    | 'findPrevious'
+    | 'replace'
+    | 'replaceAll';

@@ -1,0 +1,3 @@
+import { run } from './run.js';
+
+for (const workspace of ['core', 'pages', 'desktop', 'mobile']) await run('tsc', ['--project', workspace]);

@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+    resolve: { alias: { '@': `${import.meta.dirname}/mobile` } },
+    test: {
+        include: ['{core,pages,desktop,mobile}/**/*.test.ts'],
+        // Tests that need React Native run under jest-expo.
+        exclude: ['**/node_modules/**', '**/*.expo.test.ts'],
+        testTimeout: 30_000,
+    },
+});
