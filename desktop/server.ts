@@ -1,0 +1,59 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { json } from 'node:stream/consumers';
+import type { Target } from '@text-editor/core/targets/target';
+import sirv from 'sirv';
+import { type WebSocket, WebSocketServer } from 'ws';
+import { isFromOwnOrigin, isToken } from './guards';
+
+export interface ServerOptions {
+    port: number;
+    token: string;
+    /** The exported screens: public code, and all that is served without the token. */
+    webRoot: string;
+    onWindow(socket: WebSocket): void;
+    /** A later launch hands over what it was asked to open. */
+    onLaunch(targets: Target[]): void;
+}
+
+// Room for the largest import, which crosses in one message.
+const MAX_MESSAGE_BYTES = 1 << 30;
+
+/** Resolves to the origin it listens on. */
+export async function listen({ port, token, webRoot, onWindow, onLaunch }: ServerOptions): Promise<string> {
+    const serveFile = sirv(webRoot, { etag: true });
+    const server = createServer((request, response) => {
+        const answer = (status: number): void => void response.writeHead(status).end();
+        if (!isFromOwnOrigin(request)) return answer(403);
+        if (request.method === 'GET' || request.method === 'HEAD') {
+            response.setHeader('Content-Security-Policy', "frame-ancestors 'none'");
+            response.setHeader('X-Content-Type-Options', 'nosniff');
+            return serveFile(request, response);
+        }
+        if (!isToken(request.headers.authorization, `Bearer ${token}`)) return answer(401);
+        json(request).then(
+            (targets) => {
+                onLaunch(targets as Target[]);
+                answer(204);
+            },
+            () => answer(400),
+        );
+    });
+
+    const sockets = new WebSocketServer({
+        noServer: true,
+        maxPayload: MAX_MESSAGE_BYTES,
+        // The subprotocol is the only header that a page can set on a WebSocket.
+        verifyClient: ({ req }, done) => {
+            if (!isFromOwnOrigin(req)) return done(false, 403);
+            done(isToken(req.headers['sec-websocket-protocol'], token), 401);
+        },
+    });
+    server.on('upgrade', (request, socket, head) => sockets.handleUpgrade(request, socket, head, onWindow));
+
+    await once(server.listen(port, '127.0.0.1'), 'listening').catch((error: NodeJS.ErrnoException) => {
+        throw error.code === 'EADDRINUSE' ? new Error(`Port ${port} is in use. Choose another with --port.`) : error;
+    });
+    return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+}

@@ -1,0 +1,48 @@
+import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { CODE_FONT } from '@/constants/theme';
+import { ServicesContext } from '@/hooks/useServices';
+import { useStartup } from '@/hooks/useStartup';
+import { useTheme } from '@/hooks/useTheme';
+import { RootNavigator } from '@/navigation/RootNavigator';
+
+export function App(): ReactElement {
+    const { dark, colors } = useTheme();
+    return (
+        <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+            <SafeAreaProvider>
+                <KeyboardProvider>
+                    <StatusBar style={dark ? 'light' : 'dark'} />
+                    <Screens />
+                </KeyboardProvider>
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    );
+}
+
+function Screens(): ReactElement | null {
+    const { services, outage } = useStartup();
+    const [fontLoaded, fontError] = useFonts({ [CODE_FONT]: JetBrainsMono_400Regular });
+
+    if (outage) {
+        const { title, message, remedy } = outage;
+        return (
+            <EmptyState title={title} message={message}>
+                {remedy && <Button label={remedy.label} onPress={remedy.run} />}
+            </EmptyState>
+        );
+    }
+    if (!services || !(fontLoaded || fontError)) return null;
+    return (
+        <ServicesContext value={services}>
+            <RootNavigator />
+        </ServicesContext>
+    );
+}

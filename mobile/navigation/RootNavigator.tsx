@@ -1,0 +1,34 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { OverlayHost } from '@/components/ui/OverlayHost';
+import { useTheme } from '@/hooks/useTheme';
+import type { RootRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+export function RootNavigator(): ReactElement {
+    const { dark, colors } = useTheme();
+    const theme = {
+        ...DefaultTheme,
+        dark,
+        colors: {
+            primary: colors.accent,
+            notification: colors.accent,
+            background: colors.page,
+            card: colors.sheet,
+            text: colors.text,
+            border: colors.divider,
+        },
+    };
+
+    return (
+        <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Tabs" component={TabNavigator} />
+            </Stack.Navigator>
+            <OverlayHost />
+        </NavigationContainer>
+    );
+}

@@ -1,0 +1,41 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { Icon } from '@/components/ui/Icon';
+import { useTargets } from '@/hooks/useTargets';
+import { useTheme } from '@/hooks/useTheme';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { EditorScreen } from '@/screens/EditorScreen';
+import { FilesScreen } from '@/screens/FilesScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
+import type { TabRoutes } from './routes';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const ICONS = { Files: 'files', Editor: 'editor', Settings: 'settings' } as const;
+
+export function TabNavigator(): ReactElement {
+    const { colors } = useTheme();
+    const hasTabs = useWorkspace(({ workspace }) => workspace.tabIds.length > 0);
+    useTargets();
+
+    return (
+        <Tabs.Navigator
+            initialRouteName={hasTabs ? 'Editor' : 'Files'}
+            backBehavior="firstRoute"
+            // A detached WebView may be put to sleep.
+            detachInactiveScreens={false}
+            screenOptions={({ route }) => ({
+                headerShown: false,
+                tabBarHideOnKeyboard: true,
+                tabBarAccessibilityLabel: route.name,
+                tabBarInactiveTintColor: colors.supporting,
+                tabBarIcon: ({ color }) => <Icon name={ICONS[route.name]} color={color} />,
+            })}
+        >
+            <Tabs.Screen name="Files" component={FilesScreen} />
+            {/* Mounted from the start, so that its page is ready when the first file opens. */}
+            <Tabs.Screen name="Editor" component={EditorScreen} options={{ lazy: false }} />
+            <Tabs.Screen name="Settings" component={SettingsScreen} />
+        </Tabs.Navigator>
+    );
+}

@@ -1,0 +1,17 @@
+import { defineConfig } from '@playwright/test';
+import { LAUNCH_OPTIONS, PHONE, TABLET } from './e2e/support/browser';
+
+export default defineConfig({
+    testDir: 'e2e',
+    fullyParallel: true,
+    workers: 2,
+    forbidOnly: true,
+    timeout: 90_000,
+    expect: { timeout: 15_000 },
+    reporter: 'list',
+    use: { launchOptions: LAUNCH_OPTIONS, actionTimeout: 15_000, screenshot: 'only-on-failure' },
+    projects: [
+        { name: 'phone', use: PHONE },
+        { name: 'tablet', use: TABLET },
+    ],
+});
