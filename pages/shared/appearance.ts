@@ -32,3 +32,8 @@ export interface Appearance {
     softWrap: boolean;
     showInvisibles: boolean;
 }
+
+/** A role's colour in CSS, once `paintPage` has run. */
+export function color(role: keyof CodeColors): string {
+    return `var(--${role})`;
+}

@@ -1,7 +1,4 @@
-@font-face {
-    font-family: 'JetBrains Mono';
-    src: url('@fontsource/jetbrains-mono/files/jetbrains-mono-latin-400-normal.woff2');
-}
+@import './fonts.css';
 
 html,
 body {
