@@ -1,13 +1,8 @@
-import type { Cursor } from '@text-editor/core/text/textFormat';
 import type { FindStatus } from '@text-editor/pages/editor/find/findStatus';
+import type { PaneStatus } from '@text-editor/pages/editor/messages';
 import { create } from 'zustand';
 
-export interface EditorStatus {
-    cursor: Cursor;
-    canUndo: boolean;
-    canRedo: boolean;
-    /** The text has the keyboard's focus. */
-    focused: boolean;
+export interface EditorStatus extends PaneStatus {
     find: FindStatus;
 }
 

@@ -1,0 +1,51 @@
+import editorPage from '@text-editor/pages/html/editor';
+import type { FromEditor, ToEditor } from '@text-editor/pages/editor/messages';
+import type { ShortcutId } from '@text-editor/pages/shared/shortcuts';
+import { type ReactElement, type Ref, useCallback, useImperativeHandle, useLayoutEffect, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { PageView } from '@/components/page/PageView';
+import type { PageHandle } from '@/components/page/pageViewProps';
+import { useEditorStatus } from '@/hooks/useEditorStatus';
+import { useServices } from '@/hooks/useServices';
+import { useAppearance } from '@/hooks/useTheme';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { EditorBridge } from './editorBridge';
+import type { EditorHandle } from './editorHandle';
+import { useFocusOnOpen } from './useFocusOnOpen';
+
+interface EditorSurfaceProps {
+    ref?: Ref<EditorHandle>;
+    onShortcut(id: ShortcutId): void;
+    /** The first pane's share of the width, or of the height when the panes are stacked. */
+    splitRatio: number;
+}
+
+/** The editor page: every tab's text, in one or two panes. */
+export function EditorSurface({ ref, onShortcut, splitRatio }: EditorSurfaceProps): ReactElement {
+    const { documents } = useServices();
+    const appearance = useAppearance();
+    const bridge = useMemo(() => new EditorBridge(documents, useEditorStatus.setState), [documents]);
+    const connect = useCallback((page: PageHandle<ToEditor> | null) => bridge.connect(page), [bridge]);
+
+    useImperativeHandle(ref, () => bridge.handle, [bridge]);
+    useLayoutEffect(() => bridge.setAppearance(appearance), [bridge, appearance]);
+    useLayoutEffect(() => bridge.setSplitRatio(splitRatio), [bridge, splitRatio]);
+    // Not through a render, so that a command given right after opening a file finds its tab in the page.
+    useLayoutEffect(() => {
+        bridge.setWorkspace(useWorkspace.getState());
+        return useWorkspace.subscribe((state) => bridge.setWorkspace(state));
+    }, [bridge]);
+    useFocusOnOpen(bridge.handle);
+
+    return (
+        <PageView<ToEditor, FromEditor>
+            ref={connect}
+            html={editorPage}
+            label="Editor"
+            onMessage={(message) => bridge.receive(message, onShortcut)}
+            style={styles.page}
+        />
+    );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1 } });

@@ -1,0 +1,155 @@
+import type { DocumentService, WorkspaceState } from '@text-editor/core/documents/documentService';
+import type { FromEditor, Layout, ToEditor } from '@text-editor/pages/editor/messages';
+import type { Appearance } from '@text-editor/pages/shared/appearance';
+import type { ShortcutId } from '@text-editor/pages/shared/shortcuts';
+import type { PageHandle } from '@/components/page/pageViewProps';
+import type { EditorStatus } from '@/hooks/useEditorStatus';
+import type { EditorHandle } from './editorHandle';
+import { PageQuestions } from './pageQuestions';
+import { TextFeed } from './textFeed';
+
+type Standing = Extract<ToEditor, { type: 'appearance' | 'splitRatio' | 'layout' | 'find' }>;
+
+/** In the order that a new page needs them. */
+const STANDING_TYPES = ['appearance', 'splitRatio', 'layout', 'find'] as const;
+
+function layoutOf({ workspace, documents }: WorkspaceState): Layout {
+    const { tabIds, activeTabId, rightPaneTabId, split, stacked, focusedPane } = workspace;
+    return {
+        tabs: tabIds
+            .flatMap((id) => documents[id] ?? [])
+            .map(({ id, fileRef, language, highlight }) => ({ id, name: fileRef.name, language, highlight })),
+        shown: { left: activeTabId, right: split ? rightPaneTabId : null },
+        split,
+        stacked,
+        focusedPane: split ? focusedPane : 'left',
+    };
+}
+
+/** The app's end of the editor page. It holds all that a page needs to start, or to start again. */
+export class EditorBridge {
+    private page: PageHandle<ToEditor> | null = null;
+    private ready = false;
+    private readonly standing = new Map<Standing['type'], Standing>();
+    private readonly early: (() => void)[] = [];
+    private readonly questions = new PageQuestions();
+    private readonly feed: TextFeed;
+    private state: WorkspaceState | null = null;
+    private hadFocus = false;
+
+    readonly handle: EditorHandle = {
+        run: (command) => this.command({ type: 'run', command }),
+        insert: (text) => this.command({ type: 'insert', text }),
+        goTo: (cursor) => this.command({ type: 'goTo', cursor }),
+        find: (query) => this.keep({ type: 'find', query }),
+        selectedText: () => this.ask('selection'),
+        focus: () =>
+            this.whenReady(() => {
+                this.page?.focus();
+                this.post({ type: 'focus' });
+            }),
+        blur: () => this.command({ type: 'blur' }),
+        settle: async () => {
+            if (this.ready || this.early.length > 0) await this.ask('edits');
+            await this.feed.delivered();
+        },
+    };
+
+    constructor(
+        private readonly documents: DocumentService,
+        private readonly report: (status: Partial<EditorStatus>) => void,
+    ) {
+        this.feed = new TextFeed(documents, (message) => this.post(message));
+    }
+
+    connect(page: PageHandle<ToEditor> | null): void {
+        this.page = page;
+    }
+
+    setAppearance(appearance: Appearance): void {
+        this.keep({ type: 'appearance', appearance });
+    }
+
+    setSplitRatio(ratio: number): void {
+        this.keep({ type: 'splitRatio', ratio });
+    }
+
+    setWorkspace(state: WorkspaceState): void {
+        this.state = state;
+        const layout = layoutOf(state);
+        this.keep({ type: 'layout', layout });
+        if (!this.ready) return;
+        this.feed.keep(state.workspace.tabIds);
+        for (const id of Object.values(layout.shown)) {
+            const document = id === null ? undefined : state.documents[id];
+            if (document && this.feed.generationOf(document.id) !== document.generation) {
+                this.feed.read(document.id, document.generation);
+            }
+        }
+    }
+
+    receive(message: FromEditor, onShortcut: (id: ShortcutId) => void): void {
+        switch (message.type) {
+            case 'ready':
+                return this.start();
+            case 'more':
+                return void this.feed.sendSlice(message.reading);
+            case 'retry':
+                return this.feed.readAgain(message.id);
+            case 'edit':
+                return this.feed.edit(message.reading, message.edit);
+            case 'position':
+                return this.feed.rememberPosition(message.reading, message.position);
+            case 'paneFocused':
+                return void this.documents.arrange({ focusedPane: message.pane });
+            case 'status':
+                this.hadFocus = message.status.focused;
+                return this.report(message.status);
+            case 'findStatus':
+                return this.report({ find: message.status });
+            case 'shortcut':
+                return onShortcut(message.id);
+            case 'busy':
+                return this.questions.extendDeadline();
+            case 'answer':
+                return this.questions.answer(message.question, message.text);
+        }
+    }
+
+    private start(): void {
+        if (this.ready) this.questions.abandon();
+        this.ready = true;
+        for (const type of STANDING_TYPES) {
+            const message = this.standing.get(type);
+            if (message) this.post(message);
+        }
+        this.feed.keep([]);
+        if (this.state) this.setWorkspace(this.state);
+        if (this.hadFocus) this.handle.focus();
+        for (const call of this.early.splice(0)) call();
+    }
+
+    /** Sends what the page must know for as long as it lives, if it has changed. */
+    private keep(message: Standing): void {
+        if (JSON.stringify(message) === JSON.stringify(this.standing.get(message.type))) return;
+        this.standing.set(message.type, message);
+        if (this.ready) this.post(message);
+    }
+
+    private ask(about: 'edits' | 'selection'): Promise<string> {
+        return this.questions.ask((question) => this.command({ type: 'ask', question, about }));
+    }
+
+    private command(message: ToEditor): void {
+        this.whenReady(() => this.post(message));
+    }
+
+    private whenReady(call: () => void): void {
+        if (this.ready) call();
+        else this.early.push(call);
+    }
+
+    private post(message: ToEditor): void {
+        this.page?.post(message);
+    }
+}

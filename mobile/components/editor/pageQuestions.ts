@@ -1,0 +1,34 @@
+import { BUSY_INTERVAL_MS } from '@text-editor/pages/editor/messages';
+
+/** A page that says nothing for this long is taken for dead. */
+export const SILENCE_LIMIT_MS = 5 * BUSY_INTERVAL_MS;
+
+/** Questions that the page has yet to answer. A dead page's answer is the empty string. */
+export class PageQuestions {
+    private readonly open = new Map<number, (text: string) => void>();
+    private count = 0;
+    private timer: ReturnType<typeof setTimeout> | undefined;
+
+    ask(post: (question: number) => void): Promise<string> {
+        return new Promise((resolve) => {
+            this.open.set(++this.count, resolve);
+            if (this.open.size === 1) this.extendDeadline();
+            post(this.count);
+        });
+    }
+
+    answer(question: number, text: string): void {
+        this.open.get(question)?.(text);
+        this.open.delete(question);
+        this.extendDeadline();
+    }
+
+    extendDeadline(): void {
+        clearTimeout(this.timer);
+        if (this.open.size > 0) this.timer = setTimeout(() => this.abandon(), SILENCE_LIMIT_MS);
+    }
+
+    abandon(): void {
+        for (const question of [...this.open.keys()]) this.answer(question, '');
+    }
+}

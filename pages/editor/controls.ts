@@ -1,0 +1,73 @@
+import type { EditorCommand } from './commands';
+import type { Desk } from './desk';
+import type { Finder } from './find/finder';
+import { commitComposition } from './typing/input';
+import type { Action } from './typing/typeAhead';
+import { VIEW_COMMANDS } from './viewCommands';
+
+// Android reports the end of a composition a frame late. A timer, as a page out of sight has no frames.
+const COMPOSITION_DELAY_MS = 50;
+
+/** What the app and the shortcuts can do to the focused pane. */
+export class Controls {
+    constructor(
+        private readonly desk: Desk,
+        private readonly finder: Finder,
+    ) {}
+
+    /** The focused pane has a text, or soon will. */
+    get hasText(): boolean {
+        const { tab } = this.desk.focusedPane;
+        return tab !== null && tab.content.state !== 'unreadable';
+    }
+
+    /** Acts now, or when the text has arrived. */
+    act(action: Action): void {
+        const { tab, view } = this.desk.focusedPane;
+        if (view) {
+            commitComposition(view);
+            action(view);
+        } else if (tab?.content.state === 'arriving') {
+            tab.typeAhead.add(action);
+        }
+    }
+
+    run(command: EditorCommand): void {
+        const { tab } = this.desk.focusedPane;
+        this.act((view) => {
+            switch (command) {
+                case 'undo':
+                case 'redo':
+                    if (tab?.content.state === 'whole') view.dispatch(tab.content.text.history.step(command));
+                    return;
+                case 'findNext':
+                    return this.finder.next();
+                case 'findPrevious':
+                    return this.finder.previous();
+                case 'replace':
+                case 'replaceAll':
+                    return this.finder[command]();
+                default:
+                    VIEW_COMMANDS[command](view);
+            }
+        });
+    }
+
+    async selectedText(): Promise<string> {
+        const { tab } = this.desk.focusedPane;
+        await tab?.arrived();
+        const state = this.desk.focusedPane.view?.state;
+        return state?.sliceDoc(state.selection.main.from, state.selection.main.to) ?? '';
+    }
+
+    /** Resolves when all that the user has begun has been sent as edits. */
+    async settle(): Promise<void> {
+        const { focusedPane, tabs, reporter } = this.desk;
+        if (focusedPane.view && commitComposition(focusedPane.view)) {
+            await new Promise((resolve) => setTimeout(resolve, COMPOSITION_DELAY_MS));
+        }
+        await Promise.all([...tabs.values()].filter(({ typeAhead }) => !typeAhead.empty).map((tab) => tab.arrived()));
+        await this.finder.settled();
+        reporter.positions();
+    }
+}

@@ -1,0 +1,72 @@
+import type { Edit, Pane, TextHead, ViewPosition } from '@text-editor/core/documents/documentService';
+import type { SearchQuery } from '@text-editor/core/search/searchQuery';
+import type { Language } from '@text-editor/core/text/languages';
+import type { Cursor } from '@text-editor/core/text/textFormat';
+import type { Appearance } from '../shared/appearance';
+import type { ShortcutId } from '../shared/shortcuts';
+import type { EditorCommand } from './commands';
+import type { FindStatus } from './find/findStatus';
+
+export interface TabInfo {
+    id: string;
+    name: string;
+    language: Language;
+    highlight: boolean;
+}
+
+export interface Layout {
+    tabs: TabInfo[];
+    shown: Record<Pane, string | null>;
+    split: boolean;
+    stacked: boolean;
+    focusedPane: Pane;
+}
+
+export interface PaneStatus {
+    cursor: Cursor;
+    canUndo: boolean;
+    canRedo: boolean;
+    /** The text has the keyboard's focus. */
+    focused: boolean;
+}
+
+/** One pass over a tab's text. Whatever the page says about an earlier pass is stale. */
+export interface Reading {
+    id: string;
+    pass: number;
+}
+
+/** While it works on an answer, the page says so this often. */
+export const BUSY_INTERVAL_MS = 1000;
+
+export type ToEditor =
+    | { type: 'appearance'; appearance: Appearance }
+    | { type: 'layout'; layout: Layout }
+    | { type: 'splitRatio'; ratio: number }
+    /** Drops the tab's text. Slices follow, one for each `more`, until they add up to the head's length. */
+    | { type: 'reading'; reading: Reading }
+    | { type: 'slice'; id: string; head: TextHead; text: string }
+    | { type: 'unreadable'; id: string; cause: string }
+    | { type: 'run'; command: EditorCommand }
+    | { type: 'insert'; text: string }
+    | { type: 'goTo'; cursor: Cursor }
+    | { type: 'find'; query: SearchQuery | null }
+    | { type: 'focus' }
+    | { type: 'blur' }
+    /** The answer follows every edit made so far. */
+    | { type: 'ask'; question: number; about: 'edits' | 'selection' };
+
+export type FromEditor =
+    | { type: 'ready' }
+    | { type: 'more'; reading: Reading }
+    | { type: 'retry'; id: string }
+    | { type: 'edit'; reading: Reading; edit: Edit }
+    | { type: 'position'; reading: Reading; position: ViewPosition }
+    | { type: 'paneFocused'; pane: Pane }
+    | { type: 'status'; status: PaneStatus }
+    | { type: 'findStatus'; status: FindStatus }
+    | { type: 'shortcut'; id: ShortcutId }
+    | { type: 'busy' }
+    | { type: 'answer'; question: number; text: string };
+
+export type Send = (message: FromEditor) => void;

@@ -1,0 +1,93 @@
+import { EditorState } from '@codemirror/state';
+import { EditorView } from '@codemirror/view';
+import type { SharedText } from './sharedText';
+import type { Tab } from './tab';
+
+/** What fills a pane. */
+export interface PaneContent {
+    /** The view that can be edited, if there is one. */
+    view?: EditorView;
+    focus(): void;
+    /** Follows the tab while its content stays in the same state. */
+    update?(): void;
+    remove(): void;
+}
+
+function element<Name extends keyof HTMLElementTagNameMap>(
+    name: Name,
+    properties: Partial<HTMLElementTagNameMap[Name]>,
+    ...children: HTMLElement[]
+): HTMLElementTagNameMap[Name] {
+    const created = Object.assign(document.createElement(name), properties);
+    created.append(...children);
+    return created;
+}
+
+export function showText(parent: HTMLElement, text: SharedText): PaneContent {
+    const view = text.mount(parent);
+    return { view, focus: () => view.focus(), remove: () => text.release(view) };
+}
+
+export function showNotice(parent: HTMLElement, title: string, detail: string, retry?: () => void): PaneContent {
+    const notice = element(
+        'div',
+        { className: 'notice', tabIndex: -1 },
+        element('h1', { textContent: title }),
+        element('p', { textContent: detail }),
+    );
+    if (retry) {
+        notice.setAttribute('role', 'alert');
+        notice.append(element('button', { textContent: 'Retry', onclick: retry }));
+    }
+    parent.append(notice);
+    return { focus: () => notice.focus(), remove: () => notice.remove() };
+}
+
+/** Shows the first screen as soon as it has come, to be read but not changed. */
+export function showArriving(parent: HTMLElement, tab: Tab): PaneContent {
+    const { typeAhead } = tab;
+    const progress = element('progress', { ariaLabel: `Opening ${tab.info.name}` });
+    const frame = element('div', { className: 'arriving' }, progress);
+    let preview: EditorView | undefined;
+
+    const focus = (): void => {
+        if (typeAhead.field.parentNode !== frame) frame.append(typeAhead.field);
+        typeAhead.field.focus({ preventScroll: true });
+    };
+    frame.addEventListener('mousedown', (event) => {
+        event.preventDefault();
+        focus();
+        const anchor = preview?.posAtCoords(event, false);
+        if (anchor === undefined) return;
+        // What was typed before the tap may have shortened the text.
+        typeAhead.add((view) => view.dispatch({ selection: { anchor: Math.min(anchor, view.state.doc.length) } }));
+    });
+
+    const update = (): void => {
+        const { content } = tab;
+        if (content.state !== 'arriving' || !content.head) return;
+        const { doc, head } = content;
+        progress.value = doc.length / head.length;
+        if (preview || head.position.scrollAnchor >= doc.length) return;
+        preview = new EditorView({
+            parent: frame,
+            doc,
+            extensions: [tab.extensions, EditorState.readOnly.of(true), EditorView.editable.of(false)],
+            scrollTo: EditorView.scrollIntoView(head.position.scrollAnchor, { y: 'start' }),
+        });
+    };
+    parent.append(frame);
+    update();
+
+    return {
+        focus,
+        update,
+        remove() {
+            if (preview?.scrollDOM.scrollTop && tab.content.state === 'whole') {
+                tab.content.text.firstView.dispatch({ effects: preview.scrollSnapshot() });
+            }
+            preview?.destroy();
+            frame.remove();
+        },
+    };
+}

@@ -1,0 +1,52 @@
+import type { EditorView } from '@codemirror/view';
+import type { PaneStatus, Send } from './messages';
+import type { PaneView } from './paneView';
+import { cursorOf, positionOf } from './positions';
+import type { Tab } from './tab';
+
+const POSITION_DELAY_MS = 250;
+
+/** Tells the app where the user is, without repeating itself. */
+export class Reporter {
+    private lastStatus = '';
+    private readonly unreported = new Map<Tab, EditorView>();
+    private timer: number | undefined;
+
+    constructor(
+        private readonly send: Send,
+        private readonly focusedPane: () => PaneView,
+    ) {}
+
+    moved(tab: Tab, view: EditorView): void {
+        this.status();
+        this.unreported.set(tab, view);
+        clearTimeout(this.timer);
+        this.timer = setTimeout(() => this.positions(), POSITION_DELAY_MS);
+    }
+
+    /** Waits for the end of the task's work, in which the focus may leave and come back. */
+    status(): void {
+        queueMicrotask(() => {
+            const { tab, view, hasFocus } = this.focusedPane();
+            const history = tab?.content.state === 'whole' ? tab.content.text.history : null;
+            const status: PaneStatus = {
+                cursor: view ? cursorOf(view.state) : { line: 1, col: 1 },
+                canUndo: history?.canUndo ?? false,
+                canRedo: history?.canRedo ?? false,
+                focused: hasFocus && tab !== null && tab.content.state !== 'unreadable',
+            };
+            const serialized = JSON.stringify(status);
+            if (serialized !== this.lastStatus) this.send({ type: 'status', status });
+            this.lastStatus = serialized;
+        });
+    }
+
+    /** A view can be measured only while it is on show. */
+    positions(): void {
+        for (const [{ reading, content }, view] of this.unreported) {
+            if (content.state !== 'whole' || view.dom.clientHeight === 0) continue;
+            this.send({ type: 'position', reading, position: positionOf(view) });
+        }
+        this.unreported.clear();
+    }
+}

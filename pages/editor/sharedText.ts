@@ -1,0 +1,107 @@
+import {
+    type ChangeSet,
+    Compartment,
+    EditorState,
+    type Extension,
+    type StateEffect,
+    type Text,
+    Transaction,
+} from '@codemirror/state';
+import { EditorView } from '@codemirror/view';
+import type { ViewPosition } from '@text-editor/core/documents/documentService';
+import { offsetOf } from './positions';
+import { UndoHistory } from './undoHistory';
+
+export interface TextListener {
+    edited(changes: ChangeSet): void;
+    /** The text, the cursor or the scroll position changed in this view. */
+    moved(view: EditorView): void;
+}
+
+const setup = new Compartment();
+
+/** A whole text, with one view for each pane that has shown it at once. Views out of sight keep their place. */
+export class SharedText {
+    readonly history: UndoHistory;
+    private readonly views: EditorView[] = [];
+    /** Views that no pane holds, last used last, each with the way back to its scroll position. */
+    private readonly idle = new Map<EditorView, StateEffect<unknown> | undefined>();
+
+    constructor(
+        doc: Text,
+        { cursor, scrollAnchor }: ViewPosition,
+        private extensions: Extension,
+        private readonly listener: TextListener,
+    ) {
+        this.history = new UndoHistory(doc);
+        const top = Math.min(scrollAnchor, doc.length);
+        const scroll = top > 0 ? EditorView.scrollIntoView(top, { y: 'start', yMargin: 0 }) : undefined;
+        this.idle.set(this.addView(doc, offsetOf(doc, cursor)), scroll);
+    }
+
+    get firstView(): EditorView {
+        return this.views[0] as EditorView;
+    }
+
+    /** Puts a view into `parent`, where it stays until released. */
+    mount(parent: HTMLElement): EditorView {
+        const { doc, selection } = this.firstView.state;
+        const [view, scroll] = [...this.idle].at(-1) ?? [
+            this.addView(doc, selection.main.head),
+            this.firstView.scrollSnapshot(),
+        ];
+        this.idle.delete(view);
+        parent.append(view.dom);
+        view.dispatch({ effects: scroll });
+        return view;
+    }
+
+    release(view: EditorView): void {
+        this.idle.set(view, view.scrollSnapshot());
+        view.dom.remove();
+    }
+
+    configure(extensions: Extension): void {
+        this.extensions = extensions;
+        for (const view of this.views) view.dispatch({ effects: setup.reconfigure(extensions) });
+    }
+
+    destroy(): void {
+        for (const view of this.views) view.destroy();
+    }
+
+    private addView(doc: Text, anchor: number): EditorView {
+        const view = new EditorView({
+            state: EditorState.create({
+                doc,
+                selection: { anchor },
+                extensions: [setup.of(this.extensions), this.events],
+            }),
+            dispatchTransactions: (transactions) => this.apply(view, transactions),
+        });
+        this.views.push(view);
+        return view;
+    }
+
+    private readonly events = EditorView.domEventHandlers({
+        scroll: (_event, view) => this.listener.moved(view),
+        // The system's own undo: its menu, a shake, or a swipe with three fingers.
+        beforeinput: ({ inputType }, view) => {
+            if (!inputType.startsWith('history')) return false;
+            view.dispatch(this.history.step(inputType === 'historyUndo' ? 'undo' : 'redo'));
+            return true;
+        },
+    });
+
+    private apply(origin: EditorView, transactions: readonly Transaction[]): void {
+        origin.update(transactions);
+        for (const transaction of transactions.filter(({ docChanged }) => docChanged)) {
+            const { changes } = transaction;
+            this.listener.edited(changes);
+            if (transaction.annotation(Transaction.addToHistory) !== false) this.history.record(transaction);
+            for (const view of this.views) if (view !== origin) view.update([view.state.update({ changes })]);
+            for (const [view, scroll] of this.idle) this.idle.set(view, scroll?.map(changes));
+        }
+        if (transactions.some(({ docChanged, selection }) => docChanged || selection)) this.listener.moved(origin);
+    }
+}

@@ -1,0 +1,123 @@
+import { type Extension, Text } from '@codemirror/state';
+import type { EditorView } from '@codemirror/view';
+import type { TextHead } from '@text-editor/core/documents/documentService';
+import type { Appearance } from '../shared/appearance';
+import { loadGrammar } from '../shared/grammars';
+import type { Reading, Send, TabInfo } from './messages';
+import { SharedText } from './sharedText';
+import { detectIndent } from './typing/indentation';
+import { TypeAhead } from './typing/typeAhead';
+import { viewExtensions, type ViewSetup } from './viewSetup';
+
+export type Content =
+    /** `doc` is the start of the text. `head` comes with the first slice. */
+    | { state: 'arriving'; doc: Text; head: TextHead | null }
+    | { state: 'whole'; text: SharedText }
+    | { state: 'unreadable'; cause: string };
+
+export interface TabListener {
+    send: Send;
+    contentChanged(tab: Tab): void;
+    moved(tab: Tab, view: EditorView): void;
+}
+
+/** One open document, from its first slice to its last edit. */
+export class Tab {
+    content: Content = { state: 'arriving', doc: Text.empty, head: null };
+    reading: Reading;
+    readonly typeAhead = new TypeAhead();
+    private setup: ViewSetup;
+    private waiting: (() => void)[] = [];
+
+    constructor(
+        info: TabInfo,
+        appearance: Appearance,
+        private readonly listener: TabListener,
+    ) {
+        this.reading = { id: info.id, pass: 0 };
+        this.setup = { info, appearance, grammar: null, indent: null };
+    }
+
+    get info(): TabInfo {
+        return this.setup.info;
+    }
+
+    get extensions(): Extension {
+        return viewExtensions(this.setup);
+    }
+
+    describe(info: TabInfo): void {
+        if (JSON.stringify(info) === JSON.stringify(this.info)) return;
+        this.configure({ info });
+        void this.loadGrammar();
+    }
+
+    restyle(appearance: Appearance): void {
+        this.configure({ appearance });
+    }
+
+    beginReading(reading: Reading): void {
+        this.reading = reading;
+        this.become({ state: 'arriving', doc: Text.empty, head: null });
+        void this.loadGrammar();
+    }
+
+    addSlice(head: TextHead, slice: string): void {
+        if (this.content.state !== 'arriving') return;
+        const complete = this.content.doc.length + slice.length >= head.length;
+        // Asked for first, so that the app fetches the next slice while this one is split.
+        if (!complete) this.listener.send({ type: 'more', reading: this.reading });
+        const doc = this.content.doc.append(Text.of(slice.split('\n')));
+        this.become(complete ? { state: 'whole', text: this.share(doc, head) } : { state: 'arriving', doc, head });
+    }
+
+    fail(cause: string): void {
+        this.become({ state: 'unreadable', cause });
+    }
+
+    /** Resolves when the text is whole, or never will be. */
+    async arrived(): Promise<void> {
+        if (this.content.state === 'arriving') await new Promise<void>((resolve) => this.waiting.push(resolve));
+    }
+
+    close(): void {
+        this.fail('The tab was closed.');
+    }
+
+    private become(content: Content): void {
+        const former = this.content;
+        this.content = content;
+        this.listener.contentChanged(this);
+        if (former.state === 'whole') former.text.destroy();
+        if (content.state === 'whole') this.typeAhead.replay(content.text.firstView);
+        if (content.state !== 'arriving') for (const resolve of this.waiting.splice(0)) resolve();
+    }
+
+    private share(doc: Text, { generation, revision, position }: TextHead): SharedText {
+        const { reading, listener } = this;
+        this.setup.indent = detectIndent(doc, this.info);
+        return new SharedText(doc, position, this.extensions, {
+            edited: (changes) =>
+                listener.send({
+                    type: 'edit',
+                    reading,
+                    edit: { generation, revision: ++revision, changes: changes.toJSON() },
+                }),
+            moved: (view) => listener.moved(this, view),
+        });
+    }
+
+    private async loadGrammar(): Promise<void> {
+        const { info } = this;
+        const grammar = await loadGrammar(info.language, info.name);
+        if (info === this.info) this.configure({ grammar });
+    }
+
+    private configure(changes: Partial<ViewSetup>): void {
+        this.setup = { ...this.setup, ...changes };
+        if (this.content.state !== 'whole') return;
+        const { text } = this.content;
+        this.setup.indent = detectIndent(text.firstView.state.doc, this.info);
+        text.configure(this.extensions);
+    }
+}

@@ -1,0 +1,41 @@
+import type { Extension, Transaction } from '@codemirror/state';
+import { EditorView } from '@codemirror/view';
+
+const normalize = (text: string): string => text.replace(/\r\n?/g, '\n');
+
+/** Text from outside gets the document's own line breaks. A keyboard's clipboard types its text, and does not paste. */
+export const lineBreakNormalizing: Extension = [
+    EditorView.clipboardInputFilter.of(normalize),
+    EditorView.inputHandler.of((view, from, to, text) => {
+        if (!text.includes('\r')) return false;
+        const insert = normalize(text);
+        view.dispatch({
+            changes: { from, to, insert },
+            selection: { anchor: from + insert.length },
+            scrollIntoView: true,
+            userEvent: 'input.paste',
+        });
+        return true;
+    }),
+];
+
+/** Enters text through the same handlers as the keyboard's. */
+export function typeText(view: EditorView, text: string): void {
+    const { state } = view;
+    const { from, to } = state.selection.main;
+    const asTyped = (): Transaction =>
+        state.update(state.replaceSelection(text), { scrollIntoView: true, userEvent: 'input.type' });
+    const handled = state.facet(EditorView.inputHandler).some((handle) => handle(view, from, to, text, asTyped));
+    if (!handled) view.dispatch(asTyped());
+}
+
+/**
+ * Makes the keyboard commit the word it is composing, which it would otherwise write again over a changed text.
+ * Losing the focus is the only way to ask for that. Returns whether there was such a word.
+ */
+export function commitComposition(view: EditorView): boolean {
+    if (!view.compositionStarted || !view.hasFocus) return false;
+    view.contentDOM.blur();
+    view.focus();
+    return true;
+}

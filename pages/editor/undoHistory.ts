@@ -1,0 +1,49 @@
+import { history, isolateHistory, redo, redoDepth, undo, undoDepth } from '@codemirror/commands';
+import { EditorState, type Text, Transaction, type TransactionSpec } from '@codemirror/state';
+
+const MIN_UNDO_STEPS = 1000;
+
+/** A text's undo history, kept apart from its views so that both panes share it. */
+export class UndoHistory {
+    private state: EditorState;
+
+    constructor(doc: Text) {
+        this.state = EditorState.create({ doc, extensions: history({ minDepth: MIN_UNDO_STEPS }) });
+    }
+
+    get canUndo(): boolean {
+        return undoDepth(this.state) > 0;
+    }
+
+    get canRedo(): boolean {
+        return redoDepth(this.state) > 0;
+    }
+
+    /** Takes each change made in any view, except those that `step` gave. */
+    record(transaction: Transaction): void {
+        const { selection } = transaction.startState;
+        // A moved cursor starts a new step, and undoing that step returns to it.
+        if (!selection.eq(this.state.selection)) this.state = this.state.update({ selection }).state;
+        const isolation = transaction.annotation(isolateHistory);
+        this.state = this.state.update({
+            changes: transaction.changes,
+            selection: transaction.newSelection,
+            userEvent: transaction.annotation(Transaction.userEvent),
+            annotations: isolation ? isolateHistory.of(isolation) : [],
+        }).state;
+    }
+
+    /** Moves through the history, and returns what a view must dispatch to follow. */
+    step(direction: 'undo' | 'redo'): TransactionSpec {
+        let spec: TransactionSpec = {};
+        (direction === 'undo' ? undo : redo)({
+            state: this.state,
+            dispatch: ({ state, changes }) => {
+                this.state = state;
+                const annotations = Transaction.addToHistory.of(false);
+                spec = { changes, selection: state.selection, annotations, scrollIntoView: true, userEvent: direction };
+            },
+        });
+        return spec;
+    }
+}
