@@ -17,6 +17,9 @@ export interface Palette {
     scrim: string;
 }
 
+/** The colours that text and icons take. `page` is for a toast, which is drawn in reverse. */
+export type Tone = 'text' | 'supporting' | 'accent' | 'onAccent' | 'danger' | 'page';
+
 export interface Theme {
     dark: boolean;
     colors: Palette;
@@ -133,6 +136,9 @@ export function createTheme(scheme: Scheme, system: string): Theme {
 
 export const TOUCH_TARGET = 44;
 export const GUTTER = 16;
+export const ICON_SIZE = 22;
+/** The widest that a list or a form grows. */
+export const READABLE_WIDTH = 720;
 /** From this window width the layout is a tablet's. */
 export const WIDE_LAYOUT = 700;
 export const CODE_FONT = 'JetBrainsMono';

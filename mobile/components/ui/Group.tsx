@@ -1,0 +1,47 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { Text } from './Text';
+
+interface Props {
+    label?: string;
+    note?: string;
+    children: ReactNode;
+}
+
+/** Rows on a card, for a page or sheet in the `sheet` colour. Set groups 24 apart. */
+export function Group({ label, note, children }: Props): ReactNode {
+    const { colors } = useTheme();
+    return (
+        <View style={styles.group}>
+            {label ? (
+                <Text role="heading" variant="label" tone="supporting" style={styles.aside}>
+                    {label}
+                </Text>
+            ) : null}
+            <View style={[styles.card, { backgroundColor: colors.card }]}>
+                {Children.map(children, (row, index) =>
+                    row ? (
+                        <>
+                            {index > 0 && <View style={[styles.divider, { backgroundColor: colors.divider }]} />}
+                            {row}
+                        </>
+                    ) : null,
+                )}
+            </View>
+            {note ? (
+                <Text variant="caption" tone="supporting" style={styles.aside}>
+                    {note}
+                </Text>
+            ) : null}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    group: { gap: 6 },
+    aside: { paddingHorizontal: GUTTER },
+    card: { borderRadius: 22, overflow: 'hidden' },
+    divider: { height: StyleSheet.hairlineWidth, marginHorizontal: GUTTER },
+});

@@ -1,0 +1,39 @@
+import type { CSSProperties, ReactNode } from 'react';
+import type { LayerProps } from './Layer';
+
+function openDialog(dialog: HTMLDialogElement): () => void {
+    dialog.showModal();
+    (dialog.querySelector<HTMLElement>('input, [role=menu]') ?? dialog).focus();
+    return () => dialog.close();
+}
+
+/** The browser's own modal dialog stacks, makes the page inert, and gives the focus back when it closes. */
+export function Layer({ label, onClose, children }: LayerProps): ReactNode {
+    return (
+        <dialog
+            ref={openDialog}
+            aria-label={label}
+            tabIndex={-1}
+            style={fullWindow}
+            onCancel={(event) => {
+                event.preventDefault();
+                onClose();
+            }}
+        >
+            {children}
+        </dialog>
+    );
+}
+
+const fullWindow: CSSProperties = {
+    display: 'flex',
+    width: '100%',
+    height: '100%',
+    maxWidth: 'none',
+    maxHeight: 'none',
+    padding: 0,
+    border: 0,
+    outline: 0,
+    overflow: 'hidden',
+    background: 'none',
+};

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { RoundIcon, type RoundIconProps } from './IconButton';
+import { Menu } from './Menu';
+import type { MenuProps } from './menuItems';
+
+type Props = Pick<MenuProps, 'label' | 'items'> & Partial<RoundIconProps>;
+
+/** An icon button that opens a menu. */
+export function MenuButton({ label, items, icon = 'more', variant }: Props): ReactNode {
+    return (
+        <Menu label={label} items={items}>
+            <RoundIcon icon={icon} variant={variant} />
+        </Menu>
+    );
+}

@@ -1,0 +1,145 @@
+import {
+    type CSSProperties,
+    Fragment,
+    type KeyboardEvent,
+    type ReactNode,
+    useLayoutEffect,
+    useRef,
+    useState,
+} from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GUTTER } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { Icon } from './Icon';
+import type { IconName } from './icons';
+import { Layer } from './Layer';
+import type { MenuItem } from './menuItems';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export type Anchor = Pick<DOMRect, 'left' | 'right' | 'top' | 'bottom'>;
+
+interface Props {
+    label: string;
+    items: MenuItem[];
+    anchor: Anchor;
+    onClose: (chosen: MenuItem | null) => void;
+}
+
+const WIDTH = 264;
+const MARGIN = 8;
+
+/** Below the anchor if it fits, else above it, else as low as the window allows. */
+function place(anchor: Anchor, menuHeight: number, width: number, height: number): { left: string; top: string } {
+    const lowest = height - MARGIN - menuHeight;
+    const above = anchor.top - menuHeight;
+    const top = anchor.bottom <= lowest ? anchor.bottom : above >= MARGIN ? above : lowest;
+    const left = anchor.left + WIDTH + MARGIN <= width ? anchor.left : anchor.right - WIDTH;
+    return { left: `${Math.max(MARGIN, left)}px`, top: `${top}px` };
+}
+
+/** Moves the focus as the arrow keys, Home and End do in a system menu. */
+function moveFocus(event: KeyboardEvent<HTMLElement>): void {
+    const rows = [...event.currentTarget.querySelectorAll('[role^=menuitem]:not([aria-disabled=true])')];
+    const current = rows.indexOf(event.target as Element);
+    const next = { ArrowDown: (current + 1) % rows.length, ArrowUp: Math.max(current, 0) - 1, Home: 0, End: -1 }[
+        event.key
+    ];
+    if (next === undefined) return;
+    event.preventDefault();
+    (rows.at(next) as HTMLElement | undefined)?.focus();
+}
+
+/** A submenu takes the place of its parent, which suits a narrow window and a finger. */
+export function MenuPopover({ label, items, anchor, onClose }: Props): ReactNode {
+    const { colors } = useTheme();
+    const { width, height } = useWindowDimensions();
+    const [submenu, setSubmenu] = useState<MenuItem | null>(null);
+    const menu = useRef<HTMLDivElement>(null);
+
+    useLayoutEffect(() => {
+        if (!menu.current) return;
+        Object.assign(menu.current.style, place(anchor, menu.current.offsetHeight, width, height));
+        menu.current.focus();
+    }, [anchor, submenu, width, height]);
+
+    const divider = <View role="separator" style={[styles.divider, { backgroundColor: colors.divider }]} />;
+    return (
+        <Layer label={label} onClose={() => onClose(null)}>
+            <Pressable tabIndex={-1} onPress={() => onClose(null)} style={StyleSheet.absoluteFill} />
+            <div
+                ref={menu}
+                role="menu"
+                aria-label={submenu?.label ?? label}
+                tabIndex={-1}
+                onKeyDown={(event) => (event.key === 'ArrowLeft' ? setSubmenu(null) : moveFocus(event))}
+                style={{ ...panel, background: colors.card, borderColor: colors.divider }}
+            >
+                {submenu && (
+                    <>
+                        <MenuRow item={{ label: 'Back', icon: 'back' }} onPress={() => setSubmenu(null)} />
+                        {divider}
+                    </>
+                )}
+                {(submenu?.items ?? items).map((item, index) => (
+                    <Fragment key={`${submenu?.label}/${index}`}>
+                        {item.startsGroup && index > 0 && divider}
+                        <MenuRow item={item} onPress={() => (item.items ? setSubmenu(item) : onClose(item))} />
+                    </Fragment>
+                ))}
+            </div>
+        </Layer>
+    );
+}
+
+function MenuRow({ item, onPress }: { item: MenuItem; onPress: () => void }): ReactNode {
+    const { label, icon, checked, destructive, disabled, shortcut, items } = item;
+    const tone = destructive ? 'danger' : 'text';
+    const mark: IconName | undefined = items ? 'forward' : checked ? 'check' : undefined;
+    return (
+        <Touchable
+            feedback="fill"
+            // React Native's list of roles lacks this one, which the browser knows.
+            role={checked === undefined ? 'menuitem' : ('menuitemcheckbox' as 'menuitem')}
+            aria-label={label}
+            aria-checked={checked}
+            aria-haspopup={items && 'menu'}
+            disabled={disabled}
+            onPress={onPress}
+            style={styles.row}
+        >
+            {icon && <Icon name={icon} size={20} tone={tone} />}
+            <Text tone={tone} style={styles.label}>
+                {label}
+            </Text>
+            {shortcut && !mark ? (
+                <Text variant="caption" tone="supporting">
+                    {shortcut}
+                </Text>
+            ) : null}
+            {mark && <Icon name={mark} size={18} tone={items ? 'supporting' : 'accent'} />}
+        </Touchable>
+    );
+}
+
+const panel: CSSProperties = {
+    position: 'absolute',
+    display: 'flex',
+    flexDirection: 'column',
+    boxSizing: 'border-box',
+    width: WIDTH,
+    maxHeight: `calc(100% - ${2 * MARGIN}px)`,
+    overflowY: 'auto',
+    padding: 6,
+    borderStyle: 'solid',
+    borderWidth: 0.5,
+    borderRadius: 20,
+    outline: 0,
+    boxShadow: '0 8px 32px #0003',
+};
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12, borderRadius: 14 },
+    label: { flex: 1 },
+    divider: { height: StyleSheet.hairlineWidth, marginVertical: 4, marginHorizontal: GUTTER - 4 },
+});

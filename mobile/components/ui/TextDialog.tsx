@@ -1,0 +1,71 @@
+import { messageOf } from '@text-editor/core/failure';
+import { type ReactNode, useState } from 'react';
+import type { InputModeOptions } from 'react-native';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { TextField } from './TextField';
+
+export interface TextQuestion {
+    title: string;
+    message?: string;
+    label: string;
+    initial?: string;
+    placeholder?: string;
+    inputMode?: InputModeOptions;
+    /** The label of the button that accepts the text. */
+    confirm: string;
+    /** Runs on confirming. What it returns or throws is shown beside the field, and the text stays. */
+    validate?: (text: string) => string | null | undefined | Promise<string | null | undefined>;
+}
+
+interface Props extends TextQuestion {
+    onClose: (text: string | null) => void;
+}
+
+export function TextDialog({ title, message, initial = '', confirm, validate, onClose, ...field }: Props): ReactNode {
+    const [text, setText] = useState(initial);
+    const [error, setError] = useState<string | null>(null);
+    const [checking, setChecking] = useState(false);
+
+    async function submit(): Promise<void> {
+        if (checking) return;
+        setChecking(true);
+        try {
+            const problem = await validate?.(text);
+            if (problem) setError(problem);
+            else onClose(text);
+        } catch (failure) {
+            setError(messageOf(failure));
+        } finally {
+            setChecking(false);
+        }
+    }
+
+    return (
+        <Dialog
+            title={title}
+            message={message}
+            onClose={() => onClose(null)}
+            buttons={[
+                <Button label={confirm} variant="filled" onPress={() => void submit()} />,
+                <Button label="Cancel" onPress={() => onClose(null)} />,
+            ]}
+        >
+            <TextField
+                {...field}
+                autoFocus
+                selectTextOnFocus
+                value={text}
+                error={error}
+                returnKeyType="done"
+                submitBehavior="submit"
+                blurOnSubmit={false}
+                onChangeText={(typed) => {
+                    setText(typed);
+                    setError(null);
+                }}
+                onSubmitEditing={() => void submit()}
+            />
+        </Dialog>
+    );
+}

@@ -1,0 +1,93 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { type StyleProp, StyleSheet, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+import { CODE_FONT, TOUCH_TARGET } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { Icon } from './Icon';
+import type { IconName } from './icons';
+import { Text } from './Text';
+
+interface Props extends Omit<TextInputProps, 'style'> {
+    label: string;
+    /** Shows the label as the placeholder, for a field in a bar. */
+    compact?: boolean;
+    error?: string | null;
+    icon?: IconName;
+    /** Inside the box, after the text. */
+    trailing?: ReactNode;
+    code?: boolean;
+    style?: StyleProp<ViewStyle>;
+    ref?: Ref<TextInput>;
+}
+
+/** Takes text exactly as typed: no autocorrect, capitals or smart punctuation unless asked for. */
+export function TextField({ label, compact, error, icon, trailing, code, style, ...props }: Props): ReactNode {
+    const { colors, dark } = useTheme();
+    const [focused, setFocused] = useState(false);
+    const restingBorder = focused ? colors.accent : colors.control;
+    return (
+        <View style={[styles.field, style]}>
+            {!compact && (
+                <Text variant="label" tone="supporting" aria-hidden>
+                    {label}
+                </Text>
+            )}
+            <View
+                style={[
+                    styles.box,
+                    { backgroundColor: colors.control, borderColor: error ? colors.danger : restingBorder },
+                ]}
+            >
+                {icon && <Icon name={icon} size={20} tone="supporting" />}
+                <TextInput
+                    aria-label={label}
+                    aria-invalid={Boolean(error)}
+                    placeholder={compact ? label : undefined}
+                    placeholderTextColor={colors.supporting}
+                    cursorColor={colors.accent}
+                    keyboardAppearance={dark ? 'dark' : 'light'}
+                    autoCapitalize="none"
+                    autoComplete="off"
+                    autoCorrect={false}
+                    spellCheck={false}
+                    smartInsertDelete={false}
+                    {...props}
+                    onFocus={(event) => {
+                        setFocused(true);
+                        props.onFocus?.(event);
+                    }}
+                    onBlur={(event) => {
+                        setFocused(false);
+                        props.onBlur?.(event);
+                    }}
+                    style={[styles.input, code && styles.code, { color: colors.text }]}
+                />
+                {trailing}
+            </View>
+            {error ? (
+                <Text variant="small" tone="danger" role="alert">
+                    {error}
+                </Text>
+            ) : null}
+        </View>
+    );
+}
+
+const BORDER = 1.5;
+
+const styles = StyleSheet.create({
+    field: { gap: 6 },
+    box: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 12, borderRadius: 12, borderWidth: BORDER },
+    input: {
+        flex: 1,
+        minWidth: 0,
+        minHeight: TOUCH_TARGET,
+        marginVertical: -BORDER,
+        padding: 0,
+        paddingRight: 12,
+        fontSize: 16,
+        // The box shows the focus.
+        outlineStyle: 'solid',
+        outlineWidth: 0,
+    },
+    code: { fontFamily: CODE_FONT },
+});

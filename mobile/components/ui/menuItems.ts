@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { IconName } from './icons';
+
+export interface MenuItem {
+    label: string;
+    icon?: IconName;
+    checked?: boolean;
+    destructive?: boolean;
+    disabled?: boolean;
+    /** Keys that do the same, shown on desktop. */
+    shortcut?: string;
+    /** Draws a divider above the item. */
+    startsGroup?: boolean;
+    onSelect?: () => unknown;
+    /** A submenu. Android allows only one level of them. */
+    items?: MenuItem[];
+}
+
+export interface MenuProps {
+    label: string;
+    items: MenuItem[];
+    /**
+     * With `tap`, the default, the menu is the button and its children are only its face. With `longPress` it wraps a
+     * control, and a right click opens it too.
+     */
+    trigger?: 'tap' | 'longPress';
+    style?: StyleProp<ViewStyle>;
+    children: ReactNode;
+}
