@@ -18,6 +18,8 @@ export interface BlobStore {
 export interface Platform {
     records: RecordStore;
     drafts: BlobStore;
+    /** Notes of file changes under way, from which the next start repairs what a crash cut short. */
+    journal: BlobStore;
     localFiles: FileSource;
     /** Lower-case hexadecimal. */
     sha256(bytes: Uint8Array): Promise<string>;

@@ -1,5 +1,61 @@
-/** The one contract behind which every place that holds files sits. */
+import type { FileEntry } from './fileRef';
+import type { Expectation } from './fileService';
+
+export interface FileFacts extends Pick<FileEntry, 'kind' | 'size' | 'linkTarget'> {
+    /** Milliseconds since 1970. */
+    modified: number;
+}
+
+export interface SwapRequest {
+    path: string;
+    bytes: Uint8Array;
+    /** For the temporary file beside the link's target. If it is left there, the core removes it. */
+    temporaryName: string;
+    expected: Expectation;
+    /** Reads the file, and rejects unless it is as expected. It may run beside the upload, but ends before the rename. */
+    check(): Promise<void>;
+}
+
+/**
+ * The ways in which a source can change a file's content and keep its mode, owner, ACL and links. The core chooses
+ * among them. Each is one call, so that a source can send its steps together. Both follow symbolic links.
+ */
+export interface SaveWays {
+    /**
+     * Writes a private temporary file, gives it the file's metadata and renames it over the file, which need not exist.
+     * Resolves to null, with the file unchanged, if that is impossible or would lose something.
+     */
+    swap?(request: SwapRequest): Promise<FileFacts | null>;
+    /** Writes over an existing file from its start, then cuts it to length. */
+    overwrite(path: string, bytes: Uint8Array): Promise<FileFacts>;
+}
+
+/**
+ * The one contract behind which every place that holds files sits. Paths are absolute and tidy.
+ * Every method rejects with a `Failure` that names the file.
+ */
 export interface FileSource {
     /** The folder that Files shows first. */
     home(): Promise<string>;
+    list(folder: string): Promise<(FileFacts & { name: string })[]>;
+    /** Null if nothing has this name. A broken link is something. */
+    stat(path: string): Promise<FileFacts | null>;
+    /** The path with every symbolic link followed. Its last name need not exist. */
+    realPath(path: string): Promise<string>;
+    /** Rejects with `not-a-file` or `too-large` before reading. */
+    read(path: string, maxBytes: number): Promise<{ facts: FileFacts; bytes: Uint8Array }>;
+
+    // These four never replace anything, and reject with `exists`. The core clears up after one that fails.
+    createFile(path: string, bytes: Uint8Array): Promise<void>;
+    createFolder(path: string): Promise<void>;
+    /** Copies a folder with all it holds, and a link as a link. Modes are kept. */
+    copy(from: string, to: string): Promise<void>;
+    /** One step. Resolves to false, with nothing changed, if the two are on different devices. */
+    rename(from: string, to: string): Promise<boolean>;
+
+    /** Removes a folder with all it holds, and a link but never its target. */
+    remove(path: string): Promise<void>;
+
+    /** Absent where a file is nothing but its content, so that a new file can take its place. */
+    saveWays?: SaveWays;
 }

@@ -1,0 +1,75 @@
+import { Failure, messageOf } from '../failure';
+import { assertApart, chooseDestination, entryPath, isRealFolder, listedPath, type Destination } from './destination';
+import { quotedName } from './fileFailure';
+import type { OnExisting } from './fileService';
+import { baseName } from './paths';
+import { existingFacts, saveFile } from './saveFile';
+import { putInPlace, withScratch } from './scratch';
+import type { Site } from './site';
+
+// Each operation resolves to the name that its result was given.
+
+export async function createFile(site: Site, to: string, bytes: Uint8Array, onExisting: OnExisting): Promise<string> {
+    const destination = await chooseDestination(site.source, to, false, onExisting);
+    if (destination.occupant?.kind === 'file') await saveFile(site, to, bytes, 'any');
+    else await build(site, destination, (staged) => site.source.createFile(staged, bytes));
+    return baseName(destination.path);
+}
+
+export async function copy(site: Site, from: string, to: string, onExisting: OnExisting): Promise<string> {
+    const [origin, wanted] = await entryPaths(site, from, to);
+    const destination = await plan(site, origin, wanted, onExisting);
+    await build(site, destination, (staged) => site.source.copy(origin, staged));
+    return baseName(destination.path);
+}
+
+export async function move(site: Site, from: string, to: string, onExisting: OnExisting): Promise<string> {
+    const { source } = site;
+    const [origin, wanted] = await entryPaths(site, from, to);
+    if (origin === wanted) return baseName(to);
+    if (origin === (await listedPath(source, wanted))) {
+        // Only the spelling changes, and the disk takes the new name for one that is in use.
+        await withScratch(site, origin, async ({ aside }) => {
+            await source.rename(origin, aside);
+            await source.rename(aside, wanted);
+        });
+        return baseName(to);
+    }
+
+    const destination = await plan(site, origin, wanted, onExisting);
+    if (!(await rename(site, origin, destination))) {
+        await build(site, destination, (staged) => source.copy(origin, staged));
+        await source.remove(origin).catch((error: unknown) => {
+            const summary = `${quotedName(origin)} was copied, but the original could not be removed.`;
+            throw new Failure('other', `${summary} ${messageOf(error)}`);
+        });
+    }
+    return baseName(destination.path);
+}
+
+function entryPaths({ source }: Site, from: string, to: string): Promise<[string, string]> {
+    return Promise.all([entryPath(source, from), entryPath(source, to)]);
+}
+
+async function plan({ source }: Site, origin: string, wanted: string, onExisting: OnExisting): Promise<Destination> {
+    const isFolder = isRealFolder(await existingFacts(source, origin));
+    const destination = await chooseDestination(source, wanted, isFolder, onExisting);
+    await assertApart(source, origin, destination);
+    return destination;
+}
+
+/** Makes something under a temporary name, so that it appears whole or not at all. */
+function build(site: Site, { path, occupant }: Destination, make: (staged: string) => Promise<void>): Promise<void> {
+    return withScratch(site, path, async (scratch) => {
+        await make(scratch.staged);
+        await putInPlace(site.source, path, scratch, occupant !== null);
+    });
+}
+
+function rename(site: Site, origin: string, { path, occupant }: Destination): Promise<boolean> {
+    if (!occupant) return site.source.rename(origin, path);
+    return withScratch(site, path, async ({ aside }) => {
+        await site.source.rename(path, aside);
+        return site.source.rename(origin, path);
+    });
+}

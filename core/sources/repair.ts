@@ -1,0 +1,31 @@
+import type { Note } from './journal';
+import { parentPath } from './paths';
+import { clearSwap } from './saveFile';
+import { clearNoted, clearScratch, scratchFor } from './scratch';
+import type { Site } from './site';
+import { repairInPlace } from './writeInPlace';
+
+/** How long a note waits for a folder that is missing, as one on an unplugged disk is. */
+const PATIENCE_MS = 30 * 24 * 60 * 60 * 1000;
+
+/** Makes whole every file that a crash caught in the middle of a change, and removes what it left. Never rejects. */
+export async function repairFiles(site: Site): Promise<void> {
+    for (const note of await site.journal.leftovers().catch(() => [])) {
+        const isReachable = await site.source.stat(parentPath(note.path)).catch(() => null);
+        if (isReachable) await clearNoted(site, note.id, () => repair(site, note));
+        else if (Date.now() - note.written > PATIENCE_MS) await site.journal.drop(note.id);
+    }
+}
+
+async function repair({ source, journal }: Site, { id, kind, path }: Note): Promise<void> {
+    switch (kind) {
+        case 'scratch':
+            return clearScratch(source, path, scratchFor(path, id));
+        case 'swap':
+            return clearSwap(source, path, id);
+        case 'overwrite': {
+            const versions = await journal.versions(id);
+            if (versions) await repairInPlace(source, path, versions);
+        }
+    }
+}

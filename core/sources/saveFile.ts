@@ -1,0 +1,75 @@
+import { fileFailure } from './fileFailure';
+import type { Expectation } from './fileService';
+import type { FileFacts, FileSource, SaveWays, SwapRequest } from './fileSource';
+import { baseName } from './paths';
+import { clearNoted, clearScratch, putInPlace, scratchFor, withScratch } from './scratch';
+import type { Site } from './site';
+import { checkExpectation, versionOf } from './version';
+import { writeInPlace } from './writeInPlace';
+
+/** The most that is ever held in memory for one file. */
+export const MAX_READ_BYTES = 256 * 2 ** 20;
+
+type Save = Omit<SwapRequest, 'temporaryName'>;
+
+/** Takes the first way that keeps the file's mode, owner, ACL and links. Rejects with a `Conflict` or a `Failure`. */
+export async function saveFile(
+    site: Site,
+    path: string,
+    bytes: Uint8Array,
+    expected: Expectation,
+): Promise<{ facts: FileFacts; version: string }> {
+    const { source } = site;
+    const version = await versionOf(site, bytes);
+    const checkedContent = (): Promise<Uint8Array | null> => checkExpectation(site, path, expected, version);
+    const save: Save = { path, bytes, expected, check: async () => void (await checkedContent()) };
+
+    if (!source.saveWays) return { version, facts: await exchange(site, save) };
+
+    const swapped = await swap(site, source.saveWays, save);
+    if (swapped) return { version, facts: swapped };
+
+    const before = await checkedContent();
+    if (!before && !(await source.stat(path))) return { version, facts: await exchange(site, save) };
+    const versions = { before: before ?? (await source.read(path, MAX_READ_BYTES)).bytes, after: bytes };
+    return { version, facts: await writeInPlace(site, path, versions) };
+}
+
+async function swap(site: Site, ways: SaveWays, save: Save): Promise<FileFacts | null> {
+    if (!ways.swap) return null;
+    const id = site.randomId();
+    // The note only serves to clear up, so a full data folder does not stop a save to another disk.
+    await site.journal.add(id, 'swap', save.path).catch(() => {});
+    let facts: FileFacts | null = null;
+    try {
+        facts = await ways.swap({ ...save, temporaryName: baseName(scratchFor(save.path, id).staged) });
+        return facts;
+    } finally {
+        if (facts) await site.journal.drop(id);
+        else await clearNoted(site, id, () => clearSwap(site.source, save.path, id));
+    }
+}
+
+export async function clearSwap(source: FileSource, path: string, id: string): Promise<void> {
+    const target = await source.realPath(path);
+    await clearScratch(source, target, scratchFor(target, id));
+}
+
+/** Puts a new file in the old one's place. For use where there is no metadata to keep. */
+async function exchange(site: Site, { path, bytes, check }: Save): Promise<FileFacts> {
+    const { source } = site;
+    await check();
+    const old = await source.stat(path);
+    if (old && old.kind !== 'file') throw fileFailure('not-a-file', path);
+    await withScratch(site, path, async (scratch) => {
+        await source.createFile(scratch.staged, bytes);
+        await putInPlace(source, path, scratch, old !== null);
+    });
+    return existingFacts(source, path);
+}
+
+export async function existingFacts(source: FileSource, path: string): Promise<FileFacts> {
+    const facts = await source.stat(path);
+    if (!facts) throw fileFailure('not-found', path);
+    return facts;
+}

@@ -1,0 +1,90 @@
+import { Failure } from '../failure';
+import { fileFailure, otherFailure, quotedName } from './fileFailure';
+import type { FileSource } from './fileSource';
+import type { Note, Versions } from './journal';
+import { baseName, joinPath, parentPath } from './paths';
+import type { Site } from './site';
+
+const PREFIX = '.text-editor-';
+
+/** Two unused paths beside a target. */
+export interface Scratch {
+    /** For what is being made. Whatever is left here is removed. */
+    staged: string;
+    /** For what had the target's name. It goes back there unless something took its place. */
+    aside: string;
+}
+
+/** Leaves out the target's own name, which may already be as long as a name can be. */
+export function scratchFor(target: string, id: string): Scratch {
+    const stem = joinPath(parentPath(target), PREFIX + id);
+    return { staged: `${stem}.new`, aside: `${stem}.old` };
+}
+
+export function isScratch(path: string): boolean {
+    return baseName(path).startsWith(PREFIX);
+}
+
+/** Notes a change that must not start unless a crash in the middle of it can be repaired. */
+export async function noteFirst(
+    { journal }: Site,
+    id: string,
+    kind: Note['kind'],
+    path: string,
+    versions?: Versions,
+): Promise<void> {
+    try {
+        await journal.add(id, kind, path, versions);
+    } catch (error) {
+        if (!(error instanceof Failure)) throw error;
+        if (error.code === 'disk-full') throw fileFailure('disk-full', path);
+        throw new Failure('other', `${quotedName(path)} was not changed: the app cannot write to its data folder.`);
+    }
+}
+
+/** Runs `work`, then clears its scratch paths. If the app dies first, the next start does. */
+export async function withScratch<T>(site: Site, target: string, work: (scratch: Scratch) => Promise<T>): Promise<T> {
+    const id = site.randomId();
+    const scratch = scratchFor(target, id);
+    await noteFirst(site, id, 'scratch', target);
+    try {
+        return await work(scratch);
+    } catch (error) {
+        if (!(error instanceof Failure)) throw error;
+        const message = error.message.replace(new RegExp(`${PREFIX}${id}.(new|old)`), () => baseName(target));
+        throw new Failure(error.code, message);
+    } finally {
+        await clearNoted(site, id, () => clearScratch(site.source, target, scratch));
+    }
+}
+
+/** Drops a note once `clear` has worked. Otherwise the note stays, and the next start tries again. */
+export function clearNoted({ journal }: Site, id: string, clear: () => Promise<void>): Promise<void> {
+    return clear().then(
+        () => journal.drop(id),
+        () => {},
+    );
+}
+
+export async function clearScratch(source: FileSource, target: string, { staged, aside }: Scratch): Promise<void> {
+    const isSetAside = await source.stat(aside);
+    const isReplaced = isSetAside && (await source.stat(target));
+    if (isSetAside && !isReplaced) await source.rename(aside, target);
+    if (await source.stat(staged)) await source.remove(staged);
+    if (isReplaced) {
+        // Renamed first, so that a half-removed folder is never taken for one to put back.
+        await source.rename(aside, staged);
+        await source.remove(staged);
+    }
+}
+
+/** Gives the staged file the target's name. With `replace`, what has that name is set aside. */
+export async function putInPlace(
+    source: FileSource,
+    target: string,
+    scratch: Scratch,
+    replace: boolean,
+): Promise<void> {
+    if (replace) await source.rename(target, scratch.aside);
+    if (!(await source.rename(scratch.staged, target))) throw otherFailure(target, 'it could not be put in place.');
+}

@@ -1,0 +1,63 @@
+import { Failure, isFailure, messageOf } from '../failure';
+import { quotedName } from './fileFailure';
+import type { FileFacts, FileSource } from './fileSource';
+import type { Versions } from './journal';
+import { noteFirst } from './scratch';
+import type { Site } from './site';
+
+/** Keeps both versions in the journal until the file is wholly one of them. */
+export async function writeInPlace(site: Site, path: string, versions: Versions): Promise<FileFacts> {
+    const { source, journal } = site;
+    const id = site.randomId();
+    await noteFirst(site, id, 'overwrite', path, versions);
+    try {
+        const facts = await overwrite(source, path, versions.after);
+        await journal.drop(id);
+        return facts;
+    } catch (error) {
+        try {
+            const found = await readBack(source, path, versions);
+            if (found && isOurs(found, versions) && !equal(found, versions.before)) {
+                await overwrite(source, path, versions.before);
+            }
+        } catch {
+            const warning = `${quotedName(path)} may be partly written, and will be repaired when the app next starts.`;
+            throw new Failure(error instanceof Failure ? error.code : 'other', `${messageOf(error)} ${warning}`);
+        }
+        await journal.drop(id);
+        throw error;
+    }
+}
+
+/** Finishes a write that was cut short, or undoes it if it still cannot be done. Anyone else's content is left. */
+export async function repairInPlace(source: FileSource, path: string, versions: Versions): Promise<void> {
+    const found = await readBack(source, path, versions);
+    if (!found || equal(found, versions.before) || equal(found, versions.after) || !isOurs(found, versions)) return;
+    await overwrite(source, path, versions.after).catch(() => overwrite(source, path, versions.before));
+}
+
+function overwrite({ saveWays }: FileSource, path: string, bytes: Uint8Array): Promise<FileFacts> {
+    if (!saveWays) throw new Error('This source cannot write in place.');
+    return saveWays.overwrite(path, bytes);
+}
+
+/** Null if the file is gone or cannot be a mixture of the two versions. */
+async function readBack(source: FileSource, path: string, { before, after }: Versions): Promise<Uint8Array | null> {
+    try {
+        return (await source.read(path, Math.max(before.length, after.length))).bytes;
+    } catch (error) {
+        if (isFailure(error, 'not-found') || isFailure(error, 'not-a-file') || isFailure(error, 'too-large'))
+            return null;
+        throw error;
+    }
+}
+
+/** Byte by byte, since a disk that loses power may have stored the blocks in any order. */
+function isOurs(found: Uint8Array, { before, after }: Versions): boolean {
+    const hasOurLength = found.length >= before.length || found.length === after.length;
+    return hasOurLength && found.every((byte, index) => byte === after[index] || byte === before[index]);
+}
+
+function equal(a: Uint8Array, b: Uint8Array): boolean {
+    return a.length === b.length && a.every((byte, index) => byte === b[index]);
+}
