@@ -1,0 +1,36 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { mkdir } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import type { BlobStore, Platform, RecordStore } from '@text-editor/core/platform';
+import { createDiskSource } from './diskSource';
+import { openPrivateFolder } from './privateFolder';
+import { concerning } from './systemFailure';
+
+export async function createPlatform(dataDir: string): Promise<Platform> {
+    const home = resolve(dataDir, 'documents');
+    await concerning(resolve(dataDir), () => mkdir(home, { recursive: true, mode: 0o700 }));
+    return {
+        records: recordsIn(await openPrivateFolder(resolve(dataDir, 'records'))),
+        drafts: await openPrivateFolder(resolve(dataDir, 'drafts')),
+        journal: await openPrivateFolder(resolve(dataDir, 'journal')),
+        localFiles: createDiskSource(home),
+        sha256: async (bytes) => sha256(bytes),
+        randomId: randomUUID,
+    };
+}
+
+function sha256(content: Uint8Array | string): string {
+    return createHash('sha256').update(content).digest('hex');
+}
+
+function recordsIn(files: BlobStore): RecordStore {
+    // A record's key is any text. One that would not make a file name on every disk is hashed.
+    const fileName = (key: string): string => (/^[a-z][a-z\d.-]{0,59}$/.test(key) ? key : sha256(key));
+    return {
+        async get(key) {
+            const bytes = await files.read(fileName(key));
+            return bytes && Buffer.from(bytes).toString();
+        },
+        set: (key, value) => files.write(fileName(key), Buffer.from(value)),
+    };
+}

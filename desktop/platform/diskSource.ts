@@ -1,0 +1,71 @@
+import { constants } from 'node:fs';
+import { chmod, mkdir, open, rm, stat } from 'node:fs/promises';
+import { isRealFolder } from '@text-editor/core/sources/destination';
+import { assertReadable, fileFailure } from '@text-editor/core/sources/fileFailure';
+import type { FileSource } from '@text-editor/core/sources/fileSource';
+import { joinPath, parentPath } from '@text-editor/core/sources/paths';
+import { isScratch } from '@text-editor/core/sources/scratch';
+import { fill, renameToFreeName, syncFolder, withFile } from './durable';
+import { describe, describeAll, factsOf, followLinks } from './inspect';
+import { toRaw } from './rawPaths';
+import { saveWays } from './saveWays';
+import { concerning, hasCode } from './systemFailure';
+import { runTool } from './tools';
+
+/** This computer's files, by their real paths. */
+export function createDiskSource(home: string): FileSource {
+    return {
+        saveWays,
+        home: async () => home,
+        list: (folder) => concerning(folder, () => describeAll(folder)),
+        stat: (path) => concerning(path, () => describe(path)),
+        realPath: (path) => concerning(path, () => followLinks(path)),
+        read: (path, maxBytes) => concerning(path, () => read(path, maxBytes)),
+        createFile: (path, bytes) =>
+            concerning(path, () => withFile(open(toRaw(path), 'wx'), (file) => fill(file, bytes))),
+        createFolder: (path) => concerning(path, () => mkdir(toRaw(path))),
+        copy: (from, to) => concerning(from, () => copy(from, to)),
+        rename: (from, to) => concerning(from, () => rename(from, to)),
+        remove: (path) => concerning(path, () => remove(path)),
+    };
+}
+
+async function read(path: string, maxBytes: number): ReturnType<FileSource['read']> {
+    // Looked at first, because merely opening a pipe or a device can block or set it off.
+    assertReadable(path, factsOf(await stat(toRaw(path))), maxBytes);
+    return withFile(open(toRaw(path), constants.O_RDONLY | constants.O_NONBLOCK), async (file) => {
+        const facts = factsOf(await file.stat());
+        assertReadable(path, facts, maxBytes);
+        const { buffer, byteOffset, length } = await file.readFile();
+        return { facts, bytes: new Uint8Array(buffer, byteOffset, length) };
+    });
+}
+
+async function copy(from: string, to: string): Promise<void> {
+    if (await describe(to)) throw fileFailure('exists', to);
+    await runTool(['cp', '-a'], [from, to]);
+}
+
+async function rename(from: string, to: string): Promise<boolean> {
+    try {
+        renameToFreeName(from, to);
+    } catch (error) {
+        if (hasCode(error, 'EXDEV')) return false;
+        throw error;
+    }
+    await syncFolder(parentPath(to));
+    return true;
+}
+
+async function remove(path: string): Promise<void> {
+    if (isScratch(path)) await unlockFolders(path);
+    await rm(toRaw(path), { recursive: true });
+}
+
+/** A failed copy or a replaced folder may hold read-only folders, which cannot be emptied as they are. */
+async function unlockFolders(path: string): Promise<void> {
+    const facts = await describe(path);
+    if (!facts || !isRealFolder(facts)) return;
+    await chmod(toRaw(path), 0o700).catch(() => {});
+    for (const { name } of (await describeAll(path)).filter(isRealFolder)) await unlockFolders(joinPath(path, name));
+}

@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Platform } from '@text-editor/core/platform';
+import { createHash, randomUUID } from 'react-native-quick-crypto';
+import { openBlobFolder } from './storage/blobFolder';
+import { openDeviceSource } from './storage/deviceSource';
+
+export async function createPlatform(): Promise<Platform> {
+    return {
+        records: {
+            get: (key) => AsyncStorage.getItem(key),
+            set: (key, value) => AsyncStorage.setItem(key, value),
+        },
+        drafts: await openBlobFolder('/drafts'),
+        journal: await openBlobFolder('/journal'),
+        localFiles: await openDeviceSource(),
+        sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
+        randomId: () => randomUUID(),
+    };
+}

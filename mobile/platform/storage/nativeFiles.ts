@@ -1,0 +1,32 @@
+import { Failure, messageOf } from '@text-editor/core/failure';
+import { fileFailure, otherFailure } from '@text-editor/core/sources/fileFailure';
+import { File, Paths } from 'expo-file-system';
+
+/** Below this, a write that failed is put down to a full disk. */
+const SPARE_BYTES = 2 ** 20;
+
+/** Turns the module's errors during `work` into failures that name the file. */
+export async function concerning<T>(path: string, work: () => T | Promise<T>): Promise<T> {
+    try {
+        return await work();
+    } catch (error) {
+        throw toFailure(error, path);
+    }
+}
+
+export function toFailure(error: unknown, path: string): Failure {
+    if (error instanceof Failure) return error;
+    // The module's errors have no codes for causes, and iOS words them in the user's language.
+    const cause = messageOf(error);
+    const isFull = /ENOSPC|enough space/.test(cause) || Paths.availableDiskSpace < SPARE_BYTES;
+    return isFull ? fileFailure('disk-full', path) : otherFailure(path, cause);
+}
+
+/** Writes a file that does not exist yet. */
+export function writeNew(uri: string, bytes: Uint8Array): void {
+    const file = new File(uri);
+    file.create();
+    if (bytes.length > 0) file.write(bytes);
+    // iOS does not report a failed `create`, and Android stops short without a word when the disk fills.
+    if (!file.exists || file.size !== bytes.length) throw new Error('it could not be written in full.');
+}
