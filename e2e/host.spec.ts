@@ -1,0 +1,102 @@
+import { spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { statSync } from 'node:fs';
+import { request } from 'node:http';
+import { WebSocket } from 'ws';
+import type { App } from './support/app';
+import { HOST_SCRIPT, startHost } from './support/host';
+import { expect, test } from './support/test';
+
+test.skip(({ isMobile }) => isMobile, 'The host is the same at every size.');
+
+const launch = (app: App, ...args: string[]) =>
+    spawnSync(process.execPath, [HOST_SCRIPT, '--no-window', '--data-dir', app.dataDir, ...args], {
+        cwd: app.path(),
+        encoding: 'utf8',
+        timeout: 30_000,
+    });
+
+async function statusOf(url: string, method: string, headers = {}) {
+    const [response] = await once(request(url, { method, headers }).end(), 'response');
+    response.resume();
+    return response.statusCode;
+}
+
+function socketStatus(origin: string, protocols: string[], options = {}) {
+    const socket = new WebSocket(origin.replace('http', 'ws'), protocols, options);
+    return new Promise((resolve) => {
+        socket.on('upgrade', ({ statusCode }) => resolve(statusCode));
+        socket.on('unexpected-response', (_, { statusCode }) => resolve(statusCode));
+    });
+}
+
+test('refuses a request with no token, from another origin or under another name', async ({ app }) => {
+    app.host = await startHost(app.dataDir);
+    const { origin, hash, hostname, port } = new URL(app.host.url);
+    const token = hash.slice(1);
+    expect(hostname).toBe('127.0.0.1');
+
+    expect(await socketStatus(origin, [])).toBe(401);
+    expect(await socketStatus(origin, ['0'.repeat(token.length)])).toBe(401);
+    expect(await socketStatus(origin, [token], { origin: 'https://site.example' })).toBe(403);
+    expect(await socketStatus(origin, [token], { origin: 'null' })).toBe(403);
+    expect(await socketStatus(origin, [token], { headers: { host: `site.example:${port}` } })).toBe(403);
+    expect(await socketStatus(origin, [token], { origin })).toBe(101);
+    expect(await statusOf(origin, 'POST')).toBe(401);
+    expect(await statusOf(origin, 'GET', { host: `site.example:${port}` })).toBe(403);
+    expect(await statusOf(`${origin}/..%2fmain.js`, 'GET')).toBe(404);
+    expect(statSync(`${app.dataDir}/host.json`).mode & 0o777).toBe(0o600);
+});
+
+test('names what is wrong with a command line', async ({ app }) => {
+    expect(launch(app, '--version').stdout).toMatch(/^\d+\.\d+\.\d+\n$/);
+    expect(launch(app, '--help').stdout).toContain('FILE[:LINE[:COLUMN]]');
+    expect(launch(app, '--port', 'eighty')).toMatchObject({ status: 1, stderr: expect.stringContaining('0 to 65535') });
+    expect(launch(app, 'missing/a.txt')).toMatchObject({
+        status: 1,
+        stderr: `text-editor: Cannot open missing/a.txt: there is no folder ${app.path('missing')}.\n`,
+    });
+});
+
+test('opens targets at their line and column, and creates a new name on its first save', async ({ app, page }) => {
+    app.write('a.txt', 'one\ntwo\nthree\n');
+    app.write('log:12', 'literal');
+    await app.start('log:12', 'new.txt', 'a.txt:2:3');
+    await expect(app.text('a.txt')).toBeFocused();
+    await page.keyboard.type('X');
+    await page.keyboard.press('Control+s');
+    await expect.poll(() => app.read('a.txt')).toBe('one\ntwXo\nthree\n');
+
+    await app.tab('log:12').click();
+    await expect(app.text('log:12')).toHaveText('literal');
+
+    expect(() => app.read('new.txt')).toThrow('ENOENT');
+    await app.tab('new.txt').click();
+    await app.text('new.txt').click();
+    await page.keyboard.type('fresh');
+    await page.keyboard.press('Control+s');
+    await expect(() => expect(app.read('new.txt')).toBe('fresh')).toPass();
+    expect(page.url()).not.toContain('#');
+});
+
+test('a second launch hands its targets to the first', async ({ app, page }) => {
+    app.write('site/index.html', '<p>');
+    await app.edit({ 'a.txt': 'a' });
+    expect(launch(app, 'site')).toMatchObject({ status: 0, stdout: expect.stringContaining(app.host!.url) });
+    await expect(page.getByText('index.html')).toBeVisible();
+});
+
+test('a newer window takes the workspace, unsaved text included', async ({ app, page, context }) => {
+    await app.edit({ 'a.txt': '' });
+    await page.keyboard.type('unsaved');
+    await expect(app.text()).toHaveText('unsaved');
+
+    const newer = await context.newPage();
+    await newer.goto(app.host!.url);
+    await expect(newer.frameLocator('iframe[title="Editor"]').getByRole('textbox')).toHaveText('unsaved');
+
+    await app.button('Use this window').click();
+    await expect(app.text()).toHaveText('unsaved');
+    await app.host!.stop();
+    await expect(page.getByText('Text Editor is not running')).toBeVisible();
+});
