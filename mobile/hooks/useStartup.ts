@@ -16,7 +16,7 @@ function mirror(event: ServiceEvent): void {
         case 'settings':
             return useSettings.setState(event.settings, true);
         case 'problem':
-            return toast(event.message);
+            return toast(event.message, { failed: true });
     }
 }
 

@@ -29,7 +29,7 @@ export function TabNavigator(): ReactElement {
                 tabBarHideOnKeyboard: true,
                 tabBarAccessibilityLabel: route.name,
                 tabBarInactiveTintColor: colors.supporting,
-                tabBarIcon: ({ color }) => <Icon name={ICONS[route.name]} color={color} />,
+                tabBarIcon: ({ focused }) => <Icon name={ICONS[route.name]} tone={focused ? 'accent' : 'supporting'} />,
             })}
         >
             <Tabs.Screen name="Files" component={FilesScreen} />
