@@ -8,6 +8,13 @@ import { VIEW_COMMANDS } from './viewCommands';
 // Android reports the end of a composition a frame late. A timer, as a page out of sight has no frames.
 const COMPOSITION_DELAY_MS = 50;
 
+const FINDER_COMMANDS = {
+    findNext: 'next',
+    findPrevious: 'previous',
+    replace: 'replace',
+    replaceAll: 'replaceAll',
+} as const;
+
 /** What the app and the shortcuts can do to the focused pane. */
 export class Controls {
     constructor(
@@ -41,12 +48,12 @@ export class Controls {
                     if (tab?.content.state === 'whole') view.dispatch(tab.content.text.history.step(command));
                     return;
                 case 'findNext':
-                    return this.finder.next();
                 case 'findPrevious':
-                    return this.finder.previous();
                 case 'replace':
                 case 'replaceAll':
-                    return this.finder[command]();
+                    // The finder follows the focus, which may have gone to another file while this one arrived.
+                    if (view === this.desk.focusedPane.view) this.finder[FINDER_COMMANDS[command]]();
+                    return;
                 default:
                     VIEW_COMMANDS[command](view);
             }

@@ -18,6 +18,8 @@ export type Content =
 export interface TabListener {
     send: Send;
     contentChanged(tab: Tab): void;
+    /** The tab's view in the focused pane, if it is there. */
+    focusedView(tab: Tab): EditorView | null;
     moved(tab: Tab, view: EditorView): void;
 }
 
@@ -89,7 +91,7 @@ export class Tab {
         this.content = content;
         this.listener.contentChanged(this);
         if (former.state === 'whole') former.text.destroy();
-        if (content.state === 'whole') this.typeAhead.replay(content.text.firstView);
+        if (content.state === 'whole') this.typeAhead.replay(this.listener.focusedView(this) ?? content.text.firstView);
         if (content.state !== 'arriving') for (const resolve of this.waiting.splice(0)) resolve();
     }
 

@@ -1,11 +1,7 @@
-import { type Language as Grammar, StreamLanguage, type StreamParser } from '@codemirror/language';
+import { type Language as Grammar, StreamLanguage } from '@codemirror/language';
 import type { Language } from '@text-editor/core/text/languages';
 
 type Dialect = Exclude<Language, 'plain'> | 'tsx';
-
-function withHashComments(parser: StreamParser<unknown>): Grammar {
-    return StreamLanguage.define({ ...parser, languageData: { commentTokens: { line: '#' } } });
-}
 
 // Unpacking a grammar's tables takes time, so each is imported when first needed. All of them are in the bundle.
 // Only the bare grammars are taken: the packages' extras close tags and continue lists, which alters what is typed.
@@ -15,7 +11,10 @@ const BUILDERS: Record<Dialect, () => Promise<Grammar>> = {
     dockerfile: async () =>
         StreamLanguage.define((await import('@codemirror/legacy-modes/mode/dockerfile')).dockerFile),
     html: async () => (await import('@codemirror/lang-html')).html().language,
-    ini: async () => withHashComments((await import('@codemirror/legacy-modes/mode/properties')).properties),
+    ini: async () => {
+        const { properties } = await import('@codemirror/legacy-modes/mode/properties');
+        return StreamLanguage.define({ ...properties, languageData: { commentTokens: { line: '#' } } });
+    },
     java: async () => (await import('@codemirror/lang-java')).javaLanguage,
     javascript: async () => (await import('@codemirror/lang-javascript')).jsxLanguage,
     json: async () => (await import('@codemirror/lang-json')).jsonLanguage,
@@ -23,7 +22,7 @@ const BUILDERS: Record<Dialect, () => Promise<Grammar>> = {
         const { markdown, markdownLanguage } = await import('@codemirror/lang-markdown');
         return markdown({ base: markdownLanguage }).language;
     },
-    nginx: async () => withHashComments((await import('@codemirror/legacy-modes/mode/nginx')).nginx),
+    nginx: async () => StreamLanguage.define((await import('./nginx')).nginx),
     perl: async () => StreamLanguage.define((await import('@codemirror/legacy-modes/mode/perl')).perl),
     php: async () => (await import('@codemirror/lang-php')).php().language,
     python: async () => (await import('@codemirror/lang-python')).pythonLanguage,
