@@ -1,0 +1,31 @@
+import { createDocuments } from './documents/createDocuments';
+import type { Platform } from './platform';
+import type { Emit, Services } from './services';
+import { createSettings } from './settings/createSettings';
+import { createFiles } from './sources/createFiles';
+import type { Storage } from './storage/storedRecord';
+
+const MAIN_WINDOW = 'main';
+
+/** Puts the core together on a runtime's platform, with what the last run left behind restored. */
+export async function createServices(platform: Platform, emit: Emit): Promise<Services> {
+    // No screen listens during start-up, so problems wait until one first asks for the workspace.
+    let waiting: string[] | null = [];
+    const report = (message: string): void => {
+        if (waiting) waiting.push(message);
+        else emit({ type: 'problem', message });
+    };
+    const storage: Storage = { store: platform.records, randomId: () => platform.randomId(), report };
+
+    const settings = await createSettings(storage, emit);
+    const { service: files, documentFiles } = createFiles(platform);
+    const documents = await createDocuments(MAIN_WINDOW, { platform, storage, files: documentFiles, settings, emit });
+
+    const state: typeof documents.state = () => {
+        const messages = waiting;
+        waiting = null;
+        messages?.forEach(report);
+        return documents.state();
+    };
+    return { files, settings, documents: { ...documents, state } };
+}

@@ -1,0 +1,138 @@
+import { messageOf } from '../failure';
+import type { BlobStore } from '../platform';
+import { deserialize, serialize, type Storage, StoredRecord } from '../storage/storedRecord';
+import { decodeFile } from '../text/decodeFile';
+import { changesOf, type EditLog, type Replacement } from './editLog';
+import { OpenDocument } from './openDocument';
+import { draftSchema, replacementsSchema, type StoredDraft } from './storedShapes';
+import { TextBuffer } from './textBuffer';
+
+/** The tail is rewritten at every write, so past either limit it becomes a segment, which never is. */
+const MAX_TAIL_CHARACTERS = 16_384;
+const MAX_TAIL_EDITS = 1_000;
+
+export const DRAFT_SUFFIX = '.draft';
+
+/** The parts that are in the store, and what they were written from. */
+interface Parts {
+    bytes: Uint8Array;
+    baseKey: string;
+    log: EditLog;
+    segmentKeys: string[];
+    /** How many of the log's edits the segments hold. */
+    editCount: number;
+}
+
+/**
+ * One document's unsaved state. The file's bytes are written once, then only changes, so a write costs the same in any
+ * file. Parts are never modified, and count only once the record names them: a crash leaves the old draft or the new.
+ */
+export class Draft {
+    private readonly record: StoredRecord<StoredDraft>;
+    private parts: Parts | null = null;
+    /** Every part that may be in the store. */
+    private readonly partKeys = new Set<string>();
+
+    /** `storage` keeps its records in `blobs`. */
+    constructor(
+        private readonly id: string,
+        private readonly blobs: BlobStore,
+        private readonly storage: Storage,
+    ) {
+        this.record = new StoredRecord(storage, id + DRAFT_SUFFIX, draftSchema, 'the unsaved changes to a file');
+    }
+
+    owns(key: string): boolean {
+        return key === this.id + DRAFT_SUFFIX || this.partKeys.has(key);
+    }
+
+    /** Null if the draft cannot be read. It is then set aside. */
+    async restore(): Promise<OpenDocument | null> {
+        const stored = await this.record.load();
+        if (!stored) return null;
+        const bytes = await this.blobs.read(stored.base.key);
+        const segments = await Promise.all(stored.segmentKeys.map((key) => this.storage.store.get(key)));
+        try {
+            return new OpenDocument(stored.tab, this.replay(stored, bytes, segments));
+        } catch (error) {
+            await this.record.setAside(`${messageOf(error)} (${stored.tab.fileRef.name})`);
+            return null;
+        }
+    }
+
+    async write(windowId: string, document: OpenDocument): Promise<void> {
+        // All is read before the first wait, since typing goes on.
+        const { base, log, text, version, unconfirmed, conversion } = document.buffer;
+        const tab = document.stored();
+        const editCount = log.count;
+        const sealed = this.parts?.log === log ? this.parts : { segmentKeys: [], editCount: 0 };
+        let tail = log.replacementsSince(sealed.editCount, text);
+
+        let baseKey = this.parts?.bytes === base.bytes ? this.parts.baseKey : null;
+        if (baseKey === null) await this.blobs.write((baseKey = this.newPartKey()), base.bytes);
+        this.parts = { ...sealed, bytes: base.bytes, baseKey, log };
+
+        const segment = serialize(tail);
+        if (segment.length > MAX_TAIL_CHARACTERS || editCount - sealed.editCount > MAX_TAIL_EDITS) {
+            const key = this.newPartKey();
+            await this.storage.store.set(key, segment);
+            this.parts = { ...this.parts, segmentKeys: [...sealed.segmentKeys, key], editCount };
+            tail = [];
+        }
+
+        const { segmentKeys } = this.parts;
+        const { format, notice } = base;
+        const storedBase = { key: baseKey, length: base.text.length, format, notice };
+        await this.record.save({
+            windowId,
+            tab,
+            version,
+            unconfirmed,
+            conversion,
+            base: storedBase,
+            segmentKeys,
+            tail,
+        });
+        await this.removePartsExcept([baseKey, ...segmentKeys]);
+    }
+
+    /** The draft cannot be written again afterwards. */
+    async remove(): Promise<void> {
+        await this.blobs.remove(this.id + DRAFT_SUFFIX);
+        await this.removePartsExcept([]);
+    }
+
+    private replay(stored: StoredDraft, bytes: Uint8Array | null, segments: (string | null)[]): TextBuffer {
+        const { key: baseKey, length, format, notice } = stored.base;
+        const { encoding, lineEnding } = format;
+        const base =
+            bytes && decodeFile(bytes, { chosen: encoding, defaultEncoding: encoding, defaultLineEnding: lineEnding });
+        if (base?.text.length !== length) throw new Error('the copy of the original is damaged');
+
+        const buffer = new TextBuffer({ ...base, format, notice }, stored.version);
+        const apply = (replacements: Replacement[]): void => buffer.apply(changesOf(replacements, buffer.text.length));
+        for (const segment of segments) apply(deserialize(segment ?? '', replacementsSchema));
+        const { segmentKeys } = stored;
+        const parts = { bytes: base.bytes, baseKey, log: buffer.log, segmentKeys, editCount: buffer.log.count };
+        apply(stored.tail);
+        buffer.convert(stored.conversion);
+        buffer.unconfirmed = stored.unconfirmed;
+
+        this.parts = parts;
+        for (const key of [baseKey, ...segmentKeys]) this.partKeys.add(key);
+        return buffer;
+    }
+
+    private newPartKey(): string {
+        const key = `${this.id}.${this.storage.randomId()}.part`;
+        this.partKeys.add(key);
+        return key;
+    }
+
+    private async removePartsExcept(keep: string[]): Promise<void> {
+        for (const key of [...this.partKeys].filter((partKey) => !keep.includes(partKey))) {
+            await this.blobs.remove(key);
+            this.partKeys.delete(key);
+        }
+    }
+}

@@ -1,0 +1,131 @@
+import { ChangeSet } from '@codemirror/state';
+import { Failure } from '../failure';
+import type { FileRef } from '../sources/fileRef';
+import { TaskQueue } from '../storage/taskQueue';
+import { type Language, languageOf } from '../text/languages';
+import type { DocumentInfo, Edit, TextHead, ViewPosition } from './documentService';
+import type { StoredTab } from './storedShapes';
+import type { TextBuffer } from './textBuffer';
+
+const MAX_HIGHLIGHTED_BYTES = 5 * 1024 * 1024;
+/** Enough of the first line for a shebang or an XML declaration. */
+const FIRST_LINE_SAMPLE = 256;
+
+/** One tab: its file, how it is shown and, once loaded, its content. */
+export class OpenDocument {
+    /** Loads and saves, which must not overlap. */
+    readonly fileTasks = new TaskQueue();
+
+    private generation = 1;
+    private revision = 0;
+
+    /** A tab restored without a draft has no buffer until it is first used. */
+    constructor(
+        private tab: StoredTab,
+        private content: TextBuffer | null = null,
+    ) {
+        this.detectLanguage();
+    }
+
+    static of(id: string, fileRef: FileRef, buffer: TextBuffer): OpenDocument {
+        const position = { cursor: { line: 1, col: 1 }, scrollAnchor: 0 };
+        const { format } = buffer;
+        return new OpenDocument(
+            { id, fileRef, format, language: 'plain', languageChosen: false, isNew: false, position },
+            buffer,
+        );
+    }
+
+    get id(): string {
+        return this.tab.id;
+    }
+
+    get fileRef(): FileRef {
+        return this.tab.fileRef;
+    }
+
+    get loaded(): boolean {
+        return this.content !== null;
+    }
+
+    get dirty(): boolean {
+        return this.content?.dirty ?? false;
+    }
+
+    get buffer(): TextBuffer {
+        if (!this.content) throw new Failure('other', `${this.fileRef.name} has not been read yet.`);
+        return this.content;
+    }
+
+    stored(): StoredTab {
+        const { tab, content } = this;
+        return content ? { ...tab, format: content.base.format, isNew: content.version === null } : tab;
+    }
+
+    info(): DocumentInfo {
+        const { id, fileRef, language, format } = this.tab;
+        return {
+            ...(this.content?.format ?? format),
+            id,
+            fileRef,
+            language,
+            highlight: fileRef.size <= MAX_HIGHLIGHTED_BYTES,
+            dirty: this.dirty,
+            notice: this.content?.base.notice ?? null,
+            generation: this.generation,
+        };
+    }
+
+    head(): TextHead {
+        const { text } = this.buffer;
+        const { cursor, scrollAnchor } = this.tab.position;
+        // The file may have shrunk since the position was noted.
+        const line = text.line(Math.min(cursor.line, text.lines));
+        const position = {
+            cursor: { line: line.number, col: Math.min(cursor.col, line.length + 1) },
+            scrollAnchor: Math.min(scrollAnchor, text.length),
+        };
+        return { generation: this.generation, revision: this.revision, length: text.length, position };
+    }
+
+    slice(from: number, to: number): string {
+        const { text } = this.buffer;
+        const splitsPair = /[\ud800-\udbff]/.test(text.sliceString(to - 1, to));
+        return text.sliceString(from, splitsPair ? to + 1 : to);
+    }
+
+    edit({ generation, revision, changes }: Edit): void {
+        if (generation !== this.generation || revision !== this.revision + 1) {
+            throw new Failure('invalid-input', `An edit to ${this.fileRef.name} arrived out of order.`);
+        }
+        this.buffer.apply(ChangeSet.fromJSON(changes));
+        this.revision = revision;
+    }
+
+    /** Takes content that was read from the file. */
+    fill(fileRef: FileRef, buffer: TextBuffer): void {
+        if (this.content) this.generation++;
+        this.revision = 0;
+        this.content = buffer;
+        this.setFile(fileRef);
+    }
+
+    setFile(fileRef: FileRef): void {
+        this.tab = { ...this.tab, fileRef };
+        this.detectLanguage();
+    }
+
+    setLanguage(language: Language): void {
+        this.tab = { ...this.tab, language, languageChosen: true };
+    }
+
+    setPosition(position: ViewPosition): void {
+        this.tab = { ...this.tab, position };
+    }
+
+    private detectLanguage(): void {
+        if (this.tab.languageChosen || !this.content) return;
+        const firstLine = this.content.text.line(1).text.slice(0, FIRST_LINE_SAMPLE);
+        this.tab = { ...this.tab, language: languageOf(this.fileRef.path, firstLine) };
+    }
+}

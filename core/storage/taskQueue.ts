@@ -1,0 +1,10 @@
+/** Runs tasks one at a time, in order. A task that fails does not stop the next. */
+export class TaskQueue {
+    private last: Promise<unknown> = Promise.resolve();
+
+    run<T>(task: () => Promise<T>): Promise<T> {
+        const result = this.last.then(task);
+        this.last = result.catch(() => undefined);
+        return result;
+    }
+}
