@@ -1,12 +1,12 @@
 import { type FileLocation, type FileRef, locationId } from '../sources/fileRef';
-import { nameOf } from '../sources/paths';
+import { baseName } from '../sources/paths';
 
 export function fileRefAt(
     { source, connectionId, path }: FileLocation,
     { size, modifiedAt }: Pick<FileRef, 'size' | 'modifiedAt'>,
 ): FileRef {
     const location = { source, ...(connectionId !== undefined && { connectionId }), path };
-    return { ...location, id: locationId(location), name: nameOf(path), size, modifiedAt };
+    return { ...location, id: locationId(location), name: baseName(path), size, modifiedAt };
 }
 
 /** A file's id once it, or a folder above it, has moved. Null if the move did not touch it. */

@@ -1,7 +1,7 @@
 import { ChangeSet } from '@codemirror/state';
 import { Failure } from '../failure';
 import type { FileRef } from '../sources/fileRef';
-import { TaskQueue } from '../storage/taskQueue';
+import { createQueue } from '../sources/queue';
 import { type Language, languageOf } from '../text/languages';
 import type { DocumentInfo, Edit, TextHead, ViewPosition } from './documentService';
 import type { StoredTab } from './storedShapes';
@@ -14,7 +14,7 @@ const FIRST_LINE_SAMPLE = 256;
 /** One tab: its file, how it is shown and, once loaded, its content. */
 export class OpenDocument {
     /** Loads and saves, which must not overlap. */
-    readonly fileTasks = new TaskQueue();
+    readonly fileTasks = createQueue();
 
     private generation = 1;
     private revision = 0;

@@ -1,7 +1,7 @@
 import { Failure, messageOf } from '../failure';
 import type { BlobStore } from '../platform';
 import { type Storage, StoredRecord } from '../storage/storedRecord';
-import { TaskQueue } from '../storage/taskQueue';
+import { createQueue } from '../sources/queue';
 import { Drafts } from './drafts';
 import type { FileHistory } from './fileHistory';
 import { type StoredWorkspace, workspaceSchema } from './storedShapes';
@@ -12,7 +12,7 @@ const WRITE_DELAY_MS = 300;
 
 /** Keeps a window's tabs and unsaved edits in storage, and brings them back. */
 export class Recovery {
-    private readonly writes = new TaskQueue();
+    private readonly writes = createQueue();
     private timer: unknown = null;
     private failing = false;
 

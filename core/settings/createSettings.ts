@@ -1,12 +1,12 @@
 import { Failure, messageOf } from '../failure';
 import type { Emit } from '../services';
 import { type Storage, StoredRecord } from '../storage/storedRecord';
-import { TaskQueue } from '../storage/taskQueue';
+import { createQueue } from '../sources/queue';
 import { DEFAULT_SETTINGS, type SettingsService, settingsSchema } from './settings';
 
 export async function createSettings(storage: Storage, emit: Emit): Promise<SettingsService> {
     const record = new StoredRecord(storage, 'settings', settingsSchema, 'your settings');
-    const writes = new TaskQueue();
+    const writes = createQueue();
     let settings = (await record.load()) ?? DEFAULT_SETTINGS;
 
     return {
