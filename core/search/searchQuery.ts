@@ -5,3 +5,8 @@ export interface SearchQuery {
     wholeWord: boolean;
     replacement?: string;
 }
+
+/** Whether two queries find the same matches. */
+export function isSameSearch(a: SearchQuery | null, b: SearchQuery | null): boolean {
+    return (['pattern', 'regex', 'caseSensitive', 'wholeWord'] as const).every((key) => a?.[key] === b?.[key]);
+}

@@ -1,0 +1,112 @@
+import { compileQuery } from './compileQuery';
+import { MatchList } from './matchList';
+import type { Pattern, PcreCompiler, Span } from './pattern';
+import { createExpander } from './replacement';
+import { isSameSearch, type SearchQuery } from './searchQuery';
+import { editFor, type EditList, editsForAll, type TextEdit } from './textEdits';
+
+/** `nearest` stays on a match that starts at the selection, where `next` moves on. */
+export type SearchAction = 'nearest' | 'next' | 'previous' | 'replace' | 'replace-all';
+
+export interface SearchRequest {
+    query: SearchQuery;
+    selection: Span;
+    visible: readonly Span[];
+    action: SearchAction | null;
+}
+
+export type ActionOutcome =
+    | { kind: 'select'; match: Span | null }
+    /** `end` is where the replacement ends in the new text. */
+    | { kind: 'replace'; edit: TextEdit; end: number }
+    | { kind: 'replace-all'; edits: EditList };
+
+/** The matches found so far. `current` is the index of the selected one. */
+export interface SearchProgress {
+    kind: 'progress';
+    complete: boolean;
+    count: number;
+    current: number | null;
+    /** Null until the search reaches the visible text. */
+    visible: Span[] | null;
+}
+
+export type SearchAnswer = ActionOutcome | SearchProgress;
+
+const SLICE_MILLISECONDS = 25;
+
+/** Searches its own copy of a document, a slice of time per request. Repeat a request until it is fully answered. */
+export class DocumentSearch {
+    private text = '';
+    private compiled: { query: SearchQuery; pattern: Pattern } | null = null;
+    private matches: MatchList | null = null;
+
+    constructor(private readonly compilePcre: PcreCompiler) {}
+
+    edit({ from, to, insert }: TextEdit): void {
+        this.text = this.text.slice(0, from) + insert + this.text.slice(to);
+        this.matches = null;
+    }
+
+    answer({ query, selection, visible, action }: SearchRequest): SearchAnswer {
+        const pattern = this.patternFor(query);
+        if (action === 'replace-all') {
+            return { kind: action, edits: editsForAll(pattern, this.text, createExpander(query, pattern)) };
+        }
+
+        const matches = (this.matches ??= new MatchList(pattern, this.text));
+        const deadline = Date.now() + SLICE_MILLISECONDS;
+        while (!matches.complete && !(action && matches.covers(selection.to) && action !== 'previous')) {
+            matches.findOneMore();
+            if (Date.now() > deadline) break;
+        }
+
+        const current = indexOfSpan(matches, selection);
+        if (action === 'replace' && current !== null) {
+            const match = pattern.next(this.text, matches.at(current - 1))!;
+            const replacement = createExpander(query, pattern)(match);
+            return { kind: action, edit: editFor(match, replacement), end: match.from + replacement.length };
+        }
+        if (action && matches.covers(selection.to)) {
+            const index = indexToSelect(matches, action, selection, current);
+            const match = matches.at(matches.complete ? (index + matches.count) % matches.count : index);
+            if (match || matches.complete) return { kind: 'select', match };
+        }
+        const { complete, count } = matches;
+        return { kind: 'progress', complete, count, current, visible: matchesWithin(matches, visible) };
+    }
+
+    private patternFor(query: SearchQuery): Pattern {
+        if (!this.compiled || !isSameSearch(this.compiled.query, query)) {
+            this.compiled = this.matches = null;
+            this.compiled = { query, pattern: compileQuery(query, this.compilePcre) };
+        }
+        return this.compiled.pattern;
+    }
+}
+
+function indexOfSpan(matches: MatchList, { from, to }: Span): number | null {
+    const index = matches.firstIndex((match) => match.from >= from && match.to >= to);
+    const match = matches.at(index);
+    return match?.from === from && match.to === to ? index : null;
+}
+
+/** May be one past either end of the list. */
+function indexToSelect(matches: MatchList, action: SearchAction, selection: Span, current: number | null): number {
+    const nearest = current ?? matches.firstIndex((match) => match.from >= selection.from);
+    if (action === 'previous') return nearest - 1;
+    return action === 'next' && current !== null ? current + 1 : nearest;
+}
+
+function matchesWithin(matches: MatchList, ranges: readonly Span[]): Span[] | null {
+    const found: Span[] = [];
+    let index = 0;
+    for (const { from, to } of ranges) {
+        index = Math.max(
+            index,
+            matches.firstIndex((match) => match.to >= from),
+        );
+        for (let match = matches.at(index); match && match.from <= to; match = matches.at(++index)) found.push(match);
+    }
+    return found.length > 0 || matches.covers(ranges.at(-1)?.to ?? 0) ? found : null;
+}

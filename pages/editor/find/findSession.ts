@@ -1,0 +1,159 @@
+import type { ViewUpdate } from '@codemirror/view';
+import type { SearchAction, SearchProgress } from '@text-editor/core/search/documentSearch';
+import { isSameSearch, type SearchQuery } from '@text-editor/core/search/searchQuery';
+import type { WorkerReply } from '../../regex/workerMessages';
+import { ActionQueue, type Press } from './actionQueue';
+import { applyOutcome, byFinder } from './applyOutcome';
+import type { FindStatus } from './findStatus';
+import type { Highlighter } from './highlights';
+import { SearchWorker } from './searchWorker';
+
+/** A search waits for a pause in typing of one millisecond for each this many characters in the text. */
+const CHARACTERS_PER_PAUSE = 100_000;
+
+/** Asks the worker, one request at a time, until the presses are carried out and the highlights and count are right. */
+export class FindSession {
+    private readonly worker = new SearchWorker();
+    private readonly queue = new ActionQueue();
+    private pane: Highlighter | null = null;
+    private query: SearchQuery | null = null;
+    /** Whether the highlights or the count need another answer. */
+    private outdated = false;
+    /** A search that failed is not tried again for a mere scroll or tap. */
+    private failed = false;
+    private replaced: number | undefined;
+    private pause: number | undefined;
+
+    constructor(private readonly report: (status: FindStatus) => void) {}
+
+    attach(pane: Highlighter | null): void {
+        const old = this.pane;
+        if (pane === old) return;
+        if (old) old.onUpdate = null;
+        // A view cannot be changed during its own update, which may be what called this.
+        queueMicrotask(() => old !== this.pane && old?.show([]));
+        this.pane = pane;
+        if (pane) pane.onUpdate = (update) => this.follow(update);
+        this.queue.clear();
+        this.worker.noteChange(null);
+        this.startOver();
+    }
+
+    setQuery(query: SearchQuery | null): void {
+        const isSame = isSameSearch(query, this.query);
+        this.query = query;
+        if (isSame) return this.failed ? this.refresh() : undefined;
+        this.queue.dropMoves();
+        this.startOver();
+        this.press('nearest');
+    }
+
+    press(action: SearchAction): void {
+        if (!this.pane || !this.query?.pattern) return;
+        this.queue.add({ action, query: this.query });
+        this.replaced = undefined;
+        this.refresh();
+    }
+
+    settled(): Promise<void> {
+        return this.queue.settled();
+    }
+
+    private startOver(): void {
+        if (!this.queue.first) this.worker.abandon();
+        this.replaced = undefined;
+        this.report({ state: this.pane && this.query?.pattern ? 'searching' : 'idle' });
+        this.refresh();
+    }
+
+    private follow(update: ViewUpdate): void {
+        if (update.docChanged) this.worker.noteChange(update.changes);
+        const isOwn = update.transactions.some((transaction) => transaction.annotation(byFinder));
+        if (!isOwn && (update.docChanged || update.selectionSet)) this.queue.dropMoves();
+        if (!this.query?.pattern) return;
+
+        if (update.docChanged && !isOwn) {
+            this.replaced = undefined;
+            this.refresh(Math.floor(update.state.doc.length / CHARACTERS_PER_PAUSE));
+        } else if (!this.failed && (update.selectionSet || update.viewportChanged)) {
+            this.outdated = true;
+            this.stepSoon();
+        }
+    }
+
+    private refresh(delay = 0): void {
+        this.outdated = true;
+        this.failed = false;
+        clearTimeout(this.pause);
+        this.pause = delay > 0 ? setTimeout(() => this.refresh(), delay) : undefined;
+        this.stepSoon();
+    }
+
+    private stepSoon(): void {
+        queueMicrotask(() => void this.step());
+    }
+
+    private async step(): Promise<void> {
+        const { pane, worker } = this;
+        const press = this.queue.first;
+        const query = press?.query ?? this.query;
+        if (!pane?.isShowing || !query?.pattern) return this.rest();
+        if (worker.busy || (!press && (!this.outdated || this.pause !== undefined))) return;
+
+        if (!press) this.outdated = false;
+        const { doc, selection } = pane.view.state;
+        const reply = await worker.ask(doc, {
+            query,
+            selection: { from: selection.main.from, to: selection.main.to },
+            visible: pane.view.visibleRanges,
+            action: press?.action ?? null,
+        });
+        const isWanted = press ? press === this.queue.first : isSameSearch(query, this.query);
+        // Offsets mean nothing in another text, so such an answer is asked for again.
+        const isFresh = pane.view.state.doc === doc || reply?.kind === 'failed';
+        try {
+            if (reply && isWanted && isFresh && pane === this.pane && pane.isShowing) this.accept(reply, pane, press);
+            else this.outdated = true;
+        } finally {
+            this.stepSoon();
+        }
+    }
+
+    private rest(): void {
+        this.queue.clear();
+        this.pane?.show([]);
+        // An open panel keeps a worker ready for its first letter.
+        if (this.query) this.worker.start();
+        else this.worker.stop();
+    }
+
+    private accept(reply: WorkerReply, pane: Highlighter, press: Press | undefined): void {
+        if (reply.kind === 'progress' || reply.kind === 'failed') {
+            const isOnShow = !press || isSameSearch(press.query, this.query);
+            if (reply.kind === 'failed') this.queue.clear();
+            if (!isOnShow) return;
+            return reply.kind === 'failed' ? this.showFailure(reply.message, pane) : this.showProgress(reply, pane);
+        }
+        this.queue.finish(press && reply.kind === 'replace' ? { action: 'next', query: press.query } : undefined);
+        if (reply.kind === 'replace-all') this.replaced = reply.edits.inserts.length;
+        this.outdated = true;
+        applyOutcome(pane.view, reply);
+    }
+
+    private showFailure(message: string, pane: Highlighter): void {
+        this.failed = true;
+        this.outdated = false;
+        pane.show([]);
+        this.report({ state: 'failed', message });
+    }
+
+    private showProgress({ complete, count, current, visible }: SearchProgress, pane: Highlighter): void {
+        if (!complete) this.outdated = true;
+        pane.show(visible ?? []);
+        this.report(
+            complete
+                ? { state: 'found', count, current: current === null ? null : current + 1, replaced: this.replaced }
+                : { state: 'searching' },
+        );
+    }
+}
