@@ -11,11 +11,10 @@ import { SearchWorker } from './searchWorker';
 /** A search waits for a pause in typing of one millisecond for each this many characters in the text. */
 const CHARACTERS_PER_PAUSE = 100_000;
 
-/** Asks the worker, one request at a time, until the presses are carried out and the highlights and count are right. */
+/** The search in one view. Asks the worker until every press is carried out and the highlights and count are right. */
 export class FindSession {
     private readonly worker = new SearchWorker();
     private readonly queue = new ActionQueue();
-    private pane: Highlighter | null = null;
     private query: SearchQuery | null = null;
     /** Whether the highlights or the count need another answer. */
     private outdated = false;
@@ -24,19 +23,21 @@ export class FindSession {
     private replaced: number | undefined;
     private pause: number | undefined;
 
-    constructor(private readonly report: (status: FindStatus) => void) {}
+    private readonly listener = (update: ViewUpdate): void => this.follow(update);
 
-    attach(pane: Highlighter | null): void {
-        const old = this.pane;
-        if (pane === old) return;
-        if (old) old.onUpdate = null;
-        // A view cannot be changed during its own update, which may be what called this.
-        queueMicrotask(() => old !== this.pane && old?.show([]));
-        this.pane = pane;
-        if (pane) pane.onUpdate = (update) => this.follow(update);
-        this.queue.clear();
-        this.worker.noteChange(null);
-        this.startOver();
+    constructor(
+        readonly pane: Highlighter,
+        private report: (status: FindStatus) => void,
+    ) {
+        pane.listeners.add(this.listener);
+    }
+
+    /** Falls silent at once, but still carries out a replace that was pressed. */
+    async end(): Promise<void> {
+        this.report = () => {};
+        this.setQuery(null);
+        await this.settled();
+        this.pane.listeners.delete(this.listener);
     }
 
     setQuery(query: SearchQuery | null): void {
@@ -44,12 +45,14 @@ export class FindSession {
         this.query = query;
         if (isSame) return this.failed ? this.refresh() : undefined;
         this.queue.dropMoves();
-        this.startOver();
-        this.press('nearest');
+        if (!this.queue.first) this.worker.abandon();
+        this.replaced = undefined;
+        this.report({ state: query?.pattern ? 'searching' : 'idle' });
+        this.refresh();
     }
 
     press(action: SearchAction): void {
-        if (!this.pane || !this.query?.pattern) return;
+        if (!this.query?.pattern) return;
         this.queue.add({ action, query: this.query });
         this.replaced = undefined;
         this.refresh();
@@ -57,13 +60,6 @@ export class FindSession {
 
     settled(): Promise<void> {
         return this.queue.settled();
-    }
-
-    private startOver(): void {
-        if (!this.queue.first) this.worker.abandon();
-        this.replaced = undefined;
-        this.report({ state: this.pane && this.query?.pattern ? 'searching' : 'idle' });
-        this.refresh();
     }
 
     private follow(update: ViewUpdate): void {
@@ -97,7 +93,7 @@ export class FindSession {
         const { pane, worker } = this;
         const press = this.queue.first;
         const query = press?.query ?? this.query;
-        if (!pane?.isShowing || !query?.pattern) return this.rest();
+        if (!pane.isShowing || !query?.pattern) return this.rest();
         if (worker.busy || (!press && (!this.outdated || this.pause !== undefined))) return;
 
         if (!press) this.outdated = false;
@@ -112,7 +108,7 @@ export class FindSession {
         // Offsets mean nothing in another text, so such an answer is asked for again.
         const isFresh = pane.view.state.doc === doc || reply?.kind === 'failed';
         try {
-            if (reply && isWanted && isFresh && pane === this.pane && pane.isShowing) this.accept(reply, pane, press);
+            if (reply && isWanted && isFresh && pane.isShowing) this.accept(reply, press);
             else this.outdated = true;
         } finally {
             this.stepSoon();
@@ -121,35 +117,35 @@ export class FindSession {
 
     private rest(): void {
         this.queue.clear();
-        this.pane?.show([]);
+        this.pane.show([]);
         // An open panel keeps a worker ready for its first letter.
-        if (this.query) this.worker.start();
+        if (this.query && this.pane.isShowing) this.worker.start();
         else this.worker.stop();
     }
 
-    private accept(reply: WorkerReply, pane: Highlighter, press: Press | undefined): void {
+    private accept(reply: WorkerReply, press: Press | undefined): void {
         if (reply.kind === 'progress' || reply.kind === 'failed') {
             const isOnShow = !press || isSameSearch(press.query, this.query);
             if (reply.kind === 'failed') this.queue.clear();
             if (!isOnShow) return;
-            return reply.kind === 'failed' ? this.showFailure(reply.message, pane) : this.showProgress(reply, pane);
+            return reply.kind === 'failed' ? this.showFailure(reply.message) : this.showProgress(reply);
         }
         this.queue.finish(press && reply.kind === 'replace' ? { action: 'next', query: press.query } : undefined);
         if (reply.kind === 'replace-all') this.replaced = reply.edits.inserts.length;
         this.outdated = true;
-        applyOutcome(pane.view, reply);
+        applyOutcome(this.pane.view, reply);
     }
 
-    private showFailure(message: string, pane: Highlighter): void {
+    private showFailure(message: string): void {
         this.failed = true;
         this.outdated = false;
-        pane.show([]);
+        this.pane.show([]);
         this.report({ state: 'failed', message });
     }
 
-    private showProgress({ complete, count, current, visible }: SearchProgress, pane: Highlighter): void {
+    private showProgress({ complete, count, current, visible }: SearchProgress): void {
         if (!complete) this.outdated = true;
-        pane.show(visible ?? []);
+        this.pane.show(visible ?? []);
         this.report(
             complete
                 ? { state: 'found', count, current: current === null ? null : current + 1, replaced: this.replaced }

@@ -1,6 +1,6 @@
 import type { Extension } from '@codemirror/state';
 import type { EditorView } from '@codemirror/view';
-import type { SearchQuery } from '@text-editor/core/search/searchQuery';
+import { isSameSearch, type SearchQuery } from '@text-editor/core/search/searchQuery';
 import { FindSession } from './findSession';
 import type { FindStatus } from './findStatus';
 import { Highlighter, highlights } from './highlights';
@@ -18,23 +18,43 @@ export interface Finder {
     settled(): Promise<void>;
 }
 
+const IDLE: FindStatus = { state: 'idle' };
+
 /** Belongs in every editor state. Draws matches with the classes `cm-match` and `cm-match-current`. */
 export const findExtension: Extension = highlights;
 
 export function createFinder(report: (status: FindStatus) => void): Finder {
-    let reported = '';
-    const session = new FindSession((status) => {
+    let query: SearchQuery | null = null;
+    let session: FindSession | null = null;
+    /** Sessions in views that have lost the focus, until their replaces are done. */
+    let ending: Promise<void> = Promise.resolve();
+    let reported = JSON.stringify(IDLE);
+
+    function reportChange(status: FindStatus): void {
         const previous = reported;
         reported = JSON.stringify(status);
         if (reported !== previous) report(status);
-    });
+    }
+
     return {
-        attach: (view) => session.attach(view && Highlighter.of(view)),
-        setQuery: (query) => session.setQuery(query),
-        next: () => session.press('next'),
-        previous: () => session.press('previous'),
-        replace: () => session.press('replace'),
-        replaceAll: () => session.press('replace-all'),
-        settled: () => session.settled(),
+        attach(view) {
+            const pane = view && Highlighter.of(view);
+            if (pane === session?.pane) return;
+            ending = Promise.all([ending, session?.end()]).then(() => {});
+            session = pane && new FindSession(pane, reportChange);
+            if (session) session.setQuery(query);
+            else reportChange(IDLE);
+        },
+        setQuery(next) {
+            const isNew = !isSameSearch(next, query);
+            query = next;
+            session?.setQuery(next);
+            if (isNew) session?.press('nearest');
+        },
+        next: () => session?.press('next'),
+        previous: () => session?.press('previous'),
+        replace: () => session?.press('replace'),
+        replaceAll: () => session?.press('replace-all'),
+        settled: async () => void (await Promise.all([ending, session?.settled()])),
     };
 }

@@ -27,7 +27,7 @@ const current = styleOf('cm-match cm-match-current');
 /** Draws the visible matches. It lasts as long as one document stays in one view. */
 export class Highlighter {
     marks = Decoration.none;
-    onUpdate: ((update: ViewUpdate) => void) | null = null;
+    readonly listeners = new Set<(update: ViewUpdate) => void>();
     private alive = true;
 
     constructor(readonly view: EditorView) {}
@@ -53,7 +53,7 @@ export class Highlighter {
         // Marks ride along with typing until the next answer. Larger changes leave few of them right.
         const isTyping = update.changes.desc.toJSON().length < 100;
         this.marks = shown?.value ?? (isTyping ? this.marks.map(update.changes) : Decoration.none);
-        this.onUpdate?.(update);
+        for (const listener of this.listeners) listener(update);
     }
 
     destroy(): void {

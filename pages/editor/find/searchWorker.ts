@@ -27,13 +27,11 @@ export class SearchWorker {
         return this.pending !== null;
     }
 
-    /** Notes a change to the document. Null stands for another document altogether. */
-    noteChange(changes: ChangeDesc | null): void {
+    noteChange(changes: ChangeDesc): void {
         const { copy } = this;
+        const { length } = changes;
         copy.stale = true;
-        if (!changes) copy.head = copy.tail = 0;
-        const length = changes?.length ?? 0;
-        changes?.iterChangedRanges((from, to) => {
+        changes.iterChangedRanges((from, to) => {
             copy.head = Math.min(copy.head, from);
             copy.tail = Math.min(copy.tail, length - to);
         });
