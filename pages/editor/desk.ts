@@ -6,6 +6,7 @@ import type { Layout, Send, TabInfo } from './messages';
 import { PaneView } from './paneView';
 import { Reporter } from './reporter';
 import { Tab } from './tab';
+import { warmUp } from './warmUp';
 
 const PANES = ['left', 'right'] as const;
 
@@ -38,8 +39,9 @@ export class Desk {
     }
 
     restyle(appearance: Appearance): void {
-        this.appearance = appearance;
         paintPage(appearance);
+        if (!this.appearance) warmUp(appearance);
+        this.appearance = appearance;
         for (const tab of this.tabs.values()) tab.restyle(appearance);
     }
 

@@ -24,8 +24,10 @@ const setup = new Compartment();
 export class SharedText {
     readonly history: UndoHistory;
     private readonly views: EditorView[] = [];
-    /** Views that no pane holds, last used last, each with the way back to its scroll position. */
-    private readonly idle = new Map<EditorView, StateEffect<unknown> | undefined>();
+    /** Views that no pane holds, last used last. */
+    private readonly idle: EditorView[] = [];
+    /** The way back to each view's scroll position. It is noted on scrolling, as a hidden view cannot be measured. */
+    private readonly scrolls = new Map<EditorView, StateEffect<unknown> | undefined>();
 
     constructor(
         doc: Text,
@@ -36,7 +38,7 @@ export class SharedText {
         this.history = new UndoHistory(doc);
         const top = Math.min(scrollAnchor, doc.length);
         const scroll = top > 0 ? EditorView.scrollIntoView(top, { y: 'start', yMargin: 0 }) : undefined;
-        this.idle.set(this.addView(doc, offsetOf(doc, cursor)), scroll);
+        this.idle.push(this.addView(doc, offsetOf(doc, cursor), scroll));
     }
 
     get firstView(): EditorView {
@@ -46,18 +48,14 @@ export class SharedText {
     /** Puts a view into `parent`, where it stays until released. */
     mount(parent: HTMLElement): EditorView {
         const { doc, selection } = this.firstView.state;
-        const [view, scroll] = [...this.idle].at(-1) ?? [
-            this.addView(doc, selection.main.head),
-            this.firstView.scrollSnapshot(),
-        ];
-        this.idle.delete(view);
+        const view = this.idle.pop() ?? this.addView(doc, selection.main.head, this.scrolls.get(this.firstView));
         parent.append(view.dom);
-        view.dispatch({ effects: scroll });
+        view.dispatch({ effects: this.scrolls.get(view) });
         return view;
     }
 
     release(view: EditorView): void {
-        this.idle.set(view, view.scrollSnapshot());
+        this.idle.push(view);
         view.dom.remove();
     }
 
@@ -70,7 +68,7 @@ export class SharedText {
         for (const view of this.views) view.destroy();
     }
 
-    private addView(doc: Text, anchor: number): EditorView {
+    private addView(doc: Text, anchor: number, scroll?: StateEffect<unknown>): EditorView {
         const view = new EditorView({
             state: EditorState.create({
                 doc,
@@ -80,11 +78,16 @@ export class SharedText {
             dispatchTransactions: (transactions) => this.apply(view, transactions),
         });
         this.views.push(view);
+        this.scrolls.set(view, scroll);
         return view;
     }
 
     private readonly events = EditorView.domEventHandlers({
-        scroll: (_event, view) => this.listener.moved(view),
+        scroll: (_event, view) => {
+            if (view.dom.clientHeight === 0) return;
+            this.scrolls.set(view, view.scrollSnapshot());
+            this.listener.moved(view);
+        },
         // The system's own undo: its menu, a shake, or a swipe with three fingers.
         beforeinput: ({ inputType }, view) => {
             if (!inputType.startsWith('history')) return false;
@@ -100,7 +103,7 @@ export class SharedText {
             this.listener.edited(changes);
             if (transaction.annotation(Transaction.addToHistory) !== false) this.history.record(transaction);
             for (const view of this.views) if (view !== origin) view.update([view.state.update({ changes })]);
-            for (const [view, scroll] of this.idle) this.idle.set(view, scroll?.map(changes));
+            for (const [view, scroll] of this.scrolls) this.scrolls.set(view, scroll?.map(changes));
         }
         if (transactions.some(({ docChanged, selection }) => docChanged || selection)) this.listener.moved(origin);
     }

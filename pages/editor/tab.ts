@@ -5,9 +5,8 @@ import type { Appearance } from '../shared/appearance';
 import { loadGrammar } from '../shared/grammars';
 import type { Reading, Send, TabInfo } from './messages';
 import { SharedText } from './sharedText';
-import { detectIndent } from './typing/indentation';
 import { TypeAhead } from './typing/typeAhead';
-import { viewExtensions, type ViewSetup } from './viewSetup';
+import { examine, viewExtensions, type ViewSetup } from './viewSetup';
 
 export type Content =
     /** `doc` is the start of the text. `head` comes with the first slice. */
@@ -37,7 +36,7 @@ export class Tab {
         private readonly listener: TabListener,
     ) {
         this.reading = { id: info.id, pass: 0 };
-        this.setup = { info, appearance, grammar: null, indent: null };
+        this.setup = { info, appearance, grammar: null, indent: null, hasLongLine: false };
     }
 
     get info(): TabInfo {
@@ -50,7 +49,9 @@ export class Tab {
 
     describe(info: TabInfo): void {
         if (JSON.stringify(info) === JSON.stringify(this.info)) return;
-        this.configure({ info });
+        // Save as may have made it a Makefile.
+        const text = this.content.state === 'whole' ? this.content.text : null;
+        this.configure({ info, ...(text && examine(text.firstView.state.doc, info)) });
         void this.loadGrammar();
     }
 
@@ -70,6 +71,7 @@ export class Tab {
         // Asked for first, so that the app fetches the next slice while this one is split.
         if (!complete) this.listener.send({ type: 'more', reading: this.reading });
         const doc = this.content.doc.append(Text.of(slice.split('\n')));
+        if (complete || this.content.head === null) this.configure(examine(doc, this.info));
         this.become(complete ? { state: 'whole', text: this.share(doc, head) } : { state: 'arriving', doc, head });
     }
 
@@ -97,7 +99,6 @@ export class Tab {
 
     private share(doc: Text, { generation, revision, position }: TextHead): SharedText {
         const { reading, listener } = this;
-        this.setup.indent = detectIndent(doc, this.info);
         return new SharedText(doc, position, this.extensions, {
             edited: (changes) =>
                 listener.send({
@@ -117,9 +118,6 @@ export class Tab {
 
     private configure(changes: Partial<ViewSetup>): void {
         this.setup = { ...this.setup, ...changes };
-        if (this.content.state !== 'whole') return;
-        const { text } = this.content;
-        this.setup.indent = detectIndent(text.firstView.state.doc, this.info);
-        text.configure(this.extensions);
+        if (this.content.state === 'whole') this.content.text.configure(this.extensions);
     }
 }

@@ -1,13 +1,13 @@
 import { standardKeymap } from '@codemirror/commands';
 import { bracketMatching, indentUnit, type Language as Grammar } from '@codemirror/language';
-import { EditorState, type Extension, Prec } from '@codemirror/state';
+import { EditorState, type Extension, Prec, type Text } from '@codemirror/state';
 import { EditorView, highlightActiveLine, highlightActiveLineGutter, keymap } from '@codemirror/view';
 import { type Appearance, color } from '../shared/appearance';
 import { codeTheme } from '../shared/codeTheme';
 import { findExtension } from './find/finder';
 import type { TabInfo } from './messages';
 import { bracketClosing } from './typing/brackets';
-import { blockOpener, blockOpenerOf, breakLine } from './typing/indentation';
+import { blockOpener, blockOpenerOf, breakLine, detectIndent } from './typing/indentation';
 import { lineBreakNormalizing } from './typing/input';
 
 export interface ViewSetup {
@@ -16,6 +16,17 @@ export interface ViewSetup {
     grammar: Grammar | null;
     /** The file's own, if it shows one. */
     indent: string | null;
+    hasLongLine: boolean;
+}
+
+/** Minified code: parsing and colouring a line past this length makes each keystroke several times slower. */
+const LONG_LINE = 100_000;
+
+/** The part of the set-up that the text decides. */
+export function examine(doc: Text, info: TabInfo): Pick<ViewSetup, 'indent' | 'hasLongLine'> {
+    let hasLongLine = false;
+    for (let at = 0; at < doc.length && !hasLongLine; at += LONG_LINE) hasLongLine = doc.lineAt(at).length >= LONG_LINE;
+    return { indent: detectIndent(doc, info), hasLongLine };
 }
 
 const editorTheme = EditorView.theme({
@@ -39,8 +50,10 @@ const editing: Extension = [
     Prec.low(keymap.of([{ key: 'Enter', run: breakLine, shift: breakLine }, ...standardKeymap])),
 ];
 
-function languageSetup({ info: { name, language, highlight }, grammar }: ViewSetup): Extension {
+function languageSetup({ info, grammar, hasLongLine }: ViewSetup): Extension {
     if (!grammar) return [];
+    const { name, language } = info;
+    const highlight = info.highlight && !hasLongLine;
     const commentsAs = (commentTokens: unknown): Extension => EditorState.languageData.of(() => [{ commentTokens }]);
     const isCode = language !== 'markdown';
     return [

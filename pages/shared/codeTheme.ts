@@ -2,6 +2,7 @@ import { syntaxHighlighting } from '@codemirror/language';
 import { EditorState, type Extension } from '@codemirror/state';
 import { EditorView, lineNumbers } from '@codemirror/view';
 import { type Appearance, color } from './appearance';
+import { hangingIndent } from './hangingIndent';
 import { highlightStyle } from './highlightStyle';
 import { invisibles, unprintableMarks } from './marks';
 
@@ -52,7 +53,7 @@ export function codeTheme({ dark, tabWidth, softWrap, showInvisibles }: Appearan
         EditorState.lineSeparator.of('\n'),
         EditorState.tabSize.of(tabWidth),
         EditorView.darkTheme.of(dark),
-        softWrap ? EditorView.lineWrapping : [],
+        softWrap ? [EditorView.lineWrapping, hangingIndent] : [],
         showInvisibles ? invisibles : [],
     ];
 }

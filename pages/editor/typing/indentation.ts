@@ -3,6 +3,7 @@ import { indentUnit } from '@codemirror/language';
 import { countColumn, EditorSelection, Facet, type StateCommand, type Text } from '@codemirror/state';
 import type { Language } from '@text-editor/core/text/languages';
 import type { TabInfo } from '../messages';
+import { inProse } from './prose';
 
 const SAMPLE_LENGTH = 64 * 1024;
 const MAKEFILE = /^(gnu)?makefile(\.|$)|\.(mk|mak)$/i;
@@ -45,7 +46,7 @@ export const breakLine: StateCommand = ({ state, dispatch }) => {
         const line = state.doc.lineAt(from);
         const before = line.text.slice(0, from - line.from);
         const indent = /^[ \t]*/.exec(before)?.[0] ?? '';
-        const opens = state.facet(blockOpener)?.test(before.slice(-1)) ?? false;
+        const opens = state.facet(blockOpener)?.test(before.slice(-1)) && !inProse(state, from);
         const start = `\n${indent}${opens ? state.facet(indentUnit) : ''}`;
         const betweenPair = opens && /\(\)|\[\]|\{\}/.test(before.slice(-1) + state.sliceDoc(to, to + 1));
         return {
