@@ -46,8 +46,7 @@ export function createMemorySource(guard: (access: 'read' | 'write') => void, ig
         for (const item of tree(from)) set({ ...item, path: to + item.path.slice(from.length) });
     }
 
-    function remove(path: string) {
-        guard('write');
+    function forget(path: string) {
         for (const item of tree(path)) items.delete(key(item.path));
     }
 
@@ -87,10 +86,13 @@ export function createMemorySource(guard: (access: 'read' | 'write') => void, ig
         copy: async (from, to) => copy(from, to),
         async rename(from, to) {
             copy(from, to);
-            remove(from);
+            forget(from);
             return true;
         },
-        remove: async (path) => remove(path),
+        async remove(path) {
+            guard('write');
+            forget(path);
+        },
     };
 }
 

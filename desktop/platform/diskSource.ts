@@ -1,11 +1,11 @@
 import { constants } from 'node:fs';
-import { chmod, mkdir, open, rm, stat } from 'node:fs/promises';
+import { chmod, lstat, mkdir, open, rm, stat } from 'node:fs/promises';
 import { isRealFolder } from '@text-editor/core/sources/destination';
 import { assertReadable, fileFailure } from '@text-editor/core/sources/fileFailure';
 import type { FileSource } from '@text-editor/core/sources/fileSource';
 import { joinPath, parentPath } from '@text-editor/core/sources/paths';
 import { isScratch } from '@text-editor/core/sources/scratch';
-import { fill, renameToFreeName, syncFolder, withFile } from './durable';
+import { fill, renameToFreeName, syncPath, withFile } from './durable';
 import { describe, describeAll, factsOf, followLinks } from './inspect';
 import { toRaw } from './rawPaths';
 import { saveWays } from './saveWays';
@@ -44,6 +44,10 @@ async function read(path: string, maxBytes: number): ReturnType<FileSource['read
 async function copy(from: string, to: string): Promise<void> {
     if (await describe(to)) throw fileFailure('exists', to);
     await runTool(['cp', '-a'], [from, to]);
+    // The original, or what the copy replaces, may be removed next.
+    const copied = await lstat(toRaw(to));
+    if (copied.isFile()) await syncPath(to);
+    else if (copied.isDirectory()) await runTool(['sync', '-f'], [to]).catch(() => {});
 }
 
 async function rename(from: string, to: string): Promise<boolean> {
@@ -53,7 +57,7 @@ async function rename(from: string, to: string): Promise<boolean> {
         if (hasCode(error, 'EXDEV')) return false;
         throw error;
     }
-    await syncFolder(parentPath(to));
+    await syncPath(parentPath(to));
     return true;
 }
 

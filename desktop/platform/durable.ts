@@ -19,9 +19,9 @@ export async function fill(file: FileHandle, bytes: Uint8Array): Promise<void> {
     await file.sync();
 }
 
-/** Makes a rename outlast a power cut. The rename has happened either way, and not every folder can be synced. */
-export function syncFolder(folder: string): Promise<void> {
-    return withFile(open(toRaw(folder)), (handle) => handle.sync()).catch(() => {});
+/** Makes a change outlast a power cut. Never rejects: the change has happened, and not everything can be synced. */
+export function syncPath(path: string): Promise<void> {
+    return withFile(open(toRaw(path)), (handle) => handle.sync()).catch(() => {});
 }
 
 /** Synchronous, so that no other work of ours comes between the look and the rename. */

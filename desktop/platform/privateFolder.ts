@@ -2,7 +2,7 @@ import { chmod, mkdir, open, readdir, readFile, rename, rm } from 'node:fs/promi
 import { join } from 'node:path';
 import type { BlobStore } from '@text-editor/core/platform';
 import { createQueue } from '@text-editor/core/sources/queue';
-import { fill, syncFolder, withFile } from './durable';
+import { fill, syncPath, withFile } from './durable';
 import { concerning, unless } from './systemFailure';
 
 /** Ends the name of a file that is still being written. No key has it. */
@@ -28,7 +28,7 @@ export async function openPrivateFolder(folder: string): Promise<BlobStore> {
     }
 
     async function write(path: string, bytes: Uint8Array): Promise<void> {
-        const unfinished = `${path}.${process.pid}${UNFINISHED}`;
+        const unfinished = path + UNFINISHED;
         try {
             await withFile(open(unfinished, 'w', 0o600), (file) => fill(file, bytes));
             await rename(unfinished, path);
@@ -36,7 +36,7 @@ export async function openPrivateFolder(folder: string): Promise<BlobStore> {
             await rm(unfinished, { force: true });
             throw error;
         }
-        await syncFolder(folder);
+        await syncPath(folder);
     }
 
     async function read(path: string): Promise<Uint8Array | null> {

@@ -3,7 +3,7 @@ import { access, open, rename, stat, type FileHandle } from 'node:fs/promises';
 import { fileFailure } from '@text-editor/core/sources/fileFailure';
 import type { FileFacts, SaveWays, SwapRequest } from '@text-editor/core/sources/fileSource';
 import { joinPath, parentPath } from '@text-editor/core/sources/paths';
-import { fill, renameToFreeName, syncFolder, withFile } from './durable';
+import { fill, renameToFreeName, syncPath, withFile } from './durable';
 import { factsOf, followLinks, MISSING } from './inspect';
 import { toRaw } from './rawPaths';
 import { concerning, unless } from './systemFailure';
@@ -33,7 +33,7 @@ async function swap({ path, bytes, temporaryName, expected, check }: SwapRequest
     if (!original) {
         const stats = await withFile(open(toRaw(temporary), 'wx'), (file) => fill(file, bytes).then(() => file.stat()));
         renameToFreeName(temporary, target);
-        await syncFolder(folder);
+        await syncPath(folder);
         return factsOf(stats);
     }
 
@@ -46,7 +46,7 @@ async function swap({ path, bytes, temporaryName, expected, check }: SwapRequest
         const facts = factsOf(await file.stat());
         await check();
         await rename(toRaw(temporary), toRaw(target));
-        await syncFolder(folder);
+        await syncPath(folder);
         return facts;
     };
     return unless(CANNOT_SWAP, withFile(open(toRaw(temporary), 'wx', original.mode & 0o600), replace));

@@ -28,5 +28,6 @@ export function writeNew(uri: string, bytes: Uint8Array): void {
     file.create();
     if (bytes.length > 0) file.write(bytes);
     // iOS does not report a failed `create`, and Android stops short without a word when the disk fills.
-    if (!file.exists || file.size !== bytes.length) throw new Error('it could not be written in full.');
+    if (!file.exists) throw new Error('it could not be created.');
+    if (file.size !== bytes.length) throw new Error('ENOSPC');
 }

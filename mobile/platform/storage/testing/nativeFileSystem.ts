@@ -1,0 +1,153 @@
+// Stands in for the native half of expo-file-system 57, after its Swift and Kotlin sources. The package's own mock
+// never decodes an address, and can neither fill up nor stop half way.
+import { baseName, isWithin, joinPath, parentPath } from '@text-editor/core/sources/paths';
+import { Platform } from 'react-native';
+
+const isIos = Platform.OS === 'ios';
+const CONTAINER = '/app/files';
+
+export const device = {
+    /** Null for a folder. */
+    items: new Map<string, Uint8Array | null>(),
+    capacity: Infinity,
+    /** Changes to the disk until the app dies. After that, nothing more is changed. */
+    stepsLeft: Infinity,
+    reset() {
+        Object.assign(device, { items: new Map([[CONTAINER, null]]), capacity: Infinity, stepsLeft: Infinity });
+    },
+};
+
+const freeBytes = () =>
+    [...device.items.values()].reduce((free, bytes) => free - (bytes?.length ?? 0), device.capacity);
+const tree = (path: string) => [...device.items].filter(([other]) => isWithin(path, other));
+const uriOf = (path: string) => `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+
+function step(change: () => unknown) {
+    if (device.stepsLeft-- <= 0) throw new Error('The app has died.');
+    change();
+}
+
+function pathOf(uri: string) {
+    // java.net.URI rejects these, and both systems would cut the path at `?` or `#`.
+    if (/[^\w\-.~!$&'()*+,;=:@/%]/.test(uri)) throw new Error(`Illegal character in path: ${uri}`);
+    const path = decodeURIComponent(uri.replace(/^file:\/\/|\/$/g, ''));
+    return isIos ? path.normalize('NFD') : path;
+}
+
+function requireParent(path: string) {
+    if (device.items.get(parentPath(path)) !== null) throw new Error('No such file or directory');
+}
+
+function remove(path: string) {
+    for (const [other] of tree(path).reverse()) step(() => device.items.delete(other));
+}
+
+function write(path: string, bytes: Uint8Array) {
+    requireParent(path);
+    step(() => device.items.set(path, new Uint8Array()));
+    const fitting = bytes.slice(0, freeBytes());
+    step(() => device.items.set(path, fitting.slice(0, fitting.length / 2)));
+    step(() => device.items.set(path, fitting));
+    return fitting.length === bytes.length;
+}
+
+abstract class Item {
+    constructor(public uri: string) {}
+    abstract readonly exists: boolean;
+    validatePath() {}
+
+    get path() {
+        return pathOf(this.uri);
+    }
+
+    get size() {
+        return tree(this.path).reduce((sum, [, bytes]) => sum + (bytes?.length ?? 0), 0);
+    }
+
+    info() {
+        return this.exists ? { exists: true, size: this.size, modificationTime: 1.7e12 } : { exists: false };
+    }
+
+    delete() {
+        if (!device.items.has(this.path)) throw new Error('path does not exist');
+        remove(this.path);
+    }
+
+    destination(to: Item, overwrite = false) {
+        const path = to instanceof FileSystemDirectory && to.exists ? joinPath(to.path, baseName(this.path)) : to.path;
+        requireParent(path);
+        if (device.items.has(path) && !overwrite) throw new Error('Destination already exists');
+        remove(path);
+        return path;
+    }
+
+    async copy(to: Item) {
+        const path = this.destination(to);
+        for (const [from, bytes] of tree(this.path)) {
+            const copy = path + from.slice(this.path.length);
+            if (!bytes) step(() => device.items.set(copy, null));
+            else if (!write(copy, bytes)) throw new Error('No space left on device');
+        }
+    }
+
+    moveSync(to: Item, options?: { overwrite?: boolean }) {
+        const path = this.destination(to, options?.overwrite);
+        step(() => {
+            for (const [from, bytes] of tree(this.path)) {
+                device.items.delete(from);
+                device.items.set(path + from.slice(this.path.length), bytes);
+            }
+        });
+        this.uri = uriOf(path);
+    }
+}
+
+class FileSystemFile extends Item {
+    get exists() {
+        return !!device.items.get(this.path);
+    }
+
+    create() {
+        if (device.items.has(this.path)) throw new Error('it already exists');
+        requireParent(this.path);
+        step(() => device.items.set(this.path, new Uint8Array()));
+    }
+
+    write(bytes: Uint8Array) {
+        // Android makes one call to `FileChannel.write` and ignores how much it wrote. iOS speaks the user's language.
+        if (!write(this.path, bytes) && isIos) throw new Error('Das Volume ist voll.');
+    }
+
+    async bytes() {
+        if (!this.exists) throw new Error('No such file');
+        return device.items.get(this.path)!.slice();
+    }
+}
+
+class FileSystemDirectory extends Item {
+    get exists() {
+        return device.items.get(this.path) === null;
+    }
+
+    create(options?: { idempotent?: boolean }) {
+        if (this.exists && options?.idempotent) return;
+        if (device.items.has(this.path)) throw new Error('it already exists');
+        requireParent(this.path);
+        step(() => device.items.set(this.path, null));
+    }
+
+    listAsRecords() {
+        return tree(this.path)
+            .filter(([path]) => parentPath(path) === this.path)
+            .map(([path, bytes]) => ({ isDirectory: !bytes, uri: uriOf(path) + (bytes ? '' : '/') }));
+    }
+}
+
+export const nativeModule = {
+    FileSystemFile,
+    FileSystemDirectory,
+    documentDirectory: `${uriOf(CONTAINER)}/`,
+    get availableDiskSpace() {
+        return freeBytes();
+    },
+};
