@@ -88,7 +88,7 @@ const WARM: Record<Scheme, Palette> = {
 
 const SYNTAX = {
     light: {
-        faint: '#68686E',
+        faint: '#5C5C62',
         activeLine: '#0000000A',
         selection: '#CFE3FF',
         match: '#FFF0A8',
@@ -105,11 +105,11 @@ const SYNTAX = {
         property: '#075E78',
     },
     dark: {
-        faint: '#9A9AA0',
+        faint: '#AAAAB0',
         activeLine: '#FFFFFF12',
-        selection: '#1F3E5F',
+        selection: '#1B3756',
         match: '#463A08',
-        currentMatch: '#5C3B00',
+        currentMatch: '#543600',
         added: '#10301A',
         removed: '#3F1518',
         changed: '#372D0A',
