@@ -15,6 +15,7 @@ export const ICONS = {
     minus: { symbol: 'minus', glyph: 'minus' },
     warning: { symbol: 'exclamationmark.triangle', glyph: 'alert-outline' },
     info: { symbol: 'info.circle', glyph: 'information-outline' },
+    home: { symbol: 'house', glyph: 'home-outline' },
     files: { symbol: 'folder', glyph: 'folder-outline' },
     editor: { symbol: 'square.and.pencil', glyph: 'square-edit-outline' },
     settings: { symbol: 'gearshape', glyph: 'cog-outline' },
