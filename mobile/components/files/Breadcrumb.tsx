@@ -1,0 +1,59 @@
+import type { FileLocation } from '@text-editor/core/sources/fileRef';
+import { Fragment, type ReactNode, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { GUTTER } from '@/constants/theme';
+import { folderName, folderTrail, samePlace } from './folderTrail';
+
+interface Props {
+    folder: FileLocation;
+    home: FileLocation;
+    onVisit: (folder: FileLocation) => void;
+}
+
+export function Breadcrumb({ folder, home, onVisit }: Props): ReactNode {
+    const scroller = useRef<ScrollView>(null);
+    const trail = folderTrail(folder, home);
+    return (
+        <View role="navigation" aria-label="Path" style={styles.bar}>
+            {!trail.some((step) => samePlace(step, home)) && (
+                <Touchable aria-label={folderName(home, home)} onPress={() => onVisit(home)} style={styles.step}>
+                    <Icon name="home" tone="accent" />
+                </Touchable>
+            )}
+            <ScrollView
+                ref={scroller}
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                keyboardShouldPersistTaps="handled"
+                onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+                contentContainerStyle={styles.steps}
+            >
+                {trail.map((step, index) => (
+                    <Fragment key={step.path}>
+                        {index > 0 && <Icon name="forward" size={14} tone="supporting" />}
+                        <Touchable onPress={() => onVisit(step)} style={styles.step}>
+                            <Text
+                                variant="label"
+                                tone={index === trail.length - 1 ? 'text' : 'supporting'}
+                                numberOfLines={1}
+                            >
+                                {folderName(step, home)}
+                            </Text>
+                        </Touchable>
+                    </Fragment>
+                ))}
+            </ScrollView>
+        </View>
+    );
+}
+
+const STEP_PADDING = 6;
+
+const styles = StyleSheet.create({
+    bar: { flexDirection: 'row', paddingHorizontal: GUTTER - STEP_PADDING },
+    steps: { alignItems: 'center' },
+    step: { alignItems: 'center', maxWidth: 220, paddingHorizontal: STEP_PADDING },
+});

@@ -1,0 +1,113 @@
+import type { FileEntry } from '@text-editor/core/sources/fileRef';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Menu } from '@/components/ui/Menu';
+import type { MenuItem } from '@/components/ui/menuItems';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { GUTTER, TOUCH_TARGET } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { FILE_ICON_SIZE, FileIcon } from './FileIcon';
+import { describeEntry } from './fileWords';
+
+interface Props {
+    entry: FileEntry;
+    onPress: () => void;
+    disabled?: boolean;
+    /** Makes the row a checkbox. */
+    selected?: boolean;
+    /** Opens by a long press, and from a button at the end of the row. */
+    menu?: MenuItem[];
+}
+
+export function FileRow({ entry, onPress, disabled, selected, menu }: Props): ReactNode {
+    const { colors } = useTheme();
+    const selectable = selected !== undefined;
+    const description = describeEntry(entry);
+    const row = (
+        <Touchable
+            feedback="fill"
+            role={selectable ? 'checkbox' : 'button'}
+            aria-label={entry.name}
+            aria-checked={selected}
+            accessibilityHint={description}
+            disabled={disabled}
+            onPress={onPress}
+            // Otherwise the press that opened Android's menu would also count as a tap.
+            onLongPress={menu && (() => undefined)}
+            style={[styles.row, menu && styles.besideButton]}
+        >
+            <FileIcon name={entry.name} isFolder={entry.kind === 'folder'} />
+            <View style={styles.words}>
+                <Text numberOfLines={2} ellipsizeMode="middle">
+                    {entry.name}
+                </Text>
+                <Text variant="caption" tone="supporting" numberOfLines={1}>
+                    {description}
+                </Text>
+            </View>
+            {selectable && (
+                <View
+                    style={[
+                        styles.mark,
+                        selected
+                            ? { backgroundColor: colors.accent }
+                            : [styles.ring, { borderColor: colors.supporting }],
+                    ]}
+                >
+                    {selected && <Icon name="check" size={16} tone="onAccent" />}
+                </View>
+            )}
+            <View style={[styles.divider, { backgroundColor: colors.divider }]} />
+        </Touchable>
+    );
+    if (!menu) return row;
+
+    const label = `Actions for ${entry.name}`;
+    return (
+        <View>
+            <Menu trigger="longPress" label={label} items={menu}>
+                {row}
+            </Menu>
+            <View style={styles.button}>
+                <Menu label={label} items={menu} style={styles.centered}>
+                    <Icon name="more" tone="supporting" />
+                </Menu>
+            </View>
+        </View>
+    );
+}
+
+const GAP = 12;
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: GAP,
+        minHeight: 60,
+        paddingHorizontal: GUTTER,
+        paddingVertical: 8,
+    },
+    besideButton: { paddingRight: GAP + TOUCH_TARGET },
+    words: { flex: 1 },
+    mark: {
+        width: 24,
+        height: 24,
+        marginHorizontal: 7,
+        borderRadius: 12,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    ring: { borderWidth: 1.5 },
+    divider: {
+        position: 'absolute',
+        left: GUTTER + FILE_ICON_SIZE + GAP,
+        right: GUTTER,
+        bottom: 0,
+        height: StyleSheet.hairlineWidth,
+    },
+    button: { position: 'absolute', top: 0, bottom: 0, right: GUTTER - 3, justifyContent: 'center' },
+    centered: { alignItems: 'center' },
+});

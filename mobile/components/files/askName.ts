@@ -1,0 +1,29 @@
+import type { FileEntry, FileLocation } from '@text-editor/core/sources/fileRef';
+import type { FileService } from '@text-editor/core/sources/fileService';
+import { nameProblem } from '@text-editor/core/sources/paths';
+import { askText } from '@/components/ui/overlays';
+import type { TextQuestion } from '@/components/ui/TextDialog';
+
+/** Asks for a name and gives it to `use`. A refusal shows beside the field, so that the name can be mended. */
+export async function askName(
+    question: Omit<TextQuestion, 'label' | 'validate'>,
+    use: (name: string) => Promise<FileEntry>,
+): Promise<FileEntry | null> {
+    let entry: FileEntry | null = null;
+    await askText({
+        ...question,
+        label: 'Name',
+        async validate(typed) {
+            // Phone keyboards add a space after a suggestion.
+            const name = typed === question.initial ? typed : typed.trim();
+            const problem = nameProblem(name);
+            if (!problem) entry = await use(name);
+            return problem;
+        },
+    });
+    return entry;
+}
+
+export function askNewFolder(files: FileService, parent: FileLocation): Promise<FileEntry | null> {
+    return askName({ title: 'New folder', confirm: 'Create' }, (name) => files.createFolder(parent, name));
+}

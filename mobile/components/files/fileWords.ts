@@ -1,0 +1,37 @@
+import type { FileEntry } from '@text-editor/core/sources/fileRef';
+
+const UNITS = ['KB', 'MB', 'GB', 'TB'];
+const TIME = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+const DAY = new Intl.DateTimeFormat(undefined, { year: 'numeric', month: 'short', day: 'numeric' });
+
+export function counted(count: number, noun: string): string {
+    return `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** One entry by its name, and several by their number. */
+export function named(entries: { name: string }[]): string {
+    const [first] = entries;
+    return first && entries.length === 1 ? `“${first.name}”` : counted(entries.length, 'item');
+}
+
+/** In units of 1,024, as the app's limits are. */
+export function formatSize(bytes: number): string {
+    if (bytes < 1000) return counted(bytes, 'byte');
+    let [size, unit] = [bytes / 1024, 0];
+    for (; size >= 999.5 && unit < UNITS.length - 1; unit++) size /= 1024;
+    return `${Number(size.toFixed(size < 10 ? 1 : 0))} ${UNITS[unit]}`;
+}
+
+export function formatDate(iso: string, now = new Date()): string {
+    const date = new Date(iso);
+    const yesterday = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1);
+    if (date.toDateString() === now.toDateString()) return `Today, ${TIME.format(date)}`;
+    if (date.toDateString() === yesterday.toDateString()) return `Yesterday, ${TIME.format(date)}`;
+    return DAY.format(date);
+}
+
+/** The line under an entry's name. */
+export function describeEntry({ kind, size, modifiedAt, linkTarget }: FileEntry): string {
+    const what = { file: formatSize(size), folder: 'Folder', other: linkTarget ? 'Broken link' : 'Special file' }[kind];
+    return [what, formatDate(modifiedAt), ...(linkTarget ? [`Link to ${linkTarget}`] : [])].join(' · ');
+}

@@ -1,0 +1,24 @@
+import { type FileLocation, locationId } from '@text-editor/core/sources/fileRef';
+import { baseName, parentPath } from '@text-editor/core/sources/paths';
+
+/** Another path on the same source. */
+export function locationAt({ source, connectionId }: FileLocation, path: string): FileLocation {
+    return { source, ...(connectionId !== undefined && { connectionId }), path };
+}
+
+export function parentOf(location: FileLocation): FileLocation {
+    return locationAt(location, parentPath(location.path));
+}
+
+export function samePlace(a: FileLocation, b: FileLocation): boolean {
+    return locationId(a) === locationId(b);
+}
+
+export function folderName(folder: FileLocation, home: FileLocation): string {
+    return samePlace(folder, home) ? 'Local' : baseName(folder.path) || '/';
+}
+
+/** The folders down to this one: from home if it lies there, else from the root. */
+export function folderTrail(folder: FileLocation, home: FileLocation): FileLocation[] {
+    return samePlace(folder, home) || folder.path === '/' ? [folder] : [...folderTrail(parentOf(folder), home), folder];
+}

@@ -1,0 +1,87 @@
+import type { FileEntry, FileLocation } from '@text-editor/core/sources/fileRef';
+import { joinPath, nameProblem } from '@text-editor/core/sources/paths';
+import { type ReactNode, useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { showSheet } from '@/components/ui/overlays';
+import { TextField } from '@/components/ui/TextField';
+import { locationAt } from './folderTrail';
+import { LocationPicker } from './LocationPicker';
+
+interface PickerOptions {
+    title: string;
+    /** The folder to show first, if not home. */
+    start?: FileLocation;
+}
+
+export function pickFile(options: PickerOptions): Promise<FileLocation | null> {
+    return showSheet<FileLocation>((close) => (
+        <LocationPicker {...options} onPickFile={close} onClose={() => close(null)} />
+    ));
+}
+
+export function pickFolder({ confirm, ...options }: PickerOptions & { confirm: string }): Promise<FileLocation | null> {
+    return showSheet<FileLocation>((close) => (
+        <LocationPicker
+            {...options}
+            onClose={() => close(null)}
+            renderFooter={(folder, entries) => (
+                <Button label={confirm} variant="filled" disabled={!entries} onPress={() => close(folder)} />
+            )}
+        />
+    ));
+}
+
+interface SaveTarget {
+    start?: FileLocation;
+    name: string;
+}
+
+/** The chosen name may be taken: the save itself reports that, and the caller then asks. */
+export function pickSaveTarget(target: SaveTarget): Promise<FileLocation | null> {
+    return showSheet<FileLocation>((close) => <SaveTargetPicker {...target} onClose={close} />);
+}
+
+function SaveTargetPicker({
+    start,
+    name,
+    onClose,
+}: SaveTarget & { onClose: (file: FileLocation | null) => void }): ReactNode {
+    const [typed, setTyped] = useState(name);
+    const [error, setError] = useState<string | null>(null);
+
+    function type(text: string): void {
+        setTyped(text);
+        setError(null);
+    }
+
+    function submit(folder: FileLocation, entries: FileEntry[] = []): void {
+        const chosen = typed === name ? typed : typed.trim();
+        const isFolder = entries.some((entry) => entry.kind === 'folder' && entry.name === chosen);
+        const problem = isFolder ? 'A folder here has this name.' : nameProblem(chosen);
+        if (problem) setError(problem);
+        else onClose(locationAt(folder, joinPath(folder.path, chosen)));
+    }
+
+    return (
+        <LocationPicker
+            title="Save as"
+            start={start}
+            onPickFile={(file) => type(file.name)}
+            onClose={() => onClose(null)}
+            renderFooter={(folder, entries) => (
+                <>
+                    <TextField
+                        label="Name"
+                        value={typed}
+                        error={error}
+                        selectTextOnFocus
+                        returnKeyType="done"
+                        onChangeText={type}
+                        onSubmitEditing={() => submit(folder, entries)}
+                    />
+                    <Button label="Save" variant="filled" onPress={() => submit(folder, entries)} />
+                </>
+            )}
+        />
+    );
+}

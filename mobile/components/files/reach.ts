@@ -1,0 +1,10 @@
+import type { FileLocation } from '@text-editor/core/sources/fileRef';
+import { Platform } from 'react-native';
+import { samePlace } from './folderTrail';
+
+/** On a phone, Local ends at the app's own folder. */
+export const REACHES_ANY_FOLDER = Platform.OS === 'web';
+
+export function canGoUp(folder: FileLocation, home: FileLocation): boolean {
+    return folder.path !== '/' && (REACHES_ANY_FOLDER || !samePlace(folder, home));
+}
