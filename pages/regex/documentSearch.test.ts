@@ -1,0 +1,64 @@
+import { DocumentSearch } from '@text-editor/core/search/documentSearch';
+import { expect, test } from 'vitest';
+import { compilePcre, find, regex } from './testing/engine';
+
+function searchOf(text) {
+    const search = new DocumentSearch(compilePcre);
+    search.edit({ from: 0, to: 0, insert: text });
+    function ask(query, [from, to], action = null, visible = []) {
+        for (;;) {
+            const answer = search.answer({ query, selection: { from, to }, action, visible });
+            if (answer.kind !== 'progress' || (answer.complete && !action)) return answer;
+        }
+    }
+    return { search, ask };
+}
+
+test.each([
+    ['cat', 'nearest', [0, 2], [0, 3]],
+    ['cat', 'nearest', [4, 7], [4, 7]],
+    ['cat', 'nearest', [10, 10], [0, 3]],
+    ['cat', 'next', [4, 7], [8, 11]],
+    ['cat', 'next', [8, 11], [0, 3]],
+    ['cat', 'previous', [4, 7], [0, 3]],
+    ['cat', 'previous', [0, 3], [8, 11]],
+    ['cat', 'replace', [1, 1], [4, 7]],
+    ['^', 'next', [0, 0], [4, 4]],
+    ['|c', 'next', [0, 0], [0, 1]],
+    ['|c', 'previous', [0, 1], [0, 0]],
+])('%s: %s from %j selects %j', (pattern, action, selection, [from, to]) => {
+    expect(searchOf('cat\ncat\ncat').ask(regex(pattern), selection, action)).toEqual({
+        kind: 'select',
+        match: { from, to },
+    });
+});
+
+test('with no match there is nothing to select', () => {
+    expect(searchOf('dog').ask(regex('cat'), [0, 0], 'previous')).toEqual({ kind: 'select', match: null });
+});
+
+test('Replace sees the text around the selected match', () => {
+    const answer = searchOf('a=1 b=2').ask(regex('(\\w)=\\K\\d', { replacement: '$1$1' }), [6, 7], 'replace');
+    expect(answer).toEqual({ kind: 'replace', edit: { from: 6, to: 7, insert: 'bb' }, end: 8 });
+});
+
+test('the count follows an edit, and outlives an invalid pattern', () => {
+    const { search, ask } = searchOf('cat dog');
+    expect(ask(regex('cat'), [0, 3])).toMatchObject({ count: 1, current: 0 });
+    expect(() => ask(regex('('), [0, 0])).toThrow(/Invalid pattern/);
+    search.edit({ from: 4, to: 7, insert: 'cat' });
+    expect(ask(regex('cat'), [4, 7])).toMatchObject({ count: 2, current: 1 });
+});
+
+test.each(['a', '\\w??'])('dense matches of %s are found again where they are on show', (pattern) => {
+    const text = 'ab '.repeat(5000);
+    const all = find(regex(pattern), text).map(({ from, to }) => ({ from, to }));
+    const selected = all[2048];
+    expect(searchOf(text).ask(regex(pattern), [selected.from, selected.to], null, [{ from: 3000, to: 7000 }])).toEqual({
+        kind: 'progress',
+        complete: true,
+        count: all.length,
+        current: 2048,
+        visible: all.filter(({ from, to }) => to >= 3000 && from <= 7000),
+    });
+});
