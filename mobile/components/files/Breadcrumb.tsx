@@ -1,19 +1,12 @@
-import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import { Fragment, type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { GUTTER } from '@/constants/theme';
-import { folderName, folderTrail, samePlace } from './folderTrail';
+import { folderName, folderTrail, type Place, samePlace } from './folderTrail';
 
-interface Props {
-    folder: FileLocation;
-    home: FileLocation;
-    onVisit: (folder: FileLocation) => void;
-}
-
-export function Breadcrumb({ folder, home, onVisit }: Props): ReactNode {
+export function Breadcrumb({ folder, home, onVisit }: Place): ReactNode {
     const scroller = useRef<ScrollView>(null);
     const trail = folderTrail(folder, home);
     return (

@@ -4,10 +4,10 @@ import { nameProblem } from '@text-editor/core/sources/paths';
 import { askText } from '@/components/ui/overlays';
 import type { TextQuestion } from '@/components/ui/TextDialog';
 
-/** Asks for a name and gives it to `use`. A refusal shows beside the field, so that the name can be mended. */
+/** Asks for a name and gives it to `apply`. A refusal shows beside the field, so that the name can be mended. */
 export async function askName(
     question: Omit<TextQuestion, 'label' | 'validate'>,
-    use: (name: string) => Promise<FileEntry>,
+    apply: (name: string) => Promise<FileEntry>,
 ): Promise<FileEntry | null> {
     let entry: FileEntry | null = null;
     await askText({
@@ -17,7 +17,7 @@ export async function askName(
             // Phone keyboards add a space after a suggestion.
             const name = typed === question.initial ? typed : typed.trim();
             const problem = nameProblem(name);
-            if (!problem) entry = await use(name);
+            if (!problem) entry = await apply(name);
             return problem;
         },
     });

@@ -22,3 +22,10 @@ export function folderName(folder: FileLocation, home: FileLocation): string {
 export function folderTrail(folder: FileLocation, home: FileLocation): FileLocation[] {
     return samePlace(folder, home) || folder.path === '/' ? [folder] : [...folderTrail(parentOf(folder), home), folder];
 }
+
+/** Where the user is, and how to go elsewhere. */
+export interface Place {
+    folder: FileLocation;
+    home: FileLocation;
+    onVisit: (folder: FileLocation) => void;
+}

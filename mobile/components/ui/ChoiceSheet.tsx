@@ -2,10 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { GUTTER } from '@/constants/theme';
 import { EmptyState } from './EmptyState';
+import { FilterField } from './FilterField';
 import { Group } from './Group';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
-import { TextField } from './TextField';
 
 export interface Option<T> {
     id: T;
@@ -53,14 +53,10 @@ export function ChoiceSheet<T>({ title, options, selected, onClose }: Props<T>):
         <Sheet title={title} tall={long} onClose={() => onClose(null)}>
             {long ? (
                 <>
-                    <TextField
-                        compact
-                        label="Filter"
-                        icon="find"
+                    <FilterField
                         value={filter}
-                        onChangeText={setFilter}
-                        onSubmitEditing={() => filter && shown[0] && onClose(shown[0].id)}
-                        style={styles.filter}
+                        onChange={setFilter}
+                        onSubmit={() => filter && shown[0] && onClose(shown[0].id)}
                     />
                     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
                         {shown.length > 0 ? groups : <EmptyState title="No matches" message="Try a shorter filter." />}
@@ -74,6 +70,5 @@ export function ChoiceSheet<T>({ title, options, selected, onClose }: Props<T>):
 }
 
 const styles = StyleSheet.create({
-    filter: { paddingHorizontal: GUTTER, paddingBottom: 8 },
     list: { gap: GUTTER, padding: GUTTER, paddingTop: 8 },
 });

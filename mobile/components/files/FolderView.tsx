@@ -1,0 +1,120 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { FileEntry } from '@text-editor/core/sources/fileRef';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FilterField } from '@/components/ui/FilterField';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useListing } from '@/hooks/useListing';
+import { useSettings } from '@/hooks/useSettings';
+import { filterEntries, sortEntries } from './arrangeEntries';
+import { Breadcrumb } from './Breadcrumb';
+import { EntryList } from './EntryList';
+import { entryMenu } from './fileMenus';
+import { FileRow } from './FileRow';
+import { counted } from './fileWords';
+import { FolderHeader } from './FolderHeader';
+import { parentOf, type Place, samePlace } from './folderTrail';
+import { canGoUp } from './reach';
+import { RecentFiles } from './RecentFiles';
+import { SelectionBar } from './SelectionBar';
+import { useFileActions } from './useFileActions';
+
+/** One folder of any source, with all that can be done in it. */
+export function FolderView(place: Place): ReactNode {
+    const { folder, home, onVisit } = place;
+    const settings = useSettings();
+    const listing = useListing(folder, useIsFocused());
+    const actions = useFileActions(folder, listing.reload);
+    const [filter, setFilter] = useState('');
+    const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+
+    const { entries } = listing;
+    const sorted = useMemo(() => sortEntries(entries ?? [], settings), [entries, settings]);
+    const shown = useMemo(() => filterEntries(sorted, filter), [sorted, filter]);
+    // Actions never reach a row that the filter hides.
+    const selected = shown.filter(({ id }) => selectedIds?.has(id));
+    const allSelected = shown.length > 0 && selected.length === shown.length;
+    const atHome = samePlace(folder, home);
+
+    const select = (chosen: FileEntry[]): void => setSelectedIds(new Set(chosen.map(({ id }) => id)));
+    const endSelection = (): void => setSelectedIds(null);
+    const leave = (): void => onVisit(canGoUp(folder, home) ? parentOf(folder) : home);
+    useAndroidBack(selectedIds ? endSelection : atHome ? undefined : leave);
+
+    function renderRow(entry: FileEntry): ReactElement {
+        if (selectedIds) {
+            const toggle = (): void => {
+                const ids = new Set(selectedIds);
+                if (!ids.delete(entry.id)) ids.add(entry.id);
+                setSelectedIds(ids);
+            };
+            return <FileRow entry={entry} selected={selectedIds.has(entry.id)} onPress={toggle} />;
+        }
+        return (
+            <FileRow
+                entry={entry}
+                menu={entryMenu(entry, actions, () => select([entry]))}
+                onPress={() => (entry.kind === 'folder' ? onVisit(entry) : void actions.open([entry]))}
+            />
+        );
+    }
+
+    const empty =
+        sorted.length > 0 ? (
+            <EmptyState title="No matches" message="No name in this folder contains that text." />
+        ) : (
+            <EmptyState
+                title="No files yet"
+                message={
+                    entries?.length
+                        ? `This folder has only ${counted(entries.length, 'hidden item')}.`
+                        : 'Start a new file, or bring in one that you have.'
+                }
+            >
+                <Button label="New file" variant="filled" onPress={() => void actions.newFile()} />
+                <Button label="Import" onPress={() => void actions.importFiles()} />
+            </EmptyState>
+        );
+
+    return (
+        <>
+            {selectedIds ? (
+                <Header
+                    title={`${selected.length} selected`}
+                    style={atHome && styles.largeHeaderRoom}
+                    leading={<IconButton icon="close" label="Done" variant="tonal" onPress={endSelection} />}
+                    trailing={
+                        <Button
+                            variant="text"
+                            label={allSelected ? 'Select none' : 'Select all'}
+                            onPress={() => select(allSelected ? [] : shown)}
+                        />
+                    }
+                />
+            ) : (
+                <FolderHeader {...place} listing={listing} actions={actions} onSelect={() => select([])} />
+            )}
+            {!atHome && <Breadcrumb {...place} />}
+            {sorted.length > 0 && <FilterField value={filter} onChange={setFilter} />}
+            <EntryList
+                listing={listing}
+                shown={shown}
+                renderRow={renderRow}
+                header={
+                    atHome && (filter === '' || sorted.length === 0) ? (
+                        <RecentFiles home={home} entries={entries} />
+                    ) : undefined
+                }
+                empty={empty}
+            />
+            {selectedIds && <SelectionBar selected={selected} actions={actions} onDone={endSelection} />}
+        </>
+    );
+}
+
+// The rows stay where they were when the large title gives way to the count.
+const styles = StyleSheet.create({ largeHeaderRoom: { marginVertical: 6 } });

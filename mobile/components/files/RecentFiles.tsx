@@ -1,0 +1,93 @@
+import type { FileEntry, FileRef } from '@text-editor/core/sources/fileRef';
+import { type ReactNode, useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { attempt } from '@/components/ui/overlays';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { GUTTER } from '@/constants/theme';
+import { useOpenFile } from '@/hooks/useOpenFile';
+import { useServices } from '@/hooks/useServices';
+import { useTheme } from '@/hooks/useTheme';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { fileIconName } from './FileIcon';
+import { folderName, parentOf, type Place } from './folderTrail';
+
+const MOST_SHOWN = 10;
+
+interface Props extends Pick<Place, 'home'> {
+    /** Each new listing is the cue to look for recent files that have gone. */
+    entries: FileEntry[] | undefined;
+}
+
+export function RecentFiles({ home, entries }: Props): ReactNode {
+    const { files, documents } = useServices();
+    const { colors } = useTheme();
+    const openFile = useOpenFile();
+    const recent = useWorkspace(({ recentFiles }) => recentFiles);
+    const [goneIds, setGoneIds] = useState<string[]>([]);
+
+    useEffect(() => {
+        const idIfGone = async (file: FileRef): Promise<string[]> => ((await files.stat(file)) ? [] : [file.id]);
+        // Looking at any other source would mean connecting to it.
+        const local = useWorkspace.getState().recentFiles.filter(({ source }) => source === 'local');
+        void Promise.all(local.map((file) => idIfGone(file).catch(() => []))).then((ids) => setGoneIds(ids.flat()));
+    }, [files, entries]);
+
+    const shown = recent.filter(({ id }) => !goneIds.includes(id)).slice(0, MOST_SHOWN);
+    if (shown.length === 0) return null;
+    return (
+        <View role="group" aria-label="Recent files">
+            <View style={styles.heading}>
+                <Text role="heading" variant="label" tone="supporting">
+                    Recent
+                </Text>
+                <Touchable
+                    aria-label="Clear recent files"
+                    onPress={() => void attempt(() => documents.clearRecentFiles())}
+                    style={styles.clear}
+                >
+                    <Text variant="small" tone="supporting">
+                        Clear
+                    </Text>
+                </Touchable>
+            </View>
+            <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.cards}>
+                {shown.map((file) => (
+                    <Touchable
+                        key={file.id}
+                        aria-label={`Recent: ${file.name}`}
+                        onPress={() => void openFile(file)}
+                        style={[styles.card, { backgroundColor: colors.sheet }]}
+                    >
+                        <Icon name={fileIconName(file.name)} tone="supporting" />
+                        <View style={styles.words}>
+                            <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
+                                {file.name}
+                            </Text>
+                            <Text variant="caption" tone="supporting" numberOfLines={1}>
+                                {folderName(parentOf(file), home)}
+                            </Text>
+                        </View>
+                    </Touchable>
+                ))}
+            </ScrollView>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingLeft: GUTTER },
+    clear: { paddingHorizontal: GUTTER },
+    cards: { gap: 10, paddingHorizontal: GUTTER, paddingBottom: 12 },
+    card: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 10,
+        maxWidth: 200,
+        padding: 10,
+        paddingRight: GUTTER,
+        borderRadius: 16,
+    },
+    words: { flexShrink: 1 },
+});

@@ -1,0 +1,68 @@
+import type { Settings } from '@text-editor/core/settings/settings';
+import type { FileEntry } from '@text-editor/core/sources/fileRef';
+import type { MenuItem } from '@/components/ui/menuItems';
+import type { FileActions } from './useFileActions';
+
+export function addMenu(actions: FileActions): MenuItem[] {
+    return [
+        { label: 'New file', icon: 'newFile', onSelect: actions.newFile },
+        { label: 'New folder', icon: 'newFolder', onSelect: actions.newFolder },
+        { label: 'Import', icon: 'import', onSelect: actions.importFiles },
+    ];
+}
+
+export function entryMenu(entry: FileEntry, actions: FileActions, select: () => void): MenuItem[] {
+    const share: MenuItem = { label: 'Share', icon: 'share', onSelect: () => actions.share(entry) };
+    return [
+        { label: 'Select', icon: 'select', onSelect: select },
+        ...(entry.kind === 'file' ? [share] : []),
+        { label: 'Rename', icon: 'rename', startsGroup: true, onSelect: () => actions.rename(entry) },
+        { label: 'Move', icon: 'move', onSelect: () => actions.move([entry]) },
+        { label: 'Copy', icon: 'copy', onSelect: () => actions.copy([entry]) },
+        { label: 'Duplicate', icon: 'duplicate', onSelect: () => actions.duplicate(entry) },
+        {
+            label: 'Delete',
+            icon: 'delete',
+            destructive: true,
+            startsGroup: true,
+            onSelect: () => actions.remove([entry]),
+        },
+    ];
+}
+
+const SORTS = [
+    { label: 'Name', sortFilesBy: 'name', sortFilesDescending: false },
+    { label: 'Date', sortFilesBy: 'modified', sortFilesDescending: true },
+    { label: 'Size', sortFilesBy: 'size', sortFilesDescending: true },
+] as const;
+
+/** Choosing a sort also chooses its usual direction: the newest and the largest come first. */
+export function viewMenu(settings: Settings, change: (changes: Partial<Settings>) => void): MenuItem[] {
+    const { sortFilesBy, sortFilesDescending, showHiddenFiles } = settings;
+    return [
+        {
+            label: 'Sort by',
+            icon: 'sort',
+            startsGroup: true,
+            items: [
+                ...SORTS.map(({ label, ...sort }) => ({
+                    label,
+                    checked: sort.sortFilesBy === sortFilesBy,
+                    onSelect: () => change(sort),
+                })),
+                ...[false, true].map((descending) => ({
+                    label: descending ? 'Descending' : 'Ascending',
+                    startsGroup: !descending,
+                    checked: descending === sortFilesDescending,
+                    onSelect: () => change({ sortFilesDescending: descending }),
+                })),
+            ],
+        },
+        {
+            label: 'Show hidden files',
+            icon: 'hidden',
+            checked: showHiddenFiles,
+            onSelect: () => change({ showHiddenFiles: !showHiddenFiles }),
+        },
+    ];
+}

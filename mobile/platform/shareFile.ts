@@ -1,0 +1,13 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+/** Hands a copy to the system's share sheet, so a file from any source can be shared. */
+export async function shareFile(name: string, bytes: Uint8Array): Promise<void> {
+    // The receiving app may still be reading when the sheet closes, so a copy stays until the next is made.
+    const folder = new Directory(Paths.cache, 'shared');
+    if (folder.exists) folder.delete();
+    folder.create();
+    const copy = new File(folder, name);
+    copy.write(bytes);
+    await shareAsync(copy.uri, { dialogTitle: name });
+}
