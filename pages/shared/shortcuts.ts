@@ -48,12 +48,21 @@ const TABLE = [
 
 export type ShortcutId = (typeof TABLE)[number]['id'];
 
+/** The shortcuts that have no command. */
+export type AppShortcutId = Exclude<(typeof TABLE)[number], { command: EditorCommand }>['id'];
+
 export interface Shortcut extends Binding {
     id: ShortcutId;
 }
 
 /** Every hardware shortcut, in the order of the shortcut reference. */
 export const SHORTCUTS: readonly Shortcut[] = TABLE;
+
+const BY_ID = Object.fromEntries(SHORTCUTS.map((shortcut) => [shortcut.id, shortcut])) as Record<ShortcutId, Shortcut>;
+
+export function shortcutById(id: ShortcutId): Shortcut {
+    return BY_ID[id];
+}
 
 /** The part of a `KeyboardEvent` that picks a shortcut. */
 export interface KeyPress {

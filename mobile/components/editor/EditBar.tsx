@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { Key } from '@/components/keys/Key';
+import { KeyBar } from '@/components/keys/KeyBar';
+import { useEditorStatus } from '@/hooks/useEditorStatus';
+import type { EditorHandle } from './editorHandle';
+
+const ARROWS = [
+    { command: 'left', label: 'Left' },
+    { command: 'right', label: 'Right' },
+    { command: 'up', label: 'Up' },
+    { command: 'down', label: 'Down' },
+] as const;
+
+const CHARACTER_RUNS = ['{}()[]<>', '"\'`;:=/', '\\|&$#_-', '+*!?%@~^,.', '1234567890'];
+
+/** The keys that a phone's keyboard lacks or hides. It is on show while the text has the focus. */
+export function EditBar({ editor }: { editor: EditorHandle }): ReactNode {
+    const focused = useEditorStatus((status) => status.focused);
+    const canUndo = useEditorStatus((status) => status.canUndo);
+    const canRedo = useEditorStatus((status) => status.canRedo);
+    if (!focused) return null;
+
+    const editing = (
+        <>
+            <Key label="Tab" icon="tab" onPress={() => editor.run('tab')} />
+            {ARROWS.map(({ command, label }) => (
+                <Key key={command} repeats label={label} icon={command} onPress={() => editor.run(command)} />
+            ))}
+            <Key label="Undo" icon="undo" disabled={!canUndo} onPress={() => editor.run('undo')} />
+            <Key label="Redo" icon="redo" disabled={!canRedo} onPress={() => editor.run('redo')} />
+            <Key label="Outdent" icon="outdent" onPress={() => editor.run('outdent')} />
+            <Key label="Home" onPress={() => editor.run('lineStart')} />
+            <Key label="End" onPress={() => editor.run('lineEnd')} />
+        </>
+    );
+    const characters = CHARACTER_RUNS.map((run) =>
+        [...run].map((character) => <Key key={character} label={character} onPress={() => editor.insert(character)} />),
+    );
+    return (
+        <KeyBar
+            label="Edit bar"
+            runs={[editing, ...characters]}
+            pinned={<Key flat label="Hide keyboard" icon="hideKeyboard" onPress={editor.blur} />}
+        />
+    );
+}

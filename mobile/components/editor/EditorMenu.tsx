@@ -1,0 +1,52 @@
+import { shortcutById, type ShortcutId } from '@text-editor/pages/shared/shortcuts';
+import type { ReactNode } from 'react';
+import type { IconName } from '@/components/ui/icons';
+import { MenuButton } from '@/components/ui/MenuButton';
+import type { MenuItem } from '@/components/ui/menuItems';
+import { useSettings } from '@/hooks/useSettings';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import type { EditorActions } from './editorActions';
+import { shortcutText } from './shortcutKeys';
+
+/** The menu item that does what a shortcut does. */
+export function shortcutItem(actions: EditorActions, id: ShortcutId, icon: IconName): MenuItem {
+    return { label: shortcutById(id).label, icon, shortcut: shortcutText(id), onSelect: () => actions.runShortcut(id) };
+}
+
+export function encodingItems(actions: EditorActions): MenuItem[] {
+    return [
+        { label: 'Reopen with encoding', icon: 'refresh', startsGroup: true, onSelect: actions.reopenWithEncoding },
+        { label: 'Convert encoding', icon: 'encoding', onSelect: actions.convertEncoding },
+    ];
+}
+
+export function EditorMenu({ actions }: { actions: EditorActions }): ReactNode {
+    const split = useWorkspace(({ workspace }) => workspace.split);
+    const stacked = useWorkspace(({ workspace }) => workspace.stacked);
+    const { showInvisibles, softWrap } = useSettings();
+    const item = (id: ShortcutId, icon: IconName): MenuItem => shortcutItem(actions, id, icon);
+    const stack: MenuItem = {
+        label: 'Stack the panes',
+        icon: 'splitStacked',
+        checked: stacked,
+        onSelect: actions.toggleStacked,
+    };
+
+    const items: MenuItem[] = [
+        item('save', 'save'),
+        item('saveAs', 'saveAs'),
+        { ...item('find', 'find'), startsGroup: true },
+        item('goToLine', 'goToLine'),
+        item('toggleComment', 'comment'),
+        ...encodingItems(actions),
+        { label: 'Convert line ending', icon: 'lineEnding', onSelect: actions.convertLineEnding },
+        { label: 'Language', icon: 'language', onSelect: actions.chooseLanguage },
+        { ...item('toggleSplit', 'split'), checked: split, startsGroup: true },
+        ...(split ? [stack] : []),
+        { label: 'Compare', icon: 'compare', onSelect: actions.compare },
+        { label: 'Show invisibles', icon: 'invisibles', checked: showInvisibles, onSelect: actions.toggleInvisibles },
+        { label: 'Soft wrap', icon: 'wrap', checked: softWrap, onSelect: actions.toggleSoftWrap },
+        { ...item('closeTab', 'close'), label: 'Close', startsGroup: true },
+    ];
+    return <MenuButton label="Editor menu" items={items} />;
+}

@@ -1,0 +1,65 @@
+import { encodingLabel } from '@text-editor/core/text/encodings';
+import type { EncodingNotice } from '@text-editor/core/text/textFormat';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { counted } from '@/components/files/fileWords';
+import { Text } from '@/components/ui/Text';
+import { GUTTER } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { focusedDocument, useWorkspace } from '@/hooks/useWorkspace';
+import { Chip } from './Chip';
+import type { EditorActions } from './editorActions';
+
+function describe({ reason, damagedBytes }: EncodingNotice, encoding: string): string {
+    switch (reason) {
+        case 'guessed':
+            return `Opened as ${encoding}, which is a guess. If it reads wrongly, try another.`;
+        case 'disputed':
+            return `Opened as ${encoding}, but it looks like another encoding.`;
+        case 'damaged':
+            return `${counted(damagedBytes, 'byte')} could not be read as ${encoding}. Marked bytes are saved unchanged.`;
+        case 'escapes':
+            return `Opened as ${encoding}. The file has ISO-2022-JP escapes.`;
+    }
+}
+
+/** Says that the encoding is in doubt, and offers the others that fit. */
+export function EncodingNoticeBar({ actions }: { actions: EditorActions }): ReactNode {
+    const { colors } = useTheme();
+    const document = useWorkspace(focusedDocument);
+    if (!document?.notice) return null;
+
+    const current = encodingLabel(document.encoding);
+    return (
+        <View role="region" aria-label="Encoding notice" style={[styles.bar, { borderColor: colors.divider }]}>
+            <Text variant="small" aria-live="polite" maxFontSizeMultiplier={1.5} style={styles.message}>
+                {describe(document.notice, current)}
+            </Text>
+            <ScrollView
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                keyboardShouldPersistTaps="always"
+                style={styles.choices}
+                contentContainerStyle={styles.chips}
+            >
+                <Chip label={`Keep ${current}`} onPress={actions.keepEncoding} />
+                {document.notice.alternatives.map((encoding) => (
+                    <Chip
+                        key={encoding}
+                        label={encodingLabel(encoding)}
+                        aria-label={`Reopen as ${encodingLabel(encoding)}`}
+                        onPress={() => actions.reopenAs(encoding)}
+                    />
+                ))}
+                <Chip label="Other…" onPress={actions.reopenWithEncoding} />
+            </ScrollView>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { paddingTop: 8, paddingBottom: 4, borderTopWidth: StyleSheet.hairlineWidth },
+    message: { paddingHorizontal: GUTTER },
+    choices: { flexGrow: 0 },
+    chips: { gap: 6, paddingHorizontal: GUTTER - 4 },
+});

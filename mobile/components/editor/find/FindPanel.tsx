@@ -1,0 +1,113 @@
+import { type ReactNode, useLayoutEffect, useRef } from 'react';
+import { Platform, StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
+import { keepFocus } from '@/components/keys/keepFocus';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { TOUCH_TARGET, WIDE_LAYOUT } from '@/constants/theme';
+import { useEditorStatus } from '@/hooks/useEditorStatus';
+import { Chip } from '../Chip';
+import type { EditorHandle } from '../editorHandle';
+import { changeQuery, closeFind, useFindPanel } from './findPanelState';
+import { MatchCount } from './MatchCount';
+
+const TOGGLES = [
+    { option: 'regex', label: 'Regex', icon: 'regex' },
+    { option: 'caseSensitive', label: 'Match case', icon: 'matchCase' },
+    { option: 'wholeWord', label: 'Whole word', icon: 'wholeWord' },
+] as const;
+
+/** Enter acts and leaves the keyboard up. Phones read `submitBehavior`, and browsers `blurOnSubmit`. */
+const FIELD = { compact: true, code: true, submitBehavior: 'submit', blurOnSubmit: false } as const;
+
+function focusAndSelect(field: TextInput): void {
+    field.focus();
+    if (Platform.OS === 'web') (field as unknown as HTMLInputElement).select();
+    else field.setSelection(0, useFindPanel.getState().query.pattern.length);
+}
+
+/** Matches are highlighted for as long as this is mounted. */
+export function FindPanel({ editor }: { editor: EditorHandle }): ReactNode {
+    const { query, summons } = useFindPanel();
+    const error = useEditorStatus(({ find }) => (find.state === 'failed' ? find.message : null));
+    const wide = useWindowDimensions().width >= WIDE_LAYOUT;
+    const patternField = useRef<TextInput>(null);
+
+    useLayoutEffect(() => editor.find(query), [editor, query]);
+    useLayoutEffect(() => () => editor.find(null), [editor]);
+    useLayoutEffect(() => {
+        if (patternField.current) focusAndSelect(patternField.current);
+    }, [summons]);
+
+    const options = (
+        <View style={[styles.row, wide && styles.wideOptions]}>
+            {TOGGLES.map(({ option, ...button }) => (
+                <IconButton
+                    key={option}
+                    {...button}
+                    toggled={query[option]}
+                    onPress={() => changeQuery({ [option]: !query[option] })}
+                />
+            ))}
+            <MatchCount />
+            <IconButton icon="chevronUp" label="Previous" onPress={() => editor.run('findPrevious')} />
+            <IconButton icon="chevronDown" label="Next" onPress={() => editor.run('findNext')} />
+        </View>
+    );
+    return (
+        <View {...keepFocus} style={styles.panel}>
+            <View style={styles.row}>
+                <TextField
+                    {...FIELD}
+                    ref={patternField}
+                    label="Find"
+                    returnKeyType="search"
+                    aria-invalid={error !== null}
+                    value={query.pattern}
+                    onChangeText={(pattern) => changeQuery({ pattern })}
+                    onSubmitEditing={() => editor.run('findNext')}
+                    onKeyPress={({ nativeEvent }) => {
+                        const shifted = 'shiftKey' in nativeEvent && nativeEvent.shiftKey;
+                        if (nativeEvent.key === 'Enter' && shifted) editor.run('findPrevious');
+                    }}
+                    style={styles.field}
+                />
+                {wide && options}
+                <IconButton icon="close" label="Done" onPress={() => closeFind(editor)} />
+            </View>
+            {error !== null && (
+                <Text role="alert" variant="small" tone="danger" style={styles.error}>
+                    {error}
+                </Text>
+            )}
+            <View style={[styles.row, styles.replacing]}>
+                <TextField
+                    {...FIELD}
+                    label="Replace with"
+                    value={query.replacement}
+                    onChangeText={(replacement) => changeQuery({ replacement })}
+                    onSubmitEditing={() => editor.run('replace')}
+                    style={styles.field}
+                />
+                <View style={[styles.row, styles.buttons, wide && styles.wideButtons]}>
+                    <Chip label="Replace" onPress={() => editor.run('replace')} />
+                    <Chip label="Replace all" onPress={() => editor.run('replaceAll')} />
+                </View>
+            </View>
+            {!wide && options}
+        </View>
+    );
+}
+
+const OPTIONS_WIDTH = 360;
+
+const styles = StyleSheet.create({
+    panel: { paddingTop: 8, paddingLeft: 8, paddingRight: 2 },
+    row: { flexDirection: 'row', alignItems: 'center' },
+    field: { flex: 1 },
+    error: { paddingTop: 4, paddingHorizontal: 12 },
+    replacing: { marginTop: 6, marginBottom: 2 },
+    buttons: { gap: 6, paddingHorizontal: 6 },
+    wideOptions: { width: OPTIONS_WIDTH, paddingLeft: 4 },
+    wideButtons: { width: OPTIONS_WIDTH + TOUCH_TARGET },
+});

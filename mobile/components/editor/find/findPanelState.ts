@@ -1,0 +1,50 @@
+import type { SearchQuery } from '@text-editor/core/search/searchQuery';
+import { create } from 'zustand';
+import { useEditorStatus } from '@/hooks/useEditorStatus';
+import type { EditorHandle } from '../editorHandle';
+
+interface FindPanelState {
+    open: boolean;
+    /** Outlives the panel, so that it comes back as it was left. */
+    query: SearchQuery;
+    /** Rises each time the pattern should be focused and selected. */
+    summons: number;
+}
+
+export const useFindPanel = create<FindPanelState>(() => ({
+    open: false,
+    query: { pattern: '', replacement: '', regex: false, caseSensitive: false, wholeWord: false },
+    summons: 0,
+}));
+
+const LONGEST_SEED = 200;
+
+export function changeQuery(changes: Partial<SearchQuery>): void {
+    useFindPanel.setState(({ query }) => ({ query: { ...query, ...changes } }));
+}
+
+function summon(): void {
+    useFindPanel.setState(({ summons }) => ({ open: true, summons: summons + 1 }));
+}
+
+/** Opens at once, so that the next keystroke lands in the panel, and then takes the selection as the pattern. */
+export async function openFind(editor: EditorHandle): Promise<void> {
+    const { find } = useEditorStatus.getState();
+    const { query } = useFindPanel.getState();
+    const selection = editor.selectedText();
+    summon();
+    const seed = await selection;
+
+    const isMatch = find.state === 'found' && find.current !== null;
+    const panel = useFindPanel.getState();
+    const untouched = panel.open && panel.query === query;
+    if (!untouched || isMatch || !seed || seed.length > LONGEST_SEED || seed.includes('\n')) return;
+    changeQuery({ pattern: query.regex ? seed.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&') : seed });
+    summon();
+}
+
+export function closeFind(editor: EditorHandle): void {
+    if (!useFindPanel.getState().open) return;
+    useFindPanel.setState({ open: false });
+    editor.focus();
+}

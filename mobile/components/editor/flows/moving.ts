@@ -1,0 +1,36 @@
+import type { DocumentInfo } from '@text-editor/core/documents/documentService';
+import { askText } from '@/components/ui/overlays';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import type { FlowTools } from './flowTools';
+import { parseCursor } from './parseCursor';
+
+export async function goToLine({ editor }: FlowTools): Promise<void> {
+    const answer = await askText({
+        title: 'Go to line',
+        label: 'Line',
+        placeholder: 'Line, or line:column',
+        inputMode: 'numeric',
+        confirm: 'Go',
+        validate: (text) => (parseCursor(text) ? null : 'Enter a line number, such as 12 or 12:5.'),
+    });
+    const cursor = parseCursor(answer ?? '');
+    if (!cursor) return;
+    editor.goTo(cursor);
+    editor.focus();
+}
+
+/** Shows the tab `step` places along, wrapping at the ends. */
+export async function stepTab({ documents }: FlowTools, { id }: DocumentInfo, step: number): Promise<void> {
+    const { tabIds } = useWorkspace.getState().workspace;
+    await documents.show(tabIds.at((tabIds.indexOf(id) + step) % tabIds.length) ?? id);
+}
+
+/** Compares the two panes' files, or leaves the second file for the user to pick. */
+export async function compare(tools: FlowTools, { id }: DocumentInfo): Promise<void> {
+    await tools.editor.settle();
+    const { split, activeTabId: left, rightPaneTabId: right } = useWorkspace.getState().workspace;
+    const two = split && left !== null && right !== null && left !== right;
+    tools.showCompare(
+        two ? { left: { documentId: left }, right: { documentId: right } } : { left: { documentId: id } },
+    );
+}

@@ -1,0 +1,96 @@
+import type { DocumentInfo, DocumentService, SaveResult } from '@text-editor/core/documents/documentService';
+import { Failure, messageOf } from '@text-editor/core/failure';
+import { quotedName } from '@text-editor/core/sources/fileFailure';
+import { AccessibilityInfo } from 'react-native';
+import { parentOf } from '@/components/files/folderTrail';
+import { pickSaveTarget } from '@/components/files/pickLocation';
+import { ask, showSheet } from '@/components/ui/overlays';
+import { type UnencodableAnswer, UnencodableSheet } from '../UnencodableSheet';
+import { type FlowTools, onePerDocument, settled } from './flowTools';
+
+type SaveOptions = NonNullable<Parameters<DocumentService['save']>[1]>;
+type Refusal = Exclude<SaveResult, { outcome: 'saved' }>;
+
+const oneQuestion = onePerDocument();
+
+function notSaved(error: unknown): never {
+    throw new Failure(error instanceof Failure ? error.code : 'other', `Not saved: ${messageOf(error)}`);
+}
+
+/** Saves, asking about whatever stands in the way. Resolves to whether the file was written. */
+export async function save(tools: FlowTools, id: string, options: SaveOptions = {}): Promise<boolean> {
+    const document = await settled(tools, id).catch(notSaved);
+    if (!document) return false;
+    const result = await tools.documents.save(id, options).catch(notSaved);
+    if (result.outcome === 'saved') {
+        AccessibilityInfo.announceForAccessibility('Saved');
+        return true;
+    }
+    const retry = await oneQuestion(id, () => askWayOut(tools, document, options, result));
+    return retry !== null && save(tools, id, retry);
+}
+
+export async function saveAs(tools: FlowTools, document: DocumentInfo): Promise<boolean> {
+    const options = await askTarget(document);
+    return options !== null && save(tools, document.id, options);
+}
+
+async function askTarget({ fileRef }: DocumentInfo): Promise<SaveOptions | null> {
+    const target = await pickSaveTarget({ start: parentOf(fileRef), name: fileRef.name });
+    return target && { as: target };
+}
+
+/** Resolves to the options for another try, or to null if the user leaves the file unsaved. */
+async function askWayOut(
+    tools: FlowTools,
+    document: DocumentInfo,
+    options: SaveOptions,
+    refusal: Refusal,
+): Promise<SaveOptions | null> {
+    const { id, fileRef } = document;
+    const overwriting = { ...options, overwrite: true };
+    switch (refusal.outcome) {
+        case 'changed': {
+            const answer = await ask({
+                title: `${quotedName(fileRef.path)} has changed`,
+                message: 'Something else changed the file after you opened it. Overwriting loses those changes.',
+                actions: ['Overwrite', 'Compare'],
+                destructive: 'Overwrite',
+            });
+            if (answer === 'Compare') tools.showCompare({ left: { file: fileRef }, right: { documentId: id } });
+            return answer === 'Overwrite' ? overwriting : null;
+        }
+        case 'deleted': {
+            const answer = await ask({
+                title: `${quotedName(fileRef.path)} is gone`,
+                message: 'The file was deleted or moved after you opened it. Your text is still here.',
+                actions: ['Create again', 'Save as'],
+            });
+            return answer === 'Save as' ? askTarget(document) : answer && overwriting;
+        }
+        case 'exists': {
+            const answer = await ask({
+                title: `Replace ${quotedName((options.as ?? fileRef).path)}?`,
+                message: 'A file of that name is already there. Replacing it loses what it holds.',
+                actions: ['Replace'],
+                destructive: 'Replace',
+            });
+            return answer && overwriting;
+        }
+        case 'unencodable': {
+            const answer = await showSheet<UnencodableAnswer>((close) => (
+                <UnencodableSheet {...refusal} encoding={document.encoding} onClose={close} />
+            ));
+            if (answer === 'utf-8') {
+                await tools.documents.convert(id, { encoding: { id: 'utf-8', bom: false } });
+                return options;
+            }
+            if (answer) {
+                await tools.documents.show(id);
+                tools.editor.goTo(answer);
+                tools.editor.focus();
+            }
+            return null;
+        }
+    }
+}

@@ -1,0 +1,6 @@
+import { encodingLabel } from '@text-editor/core/text/encodings';
+import type { TextFormat } from '@text-editor/core/text/textFormat';
+
+export function formatLabel({ encoding, bom }: Pick<TextFormat, 'encoding' | 'bom'>): string {
+    return bom ? `${encodingLabel(encoding)} with BOM` : encodingLabel(encoding);
+}

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useTheme } from '@/hooks/useTheme';
+import { DirtyMark, UNSAVED } from '../DirtyMark';
+
+interface Props {
+    name: string;
+    /** Tells it from tabs of the same name. */
+    folder: string | null;
+    dirty: boolean;
+    selected: boolean;
+    lifted: boolean;
+    drag: PanGesture;
+    onSelect: () => void;
+    onClose: () => void;
+    /** Reorders without a drag, for screen readers. */
+    onMove: (step: number) => void;
+}
+
+const MOVES = [
+    { name: 'earlier', label: 'Move left' },
+    { name: 'later', label: 'Move right' },
+];
+
+export function TabFace({ name, folder, dirty, selected, lifted, drag, onSelect, onClose, onMove }: Props): ReactNode {
+    const { dark, colors } = useTheme();
+    const raised = { backgroundColor: dark ? colors.control : colors.card };
+    return (
+        <View style={styles.tab}>
+            {(selected || lifted) && <View style={[styles.pill, raised, lifted && styles.lifted]} />}
+            <GestureDetector gesture={drag} touchAction="pan-x">
+                <Touchable
+                    role="tab"
+                    aria-label={name}
+                    aria-selected={selected}
+                    accessibilityHint={[dirty && UNSAVED, folder && `In ${folder}`].filter(Boolean).join('. ')}
+                    accessibilityActions={MOVES}
+                    onAccessibilityAction={({ nativeEvent }) => onMove(nativeEvent.actionName === 'later' ? 1 : -1)}
+                    onPress={onSelect}
+                    style={styles.names}
+                >
+                    {dirty && <DirtyMark />}
+                    <Text {...ONE_LINE} variant="small" tone={selected ? 'text' : 'supporting'} style={styles.name}>
+                        {name}
+                    </Text>
+                    {folder !== null && (
+                        <Text {...ONE_LINE} variant="caption" tone="supporting" style={styles.folder}>
+                            {folder}
+                        </Text>
+                    )}
+                </Touchable>
+            </GestureDetector>
+            <Touchable aria-label={`Close ${name}`} onPress={onClose} style={styles.close}>
+                <Icon name="close" size={15} tone="supporting" />
+            </Touchable>
+        </View>
+    );
+}
+
+const ONE_LINE = { numberOfLines: 1, ellipsizeMode: 'middle', maxFontSizeMultiplier: 1.4 } as const;
+
+const styles = StyleSheet.create({
+    tab: { flexDirection: 'row' },
+    pill: { position: 'absolute', top: 5, bottom: 5, left: 0, right: 4, borderRadius: 20 },
+    lifted: { boxShadow: '0 1px 4px #0004' },
+    names: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: 19 },
+    name: { maxWidth: 170, fontWeight: '500' },
+    folder: { maxWidth: 90 },
+    close: { alignItems: 'center', paddingRight: 4 },
+});

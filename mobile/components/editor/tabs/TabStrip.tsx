@@ -1,0 +1,119 @@
+import { focusedTabId } from '@text-editor/core/documents/documentService';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { keepFocus } from '@/components/keys/keepFocus';
+import { MenuButton } from '@/components/ui/MenuButton';
+import { attempt } from '@/components/ui/overlays';
+import { useServices } from '@/hooks/useServices';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import type { EditorActions } from '../editorActions';
+import { shortcutItem } from '../EditorMenu';
+import { DraggableTab, type StripMotion, type TabDrag } from './DraggableTab';
+import { useScrollLock } from './dragPointer';
+import { folderHint } from './folderHint';
+import { TabFace } from './TabFace';
+
+const INSET = 8;
+/** So much of a neighbour stays in view, as a sign that there are more. A drag this near an end scrolls. */
+const PEEK = 40;
+const EDGE_SCROLL = { step: 6, everyMs: 16 };
+
+export function TabStrip({ actions }: { actions: EditorActions }): ReactNode {
+    const services = useServices();
+    const { workspace, documents } = useWorkspace();
+    const strip = useRef<ScrollView>(null);
+    const [stripWidth, setStripWidth] = useState(0);
+    const [widthById, setWidthById] = useState<Record<string, number>>({});
+    const [liftedId, setLiftedId] = useState<string>();
+    const drag = useSharedValue<TabDrag | null>(null);
+    const scroll = useSharedValue(0);
+
+    const tabs = workspace.tabIds.flatMap((id) => documents[id] ?? []);
+    const files = tabs.map(({ fileRef }) => fileRef);
+    const widths = tabs.map(({ id }) => widthById[id] ?? 0);
+    const selected = tabs.findIndex(({ id }) => id === focusedTabId(workspace));
+    const start = widths.slice(0, selected).reduce((sum, width) => sum + width, INSET);
+    const end = start + (widths[selected] ?? 0);
+
+    useEffect(() => {
+        const x = Math.min(Math.max(scroll.get(), end + PEEK - stripWidth), start - PEEK);
+        if (stripWidth > 0) strip.current?.scrollTo({ x: Math.max(x, 0) });
+    }, [start, end, stripWidth, scroll]);
+
+    useScrollLock(strip, liftedId !== undefined);
+    useEffect(() => {
+        if (liftedId === undefined) return;
+        const timer = setInterval(() => {
+            const { travel = 0, fingerX = 0 } = drag.get() ?? {};
+            const pushing = travel < 0 ? fingerX < PEEK : travel > 0 && fingerX > stripWidth - PEEK;
+            const x = Math.max(scroll.get() + Math.sign(travel) * EDGE_SCROLL.step, 0);
+            if (pushing) strip.current?.scrollTo({ x, animated: false });
+        }, EDGE_SCROLL.everyMs);
+        return () => clearInterval(timer);
+    }, [liftedId, stripWidth, drag, scroll]);
+
+    async function move(from: number, to: number): Promise<void> {
+        const tab = tabs[from];
+        if (tab && tabs[to] && from !== to) await attempt(() => services.documents.moveTab(tab.id, to));
+        drag.set(null);
+        setLiftedId(undefined);
+    }
+    const motion: StripMotion = {
+        widths,
+        drag,
+        scroll,
+        onLift: (index) => setLiftedId(tabs[index]?.id),
+        onDrop: (from, to) => void move(from, to),
+    };
+
+    return (
+        <View {...keepFocus} style={styles.bar}>
+            <ScrollView
+                ref={strip}
+                horizontal
+                role="tablist"
+                aria-label="Open files"
+                showsHorizontalScrollIndicator={false}
+                keyboardShouldPersistTaps="always"
+                scrollEventThrottle={16}
+                onScroll={({ nativeEvent }) => scroll.set(nativeEvent.contentOffset.x)}
+                onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}
+                contentContainerStyle={styles.tabs}
+            >
+                {tabs.map(({ id, fileRef, dirty }, index) => (
+                    <DraggableTab
+                        key={id}
+                        {...motion}
+                        index={index}
+                        onWidth={(width) => setWidthById((known) => ({ ...known, [id]: width }))}
+                    >
+                        {(gesture) => (
+                            <TabFace
+                                name={fileRef.name}
+                                folder={folderHint(fileRef, files)}
+                                dirty={dirty}
+                                selected={index === selected}
+                                lifted={id === liftedId}
+                                drag={gesture}
+                                onSelect={() => actions.showTab(id)}
+                                onClose={() => actions.closeTabOf(id)}
+                                onMove={(step) => void move(index, index + step)}
+                            />
+                        )}
+                    </DraggableTab>
+                ))}
+            </ScrollView>
+            <MenuButton
+                icon="add"
+                label="New tab"
+                items={[shortcutItem(actions, 'newFile', 'newFile'), shortcutItem(actions, 'openFile', 'files')]}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { flexDirection: 'row', paddingRight: 2, paddingVertical: 2 },
+    tabs: { paddingLeft: INSET },
+});

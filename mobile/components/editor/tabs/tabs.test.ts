@@ -1,0 +1,30 @@
+import { expect, test } from 'vitest';
+import { folderHint } from './folderHint';
+import { dropIndex, sidestep } from './tabOrder';
+
+test.each([
+    [1, 0, 1],
+    [1, 99, 1],
+    [1, 101, 2],
+    [1, 241, 3],
+    [1, 9000, 3],
+    [1, -51, 0],
+    [3, -9000, 0],
+])('tab %i dragged by %i lands at %i', (from, distance, index) => {
+    expect(dropIndex([100, 60, 200, 80], from, distance)).toBe(index);
+});
+
+test('only the tabs that a drag passes step aside', () => {
+    expect([0, 1, 2, 3].map((index) => sidestep(index, 0, 2))).toEqual([0, -1, -1, 0]);
+    expect([0, 1, 2, 3].map((index) => sidestep(index, 3, 1))).toEqual([0, 1, 1, 0]);
+});
+
+test('namesakes are told apart by the fewest folders', () => {
+    const files = ['/a/src/x.js', '/b/src/x.js', '/a/test/x.js', '/x.js', '/a/y.js'].map((path) => ({
+        id: path,
+        source: 'local',
+        path,
+        name: path.split('/').at(-1),
+    }));
+    expect(files.map((file) => folderHint(file, files))).toEqual(['a/src', 'b/src', 'test', 'local', null]);
+});

@@ -1,0 +1,30 @@
+import { type RouteProp, useIsFocused, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { attempt } from '@/components/ui/overlays';
+import { useServices } from '@/hooks/useServices';
+import type { TabRoutes } from '@/navigation/routes';
+import type { EditorHandle } from './editorHandle';
+
+/** Follows the route: goes to the place that it names, and catches up with the files on coming to the front. */
+export function useEditorRoute(editor: EditorHandle | null): void {
+    const { documents } = useServices();
+    const goTo = useRoute<RouteProp<TabRoutes, 'Editor'>>().params?.goTo;
+    const inFront = useIsFocused();
+
+    useEffect(() => {
+        if (goTo) editor?.goTo(goTo);
+    }, [editor, goTo]);
+
+    useEffect(() => {
+        if (!editor || !inFront) return;
+        // A document with an edit still on its way would pass for clean.
+        const refresh = (): void => void attempt(() => editor.settle().then(() => documents.refresh()));
+        refresh();
+        const subscription = AppState.addEventListener('change', (state) => state === 'active' && refresh());
+        return () => {
+            subscription.remove();
+            editor.blur();
+        };
+    }, [editor, inFront, documents]);
+}

@@ -1,0 +1,58 @@
+import { type ReactNode, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { keepFocus } from './keepFocus';
+import { Key } from './Key';
+
+interface Props {
+    label: string;
+    /** Runs of keys in one row, which scrolls. A key at its end jumps to the next run. */
+    runs: ReactNode[];
+    /** Keys that stay in view. */
+    pinned: ReactNode;
+}
+
+/** A row of keys that never takes the focus. As the last child of a `KeyboardFrame` it sits on the keyboard. */
+export function KeyBar({ label, runs, pinned }: Props): ReactNode {
+    const row = useRef<ScrollView>(null);
+    const starts = useRef<number[]>([]);
+    const scrolled = useRef({ x: 0, atEnd: false });
+
+    function showNextRun(): void {
+        const { x, atEnd } = scrolled.current;
+        const next = atEnd ? 0 : starts.current.find((start) => start > x + 1);
+        row.current?.scrollTo({ x: next ?? 0, animated: false });
+    }
+
+    return (
+        <View role="toolbar" aria-label={label} {...keepFocus} style={styles.bar}>
+            <ScrollView
+                ref={row}
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                keyboardShouldPersistTaps="always"
+                scrollEventThrottle={16}
+                onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+                    const { x } = contentOffset;
+                    scrolled.current = { x, atEnd: x + layoutMeasurement.width >= contentSize.width - 1 };
+                }}
+            >
+                {runs.map((keys, index) => (
+                    <View
+                        key={index}
+                        onLayout={({ nativeEvent }) => (starts.current[index] = nativeEvent.layout.x)}
+                        style={styles.run}
+                    >
+                        {keys}
+                    </View>
+                ))}
+            </ScrollView>
+            <Key flat label="More keys" legend="#+=" onPress={showNextRun} />
+            {pinned}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { flexDirection: 'row', paddingBottom: 2, paddingRight: 2 },
+    run: { flexDirection: 'row', paddingHorizontal: 4 },
+});

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '@/hooks/useTheme';
+
+/** A whole screen that ends where the keyboard begins: its last child rides on the keyboard, and the rest shrinks. */
+export function KeyboardFrame({ children }: { children: ReactNode }): ReactNode {
+    const { colors } = useTheme();
+    const { top, left, right } = useSafeAreaInsets();
+    return (
+        <KeyboardAvoidingView
+            behavior="padding"
+            style={[
+                styles.frame,
+                { backgroundColor: colors.sheet, paddingTop: top, paddingLeft: left, paddingRight: right },
+            ]}
+        >
+            {children}
+        </KeyboardAvoidingView>
+    );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ShortcutId } from '@text-editor/pages/shared/shortcuts';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EditBar } from '@/components/editor/EditBar';
+import { createEditorActions } from '@/components/editor/editorActions';
+import type { EditorHandle } from '@/components/editor/editorHandle';
+import { EncodingNoticeBar } from '@/components/editor/EncodingNoticeBar';
+import { FindPanel } from '@/components/editor/find/FindPanel';
+import { useFindPanel } from '@/components/editor/find/findPanelState';
+import { Panes } from '@/components/editor/split/Panes';
+import { StatusBar } from '@/components/editor/StatusBar';
+import { TabStrip } from '@/components/editor/tabs/TabStrip';
+import { useEditorRoute } from '@/components/editor/useEditorRoute';
+import { useWindowShortcuts } from '@/components/editor/useWindowShortcuts';
+import { KeyboardFrame } from '@/components/keys/KeyboardFrame';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useOpenFile } from '@/hooks/useOpenFile';
+import { useServices } from '@/hooks/useServices';
+import { useTheme } from '@/hooks/useTheme';
+import { useWorkspace } from '@/hooks/useWorkspace';
+
+/** With less height than this, as above the keyboard of a small or sideways phone, the tabs give way to the text. */
+const ROOM_FOR_TABS = { editing: 240, finding: 400 };
+
+export function EditorScreen(): ReactNode {
+    const { colors } = useTheme();
+    const services = useServices();
+    const navigation = useNavigation();
+    const open = useOpenFile();
+    const [editor, setEditor] = useState<EditorHandle | null>(null);
+    const [height, setHeight] = useState(Infinity);
+    const empty = useWorkspace(({ workspace }) => workspace.tabIds.length === 0);
+    const finding = useFindPanel((panel) => panel.open);
+    const roomy = height >= ROOM_FOR_TABS[finding ? 'finding' : 'editing'];
+
+    const actions = useMemo(
+        () =>
+            editor &&
+            createEditorActions({
+                ...services,
+                editor,
+                open,
+                showCompare: (sides) => navigation.navigate('Compare', sides),
+            }),
+        [services, editor, open, navigation],
+    );
+    const onShortcut = (id: ShortcutId): void => actions?.runShortcut(id);
+    useWindowShortcuts(onShortcut);
+    useEditorRoute(editor);
+
+    const editing = editor && actions && !empty;
+    return (
+        <View style={styles.fill}>
+            <KeyboardFrame>
+                <View
+                    aria-hidden={empty}
+                    onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+                    style={styles.fill}
+                >
+                    {editing && roomy && <TabStrip actions={actions} />}
+                    {editing && roomy && <EncodingNoticeBar actions={actions} />}
+                    <Panes editorRef={setEditor} onShortcut={onShortcut} />
+                    {editing && finding && <FindPanel editor={editor} />}
+                    {editing && (roomy || !finding) && <StatusBar actions={actions} />}
+                    {editing && <EditBar editor={editor} />}
+                </View>
+            </KeyboardFrame>
+            {/* It covers the page instead of replacing it, so that the page is warm when a file opens. */}
+            {empty && (
+                <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.page }]}>
+                    <EmptyState title="No open files" message="Files that you open appear here as tabs.">
+                        <Button label="Open file" variant="filled" onPress={actions?.openFile} />
+                        <Button label="New file" onPress={actions?.newFile} />
+                    </EmptyState>
+                </View>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { keyCaps, type Shortcut, SHORTCUTS } from '@text-editor/pages/shared/shortcuts';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { APPLE_KEYBOARD } from '@/components/editor/shortcutKeys';
+import { Group } from '@/components/ui/Group';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { GUTTER, READABLE_WIDTH } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+const GROUPS = [...new Set(SHORTCUTS.map(({ group }) => group))];
+
+function Caps({ shortcut }: { shortcut: Shortcut }): ReactNode {
+    const { colors } = useTheme();
+    return (
+        <View accessible style={styles.caps}>
+            {keyCaps(shortcut, APPLE_KEYBOARD).map((cap) => (
+                <View key={cap} style={[styles.cap, { backgroundColor: colors.sheet }]}>
+                    <Text variant="label" tone="supporting" centered>
+                        {cap}
+                    </Text>
+                </View>
+            ))}
+        </View>
+    );
+}
+
+export function ShortcutsScreen(): ReactNode {
+    const { colors } = useTheme();
+    const navigation = useNavigation();
+    const { bottom, left, right } = useSafeAreaInsets();
+    return (
+        <View style={[styles.screen, { backgroundColor: colors.sheet, paddingLeft: left, paddingRight: right }]}>
+            <Header
+                title="Keyboard shortcuts"
+                leading={<IconButton icon="back" label="Back" variant="tonal" onPress={() => navigation.goBack()} />}
+                style={styles.column}
+            />
+            <ScrollView contentContainerStyle={[styles.column, styles.groups, { paddingBottom: bottom + GUTTER }]}>
+                {GROUPS.map((name) => (
+                    <Group key={name} label={name}>
+                        {SHORTCUTS.filter(({ group }) => group === name).map((shortcut) => (
+                            <Row key={shortcut.id} label={shortcut.label}>
+                                <Caps shortcut={shortcut} />
+                            </Row>
+                        ))}
+                    </Group>
+                ))}
+            </ScrollView>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1 },
+    column: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
+    groups: { gap: 24, padding: GUTTER },
+    caps: { flexDirection: 'row', gap: 4 },
+    cap: { minWidth: 28, paddingHorizontal: 8, paddingVertical: 4, borderRadius: 8 },
+});
