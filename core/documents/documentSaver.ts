@@ -31,7 +31,7 @@ export class DocumentSaver {
             }
             const elsewhere = as && locationId(as) !== document.fileRef.id;
             const result = elsewhere
-                ? await this.context.files.store(as, encoded.bytes, overwrite ? 'any' : 'absent')
+                ? await this.storeElsewhere(as, encoded.bytes, overwrite)
                 : await this.replace(document, encoded.bytes, overwrite);
             if (result.outcome !== 'stored') return result;
 
@@ -51,6 +51,11 @@ export class DocumentSaver {
             if (!('bytes' in snapshot.encoded) || (await this.context.sha256(snapshot.encoded.bytes)) !== hash) return;
             this.markSaved(document, snapshot, { ...file, fileRef: fileRefAt(document.fileRef, file.fileRef) });
         });
+    }
+
+    private async storeElsewhere(file: FileLocation, bytes: Uint8Array, overwrite: boolean): Promise<StoreResult> {
+        await this.context.checkpoint();
+        return this.context.files.store(file, bytes, overwrite ? 'any' : 'absent');
     }
 
     /** Notes what is about to be written, so that after a crash or a lost reply our own save is no conflict. */

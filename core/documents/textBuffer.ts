@@ -41,8 +41,9 @@ export class TextBuffer {
     get conversion(): Conversion {
         const { encoding, lineEnding } = this.requested;
         const { format } = this.base;
+        const { bom } = convertedFormat(format, this.requested);
         return {
-            ...(encoding && (encoding.id !== format.encoding || encoding.bom !== format.bom) && { encoding }),
+            ...(encoding && (encoding.id !== format.encoding || bom !== format.bom) && { encoding }),
             ...(lineEnding && (lineEnding !== format.lineEnding || format.mixedLineEndings) && { lineEnding }),
         };
     }

@@ -65,7 +65,8 @@ export function lineDiff(left: string[], right: string[]): LineDiff {
 /** Leaves out lines that only one side has. They cannot match, and they are most of the work in most comparisons. */
 function sharedLines(left: string[], right: string[]): [NumberedLine[], NumberedLine[]] {
     const ids = new Map(left.map((line, index) => [line, index]));
-    const numbered = (lines: string[]): NumberedLine[] => lines.map((line, index) => ({ index, id: ids.get(line) ?? -1 }));
+    const numbered = (lines: string[]): NumberedLine[] =>
+        lines.map((line, index) => ({ index, id: ids.get(line) ?? -1 }));
     const rightLines = numbered(right).filter(({ id }) => id >= 0);
     const rightIds = new Set(rightLines.map(({ id }) => id));
     return [numbered(left).filter(({ id }) => rightIds.has(id)), rightLines];
