@@ -1,0 +1,61 @@
+import type { FromCompare, Side, ToCompare } from '@text-editor/pages/compare/messages';
+import html from '@text-editor/pages/html/compare';
+import { type ReactNode, useRef } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { PageView } from '@/components/page/PageView';
+import type { PageHandle } from '@/components/page/pageViewProps';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useTheme } from '@/hooks/useTheme';
+import type { CompareSide } from '@/navigation/routes';
+import { DifferenceBar } from './DifferenceBar';
+import { useComparison } from './useComparison';
+
+interface Props extends Record<Side, CompareSide> {
+    onRetry(): void;
+}
+
+/** One comparison. Give it a new key for another. */
+export function ComparisonView({ left, right, onRetry }: Props): ReactNode {
+    const { colors } = useTheme();
+    const page = useRef<PageHandle<ToCompare>>(null);
+    const { status, failure, receive, step } = useComparison(page, { left, right });
+
+    if (failure !== null) {
+        return (
+            <EmptyState title="Could not compare" message={failure}>
+                <Button label="Try again" onPress={onRetry} />
+            </EmptyState>
+        );
+    }
+    if (status?.count === 0) {
+        return (
+            <EmptyState
+                title="No differences"
+                message="The text is the same. Encodings and line endings are not compared."
+            />
+        );
+    }
+    return (
+        <View style={styles.fill}>
+            <PageView<ToCompare, FromCompare>
+                ref={page}
+                html={html}
+                label="Comparison"
+                onMessage={receive}
+                style={styles.fill}
+            />
+            {status ? (
+                <DifferenceBar status={status} onStep={step} />
+            ) : (
+                <ActivityIndicator
+                    aria-label="Comparing"
+                    color={colors.supporting}
+                    style={[StyleSheet.absoluteFill, { backgroundColor: colors.page }]}
+                />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

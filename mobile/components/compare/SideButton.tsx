@@ -1,0 +1,57 @@
+import { baseName, parentPath } from '@text-editor/core/sources/paths';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useTheme } from '@/hooks/useTheme';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import type { CompareSide } from '@/navigation/routes';
+
+interface Props {
+    label: string;
+    side: CompareSide | undefined;
+    onPress(): void;
+}
+
+/** Names what one side shows, and lets the user choose another file for it. */
+export function SideButton({ label, side, onPress }: Props): ReactNode {
+    const { colors } = useTheme();
+    const document = useWorkspace(({ documents }) =>
+        side && 'documentId' in side ? documents[side.documentId] : undefined,
+    );
+    const path = side && 'file' in side ? side.file.path : document?.fileRef.path;
+    const name = path ? baseName(path) : 'Choose a file';
+    const folder = path && (baseName(parentPath(path)) || '/');
+    const detail = document?.dirty ? 'Your unsaved changes' : folder ? `Saved in ${folder}` : label;
+
+    return (
+        <Touchable
+            aria-label={path ? `${label}: ${name}, ${detail}` : `${label}: ${name}`}
+            onPress={onPress}
+            style={[styles.button, { backgroundColor: colors.card }]}
+        >
+            <View style={styles.names}>
+                <Text variant="label" tone={path ? 'text' : 'accent'} numberOfLines={1} ellipsizeMode="middle">
+                    {name}
+                </Text>
+                <Text variant="caption" tone="supporting" numberOfLines={1}>
+                    {detail}
+                </Text>
+            </View>
+            <Icon name="chevronDown" size={18} tone="supporting" />
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingHorizontal: 12,
+        paddingVertical: 6,
+        borderRadius: 12,
+    },
+    names: { flex: 1 },
+});

@@ -1,0 +1,6 @@
+import { lineDiff } from '@text-editor/core/text/lineDiff';
+import type { Side } from './messages';
+
+onmessage = ({ data }: MessageEvent<Record<Side, string>>) => {
+    postMessage(lineDiff(data.left.split('\n'), data.right.split('\n')));
+};

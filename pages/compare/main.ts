@@ -1,0 +1,49 @@
+import '../shared/page.css';
+import './compare.css';
+import type { LineDiff } from '@text-editor/core/text/lineDiff';
+import { connectToApp } from '../shared/appChannel';
+import type { Appearance } from '../shared/appearance';
+import { paintPage } from '../shared/codeTheme';
+import { Comparison } from './comparison';
+import diffWorker from './diffWorker?worker';
+import type { FromCompare, ToCompare } from './messages';
+
+const send = connectToApp<ToCompare, FromCompare>(receive);
+const texts = { left: '', right: '' };
+/** The app sends it first. */
+let appearance: Appearance;
+let comparison: Comparison | null = null;
+
+function receive(message: ToCompare): void {
+    switch (message.type) {
+        case 'appearance':
+            appearance = message.appearance;
+            paintPage(appearance);
+            return comparison?.restyle(appearance);
+        case 'piece':
+            texts[message.side] += message.text;
+            return;
+        case 'compare':
+            return compare();
+        case 'step':
+            comparison?.step(message.by);
+            return report();
+    }
+}
+
+function compare(): void {
+    const worker = new Worker(URL.createObjectURL(new Blob([diffWorker], { type: 'text/javascript' })));
+    worker.onmessage = ({ data }: MessageEvent<LineDiff>) => {
+        worker.terminate();
+        comparison = new Comparison(texts, data, appearance);
+        report();
+    };
+    worker.onerror = ({ message }) => send({ type: 'failed', cause: message || 'The comparison could not start.' });
+    worker.postMessage(texts);
+}
+
+function report(): void {
+    if (comparison) send({ type: 'status', status: comparison.status });
+}
+
+send({ type: 'ready' });
