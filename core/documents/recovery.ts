@@ -13,7 +13,7 @@ const WRITE_DELAY_MS = 300;
 /** Keeps a window's tabs and unsaved edits in storage, and brings them back. */
 export class Recovery {
     private readonly writes = createQueue();
-    private timer: unknown = null;
+    private timer: ReturnType<typeof setTimeout> | null = null;
     private failing = false;
 
     private constructor(

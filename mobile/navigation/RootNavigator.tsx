@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useTheme } from '@/hooks/useTheme';
+import { CompareScreen } from '@/screens/CompareScreen';
 import { ShortcutsScreen } from '@/screens/ShortcutsScreen';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -28,6 +29,7 @@ export function RootNavigator(): ReactElement {
         <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
                 <Stack.Screen name="Tabs" component={TabNavigator} />
+                <Stack.Screen name="Compare" component={CompareScreen} />
                 <Stack.Screen name="Shortcuts" component={ShortcutsScreen} />
             </Stack.Navigator>
             <OverlayHost />
