@@ -10,11 +10,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { CODE_FONT } from '@/constants/theme';
 import { ServicesContext } from '@/hooks/useServices';
 import { useStartup } from '@/hooks/useStartup';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme, useThemedSystemParts } from '@/hooks/useTheme';
 import { RootNavigator } from '@/navigation/RootNavigator';
 
 export function App(): ReactElement {
     const { dark, colors } = useTheme();
+    useThemedSystemParts();
     return (
         <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
             <SafeAreaProvider>

@@ -1,6 +1,6 @@
 import type { Appearance } from '@text-editor/pages/shared/appearance';
-import { useMemo } from 'react';
-import { Platform, useColorScheme } from 'react-native';
+import { useEffect, useMemo } from 'react';
+import { Appearance as SystemAppearance, Platform, useColorScheme } from 'react-native';
 import { createTheme, type Theme } from '@/constants/theme';
 import { useSettings } from './useSettings';
 
@@ -10,6 +10,16 @@ export function useTheme(): Theme {
     const system = useColorScheme() === 'dark' ? 'dark' : 'light';
     const chosen = useSettings((settings) => settings.theme);
     return THEMES[chosen === 'system' ? system : chosen];
+}
+
+/** Makes what the system draws (menus, pickers, scroll bars) follow the chosen theme. Call it once, at the root. */
+export function useThemedSystemParts(): void {
+    const chosen = useSettings((settings) => settings.theme);
+    useEffect(() => {
+        if (Platform.OS === 'web')
+            document.documentElement.style.colorScheme = chosen === 'system' ? 'light dark' : chosen;
+        else SystemAppearance.setColorScheme(chosen === 'system' ? 'unspecified' : chosen);
+    }, [chosen]);
 }
 
 /** How pages should draw text. */

@@ -1,5 +1,13 @@
-import type { ReactNode, Ref } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type View, type ViewStyle } from 'react-native';
+import type { KeyboardEvent, ReactNode, Ref } from 'react';
+import {
+    Platform,
+    Pressable,
+    type PressableProps,
+    type StyleProp,
+    StyleSheet,
+    type View,
+    type ViewStyle,
+} from 'react-native';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -10,6 +18,15 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
     ref?: Ref<View>;
 }
 
+/** react-native-web presses only a button on Space, but a switch, a checkbox or a menu item should answer to it too. */
+const pressOnSpace = Platform.OS === 'web' && {
+    onKeyDown(event: KeyboardEvent<HTMLElement>): void {
+        if (event.key !== ' ' || event.target !== event.currentTarget || event.currentTarget.role === 'button') return;
+        event.preventDefault();
+        event.currentTarget.click();
+    },
+};
+
 /** Whatever can be tapped: large enough for a thumb, and a button unless given another role. */
 export function Touchable({ feedback = 'dim', style, ...props }: TouchableProps): ReactNode {
     const { colors } = useTheme();
@@ -17,6 +34,7 @@ export function Touchable({ feedback = 'dim', style, ...props }: TouchableProps)
     return (
         <Pressable
             role="button"
+            {...(pressOnSpace as object)}
             {...props}
             style={({ pressed }) => [styles.target, style, pressed && pressedStyle, props.disabled && styles.disabled]}
         />
