@@ -26,7 +26,7 @@ const ROOM_FOR_TABS = { editing: 240, finding: 400 };
 
 export function EditorScreen(): ReactNode {
     const { colors } = useTheme();
-    const services = useServices();
+    const { documents, files, settings } = useServices();
     const navigation = useNavigation();
     const open = useOpenFile();
     const [editor, setEditor] = useState<EditorHandle | null>(null);
@@ -39,12 +39,14 @@ export function EditorScreen(): ReactNode {
         () =>
             editor &&
             createEditorActions({
-                ...services,
+                documents,
+                files,
+                settings,
                 editor,
                 open,
                 showCompare: (sides) => navigation.navigate('Compare', sides),
             }),
-        [services, editor, open, navigation],
+        [documents, files, settings, editor, open, navigation],
     );
     const onShortcut = (id: ShortcutId): void => actions?.runShortcut(id);
     useWindowShortcuts(onShortcut);

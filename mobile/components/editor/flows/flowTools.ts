@@ -6,7 +6,7 @@ import type { RootRoutes } from '@/navigation/routes';
 import type { EditorHandle } from '../editorHandle';
 
 /** What the editor's flows act on. */
-export interface FlowTools extends Services {
+export interface FlowTools extends Pick<Services, 'documents' | 'files' | 'settings'> {
     editor: EditorHandle;
     open: OpenFile;
     showCompare(sides: RootRoutes['Compare']): void;
