@@ -1,10 +1,15 @@
 import { Text } from '@codemirror/state';
-import iconv from 'iconv-lite/web';
+import { codecOf } from './codecs/codecOf';
+import type { Spellings } from './codecs/spellOut';
+import { bomSize, decodeAs, detectEncoding, encodingOfBom, isWide } from './detectEncoding';
 import type { Encoding } from './encodings';
+import { surveyLineEndings } from './lineBreaks';
 import type { LineEnding } from './lineEndings';
+import { ownSpellings } from './ownSpellings';
 import type { EncodingNotice, TextFormat } from './textFormat';
 
 export interface DecodeOptions {
+    /** The user's choice for this file, which skips detection. */
     chosen?: Encoding;
     connectionEncoding?: Encoding;
     defaultEncoding: Encoding;
@@ -13,19 +18,48 @@ export interface DecodeOptions {
 
 export interface DecodedFile {
     bytes: Uint8Array;
+    /** Without the byte order mark, and with every line break as LF. */
     text: Text;
     format: TextFormat;
     notice: EncodingNotice | null;
+    /** The file's own way to write some characters, damaged bytes included. Worked out at the first save. */
+    spellings(): Spellings;
 }
 
+const BINARY_PROBE_SIZE = 8 * 1024;
+
 export function decodeFile(bytes: Uint8Array, options: DecodeOptions): DecodedFile {
-    const encoding = options.chosen ?? 'utf-8';
-    const content = iconv.decode(bytes, encoding);
-    const lineEnding = content.includes('\r\n') ? 'CRLF' : content.includes('\n') ? 'LF' : options.defaultLineEnding;
-    const format: TextFormat = { encoding, bom: false, lineEnding, mixedLineEndings: false };
-    return { bytes, text: Text.of(content.split(/\r\n?|\n/)), format, notice: null };
+    const { chosen, connectionEncoding, defaultEncoding, defaultLineEnding } = options;
+    const defaults = connectionEncoding ? [connectionEncoding, defaultEncoding] : [defaultEncoding];
+    const { content, encoding, notice, damage } = chosen
+        ? decodeAs(bytes, chosen, defaults)
+        : detectEncoding(bytes, defaults);
+    const codec = codecOf(encoding);
+    const body = bytes.subarray(bomSize(bytes, encoding));
+    const { lines, onlyEnding } = splitLines(content);
+    const lineEndings = onlyEnding
+        ? { lineEnding: lines.length > 1 ? onlyEnding : defaultLineEnding, mixedLineEndings: false }
+        : surveyLineEndings(body, codec, defaultLineEnding);
+    // A new UTF-16 or UTF-32 file could not be recognised again without its mark.
+    const bom = body.length < bytes.length || (bytes.length === 0 && isWide(encoding));
+    let spellings: Spellings | undefined;
+    return {
+        bytes,
+        text: Text.of(lines),
+        format: { encoding, bom, ...lineEndings },
+        notice,
+        spellings: () => (spellings ??= ownSpellings(body, codec, damage)),
+    };
+}
+
+/** `onlyEnding` is known for the two usual kinds of file, which need no regular expression to split. */
+function splitLines(content: string): { lines: string[]; onlyEnding?: LineEnding } {
+    if (!content.includes('\r')) return { lines: content.split('\n'), onlyEnding: 'LF' };
+    const lines = content.split('\r\n');
+    if (!lines.some((line) => line.includes('\n') || line.includes('\r'))) return { lines, onlyEnding: 'CRLF' };
+    return { lines: content.split(/\r\n?|\n/) };
 }
 
 export function looksBinary(bytes: Uint8Array): boolean {
-    return bytes.subarray(0, 8192).includes(0);
+    return bytes.subarray(0, BINARY_PROBE_SIZE).includes(0) && !isWide(encodingOfBom(bytes) ?? 'utf-8');
 }

@@ -1,32 +1,82 @@
 import type { ChangeDesc, Text } from '@codemirror/state';
-import iconv from 'iconv-lite/web';
+import { joinBytes } from './bytes';
+import { codecOf } from './codecs/codecOf';
+import type { Spellings } from './codecs/spellOut';
+import { DAMAGED_BYTE_MARK } from './damagedBytes';
 import type { DecodedFile } from './decodeFile';
+import type { Encoding } from './encodings';
+import { replaceLineBreaks, surveyLineEndings } from './lineBreaks';
 import { LINE_BREAKS } from './lineEndings';
-import type { Conversion, TextFormat, Unencodable } from './textFormat';
+import { spliceFile, type Target } from './spliceFile';
+import type { Conversion, TextFormat } from './textFormat';
+import { type Blocked, findFused, findUnencodable } from './unencodable';
 
-export type EncodeResult = { bytes: Uint8Array } | { unencodable: Unencodable[]; total: number };
+export type EncodeResult = { bytes: Uint8Array } | Blocked;
 
+const NO_SPELLINGS: Spellings = new Map();
+
+/** The bytes to save, or the characters that prevent it. `changes` lead from `original.text` to `text`. */
 export function encodeFile(
     original: DecodedFile,
     text: Text,
     changes: ChangeDesc,
     conversion: Conversion,
 ): EncodeResult {
-    const { encoding, lineEnding, bom } = convertedFormat(original.format, conversion);
-    if (changes.empty && !conversion.encoding && !conversion.lineEnding) return { bytes: original.bytes };
+    const converts = conversion.encoding !== undefined || conversion.lineEnding !== undefined;
+    if (!converts && text.eq(original.text)) return { bytes: original.bytes };
+
+    const format = convertedFormat(original.format, conversion);
+    const target = targetOf(original, format.encoding);
+    const { codec, spellings, encode } = target;
+    const keepsShifts = codec.shiftBetween !== undefined && format.encoding === original.format.encoding;
+    const isRegular = !format.mixedLineEndings && spellings.size === 0 && !keepsShifts;
+
+    let body = isRegular
+        ? encode(text.sliceString(0, text.length, LINE_BREAKS[format.lineEnding]))
+        : spliceFile(original, text, changes, target);
+    if (!body) return findUnencodable(text, spellings, encode);
+    if (!isRegular && conversion.lineEnding) body = replaceLineBreaks(body, codec, conversion.lineEnding);
+
+    const fused = codec.contextual || marksOf(spellings).length > 0 ? findFused(text, body, codec) : null;
+    if (fused) return fused;
+    if (!codec.bom) return { bytes: body };
+    if (format.bom) return { bytes: joinBytes([codec.bom, body]) };
+    // This character would turn into a byte order mark, and be gone from the text when the file is next opened.
+    if (text.sliceString(0, 1) === '\ufeff')
+        return { unencodable: [{ line: 1, col: 1, character: '\ufeff' }], total: 1 };
+    return { bytes: body };
+}
+
+const marksOf = (spellings: Spellings): string[] => [...spellings.keys()].filter((key) => DAMAGED_BYTE_MARK.test(key));
+
+/** The file's own spellings hold only in its own encoding. In any other, a damaged byte has no meaning. */
+function targetOf(original: DecodedFile, encoding: Encoding): Target {
+    const codec = codecOf(encoding);
+    const spellings = original.spellings();
+    if (encoding === original.format.encoding) return { codec, spellings, encode: codec.encode };
+    const marks = marksOf(spellings);
+    const damage = marks.length > 0 ? new RegExp(marks.join('|')) : null;
     return {
-        bytes: iconv.encode(text.sliceString(0, text.length, LINE_BREAKS[lineEnding]), encoding, { addBOM: bom }),
+        codec,
+        spellings: NO_SPELLINGS,
+        encode: (content) => (damage?.test(content) ? null : codec.encode(content)),
     };
 }
 
 export function convertedFormat(format: TextFormat, { encoding, lineEnding }: Conversion): TextFormat {
     return {
         ...format,
-        ...(encoding && { encoding: encoding.id, bom: encoding.bom }),
+        ...(encoding && { encoding: encoding.id, bom: encoding.bom && codecOf(encoding.id).bom !== undefined }),
         ...(lineEnding && { lineEnding, mixedLineEndings: false }),
     };
 }
 
+/** The base for the next save, once `text` has been written as `bytes`. */
 export function savedFile(original: DecodedFile, text: Text, bytes: Uint8Array, conversion: Conversion): DecodedFile {
-    return { bytes, text, format: convertedFormat(original.format, conversion), notice: null };
+    const format = convertedFormat(original.format, conversion);
+    const lineEndings =
+        format.mixedLineEndings && surveyLineEndings(bytes, codecOf(format.encoding), format.lineEnding);
+    // Carried over, so that undo can still bring back a character which this save removed.
+    const spellings = format.encoding === original.format.encoding ? original.spellings() : NO_SPELLINGS;
+    return { bytes, text, format: { ...format, ...lineEndings }, notice: null, spellings: () => spellings };
 }

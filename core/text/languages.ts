@@ -38,7 +38,7 @@ const EXTENSIONS: Record<Language, string> = {
     json: 'json jsonc json5 jsonl webmanifest',
     markdown: 'md markdown mdown mkd',
     nginx: 'nginx',
-    perl: 'pl pm t cgi psgi',
+    perl: 'pl pm t psgi',
     php: 'php phtml',
     python: 'py pyi pyw wsgi',
     ruby: 'rb rake gemspec ru',
@@ -64,31 +64,39 @@ const WELL_KNOWN_STEMS: [RegExp, Language][] = [
 ];
 
 const INTERPRETERS: [RegExp, Language][] = [
-    [/^#!.*\b(ba|da|a|k|z)?sh\b/, 'shell'],
-    [/^#!.*\bpython/, 'python'],
-    [/^#!.*\bperl/, 'perl'],
-    [/^#!.*\bruby/, 'ruby'],
-    [/^#!.*\bphp/, 'php'],
-    [/^#!.*\b(ts-node|tsx|deno)\b/, 'typescript'],
-    [/^#!.*\b(node|nodejs|bun)\b/, 'javascript'],
+    [/^(ba|da|a|k|z)?sh$/, 'shell'],
+    [/^python/, 'python'],
+    [/^perl/, 'perl'],
+    [/^ruby/, 'ruby'],
+    [/^php/, 'php'],
+    [/^(ts-node|tsx|deno)$/, 'typescript'],
+    [/^(node|nodejs|bun)$/, 'javascript'],
 ];
 
+/** The kernel reads no more of it. */
 const SHEBANG_LENGTH = 256;
 
 export function languageOf(path: string, firstLine: string): Language {
     const folders = path.toLowerCase().split('/');
     const name = folders.pop() ?? '';
     const extension = name.includes('.') ? name.slice(name.lastIndexOf('.') + 1) : '';
-    const byExtension = LANGUAGES.find((language) => EXTENSIONS[language].split(' ').includes(extension));
-    // Sites there are named `default`, `example.com` or `example.conf`.
-    const isNginxSite = folders.includes('nginx');
+    const inNginx = folders.includes('nginx');
+    // Sites are named after their domains, and `example.pl` is not Perl.
+    if (inNginx && (extension === 'conf' || folders.at(-1)?.startsWith('sites-'))) return 'nginx';
     return (
         firstMatch(WELL_KNOWN_NAMES, name) ??
-        (isNginxSite && extension === 'conf' ? 'nginx' : byExtension) ??
+        LANGUAGES.find((language) => EXTENSIONS[language].split(' ').includes(extension)) ??
         firstMatch(WELL_KNOWN_STEMS, name) ??
-        firstMatch(INTERPRETERS, firstLine.slice(0, SHEBANG_LENGTH)) ??
-        (isNginxSite ? 'nginx' : 'plain')
+        firstMatch(INTERPRETERS, interpreterOf(firstLine)) ??
+        (inNginx ? 'nginx' : 'plain')
     );
+}
+
+function interpreterOf(firstLine: string): string {
+    if (!firstLine.startsWith('#!')) return '';
+    const words = firstLine.slice(2, SHEBANG_LENGTH).trim().split(/\s+/);
+    const programs = words.filter((word) => !/^-|=/.test(word)).map((word) => word.slice(word.lastIndexOf('/') + 1));
+    return programs.find((program) => program !== 'env') ?? '';
 }
 
 function firstMatch(rules: [RegExp, Language][], subject: string): Language | undefined {

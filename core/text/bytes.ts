@@ -1,0 +1,26 @@
+export const NO_BYTES: Uint8Array = new Uint8Array(0);
+
+export function hasBytesAt(bytes: Uint8Array, offset: number, expected: ArrayLike<number>): boolean {
+    for (let index = 0; index < expected.length; index++) {
+        if (bytes[offset + index] !== expected[index]) return false;
+    }
+    return true;
+}
+
+export function joinBytes(pieces: Uint8Array[]): Uint8Array {
+    const filled = pieces.filter(({ length }) => length > 0);
+    if (filled.length <= 1) return filled[0] ?? NO_BYTES;
+    const joined = new Uint8Array(filled.reduce((sum, { length }) => sum + length, 0));
+    let offset = 0;
+    for (const piece of filled) {
+        joined.set(piece, offset);
+        offset += piece.length;
+    }
+    return joined;
+}
+
+/** The offset of the next byte that is not ASCII, or `end`. */
+export function skipAscii(bytes: Uint8Array, offset: number, end = bytes.length): number {
+    while (offset < end && bytes[offset]! < 0x80) offset++;
+    return offset;
+}

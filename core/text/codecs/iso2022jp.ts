@@ -1,0 +1,129 @@
+import { createMultibyteDecoder } from '@exodus/bytes/multi-byte.js';
+import { hasBytesAt, joinBytes } from '../bytes';
+import { decodeCharacters } from '../decodeBytes';
+import { type Character, type CharacterReader, characterOf, type Codec, orNull, type Piece } from './codec';
+import { exactEncoder, foldJapanese } from './multiByte';
+
+const ESC = 0x1b;
+const ESCAPE_SIZE = 3;
+
+// The character sets, as indexes of the escapes that select them.
+const [ASCII, ROMAN, KANJI, KANJI_1978] = [0, 1, 3, 4];
+const ESCAPES = ['(B', '(J', '(I', '$B', '$@'].map((name) =>
+    Uint8Array.of(ESC, name.charCodeAt(0), name.charCodeAt(1)),
+);
+
+/** The library would write these as full-width. */
+const HALF_WIDTH_KATAKANA = /[\uff61-\uff9f]/;
+
+/** The library refuses much that real files hold, such as two escapes in a row, so it only gets single codes. */
+export function iso2022jp(): Codec {
+    return {
+        decode(bytes) {
+            const { content, damagedBytes } = decodeCharacters(bytes, readerOf(bytes), false);
+            return damagedBytes === 0 ? content : null;
+        },
+        encode: exactEncoder('iso-2022-jp', HALF_WIDTH_KATAKANA, foldJapanese),
+        reader: readerOf,
+        plainAscii: false,
+        spareCodes: true,
+        contextual: true,
+        fold: foldJapanese,
+        shiftBetween,
+    };
+}
+
+/** The set that an escape at this offset selects, or -1. */
+function escapeAt(bytes: Uint8Array, offset: number): number {
+    return bytes[offset] === ESC ? ESCAPES.findIndex((escape) => hasBytesAt(bytes, offset, escape)) : -1;
+}
+
+/** Visits the stretches between escapes, empty ones too. */
+function forEachRun(bytes: Uint8Array, visit: (set: number, start: number, end: number) => void): void {
+    let set = ASCII;
+    let start = 0;
+    for (let offset = bytes.indexOf(ESC); offset >= 0; offset = bytes.indexOf(ESC, offset + 1)) {
+        const next = escapeAt(bytes, offset);
+        if (next < 0) continue;
+        visit(set, start, offset);
+        set = next;
+        start = offset + ESCAPE_SIZE;
+    }
+    visit(set, start, bytes.length);
+}
+
+/** The set in force at each offset, and at the end. */
+function setsOf(bytes: Uint8Array): Uint8Array {
+    const sets = new Uint8Array(bytes.length + 1);
+    forEachRun(bytes, (set, start, end) => sets.fill(set, start, end + 1));
+    return sets;
+}
+
+const isGraphic = (byte = 0): boolean => byte > 0x20 && byte < 0x7f;
+
+function readerOf(bytes: Uint8Array): CharacterReader {
+    const decode = orNull<Uint8Array, string>(createMultibyteDecoder('iso-2022-jp'));
+    const sets = setsOf(bytes);
+    const known = new Map<number, Character>();
+
+    function read(set: number, code: Uint8Array): Character {
+        const byte = code[0]!;
+        if (byte >= 0x80) return characterOf(code, null);
+        if (set === ASCII || !isGraphic(byte)) return characterOf(code, String.fromCharCode(byte));
+        const spelling = joinBytes([ESCAPES[set]!, code, ESCAPES[ASCII]!]);
+        const text = decode(spelling);
+        return text === null ? characterOf(code, null) : { ...characterOf(code, text), spelling };
+    }
+
+    return (offset) => {
+        const escape = escapeAt(bytes, offset);
+        if (escape >= 0) {
+            // A CR and an LF with escapes between them are two line breaks in the bytes, so they must be in the text.
+            let next = offset;
+            if (bytes[offset - 1] === 0x0d) while (escapeAt(bytes, next) >= 0) next += ESCAPE_SIZE;
+            return characterOf(ESCAPES[escape]!, bytes[next] === 0x0a ? '\n' : '');
+        }
+        const set = Math.min(sets[offset]!, KANJI);
+        const isPair = set === KANJI && isGraphic(bytes[offset]) && isGraphic(bytes[offset + 1]);
+        const key = (set << 16) | (bytes[offset]! << 8) | (isPair ? bytes[offset + 1]! : 0);
+        if (!known.has(key))
+            known.set(key, read(set, new Uint8Array(bytes.subarray(offset, offset + (isPair ? 2 : 1)))));
+        return known.get(key)!;
+    };
+}
+
+/** New text stays in the file's own set wherever that reads the same. */
+function readsTheSame(run: Uint8Array, set: number, current: number): boolean {
+    if (set === ASCII && current === ROMAN) return !run.includes(0x5c) && !run.includes(0x7e);
+    return set === current || (set === KANJI && current === KANJI_1978);
+}
+
+function shiftBetween(pieces: Piece[], original: Uint8Array): Uint8Array[] {
+    const sets = setsOf(original);
+    const output: Uint8Array[] = [];
+    let current = ASCII;
+
+    function shiftTo(set: number): void {
+        if (set !== current) output.push(ESCAPES[set]!);
+        current = set;
+    }
+
+    for (const piece of pieces) {
+        if (!('start' in piece)) {
+            forEachRun(piece, (set, start, end) => {
+                const run = piece.subarray(start, end);
+                if (run.length > 0 && !readsTheSame(run, set, current)) shiftTo(set);
+                output.push(run);
+            });
+        } else if (piece.end > piece.start) {
+            const setBefore = sets[piece.start]!;
+            const ownEscape = escapeAt(original, piece.start);
+            if (ownEscape < 0) shiftTo(setBefore);
+            const editMadeItNeedless = ownEscape === current && setBefore !== current;
+            output.push(original.subarray(piece.start + (editMadeItNeedless ? ESCAPE_SIZE : 0), piece.end));
+            current = sets[piece.end]!;
+        }
+    }
+    if (current !== sets[original.length]) shiftTo(ASCII);
+    return output;
+}

@@ -1,0 +1,54 @@
+import { joinBytes, skipAscii } from './bytes';
+import { codecOf } from './codecs/codecOf';
+import { type Encoding, ENCODING_IDS } from './encodings';
+import { loadDetector } from './loadDetector.cjs';
+
+export interface Guess {
+    encoding: Encoding;
+    /** From 0 to 100. */
+    confidence: number;
+    /** The sample, read in that encoding. */
+    reading: string;
+}
+
+const SAMPLE_SIZE = 16 * 1024;
+const MAX_LEAD_IN = 80;
+
+/** The first lines that are not ASCII. The others, such as code around a comment, only mislead the detector. */
+export function sampleOf(bytes: Uint8Array): Uint8Array {
+    const lines: Uint8Array[] = [];
+    let room = SAMPLE_SIZE;
+    let end = 0;
+    for (let found = skipAscii(bytes, 0); found < bytes.length && room > 0; found = skipAscii(bytes, end)) {
+        let start = found;
+        while (start > Math.max(end, found - MAX_LEAD_IN) && bytes[start - 1] !== 0x0a) start--;
+        const rest = bytes.subarray(found, found + room);
+        end = found + (rest.indexOf(0x0a) + 1 || rest.length);
+        lines.push(bytes.subarray(start, end));
+        room -= end - start;
+    }
+    return joinBytes(lines);
+}
+
+/** The sample in an encoding, or null. A full sample may stop inside a character, which is no fault of the file. */
+export function readSample(sample: Uint8Array, encoding: Encoding): string | null {
+    for (const cut of sample.length < SAMPLE_SIZE ? [0] : [0, 1, 2, 3]) {
+        const reading = codecOf(encoding).decode(sample.subarray(0, sample.length - cut));
+        if (reading !== null) return reading;
+    }
+    return null;
+}
+
+/** The detector's legacy encodings that can read the sample, likeliest first. */
+export function guessEncodings(sample: Uint8Array): Guess[] {
+    return loadDetector()
+        .analyse(sample)
+        .flatMap(({ name, confidence }) => {
+            // Hebrew letters have the same bytes in both.
+            const id = name === 'ISO-8859-8' ? 'windows-1255' : name.toLowerCase();
+            const encoding = ENCODING_IDS.find((known) => known === id);
+            if (!encoding || encoding.startsWith('utf')) return [];
+            const reading = readSample(sample, encoding);
+            return reading === null ? [] : [{ encoding, confidence, reading }];
+        });
+}

@@ -1,0 +1,45 @@
+import type { ChangeDesc, Text } from '@codemirror/state';
+import type { KeptRange, Passage } from './commonText';
+import { returningText, type Rewrite } from './returningText';
+
+/**
+ * The stretches of `before` that are still there in `after`, in their new order: all that `changes` left alone, and
+ * what they deleted and put back. Within rewritten text only the characters that `matters` finds are sure to be traced.
+ */
+export function keptRanges(before: Text, after: Text, changes: ChangeDesc, matters: RegExp): KeptRange[] {
+    const untouched: KeptRange[] = [];
+    const rewrites: Rewrite[] = [];
+    let from = 0;
+    let at = 0;
+    changes.iterChangedRanges((fromA, toA, fromB, toB) => {
+        const shift = addsOrRemovesNextLines(before, after, fromA, toA, fromB) ? 1 : 0;
+        untouched.push({ from, at, length: fromA + shift - from });
+        from = toA + shift;
+        at = toB + shift;
+        rewrites.push({ deleted: passage(before, fromA + shift, from), inserted: passage(after, fromB + shift, at) });
+    });
+    untouched.push({ from, at, length: before.length - from });
+    return merge([...untouched, ...returningText(rewrites, matters)]);
+}
+
+const passage = (text: Text, from: number, to: number): Passage => ({ from, text: text.sliceString(from, to) });
+
+/**
+ * Enter at the end of a line, Delete line and Move line all start before the line break of a line that they leave as
+ * it was. The same edit one character later lets that line keep its own ending.
+ */
+function addsOrRemovesNextLines(before: Text, after: Text, fromA: number, toA: number, fromB: number): boolean {
+    const isBreak = (text: Text, position: number): boolean => text.sliceString(position, position + 1) === '\n';
+    return isBreak(before, fromA) && isBreak(after, fromB) && isBreak(before, toA) && before.lineAt(fromA).length > 0;
+}
+
+function merge(ranges: KeptRange[]): KeptRange[] {
+    const merged: KeptRange[] = [];
+    for (const range of ranges.filter(({ length }) => length > 0).sort((a, b) => a.at - b.at)) {
+        const last = merged[merged.length - 1];
+        if (last && last.from + last.length === range.from && last.at + last.length === range.at)
+            last.length += range.length;
+        else merged.push(range);
+    }
+    return merged;
+}

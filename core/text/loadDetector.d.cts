@@ -1,0 +1,1 @@
+export function loadDetector(): { analyse(bytes: Uint8Array): { name: string; confidence: number }[] };

@@ -1,0 +1,50 @@
+import type { Text } from '@codemirror/state';
+import type { ByteRange, Codec } from './codecs/codec';
+import type { KeptRange } from './commonText';
+import { lineBreakFinder } from './lineBreaks';
+
+export type LocatedRange = KeptRange & ByteRange;
+
+export interface Located {
+    ranges: LocatedRange[];
+    /** What follows the last character: nothing, or closing escapes. */
+    tail: ByteRange;
+}
+
+/**
+ * Finds the bytes of each range in one pass, decoding only the lines in which a range starts or ends. A range that
+ * holds part of a character shrinks to whole ones. The order stays the same.
+ */
+export function locateRanges(kept: KeptRange[], text: Text, bytes: Uint8Array, codec: Codec): Located {
+    const read = codec.reader(bytes);
+    const nextBreak = lineBreakFinder(bytes, codec);
+    let lineNumber = 1;
+    let position = 0;
+    let offset = 0;
+
+    function advance(target: number, overshoot: boolean): void {
+        const line = text.lineAt(target);
+        for (; lineNumber < line.number; lineNumber++) {
+            offset = nextBreak(offset)!.end;
+            position = line.from;
+        }
+        while (position < target) {
+            const character = read(offset);
+            if (!overshoot && position + character.text.length > target) return;
+            position += character.text.length;
+            offset += character.size;
+        }
+    }
+
+    const ranges: LocatedRange[] = [];
+    for (const range of [...kept].sort((a, b) => a.from - b.from)) {
+        advance(range.from, true);
+        const from = position;
+        const start = offset;
+        advance(range.from + range.length, false);
+        if (position > from)
+            ranges.push({ from, at: range.at + from - range.from, length: position - from, start, end: offset });
+    }
+    advance(text.length, true);
+    return { ranges: ranges.sort((a, b) => a.at - b.at), tail: { start: offset, end: bytes.length } };
+}

@@ -1,0 +1,35 @@
+import { hasBytesAt, skipAscii } from './bytes';
+import type { Character, Codec } from './codecs/codec';
+import type { Spellings } from './codecs/spellOut';
+import { markOfByte } from './damagedBytes';
+
+/** The characters that a file writes otherwise than the encoder would, or that the encoder cannot write at all. */
+export function ownSpellings(bytes: Uint8Array, codec: Codec, damage: ReadonlySet<number>): Spellings {
+    const spellings = new Map<string, Uint8Array>();
+    const standardInUse = new Map<string, Uint8Array>();
+    for (const { text, spelling } of codec.spareCodes ? distinctCharacters(bytes, codec) : []) {
+        const standard = codec.encode(text);
+        if (standard?.length === spelling.length && hasBytesAt(standard, 0, spelling))
+            standardInUse.set(text, spelling);
+        else if (!spellings.has(text)) spellings.set(text, spelling);
+    }
+    // Where the file uses both, new text gets the standard code.
+    for (const [text, spelling] of standardInUse) if (spellings.has(text)) spellings.set(text, spelling);
+    for (const byte of damage) spellings.set(markOfByte(byte), Uint8Array.of(byte));
+    return spellings;
+}
+
+function distinctCharacters(bytes: Uint8Array, codec: Codec): Character[] {
+    const read = codec.reader(bytes);
+    const characters = new Set<Character>();
+    for (let offset = 0; offset < bytes.length;) {
+        if (codec.plainAscii && bytes[offset]! < 0x80) {
+            offset = skipAscii(bytes, offset);
+            continue;
+        }
+        const character = read(offset);
+        if (!character.damaged && character.text !== '' && character.text !== '\n') characters.add(character);
+        offset += character.size;
+    }
+    return [...characters];
+}
