@@ -1,7 +1,7 @@
 import { ChangeSet, Text } from '@codemirror/state';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { changeSetOf } from './bulkChanges';
+import { applyChanges, changeSetOf } from './bulkChanges';
 
 const piece = fc.string({ unit: fc.constantFrom('a', 'b', '\n', '😀'), maxLength: 3 });
 const steps = fc.array(fc.record({ kept: piece, removed: piece, insert: piece }), { maxLength: 300, size: 'max' });
@@ -22,6 +22,7 @@ test("a large change set does what CodeMirror's own does, there and back", () =>
 
             expect(bulk.toJSON()).toEqual(stock.toJSON());
             expect(changed.toJSON()).toEqual(stock.apply(doc).toJSON());
+            expect(applyChanges(stock, doc).toJSON()).toEqual(changed.toJSON());
             expect(undo.apply(changed).toJSON()).toEqual(doc.toJSON());
             expect(ChangeSet.fromJSON(undo.toJSON()).apply(changed).toJSON()).toEqual(doc.toJSON());
             expect(undo.invert(changed).apply(doc).toJSON()).toEqual(changed.toJSON());

@@ -17,6 +17,25 @@ export function changeSetOf(edits: EditList, length: number): ChangeSet {
     return specs.length < BULK_SIZE ? changes : Object.assign(changes, onePassMethods(edits, changes));
 }
 
+/** `changes.apply(doc)` for a change set of any size and origin. */
+export function applyChanges(changes: ChangeSet, doc: Text): Text {
+    const edits: EditList = { offsets: [], inserts: [] };
+    changes.iterChanges((from, to, _start, _end, insert) => {
+        edits.offsets.push(from, to);
+        edits.inserts.push(insert.toString());
+    });
+    return edits.inserts.length < BULK_SIZE ? changes.apply(doc) : applyInOnePass(edits, changes.length, doc);
+}
+
+function applyInOnePass({ offsets, inserts }: EditList, length: number, doc: Text): Text {
+    if (doc.length !== length) throw new RangeError('The changes belong to another document');
+    const [start, end] = [offsets[0]!, offsets.at(-1)!];
+    const old = doc.sliceString(start, end);
+    const keptAfter = (index: number): string =>
+        old.slice(offsets[2 * index + 1]! - start, (offsets[2 * index + 2] ?? end) - start);
+    return doc.replace(start, end, textOf(inserts.map((insert, index) => insert + keptAfter(index)).join('')));
+}
+
 function textOf(text: string): Text {
     return Text.of(text.split('\n'));
 }
@@ -26,15 +45,7 @@ function onePassMethods({ offsets, inserts }: EditList, { length, newLength }: C
     const end = offsets.at(-1)!;
     const newEnd = end + newLength - length;
     return {
-        apply(doc) {
-            if (doc.length !== length) throw new RangeError('The changes belong to another document');
-            const old = doc.sliceString(start, end);
-            const parts = inserts.map(
-                (insert, index) =>
-                    insert + old.slice(offsets[2 * index + 1]! - start, (offsets[2 * index + 2] ?? end) - start),
-            );
-            return doc.replace(start, end, textOf(parts.join('')));
-        },
+        apply: (doc) => applyInOnePass({ offsets, inserts }, length, doc),
         invert(doc) {
             const old = doc.sliceString(start, end);
             const inverse: EditList = { offsets: [], inserts: [] };
