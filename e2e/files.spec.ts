@@ -4,7 +4,6 @@ import { expect, test } from './support/test';
 
 const dialog = (app: App) => app.page.getByRole('dialog').last();
 const answer = (app: App, name: string) => dialog(app).getByRole('button', { name, exact: true }).click();
-const goTo = (app: App, screen: string) => app.page.getByRole('tab', { name: screen, exact: true }).click();
 const listed = (app: App, folder = '') => readdirSync(app.path(folder)).sort();
 
 async function pick(app: App, menu: string, ...items: string[]) {
@@ -41,7 +40,7 @@ test('a new file opens, and the list shows it as saved', async ({ app, page }) =
     await enter(app, 'a.md ');
     await app.text('a.md').pressSequentially('# Hi');
     await page.keyboard.press('Control+s');
-    await goTo(app, 'Files');
+    await app.tab('Files').click();
     await expect(app.button('a.md')).toContainText('4 bytes');
 
     await pick(app, 'Add', 'New file');
@@ -64,7 +63,7 @@ test('odd names list, and open with their own text', async ({ app }) => {
     for (const [index, name] of names.entries()) {
         await app.button(name).click();
         await expect(app.text(name)).toHaveText(`text ${index}`);
-        await goTo(app, 'Files');
+        await app.tab('Files').click();
     }
 });
 
@@ -174,7 +173,7 @@ test('acts on several files at once', async ({ app, page }) => {
     await app.button('Open').click();
     await expect(app.tab('a.txt')).toBeVisible();
     await expect(app.text('b.txt')).toHaveText('b.txt');
-    await goTo(app, 'Files');
+    await app.tab('Files').click();
 
     await select(app, 'old', 'a.txt');
     await expect(app.button('Compare')).toBeDisabled();
@@ -224,4 +223,14 @@ test('menus and dialogs work from the keyboard, and give the focus back', async 
     await app.button('a.txt').click({ button: 'right' });
     await page.getByRole('menuitem', { name: 'Select' }).press('Space');
     await expect(page.getByRole('checkbox', { name: 'a.txt' })).toBeChecked();
+});
+
+test('compares two selected files', async ({ app, page }) => {
+    app.write('a.txt', 'same\nleft\n');
+    app.write('b.txt', 'same\nright\n');
+    await app.start();
+    await select(app, 'a.txt', 'b.txt');
+    await app.button('Compare').click();
+    const panes = page.frameLocator('iframe[title="Compare"]');
+    for (const line of ['left', 'right']) await expect(panes.getByText(line, { exact: true })).toBeVisible();
 });

@@ -36,11 +36,11 @@ const NEUTRAL: Record<Scheme, Palette> = {
         control: '#E4E4E6',
         text: '#000000',
         supporting: '#5F5F64',
-        divider: '#C6C6C8',
+        divider: '#D6D6DA',
         accent: '#C80036',
         onAccent: '#FFFFFF',
         danger: '#B3261E',
-        scrim: '#00000080',
+        scrim: '#00000059',
     },
     dark: {
         page: '#000000',
@@ -69,7 +69,7 @@ const WARM: Record<Scheme, Palette> = {
         accent: '#904A41',
         onAccent: '#FFFFFF',
         danger: '#B3261E',
-        scrim: '#00000080',
+        scrim: '#00000059',
     },
     dark: {
         page: '#1A1110',
@@ -136,6 +136,7 @@ export function createTheme(scheme: Scheme, system: string): Theme {
 
 export const TOUCH_TARGET = 44;
 export const GUTTER = 16;
+export const CARD_RADIUS = 22;
 export const ICON_SIZE = 22;
 /** The widest that a list or a form grows. */
 export const READABLE_WIDTH = 720;

@@ -20,12 +20,15 @@ export function fileIconName(name: string): IconName {
     return ICONS_BY_TYPE.find(([pattern]) => pattern.test(type))?.[1] ?? 'file';
 }
 
+/** Translucent, so that the tile shows on a page, a sheet and a pressed row alike. */
+const TINT_ALPHA = '1C';
+
 export function FileIcon({ name, isFolder }: { name: string; isFolder: boolean }): ReactNode {
     const { colors } = useTheme();
     return (
-        <View style={[styles.tile, !isFolder && { backgroundColor: colors.sheet }]}>
+        <View style={[styles.tile, { backgroundColor: (isFolder ? colors.accent : colors.supporting) + TINT_ALPHA }]}>
             {isFolder ? (
-                <Icon name="folder" size={38} tone="accent" />
+                <Icon name="folder" size={24} tone="accent" />
             ) : (
                 <Icon name={fileIconName(name)} tone="supporting" />
             )}

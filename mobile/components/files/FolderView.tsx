@@ -72,7 +72,7 @@ export function FolderView(place: Place): ReactNode {
                 message={
                     entries?.length
                         ? `This folder has only ${counted(entries.length, 'hidden item')}.`
-                        : 'Start a new file, or bring in one that you have.'
+                        : 'Start a new file, or import your own.'
                 }
             >
                 <Button label="New file" variant="filled" onPress={() => void actions.newFile()} />

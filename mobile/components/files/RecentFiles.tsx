@@ -37,7 +37,7 @@ export function RecentFiles({ home, entries }: Props): ReactNode {
     const shown = recent.filter(({ id }) => !goneIds.includes(id)).slice(0, MOST_SHOWN);
     if (shown.length === 0) return null;
     return (
-        <View role="group" aria-label="Recent files">
+        <View>
             <View style={styles.heading}>
                 <Text role="heading" variant="label" tone="supporting">
                     Recent
@@ -72,6 +72,9 @@ export function RecentFiles({ home, entries }: Props): ReactNode {
                     </Touchable>
                 ))}
             </ScrollView>
+            <Text role="heading" variant="label" tone="supporting" style={styles.below}>
+                {folderName(home, home)}
+            </Text>
         </View>
     );
 }
@@ -89,5 +92,6 @@ const styles = StyleSheet.create({
         paddingRight: GUTTER,
         borderRadius: 16,
     },
+    below: { paddingHorizontal: GUTTER, paddingVertical: 4 },
     words: { flexShrink: 1 },
 });

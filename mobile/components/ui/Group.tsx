@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER } from '@/constants/theme';
+import { CARD_RADIUS, GUTTER } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { Text } from './Text';
 
@@ -42,6 +42,6 @@ export function Group({ label, note, children }: Props): ReactNode {
 const styles = StyleSheet.create({
     group: { gap: 6 },
     aside: { paddingHorizontal: GUTTER },
-    card: { borderRadius: 22, overflow: 'hidden' },
+    card: { borderRadius: CARD_RADIUS, overflow: 'hidden' },
     divider: { height: StyleSheet.hairlineWidth, marginHorizontal: GUTTER },
 });

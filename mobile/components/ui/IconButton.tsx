@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TOUCH_TARGET } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
@@ -27,16 +28,23 @@ interface Props extends RoundIconProps, Omit<TouchableProps, 'children'> {
     toggled?: boolean;
 }
 
-export function IconButton({ icon, variant, label, toggled, ...props }: Props): ReactNode {
+export function IconButton({ icon, variant, label, toggled, style, ...props }: Props): ReactNode {
     return (
         // Phones read `accessibilityState`, and browsers `aria-pressed`.
-        <Touchable aria-label={label} aria-pressed={toggled} accessibilityState={{ selected: toggled }} {...props}>
+        <Touchable
+            aria-label={label}
+            aria-pressed={toggled}
+            accessibilityState={{ selected: toggled }}
+            {...props}
+            style={[styles.round, style]}
+        >
             <RoundIcon icon={icon} variant={toggled ? 'filled' : variant} />
         </Touchable>
     );
 }
 
 const styles = StyleSheet.create({
+    round: { borderRadius: TOUCH_TARGET / 2 },
     circle: {
         width: 38,
         height: 38,

@@ -2,6 +2,8 @@ import type { CSSProperties, ReactNode } from 'react';
 import type { LayerProps } from './Layer';
 
 function openDialog(dialog: HTMLDialogElement): () => void {
+    // Shown only now, or a field's autofocus would take the focus before the dialog notes where to return it.
+    dialog.style.display = 'flex';
     dialog.showModal();
     (dialog.querySelector<HTMLElement>('input, [role=menu]') ?? dialog).focus();
     return () => dialog.close();
@@ -26,7 +28,6 @@ export function Layer({ label, onClose, children }: LayerProps): ReactNode {
 }
 
 const fullWindow: CSSProperties = {
-    display: 'flex',
     width: '100%',
     height: '100%',
     maxWidth: 'none',

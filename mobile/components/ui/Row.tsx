@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER } from '@/constants/theme';
+import { CARD_RADIUS, GUTTER } from '@/constants/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -45,7 +45,7 @@ export function Row({ label, detail, value, checked, onPress, children }: Props)
             role={isChoice ? 'radio' : 'button'}
             aria-checked={checked}
             onPress={onPress}
-            style={styles.row}
+            style={[styles.row, styles.rounded]}
         >
             {content}
             {checked && <Icon name="check" size={20} tone="accent" />}
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: GUTTER,
         paddingVertical: 4,
     },
+    rounded: { borderRadius: CARD_RADIUS },
     wrapping: { flexWrap: 'wrap' },
     labels: { flexGrow: 1, flexShrink: 1, paddingVertical: 6 },
     value: { flexShrink: 1, textAlign: 'right' },

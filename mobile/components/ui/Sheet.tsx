@@ -50,7 +50,7 @@ export function Sheet({ title, onClose, tall, guarded, leading, footer, children
 }
 
 const styles = StyleSheet.create({
-    card: { maxWidth: 520 },
+    card: { maxWidth: 520, maxHeight: 640 },
     tall: { height: 720 },
     header: { flexDirection: 'row', alignItems: 'center', gap: 8, padding: 12, paddingBottom: 8 },
     leading: { width: TOUCH_TARGET },

@@ -19,7 +19,7 @@ interface Props extends Omit<TextInputProps, 'style'> {
     ref?: Ref<TextInput>;
 }
 
-/** Takes text exactly as typed: no autocorrect, capitals or smart punctuation unless asked for. */
+/** Takes text as typed: no autocorrect or capitals unless asked for. */
 export function TextField({ label, compact, error, icon, trailing, code, style, ...props }: Props): ReactNode {
     const { colors, dark } = useTheme();
     const [focused, setFocused] = useState(false);

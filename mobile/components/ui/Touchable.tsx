@@ -42,7 +42,8 @@ export function Touchable({ feedback = 'dim', style, ...props }: TouchableProps)
 }
 
 const styles = StyleSheet.create({
-    target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+    // The focus ring is drawn inside, where a card or a list cannot clip it.
+    target: { outlineOffset: -2, minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
     dimmed: { opacity: 0.6 },
     disabled: { opacity: 0.4 },
 });
