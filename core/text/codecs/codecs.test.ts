@@ -34,7 +34,7 @@ describe('conversions agree with iconv', () => {
     });
 
     it('on the supplementary characters of EUC-JP', () => {
-        expect(saveAsNew('café 丂丨№〜ｱ', 'euc-jp').bytes).toEqual(iconv(utf8('café 丂德№〜ｱ'), 'utf-8', 'euc-jp'));
+        expect(saveAsNew('café 丂丨№〜ｱ', 'euc-jp').bytes).toEqual(iconv(utf8('café 丂丨№〜ｱ'), 'utf-8', 'euc-jp'));
     });
 });
 
