@@ -51,6 +51,14 @@
     text-underline-offset: 3px;
 }
 
+.hidden-lines {
+    overflow: hidden;
+    padding-left: 2ch;
+    background: var(--activeLine);
+    color: var(--faint);
+    white-space: nowrap;
+}
+
 @media (width < 500px) {
     .cm-mergeView .cm-editor {
         font-size: max(10px, var(--font-size) - 2px);

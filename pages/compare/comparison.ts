@@ -4,8 +4,15 @@ import { EditorView } from '@codemirror/view';
 import type { Difference, LineDiff } from '@text-editor/core/text/lineDiff';
 import type { Appearance } from '../shared/appearance';
 import { codeTheme } from '../shared/codeTheme';
+import { hideEqualLines } from './equalLines';
 import { lineMarks, setCurrentDifference } from './lineMarks';
 import type { CompareStatus, Side } from './messages';
+
+/** After a jump, lines are measured and then levelled, which moves them for a few frames. */
+const SETTLING_FRAMES = 6;
+
+/** CodeMirror scales down a text taller than browsers allow, and the two sides then cannot be kept level. */
+const isTooTall = (text: Text): boolean => text.lines > 100_000 || text.length > 1_000_000;
 
 /** Half a screen is too narrow to scroll sideways, so lines always wrap. */
 const themeOf = (appearance: Appearance): Extension => codeTheme({ ...appearance, softWrap: true });
@@ -19,6 +26,7 @@ export class Comparison {
     private readonly theme = new Compartment();
     private readonly view: MergeView;
     private current = 0;
+    private scrolling = 0;
 
     constructor(
         texts: Record<Side, string>,
@@ -27,9 +35,20 @@ export class Comparison {
     ) {
         const left = Text.of(texts.left.split('\n'));
         const right = Text.of(texts.right.split('\n'));
-        const extensions = (side: Side, otherText: Text): Extension => [
+        const abridged = isTooTall(left) || isTooTall(right);
+        const extensions = (side: Side, text: Text, otherText: Text): Extension => [
             this.theme.of(themeOf(appearance)),
             lineMarks(side, diff.differences, otherText),
+            abridged
+                ? hideEqualLines(
+                      text,
+                      diff.differences.map((difference) => difference[side]),
+                  )
+                : [],
+            // The merge view misses heights that change in the frame after a jump. Reconfiguring makes it measure.
+            EditorView.updateListener.of(({ heightChanged, viewportChanged }) => {
+                if (heightChanged || viewportChanged) this.view.reconfigure({});
+            }),
             EditorState.readOnly.of(true),
             EditorView.editable.of(false),
             EditorView.contentAttributes.of({ 'aria-label': side === 'left' ? 'Left text' : 'Right text' }),
@@ -37,8 +56,8 @@ export class Comparison {
         // The merge view only aligns. Its own marks walk every line of a difference at each scroll, and run on over
         // equal lines between two differences, so it is told of them only once it has been built.
         this.view = new MergeView({
-            a: { doc: left, extensions: extensions('left', right) },
-            b: { doc: right, extensions: extensions('right', left) },
+            a: { doc: left, extensions: extensions('left', left, right) },
+            b: { doc: right, extensions: extensions('right', right, left) },
             diffConfig: { override: () => [] },
             gutter: false,
             parent: document.body,
@@ -68,10 +87,15 @@ export class Comparison {
     }
 
     private reveal(difference: Difference): void {
-        const { a, b } = this.view;
-        for (const pane of [a, b]) pane.dispatch({ effects: setCurrentDifference.of(difference) });
+        for (const pane of [this.view.a, this.view.b]) pane.dispatch({ effects: setCurrentDifference.of(difference) });
+        cancelAnimationFrame(this.scrolling);
+        this.scrollTo(difference, SETTLING_FRAMES);
+    }
+
+    private scrollTo(difference: Difference, frames: number): void {
         const { left, right } = difference;
-        const [pane, { from }] = right.to > right.from ? [b, right] : [a, left];
+        const [pane, { from }] = right.to > right.from ? [this.view.b, right] : [this.view.a, left];
         pane.dispatch({ effects: EditorView.scrollIntoView(startOf(pane.state.doc, from), { y: 'center' }) });
+        if (frames > 0) this.scrolling = requestAnimationFrame(() => this.scrollTo(difference, frames - 1));
     }
 }
