@@ -1,4 +1,5 @@
 import type { ChangeSet, Text } from '@codemirror/state';
+import { applyChanges } from '../search/bulkChanges';
 import type { DecodedFile } from '../text/decodeFile';
 import { convertedFormat, encodeFile, savedFile } from '../text/encodeFile';
 import type { Conversion, TextFormat } from '../text/textFormat';
@@ -53,7 +54,7 @@ export class TextBuffer {
     }
 
     apply(changes: ChangeSet): void {
-        this.text = changes.apply(this.text);
+        this.text = applyChanges(changes, this.text);
         this.log.add(changes);
         this.compareWithBase();
     }
