@@ -14,6 +14,8 @@ import { GUTTER } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { RootRoutes } from '@/navigation/routes';
 
+const PROMPTS = { left: 'Choose the first file', right: 'Choose the second file' };
+
 export function CompareScreen({ navigation, route }: NativeStackScreenProps<RootRoutes, 'Compare'>): ReactNode {
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
@@ -22,7 +24,7 @@ export function CompareScreen({ navigation, route }: NativeStackScreenProps<Root
     const missing = left ? 'right' : 'left';
 
     async function choose(side: Side): Promise<void> {
-        const file = await pickFile({ title: `Choose the ${side} file` });
+        const file = await pickFile({ title: PROMPTS[side] });
         if (file) navigation.setParams({ [side]: { file } });
     }
 
@@ -51,11 +53,7 @@ export function CompareScreen({ navigation, route }: NativeStackScreenProps<Root
                     title="Compare two files"
                     message="Their lines appear side by side, with each difference marked."
                 >
-                    <Button
-                        variant="filled"
-                        label={`Choose the ${missing} file`}
-                        onPress={() => void choose(missing)}
-                    />
+                    <Button variant="filled" label={PROMPTS[missing]} onPress={() => void choose(missing)} />
                 </EmptyState>
             )}
         </View>

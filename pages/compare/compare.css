@@ -42,7 +42,8 @@
 }
 
 [data-change][aria-current='true'] {
-    box-shadow: inset 3px 0 var(--cursor);
+    background-image: linear-gradient(to right, var(--cursor) 3px, transparent 0);
+    background-origin: border-box;
 }
 
 .changed-words {
