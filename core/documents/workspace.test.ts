@@ -44,7 +44,11 @@ test('the panes always show open tabs, and neither vanishes', () => {
     const id = fc.constantFrom('a', 'b', 'c');
     const pane = fc.constantFrom('left', 'right');
     const step = fc.oneof(
-        fc.tuple(id, pane).map(([tab, side]) => (w) => showTab(addTab(w, tab), tab, side)),
+        fc.tuple(id, pane).map(
+            ([tab, side]) =>
+                (w) =>
+                    showTab(addTab(w, tab), tab, side),
+        ),
         id.map((tab) => (w) => closeTab(w, tab)),
         id.map((tab) => (w) => (tab === 'a' ? w : replaceTab(addTab(w, 'a'), tab, 'a'))),
         fc

@@ -1,0 +1,111 @@
+import { expect, test } from 'vitest';
+import { Failure } from '../failure';
+import { at, startWith } from './testing/editorRun';
+
+const MB = 1024 * 1024;
+const KOI8_HELLO = Uint8Array.of(0xf0, 0xd2, 0xc9, 0xd7, 0xc5, 0xd4);
+
+test('opening one file twice at once, by two spellings, gives one tab', async () => {
+    const { disk, run } = await startWith({});
+    disk.putFile('/a.py', 'x');
+    const [first, second] = await Promise.all([run.open('/a.py'), run.open('/./a.py')]);
+    expect(second).toBe(first);
+    expect(await run.names()).toEqual(['a.py']);
+    expect((await run.info(first)).language).toBe('python');
+});
+
+test('a binary file asks first; a missing, unreadable or huge one gives no tab', async () => {
+    const { disk, run, documents } = await startWith({});
+    disk.putFile('/a.bin', 'ELF\0\0\x01\x02');
+    disk.putFile('/huge.log', new Uint8Array(50 * MB + 1));
+    expect(await documents.open(at('/a.bin'))).toEqual({ outcome: 'binary' });
+    await expect(run.open('/missing')).rejects.toMatchObject({ code: 'not-found' });
+    await expect(run.open('/huge.log')).rejects.toMatchObject({ code: 'too-large' });
+    disk.failures.read = new Failure('permission-denied', 'No.');
+    await expect(run.open('/a.bin', { create: true })).rejects.toThrow('No.');
+    expect(await run.names()).toEqual([]);
+    delete disk.failures.read;
+    expect((await documents.open(at('/a.bin'), { allowBinary: true })).outcome).toBe('opened');
+});
+
+test('highlighting ends past 5 MB', async () => {
+    const { run, ids } = await startWith({ '/a.js': 'x'.repeat(5 * MB), '/b.js': 'x'.repeat(5 * MB + 1) });
+    expect([(await run.info(ids[0])).highlight, (await run.info(ids[1])).highlight]).toEqual([true, false]);
+});
+
+test('a slice never ends inside a surrogate pair', async () => {
+    const { documents, id } = await startWith({ '/a': 'a🙂b' });
+    expect(await documents.slice(id, 0, 2)).toBe('a🙂');
+    expect(await documents.slice(id, 3, 99)).toBe('b');
+});
+
+test('the screens hear when the dirty mark changes, not of each keystroke', async () => {
+    const { run, documents, id } = await startWith({ '/a': 'one' });
+    run.events.length = 0;
+    for (let count = 0; count < 5; count++) await run.edit(id, { from: 0, insert: 'x' });
+    await documents.rememberPosition(id, { cursor: { line: 1, col: 2 }, scrollAnchor: 0 });
+    await documents.show(id);
+    await documents.refresh();
+    await run.edit(id, { from: 0, to: 5 });
+    expect(run.events.map(({ state }) => state.documents[id].dirty)).toEqual([true, false]);
+});
+
+test('an edit out of order, or to text that has been replaced, is rejected', async () => {
+    const { run, documents, id } = await startWith({ '/a': 'a' });
+    const { generation } = await documents.head(id);
+    const changes = [1, [0, 'b']];
+    await expect(documents.edit(id, { generation, revision: 2, changes })).rejects.toThrow('out of order');
+    await documents.reopen(id);
+    await expect(documents.edit(id, { generation, revision: 1, changes })).rejects.toThrow('out of order');
+    expect(await run.text(id)).toBe('a');
+});
+
+test('refresh reads changed files again, and leaves dirty, touched and deleted ones alone', async () => {
+    const { disk, run, documents, ids } = await startWith({ '/a': 'a', '/b': 'b', '/c': 'c', '/d': 'd' });
+    await run.edit(ids[1], { from: 1, insert: '!' });
+    disk.putFile('/a', 'A');
+    disk.putFile('/b', 'B');
+    disk.putFile('/c', 'c');
+    await run.files.remove(at('/d'));
+    await documents.refresh();
+    expect(await Promise.all(ids.map(run.text))).toEqual(['A', 'b!', 'c', 'd']);
+    expect((await Promise.all(ids.map(run.info))).map(({ generation }) => generation)).toEqual([2, 1, 1, 1]);
+});
+
+test('tabs, recent files and chosen encodings follow renames and moves', async () => {
+    const { disk, run, documents, ids } = await startWith({ '/src/a.txt': KOI8_HELLO, '/src2/b': 'b' });
+    await documents.reopen(ids[0], 'koi8-u');
+    await run.edit(ids[0], { from: 6, insert: '!' });
+    await run.files.move(at('/src/a.txt'), at('/src'), 'a.md', 'fail');
+    await run.files.move(at('/src'), at('/'), 'lib', 'fail');
+
+    expect((await documents.state()).recentFiles.map(({ path }) => path)).toEqual(['/src2/b', '/lib/a.md']);
+    expect(await run.info(ids[0])).toMatchObject({ language: 'markdown', fileRef: { name: 'a.md' } });
+    expect(await documents.save(ids[0])).toEqual({ outcome: 'saved' });
+    expect(disk.getFile('/lib/a.md')).toEqual(Uint8Array.of(...KOI8_HELLO, 0x21));
+    expect(await documents.storedText(at('/lib/a.md'))).toBe('Привет!');
+});
+
+test('a chosen encoding outlasts its tab and the app, also after converting', async () => {
+    const { run, documents, ids } = await startWith({ '/a': KOI8_HELLO, '/b': 'é' });
+    await documents.reopen(ids[0], 'koi8-u');
+    await documents.convert(ids[1], { encoding: { id: 'cp850', bom: false } });
+    await documents.save(ids[1]);
+    for (const id of ids) await documents.close(id);
+
+    const next = await run.restart();
+    expect(await next.info(await next.open('/a'))).toMatchObject({ encoding: 'koi8-u', notice: null });
+    expect(await next.text(await next.open('/b'))).toBe('é');
+});
+
+test('what is remembered of files is bounded', async () => {
+    const { disk, run, documents } = await startWith({});
+    for (let index = 0; index < 510; index++) {
+        disk.putFile(`/${index}`, 'x');
+        const id = await run.open(`/${index}`);
+        await documents.reopen(id, 'cp437');
+        await documents.close(id);
+    }
+    const { recentFiles, encodings } = JSON.parse(await disk.records.get('file-history')).data;
+    expect([recentFiles.length, encodings.length, recentFiles[0].name]).toEqual([20, 500, '509']);
+});
