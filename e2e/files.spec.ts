@@ -231,6 +231,6 @@ test('compares two selected files', async ({ app, page }) => {
     await app.start();
     await select(app, 'a.txt', 'b.txt');
     await app.button('Compare').click();
-    const panes = page.frameLocator('iframe[title="Compare"]');
+    const panes = page.frameLocator('iframe[title="Comparison"]');
     for (const line of ['left', 'right']) await expect(panes.getByText(line, { exact: true })).toBeVisible();
 });

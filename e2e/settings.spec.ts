@@ -26,13 +26,6 @@ test('settings take effect at once, and last', async ({ app, page }) => {
     await radio('Shift JIS').click();
     await expect(encoding).toContainText('Shift JIS');
 
-    await app.restart();
-    await app.tab('Settings').click();
-    for (const name of ['Dark', '8', 'CRLF']) await expect(radio(name)).toBeChecked();
-    await expect(page.getByRole('switch', { name: 'Soft wrap' })).not.toBeChecked();
-    await expect(page.getByRole('switch', { name: 'Show invisibles' })).toBeChecked();
-    await expect(sample).toHaveCSS('font-size', '10px');
-
     await app.tab('Files').click();
     await app.button('New file').click();
     await page.getByRole('textbox', { name: 'Name' }).fill('a.txt');
@@ -43,4 +36,12 @@ test('settings take effect at once, and last', async ({ app, page }) => {
     await page.keyboard.press('Enter');
     await page.keyboard.press('Control+s');
     await expect.poll(() => app.bytes('a.txt').toString('hex')).toBe('82a00d0a');
+
+    await app.restart();
+    await app.tab('Settings').click();
+    for (const name of ['Dark', '8', 'CRLF']) await expect(radio(name)).toBeChecked();
+    await expect(page.getByRole('switch', { name: 'Soft wrap' })).not.toBeChecked();
+    await expect(page.getByRole('switch', { name: 'Show invisibles' })).toBeChecked();
+    await expect(sample).toHaveCSS('font-size', '10px');
+    await expect(encoding).toContainText('Shift JIS');
 });
