@@ -37,7 +37,7 @@ export function ShortcutsScreen(): ReactNode {
         <View style={[styles.screen, { backgroundColor: colors.sheet, paddingLeft: left, paddingRight: right }]}>
             <Header
                 title="Keyboard shortcuts"
-                leading={<IconButton icon="back" label="Back" variant="tonal" onPress={() => navigation.goBack()} />}
+                leading={<IconButton icon="back" label="Back" onPress={() => navigation.goBack()} />}
                 style={styles.column}
             />
             <ScrollView contentContainerStyle={[styles.column, styles.groups, { paddingBottom: bottom + GUTTER }]}>

@@ -1,12 +1,12 @@
 import { LANGUAGE_LABELS } from '@text-editor/core/text/languages';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { keepFocus } from '@/components/keys/keepFocus';
 import { IconButton } from '@/components/ui/IconButton';
 import { Menu } from '@/components/ui/Menu';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { WIDE_LAYOUT } from '@/constants/theme';
+import { TOUCH_TARGET, WIDE_LAYOUT } from '@/constants/theme';
 import { useEditorStatus } from '@/hooks/useEditorStatus';
 import { focusedDocument, useWorkspace } from '@/hooks/useWorkspace';
 import { DirtyMark } from './DirtyMark';
@@ -17,7 +17,14 @@ import { formatLabel } from './formatLabel';
 
 function Value({ children }: { children: string }): ReactNode {
     return (
-        <Text variant="caption" tone="supporting" centered maxFontSizeMultiplier={1.5} style={styles.value}>
+        <Text
+            variant="caption"
+            tone="supporting"
+            centered
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+            style={styles.value}
+        >
             {children}
         </Text>
     );
@@ -25,7 +32,7 @@ function Value({ children }: { children: string }): ReactNode {
 
 function Fact({ name, value, onPress }: { name: string; value: string; onPress: () => void }): ReactNode {
     return (
-        <Touchable aria-label={`${name}: ${value}`} onPress={onPress}>
+        <Touchable aria-label={`${name}: ${value}`} onPress={onPress} style={styles.fact}>
             <Value>{value}</Value>
         </Touchable>
     );
@@ -58,11 +65,13 @@ export function StatusBar({ actions }: { actions: EditorActions }): ReactNode {
     return (
         <View role="toolbar" aria-label="Status bar" {...keepFocus} style={styles.bar}>
             {dirty && <DirtyMark />}
-            <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="always">
+            <View style={styles.facts}>
                 <CursorPosition onPress={actions.goToLine} />
-                <Menu label={`Encoding: ${encoding}`} items={encodingItems(actions)}>
-                    <Value>{encoding}</Value>
-                </Menu>
+                <View style={styles.encoding}>
+                    <Menu label={`Encoding: ${encoding}`} items={encodingItems(actions)}>
+                        <Value>{encoding}</Value>
+                    </Menu>
+                </View>
                 <Fact
                     name="Line ending"
                     value={mixedLineEndings ? `${lineEnding}, mixed` : lineEnding}
@@ -73,7 +82,7 @@ export function StatusBar({ actions }: { actions: EditorActions }): ReactNode {
                     value={highlight ? LANGUAGE_LABELS[language] : `${LANGUAGE_LABELS[language]}, highlighting off`}
                     onPress={actions.chooseLanguage}
                 />
-            </ScrollView>
+            </View>
             {!finding && <IconButton icon="find" label="Find" onPress={actions.find} />}
             <IconButton icon="save" label="Save" variant={dirty ? 'filled' : 'plain'} onPress={actions.save} />
             <EditorMenu actions={actions} />
@@ -82,9 +91,13 @@ export function StatusBar({ actions }: { actions: EditorActions }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    bar: { flexDirection: 'row', paddingLeft: 14, paddingRight: 2, paddingVertical: 1 },
-    value: { paddingHorizontal: 6, fontVariant: ['tabular-nums'] },
+    bar: { flexDirection: 'row', paddingLeft: 12, paddingRight: 2, paddingVertical: 1 },
+    facts: { flex: 1, flexDirection: 'row' },
+    // When room is short, the encoding is the last to be cut.
+    fact: { flexShrink: 20 },
+    encoding: { flexShrink: 1, minWidth: TOUCH_TARGET },
+    value: { paddingHorizontal: 5, fontVariant: ['tabular-nums'] },
     // Room to spare, so that its neighbours keep still while the cursor moves.
-    position: { minWidth: 50, alignItems: 'flex-start' },
+    position: { minWidth: 46, alignItems: 'flex-start' },
     widePosition: { minWidth: 108 },
 });

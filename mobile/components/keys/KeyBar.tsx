@@ -1,5 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from '@/hooks/useTheme';
 import { keepFocus } from './keepFocus';
 import { Key } from './Key';
 
@@ -13,6 +14,7 @@ interface Props {
 
 /** A row of keys that never takes the focus. As the last child of a `KeyboardFrame` it sits on the keyboard. */
 export function KeyBar({ label, runs, pinned }: Props): ReactNode {
+    const { colors } = useTheme();
     const row = useRef<ScrollView>(null);
     const starts = useRef<number[]>([]);
     const scrolled = useRef({ x: 0, atEnd: false });
@@ -46,6 +48,7 @@ export function KeyBar({ label, runs, pinned }: Props): ReactNode {
                     </View>
                 ))}
             </ScrollView>
+            <View style={[styles.edge, { backgroundColor: colors.divider }]} />
             <Key flat label="More keys" legend="#+=" onPress={showNextRun} />
             {pinned}
         </View>
@@ -54,5 +57,6 @@ export function KeyBar({ label, runs, pinned }: Props): ReactNode {
 
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', paddingBottom: 2, paddingRight: 2 },
+    edge: { width: StyleSheet.hairlineWidth, marginVertical: 3, marginRight: 2 },
     run: { flexDirection: 'row', paddingHorizontal: 4 },
 });

@@ -18,7 +18,9 @@ const TOGGLES = [
 ] as const;
 
 /** Enter acts and leaves the keyboard up. Phones read `submitBehavior`, and browsers `blurOnSubmit`. */
-const FIELD = { compact: true, code: true, submitBehavior: 'submit', blurOnSubmit: false } as const;
+const FIELD = { compact: true, submitBehavior: 'submit', blurOnSubmit: false } as const;
+
+const ROOM_FOR_CODE_FONT = 370;
 
 function focusAndSelect(field: TextInput): void {
     field.focus();
@@ -30,7 +32,9 @@ function focusAndSelect(field: TextInput): void {
 export function FindPanel({ editor }: { editor: EditorHandle }): ReactNode {
     const { query, summons } = useFindPanel();
     const error = useEditorStatus(({ find }) => (find.state === 'failed' ? find.message : null));
-    const wide = useWindowDimensions().width >= WIDE_LAYOUT;
+    const { width } = useWindowDimensions();
+    const wide = width >= WIDE_LAYOUT;
+    const code = width >= ROOM_FOR_CODE_FONT;
     const patternField = useRef<TextInput>(null);
 
     useLayoutEffect(() => editor.find(query), [editor, query]);
@@ -59,6 +63,7 @@ export function FindPanel({ editor }: { editor: EditorHandle }): ReactNode {
             <View style={styles.row}>
                 <TextField
                     {...FIELD}
+                    code={code}
                     ref={patternField}
                     label="Find"
                     returnKeyType="search"
@@ -83,6 +88,7 @@ export function FindPanel({ editor }: { editor: EditorHandle }): ReactNode {
             <View style={[styles.row, styles.replacing]}>
                 <TextField
                     {...FIELD}
+                    code={code}
                     label="Replace with"
                     value={query.replacement}
                     onChangeText={(replacement) => changeQuery({ replacement })}

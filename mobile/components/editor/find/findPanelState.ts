@@ -1,6 +1,7 @@
 import type { SearchQuery } from '@text-editor/core/search/searchQuery';
 import { create } from 'zustand';
 import { useEditorStatus } from '@/hooks/useEditorStatus';
+import { useWorkspace } from '@/hooks/useWorkspace';
 import type { EditorHandle } from '../editorHandle';
 
 interface FindPanelState {
@@ -16,6 +17,11 @@ export const useFindPanel = create<FindPanelState>(() => ({
     query: { pattern: '', replacement: '', regex: false, caseSensitive: false, wholeWord: false },
     summons: 0,
 }));
+
+// Left open, the panel would take the focus from the next file.
+useWorkspace.subscribe(({ workspace }) => {
+    if (workspace.tabIds.length === 0) useFindPanel.setState({ open: false });
+});
 
 const LONGEST_SEED = 200;
 

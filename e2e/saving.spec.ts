@@ -1,0 +1,102 @@
+import { existsSync, mkdirSync, rmSync } from 'node:fs';
+import { dialogButton, dirtyMark, fromMenu } from './support/editor';
+import { expect, test } from './support/test';
+
+test('a file changed on disk offers Overwrite, Compare or Cancel', async ({ app, page }) => {
+    await app.edit({ 'a.txt': 'old' });
+    await page.keyboard.type('mine ');
+    await expect(dirtyMark(app, 'a.txt')).toBeVisible();
+    app.write('a.txt', 'theirs');
+
+    await page.keyboard.press('Control+s');
+    await dialogButton(app, 'Cancel').click();
+    await expect(dirtyMark(app, 'a.txt')).toBeVisible();
+
+    await app.button('Save').click();
+    await dialogButton(app, 'Compare').click();
+    const comparison = page.frameLocator('iframe[title^="Compar"]').locator('body');
+    await expect(comparison).toContainText('theirs');
+    await expect(comparison).toContainText('mine old');
+    await app.button('Back').click();
+    expect(app.read('a.txt')).toBe('theirs');
+
+    await app.button('Save').click();
+    await dialogButton(app, 'Overwrite').click();
+    await expect(dirtyMark(app, 'a.txt')).toBeHidden();
+    expect(app.read('a.txt')).toBe('mine old');
+});
+
+test('a deleted file asks, and a failed save gives its cause and keeps the tab', async ({ app, page }) => {
+    await app.edit({ 'site/a.txt': 'old' });
+    await page.keyboard.type('new ');
+    rmSync(app.path('site'), { recursive: true });
+
+    await app.button('Close a.txt').click();
+    await dialogButton(app, 'Save').click();
+    await dialogButton(app, 'Create again').click();
+    await expect(page.getByRole('alert')).toContainText(/Not saved: .* was not found/);
+    await expect(dirtyMark(app, 'a.txt')).toBeVisible();
+
+    mkdirSync(app.path('site'));
+    await app.button('Save').click();
+    await expect(page.getByRole('dialog')).toContainText('deleted or moved');
+    expect(existsSync(app.path('site/a.txt'))).toBe(false);
+    await dialogButton(app, 'Create again').click();
+    await expect(dirtyMark(app, 'a.txt')).toBeHidden();
+    expect(app.read('site/a.txt')).toBe('new old');
+});
+
+test('Save as asks before it replaces a file', async ({ app, page }) => {
+    app.write('taken.txt', 'precious');
+    await app.edit({ 'a.txt': 'old' });
+    await page.keyboard.type('new ');
+    async function saveAs(name) {
+        await fromMenu(app, 'Save as');
+        await page.getByLabel('Name', { exact: true }).fill(name);
+        await dialogButton(app, 'Save').click();
+    }
+
+    await saveAs('taken.txt');
+    await dialogButton(app, 'Cancel').click();
+    await saveAs('fresh.txt');
+    await expect(app.tab('fresh.txt')).toBeVisible();
+    expect(['a.txt', 'fresh.txt', 'taken.txt'].map((name) => app.read(name))).toEqual(['old', 'new old', 'precious']);
+
+    await saveAs('taken.txt');
+    await dialogButton(app, 'Replace').click();
+    await expect(app.tab('taken.txt')).toBeVisible();
+    expect(app.read('taken.txt')).toBe('new old');
+});
+
+test('closing a dirty tab asks Save, Discard or Cancel', async ({ app, page }) => {
+    await app.edit({ 'a.txt': 'a', 'b.txt': 'b' });
+    await page.keyboard.type('1');
+    await page.keyboard.press('Control+w');
+    await dialogButton(app, 'Cancel').click();
+    await expect(app.text('b.txt')).toHaveText('1b');
+    await app.button('Close b.txt').click();
+    await dialogButton(app, 'Discard').click();
+
+    await expect(app.text('a.txt')).toBeFocused();
+    await page.keyboard.type('2');
+    await fromMenu(app, 'Close');
+    await dialogButton(app, 'Save').click();
+    await expect(page.getByText('No open files')).toBeVisible();
+    expect([app.read('a.txt'), app.read('b.txt')]).toEqual(['2a', 'b']);
+});
+
+test('on coming back to the editor a clean tab follows its file, and a dirty one keeps its text', async ({
+    app,
+    page,
+}) => {
+    await app.edit({ 'clean.txt': 'old', 'dirty.txt': 'old' });
+    await page.keyboard.type('mine ');
+    await fromMenu(app, 'Split');
+    await expect(app.text('clean.txt')).toHaveText('old');
+    await app.tab('Settings').click();
+    for (const name of ['clean.txt', 'dirty.txt']) app.write(name, 'theirs');
+
+    await app.tab('Editor').click();
+    await expect(app.text('clean.txt')).toHaveText('theirs');
+    await expect(app.text('dirty.txt')).toHaveText('mine old');
+});
