@@ -83,7 +83,7 @@ export function StatusBar({ actions }: { actions: EditorActions }): ReactNode {
                     onPress={actions.chooseLanguage}
                 />
             </View>
-            {!finding && <IconButton icon="find" label="Find" onPress={actions.find} />}
+            {!finding && <IconButton icon="find" label="Search in file" onPress={actions.find} />}
             <IconButton icon="save" label="Save" variant={dirty ? 'filled' : 'plain'} onPress={actions.save} />
             <EditorMenu actions={actions} />
         </View>
@@ -91,13 +91,13 @@ export function StatusBar({ actions }: { actions: EditorActions }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    bar: { flexDirection: 'row', paddingLeft: 12, paddingRight: 2, paddingVertical: 1 },
+    bar: { flexDirection: 'row', paddingLeft: 14, paddingRight: 2, paddingVertical: 1 },
     facts: { flex: 1, flexDirection: 'row' },
     // When room is short, the encoding is the last to be cut.
     fact: { flexShrink: 20 },
     encoding: { flexShrink: 1, minWidth: TOUCH_TARGET },
     value: { paddingHorizontal: 5, fontVariant: ['tabular-nums'] },
+    position: { alignItems: 'flex-start' },
     // Room to spare, so that its neighbours keep still while the cursor moves.
-    position: { minWidth: 46, alignItems: 'flex-start' },
     widePosition: { minWidth: 108 },
 });

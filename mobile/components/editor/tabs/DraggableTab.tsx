@@ -29,6 +29,8 @@ interface Props extends StripMotion {
 }
 
 const HOLD_MS = 300;
+/** Moving this far starts a mouse's drag, and turns a finger's hold into a swipe. */
+const SLOP = 8;
 const SIDESTEP = { duration: 140 };
 
 function distanceOf({ travel, scrollAtStart }: TabDrag, scroll: number): number {
@@ -65,7 +67,11 @@ export function DraggableTab({ index, widths, drag, scroll, onLift, onDrop, onWi
 
     return (
         <Animated.View onLayout={({ nativeEvent }) => onWidth(nativeEvent.layout.width)} style={motion}>
-            {children(DRAGS_AT_ONCE ? gesture.activeOffsetX([-6, 6]) : gesture.activateAfterLongPress(HOLD_MS))}
+            {children(
+                DRAGS_AT_ONCE
+                    ? gesture.activeOffsetX([-SLOP, SLOP])
+                    : gesture.activateAfterLongPress(HOLD_MS).failOffsetX([-SLOP, SLOP]),
+            )}
         </Animated.View>
     );
 }
