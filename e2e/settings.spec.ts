@@ -26,6 +26,7 @@ test('settings take effect at once, and last', async ({ app, page }) => {
     await radio('Shift JIS').click();
     await expect(encoding).toContainText('Shift JIS');
 
+    await app.restart('SIGKILL');
     await app.tab('Files').click();
     await app.button('New file').click();
     await page.getByRole('textbox', { name: 'Name' }).fill('a.txt');
@@ -37,7 +38,6 @@ test('settings take effect at once, and last', async ({ app, page }) => {
     await page.keyboard.press('Control+s');
     await expect.poll(() => app.bytes('a.txt').toString('hex')).toBe('82a00d0a');
 
-    await app.restart();
     await app.tab('Settings').click();
     for (const name of ['Dark', '8', 'CRLF']) await expect(radio(name)).toBeChecked();
     await expect(page.getByRole('switch', { name: 'Soft wrap' })).not.toBeChecked();

@@ -1,7 +1,7 @@
 import { ChangeSet } from '@codemirror/state';
 import { Failure } from '../failure';
 import type { FileRef } from '../sources/fileRef';
-import { createQueue } from '../sources/queue';
+import { createQueue } from '../queue';
 import { type Language, languageOf } from '../text/languages';
 import type { DocumentInfo, Edit, TextHead, ViewPosition } from './documentService';
 import type { StoredTab } from './storedShapes';

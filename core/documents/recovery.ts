@@ -1,7 +1,7 @@
 import { Failure, messageOf } from '../failure';
 import type { BlobStore } from '../platform';
 import { type Storage, StoredRecord } from '../storage/storedRecord';
-import { createQueue } from '../sources/queue';
+import { createQueue } from '../queue';
 import { Drafts } from './drafts';
 import type { FileHistory } from './fileHistory';
 import { type StoredWorkspace, workspaceSchema } from './storedShapes';

@@ -1,7 +1,7 @@
 import { Failure, messageOf } from '../failure';
 import type { Emit } from '../services';
 import { type Storage, StoredRecord } from '../storage/storedRecord';
-import { createQueue } from '../sources/queue';
+import { createQueue } from '../queue';
 import { DEFAULT_SETTINGS, type SettingsService, settingsSchema } from './settings';
 
 export async function createSettings(storage: Storage, emit: Emit): Promise<SettingsService> {
@@ -18,11 +18,13 @@ export async function createSettings(storage: Storage, emit: Emit): Promise<Sett
                 throw new Failure('invalid-input', `Invalid setting. ${causes.join('; ')}`);
             }
             settings = checked.data;
-            emit({ type: 'settings', settings });
             try {
-                await writes.run(() => record.save(settings));
+                await writes.run(() => record.save(checked.data));
             } catch (error) {
                 throw new Failure('other', `This setting will last only until the app closes. ${messageOf(error)}`);
+            } finally {
+                // Only now, so that a setting on show is one that a sudden exit keeps.
+                emit({ type: 'settings', settings: checked.data });
             }
         },
     };

@@ -7,7 +7,7 @@ import type { FileFacts } from './fileSource';
 import { createJournal } from './journal';
 import { copy, createFile, move } from './operations';
 import { baseName, joinPath, tidyPath } from './paths';
-import { createQueue } from './queue';
+import { createQueue } from '../queue';
 import { repairFiles } from './repair';
 import { existingFacts, MAX_READ_BYTES, saveFile } from './saveFile';
 import type { Site } from './site';

@@ -1,17 +1,10 @@
 import { type DocumentInfo, focusedTabId, type WorkspaceState } from '@text-editor/core/documents/documentService';
+import { EMPTY_WORKSPACE } from '@text-editor/core/documents/workspace';
 import { create } from 'zustand';
 
 /** A mirror that the document service keeps current. Change it through `services.documents`. */
 export const useWorkspace = create<WorkspaceState>(() => ({
-    workspace: {
-        tabIds: [],
-        activeTabId: null,
-        split: false,
-        rightPaneTabId: null,
-        focusedPane: 'left',
-        splitRatio: 0.5,
-        stacked: false,
-    },
+    workspace: EMPTY_WORKSPACE,
     documents: {},
     recentFiles: [],
 }));

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { useTargets } from '@/hooks/useTargets';
 import { useTheme } from '@/hooks/useTheme';
@@ -11,10 +12,12 @@ import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
+const BAR_HEIGHT = 54;
 const ICONS = { Files: 'files', Editor: 'editor', Settings: 'settings' } as const;
 
 export function TabNavigator(): ReactElement {
     const { colors } = useTheme();
+    const { bottom } = useSafeAreaInsets();
     const hasTabs = useWorkspace(({ workspace }) => workspace.tabIds.length > 0);
     useTargets();
 
@@ -27,6 +30,7 @@ export function TabNavigator(): ReactElement {
             screenOptions={({ route }) => ({
                 headerShown: false,
                 tabBarHideOnKeyboard: true,
+                tabBarStyle: { height: BAR_HEIGHT + bottom },
                 tabBarAccessibilityLabel: route.name,
                 tabBarInactiveTintColor: colors.supporting,
                 tabBarIcon: ({ focused }) => <Icon name={ICONS[route.name]} tone={focused ? 'accent' : 'supporting'} />,

@@ -1,6 +1,6 @@
 import type { BlobStore } from '@text-editor/core/platform';
 import { joinPath } from '@text-editor/core/sources/paths';
-import { createQueue } from '@text-editor/core/sources/queue';
+import { createQueue } from '@text-editor/core/queue';
 import { Directory, File } from 'expo-file-system';
 import { concerning, toFailure, writeNew } from './nativeFiles';
 import { nameIn, storageUri } from './uris';
