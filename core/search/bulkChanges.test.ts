@@ -6,6 +6,12 @@ import { applyChanges, changeSetOf } from './bulkChanges';
 const piece = fc.string({ unit: fc.constantFrom('a', 'b', '\n', '😀'), maxLength: 3 });
 const steps = fc.array(fc.record({ kept: piece, removed: piece, insert: piece }), { maxLength: 300, size: 'max' });
 
+function listed(changes) {
+    const list = [changes.length];
+    changes.iterChanges((from, to, _start, _end, insert) => list.push([from, to, insert.toString()]));
+    return list;
+}
+
 test("a large change set does what CodeMirror's own does, there and back", () => {
     fc.assert(
         fc.property(steps, piece, (parts, ending) => {
@@ -20,7 +26,7 @@ test("a large change set does what CodeMirror's own does, there and back", () =>
             const changed = bulk.apply(doc);
             const undo = bulk.invert(doc);
 
-            expect(bulk.toJSON()).toEqual(stock.toJSON());
+            expect(listed(ChangeSet.fromJSON(bulk.toJSON()))).toEqual(listed(stock));
             expect(changed.toJSON()).toEqual(stock.apply(doc).toJSON());
             expect(applyChanges(stock, doc).toJSON()).toEqual(changed.toJSON());
             expect(undo.apply(changed).toJSON()).toEqual(doc.toJSON());

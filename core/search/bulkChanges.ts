@@ -6,15 +6,25 @@ import type { EditList } from './textEdits';
 
 const BULK_SIZE = 100;
 
+/** Keeps the text from before a large change for as long as its result is in use, which makes that undo instant. */
+const formerTexts = new WeakMap<Text, Text>();
+
+/** What is known of a change set before it is used. A set belongs to one text, so its result is always the same. */
+interface Known {
+    result?: WeakRef<Text>;
+    inverse?: ChangeSet;
+}
+
 /** The changes that make `edits` to a document of the given length. */
-export function changeSetOf(edits: EditList, length: number): ChangeSet {
-    const texts = new Map<string, Text>();
-    const specs = edits.inserts.map((insert, index): ChangeSpec => {
-        if (!texts.has(insert)) texts.set(insert, textOf(insert));
-        return { from: edits.offsets[2 * index]!, to: edits.offsets[2 * index + 1]!, insert: texts.get(insert) };
+export function changeSetOf(edits: EditList, length: number, known: Known = {}): ChangeSet {
+    const specs: ChangeSpec[] = [];
+    let last = { insert: '', text: Text.empty };
+    forEachEdit(edits, (from, to, insert) => {
+        if (insert !== last.insert) last = { insert, text: textOf(insert) };
+        specs.push({ from, to, insert: last.text });
     });
     const changes = ChangeSet.of(specs, length);
-    return specs.length < BULK_SIZE ? changes : Object.assign(changes, onePassMethods(edits, changes));
+    return specs.length < BULK_SIZE ? changes : Object.assign(changes, onePassMethods(edits, changes, known));
 }
 
 /** `changes.apply(doc)` for a change set of any size and origin. */
@@ -24,40 +34,29 @@ export function applyChanges(changes: ChangeSet, doc: Text): Text {
         edits.offsets.push(from, to);
         edits.inserts.push(insert.toString());
     });
-    return edits.inserts.length < BULK_SIZE ? changes.apply(doc) : applyInOnePass(edits, changes.length, doc);
+    // CodeMirror's own way also refuses a document of the wrong length.
+    return edits.inserts.length < BULK_SIZE || changes.length !== doc.length ? changes.apply(doc) : applied(edits, doc);
 }
 
-function applyInOnePass({ offsets, inserts }: EditList, length: number, doc: Text): Text {
-    if (doc.length !== length) throw new RangeError('The changes belong to another document');
-    const [start, end] = [offsets[0]!, offsets.at(-1)!];
-    const old = doc.sliceString(start, end);
-    const keptAfter = (index: number): string =>
-        old.slice(offsets[2 * index + 1]! - start, (offsets[2 * index + 2] ?? end) - start);
-    return doc.replace(start, end, textOf(inserts.map((insert, index) => insert + keptAfter(index)).join('')));
-}
-
-function textOf(text: string): Text {
-    return Text.of(text.split('\n'));
-}
-
-function onePassMethods({ offsets, inserts }: EditList, { length, newLength }: ChangeSet): Partial<ChangeSet> {
-    const start = offsets[0]!;
-    const end = offsets.at(-1)!;
+function onePassMethods(edits: EditList, changes: ChangeSet, known: Known): Partial<ChangeSet> {
+    const { length, newLength } = changes;
+    const [start, end] = extentOf(edits);
     const newEnd = end + newLength - length;
     return {
-        apply: (doc) => applyInOnePass({ offsets, inserts }, length, doc),
-        invert(doc) {
-            const old = doc.sliceString(start, end);
-            const inverse: EditList = { offsets: [], inserts: [] };
-            let shift = 0;
-            inserts.forEach((insert, index) => {
-                const [from, to] = [offsets[2 * index]!, offsets[2 * index + 1]!];
-                inverse.offsets.push(from + shift, from + shift + insert.length);
-                inverse.inserts.push(old.slice(from - start, to - start));
-                shift += insert.length - (to - from);
-            });
-            return changeSetOf(inverse, newLength);
+        apply(doc) {
+            if (doc.length !== length) throw new RangeError('The changes belong to another document');
+            const result = known.result?.deref() ?? applied(edits, doc);
+            known.result = new WeakRef(result);
+            formerTexts.delete(doc);
+            formerTexts.set(result, doc);
+            return result;
         },
+        invert: (doc) =>
+            (known.inverse ??= changeSetOf(inverted(edits, doc), newLength, {
+                result: new WeakRef(doc),
+                inverse: changes,
+            })),
+        toJSON: () => serialized(edits, length),
         // These two say what to lay out and parse again, so one range over all the changes is as good as many.
         iterChangedRanges: (visit) => visit(start, end, start, newEnd),
         iterGaps(visit) {
@@ -65,4 +64,60 @@ function onePassMethods({ offsets, inserts }: EditList, { length, newLength }: C
             if (end < length) visit(end, newEnd, length - end);
         },
     };
+}
+
+function applied(edits: EditList, doc: Text): Text {
+    const [start, end] = extentOf(edits);
+    const old = doc.sliceString(start, end);
+    let text = '';
+    let copied = start;
+    forEachEdit(edits, (from, to, insert) => {
+        text += old.slice(copied - start, from - start) + insert;
+        copied = to;
+    });
+    return doc.replace(start, end, textOf(text));
+}
+
+function inverted(edits: EditList, doc: Text): EditList {
+    const [start, end] = extentOf(edits);
+    const old = doc.sliceString(start, end);
+    const inverse: EditList = { offsets: [], inserts: [] };
+    let shift = 0;
+    forEachEdit(edits, (from, to, insert) => {
+        inverse.offsets.push(from + shift, from + shift + insert.length);
+        inverse.inserts.push(old.slice(from - start, to - start));
+        shift += insert.length - (to - from);
+    });
+    return inverse;
+}
+
+/** CodeMirror's JSON form. Equal neighbours share one array, which `postMessage` then copies only once. */
+function serialized(edits: EditList, length: number): unknown[] {
+    const parts: unknown[] = [];
+    let last = { removed: 0, insert: '', part: [] as unknown[] };
+    let position = 0;
+    forEachEdit(edits, (from, to, insert) => {
+        const removed = to - from;
+        if (removed === 0 && insert === '') return;
+        if (removed !== last.removed || insert !== last.insert) {
+            last = { removed, insert, part: insert ? [removed, ...insert.split('\n')] : [removed] };
+        }
+        if (from > position) parts.push(from - position);
+        parts.push(last.part);
+        position = to;
+    });
+    if (length > position) parts.push(length - position);
+    return parts;
+}
+
+function forEachEdit({ offsets, inserts }: EditList, visit: (from: number, to: number, insert: string) => void): void {
+    inserts.forEach((insert, index) => visit(offsets[2 * index]!, offsets[2 * index + 1]!, insert));
+}
+
+function extentOf({ offsets }: EditList): [number, number] {
+    return [offsets[0]!, offsets.at(-1)!];
+}
+
+function textOf(text: string): Text {
+    return Text.of(text.split('\n'));
 }
