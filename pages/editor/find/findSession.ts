@@ -68,8 +68,8 @@ export class FindSession {
         if (!isOwn && (update.docChanged || update.selectionSet)) this.queue.dropMoves();
         if (!this.query?.pattern) return;
 
-        if (update.docChanged && !isOwn) {
-            this.replaced = undefined;
+        if (update.docChanged) {
+            if (!isOwn) this.replaced = undefined;
             this.refresh(Math.floor(update.state.doc.length / CHARACTERS_PER_PAUSE));
         } else if (!this.failed && (update.selectionSet || update.viewportChanged)) {
             this.outdated = true;
