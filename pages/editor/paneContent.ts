@@ -23,9 +23,18 @@ function element<Name extends keyof HTMLElementTagNameMap>(
     return created;
 }
 
+/** CodeMirror may think that the caret is still where it was before the view left the page, and not put it back. */
+function focusView(view: EditorView): void {
+    if (view.hasFocus) return;
+    view.focus();
+    const { main } = view.state.selection;
+    const [anchor, head] = [view.domAtPos(main.anchor), view.domAtPos(main.head)];
+    getSelection()?.setBaseAndExtent(anchor.node, anchor.offset, head.node, head.offset);
+}
+
 export function showText(parent: HTMLElement, text: SharedText): PaneContent {
     const view = text.mount(parent);
-    return { view, focus: () => view.focus(), remove: () => text.release(view) };
+    return { view, focus: () => focusView(view), remove: () => text.release(view) };
 }
 
 export function showNotice(parent: HTMLElement, title: string, detail: string, retry?: () => void): PaneContent {

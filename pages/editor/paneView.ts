@@ -11,12 +11,14 @@ export class PaneView {
     private content: PaneContent | null = null;
     /** The reading and state that `content` was made for. */
     private contentKey = '';
+    private tallest = 0;
 
     constructor(private readonly send: Send) {
         let height = 0;
         new ResizeObserver(() => {
             if (this.dom.clientHeight < height) this.revealCursor();
             height = this.dom.clientHeight;
+            this.tallest = Math.max(this.tallest, height);
         }).observe(this.dom);
     }
 
@@ -42,6 +44,8 @@ export class PaneView {
         this.contentKey = key;
         this.content = this.fill(tab);
         former?.remove();
+        // After CodeMirror's own frame, in which it restores the scroll position.
+        requestAnimationFrame(() => this.uncoverCursor());
     }
 
     private fill(tab: Tab | null): PaneContent {
@@ -57,6 +61,13 @@ export class PaneView {
                     this.send({ type: 'retry', id: info.id }),
                 );
         }
+    }
+
+    /** A tab that was left while the keyboard was down may come back with its cursor behind it. */
+    private uncoverCursor(): void {
+        const cursor = this.view?.coordsAtPos(this.view.state.selection.main.head);
+        const { top, bottom } = this.dom.getBoundingClientRect();
+        if (cursor && cursor.bottom > bottom && cursor.top < top + this.tallest) this.revealCursor();
     }
 
     private revealCursor(): void {

@@ -10,7 +10,9 @@ interface Pass {
     number: number;
     generation: number;
     head: TextHead | null;
-    sent: number;
+    fetched: number;
+    /** The next slice, fetched while the page takes in the last. */
+    ahead?: Promise<ToEditor>;
 }
 
 /** Carries text from the document service to the editor page, and edits back. */
@@ -36,7 +38,7 @@ export class TextFeed {
 
     read(id: string, generation: number): void {
         const reading = { id, pass: ++this.passCount };
-        this.passes.set(id, { number: reading.pass, generation, head: null, sent: 0 });
+        this.passes.set(id, { number: reading.pass, generation, head: null, fetched: 0 });
         this.post({ type: 'reading', reading });
         void this.sendSlice(reading);
     }
@@ -48,18 +50,13 @@ export class TextFeed {
 
     /** The page asks for each slice, so a large file neither floods it nor holds up the app's thread. */
     async sendSlice(reading: Reading): Promise<void> {
-        const { id } = reading;
         const pass = this.current(reading);
         if (!pass) return;
-        try {
-            const head = (pass.head ??= await this.documents.head(id));
-            const to = Math.min(head.length, pass.sent + (pass.sent === 0 ? FIRST_SLICE_LENGTH : SLICE_LENGTH));
-            const text = await this.documents.slice(id, pass.sent, to);
-            pass.sent += text.length;
-            if (this.current(reading)) this.post({ type: 'slice', id, head, text });
-        } catch (error) {
-            if (this.current(reading)) this.post({ type: 'unreadable', id, cause: messageOf(error) });
-        }
+        const message = await (pass.ahead ?? this.fetchSlice(reading.id, pass));
+        if (!this.current(reading)) return;
+        const unfinished = message.type === 'slice' && pass.fetched < message.head.length;
+        this.post(message);
+        pass.ahead = unfinished ? this.fetchSlice(reading.id, pass) : undefined;
     }
 
     edit(reading: Reading, edit: Edit): void {
@@ -79,6 +76,19 @@ export class TextFeed {
     /** Resolves once the service has answered all that was passed on so far. */
     async delivered(): Promise<void> {
         await Promise.all(this.writes);
+    }
+
+    private async fetchSlice(id: string, pass: Pass): Promise<ToEditor> {
+        try {
+            const head = (pass.head ??= await this.documents.head(id));
+            const from = pass.fetched;
+            const to = Math.min(head.length, from + (from === 0 ? FIRST_SLICE_LENGTH : SLICE_LENGTH));
+            const text = await this.documents.slice(id, from, to);
+            pass.fetched += text.length;
+            return { type: 'slice', id, head, text };
+        } catch (error) {
+            return { type: 'unreadable', id, cause: messageOf(error) };
+        }
     }
 
     private track(write: Promise<void>): void {

@@ -20,17 +20,27 @@ export function useFocusOnOpen(editor: EditorHandle): void {
     const tabId = useWorkspace(({ workspace }) => focusedTabId(workspace));
     const covered = useOverlays(({ overlays }) => overlays.length > 0);
     const onShow = useIsFocused();
-    const served = useRef(new Set<string>());
-    const wasInFront = useRef(false);
+    const opened = useRef(new Set<string>());
+    /** The tab that was last in front, until another screen takes its place. */
+    const lastTab = useRef<string | null>(null);
 
     useEffect(() => {
-        const inFront = onShow && !covered;
-        // A field that has the focus while the editor stays in front is the find panel's.
-        const finding = wasInFront.current && typingInField();
-        wasInFront.current = inFront;
-        if (!inFront || tabId === null) return;
-        const isNew = !served.current.has(tabId);
-        served.current.add(tabId);
+        if (!onShow || tabId === null) lastTab.current = null;
+        if (!onShow || covered || tabId === null || tabId === lastTab.current) return;
+        // A field that has the focus while the editor stays on show is the find panel's.
+        const finding = lastTab.current !== null && typingInField();
+        const isNew = !opened.current.has(tabId);
+        lastTab.current = tabId;
+        opened.current.add(tabId);
         if (!finding && (isNew || HAS_HARDWARE_KEYBOARD)) editor.focus();
     }, [editor, tabId, onShow, covered]);
+
+    // A browser's dialog cannot give the focus back to a frame. What it led to, such as Find, may claim it first.
+    useEffect(() => {
+        if (Platform.OS !== 'web' || covered) return;
+        const timer = setTimeout(() => {
+            if (lastTab.current !== null && document.activeElement === document.body) editor.focus();
+        });
+        return () => clearTimeout(timer);
+    }, [editor, covered]);
 }

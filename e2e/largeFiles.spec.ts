@@ -1,0 +1,68 @@
+import { truncateSync } from 'node:fs';
+import { expect, test } from './support/test';
+
+const program = (lines: number) =>
+    Array.from({ length: lines }, (_, index) => `const value${index} = "some text ${index}";\n`).join('');
+
+test('a 7 MB program opens without colours, and only its edited line changes', async ({ app, page }) => {
+    const source = program(200_000);
+    await app.edit({ 'big.js': source });
+    await page.keyboard.press('Control+End');
+    await page.keyboard.press('ArrowUp');
+    await page.keyboard.press('Control+/');
+    const lastLine = app.editor.getByText('// const value199999');
+    await expect(lastLine).toBeInViewport();
+    await expect(app.text().locator('span[class^="ͼ"]')).toHaveCount(0);
+    await page.keyboard.press('Control+s');
+    const expected = source.replace('const value199999', '// $&');
+    await expect.poll(() => app.read('big.js') === expected).toBe(true);
+});
+
+test('the first screen shows early, and what is typed meanwhile lands in the whole text', async ({ app, page }) => {
+    const source = program(50_000);
+    let release!: () => void;
+    const released = new Promise<void>((resolve) => (release = resolve));
+    // Holds back the host's large messages: every slice but the first.
+    await page.routeWebSocket(/./, (socket) => {
+        socket.connectToServer().onMessage(async (message) => {
+            if (message.length > 500_000) await released;
+            socket.send(message);
+        });
+    });
+    app.write('big.js', source);
+    await app.start('big.js');
+    await expect(app.editor.getByText('value3 =')).toBeVisible();
+    await expect(app.editor.getByRole('progressbar')).toBeVisible();
+    await expect(app.editor.locator(':focus')).toHaveCount(1);
+
+    await page.keyboard.type('// first\n');
+    await page.keyboard.press('Control+End');
+    await page.keyboard.type('// lasx');
+    await page.keyboard.press('Backspace');
+    await page.keyboard.type('t');
+    await page.keyboard.press('Control+s');
+    await expect(app.text()).not.toContainText('first');
+    release();
+    await expect.poll(() => app.read('big.js') === `// first\n${source}// last`).toBe(true);
+    await expect(app.text()).toBeFocused();
+});
+
+test('a 51 MB file is refused', async ({ app, page }) => {
+    app.write('huge.log', '');
+    truncateSync(app.path('huge.log'), 51 * 1024 * 1024);
+    await app.start('huge.log');
+    await expect(page.getByText(/50 MB/)).toBeVisible();
+    await expect(app.tab('huge.log')).toHaveCount(0);
+});
+
+test('one very long line can be edited and searched', async ({ app, page }) => {
+    const source = 'var a=1;'.repeat(40_000);
+    await app.edit({ 'min.js': source });
+    await page.keyboard.press('Control+End');
+    await page.keyboard.type('end();');
+    await page.keyboard.press('Control+s');
+    await expect.poll(() => app.read('min.js') === `${source}end();`).toBe(true);
+    await page.keyboard.press('Control+f');
+    await page.getByRole('textbox', { name: 'Find', exact: true }).fill('a=1');
+    await expect(page.getByText(/40,?000/)).toBeVisible();
+});
