@@ -60,6 +60,17 @@ describe('detection', () => {
         },
     );
 
+    it.each([
+        ['shift_jis', '日本語のテストです。\n'],
+        ['shift_jis', 'こんにちは'],
+        ['euc-jp', 'こんにちは\n'],
+        ['euc-kr', '안녕하세요\n'],
+        ['windows-1252', 'café\n'],
+        ['windows-1252', 'Größe der Datei\n'],
+    ])('guesses %s from the few words %j', (encoding, words) => {
+        expect(open(iconv(utf8(words), 'utf-8', encoding)).text.toString()).toBe(words);
+    });
+
     it('guesses from the start of one very long line', () => {
         const bytes = iconv(utf8(`a${PROSE['euc-jp'].repeat(2000)}`), 'utf-8', 'euc-jp');
         expect(open(bytes).format.encoding).toBe('euc-jp');

@@ -13,6 +13,8 @@ export interface Guess {
 
 const SAMPLE_SIZE = 16 * 1024;
 const MAX_LEAD_IN = 80;
+/** The detector does not score a multi-byte encoding on ten characters or fewer, so a short sample is repeated. */
+const MIN_SCORED_SIZE = 64;
 
 /** The first lines that are not ASCII. The others, such as code around a comment, only mislead the detector. */
 export function sampleOf(bytes: Uint8Array): Uint8Array {
@@ -41,8 +43,10 @@ export function readSample(sample: Uint8Array, encoding: Encoding): string | nul
 
 /** The detector's legacy encodings that can read the sample, likeliest first. */
 export function guessEncodings(sample: Uint8Array): Guess[] {
+    const copies = Math.ceil(MIN_SCORED_SIZE / Math.max(sample.length, 1));
+    const ended = copies > 1 && sample.at(-1) !== 0x0a ? joinBytes([sample, Uint8Array.of(0x0a)]) : sample;
     return loadDetector()
-        .analyse(sample)
+        .analyse(joinBytes(Array<Uint8Array>(copies).fill(ended)))
         .flatMap(({ name, confidence }) => {
             // Hebrew letters have the same bytes in both.
             const id = name === 'ISO-8859-8' ? 'windows-1255' : name.toLowerCase();
