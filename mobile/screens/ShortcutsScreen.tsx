@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
     screen: { flex: 1 },
     column: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
     groups: { gap: 24, padding: GUTTER },
-    caps: { flexDirection: 'row', gap: 4, paddingVertical: 8 },
+    caps: { flexDirection: 'row', gap: 4 },
     cap: { minWidth: 28, paddingHorizontal: 8, paddingVertical: 4, borderRadius: 8 },
 });

@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
         paddingVertical: 4,
     },
     rounded: { borderRadius: CARD_RADIUS },
-    wrapping: { flexWrap: 'wrap' },
+    wrapping: { flexWrap: 'wrap', alignContent: 'center' },
     labels: { flexGrow: 1, flexShrink: 1, paddingVertical: 6 },
     value: { flexShrink: 1, textAlign: 'right' },
 });
