@@ -1,7 +1,7 @@
 import { messageOf } from '@text-editor/core/failure';
 import { type FileEntry, type FileLocation, locationId } from '@text-editor/core/sources/fileRef';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { onReturn } from '@/platform/onReturn';
 import { useServices } from './useServices';
 import { useWorkspace } from './useWorkspace';
 
@@ -39,8 +39,7 @@ export function useListing(folder: FileLocation, onShow = true): Listing {
     useEffect(() => {
         if (!onShow) return;
         void reload();
-        const subscription = AppState.addEventListener('change', (state) => state === 'active' && void reload());
-        return () => subscription.remove();
+        return onReturn(() => void reload());
     }, [onShow, reload, savedVersions]);
 
     return last?.folderId === locationId(folder) ? { entries: last.entries, error: last.error, reload } : { reload };

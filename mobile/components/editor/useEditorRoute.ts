@@ -1,9 +1,9 @@
 import { type RouteProp, useIsFocused, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { attempt } from '@/components/ui/overlays';
 import { useServices } from '@/hooks/useServices';
 import type { TabRoutes } from '@/navigation/routes';
+import { onReturn } from '@/platform/onReturn';
 import type { EditorHandle } from './editorHandle';
 
 /** Follows the route: goes to the place that it names, and catches up with the files on coming to the front. */
@@ -21,9 +21,9 @@ export function useEditorRoute(editor: EditorHandle | null): void {
         // A document with an edit still on its way would pass for clean.
         const refresh = (): void => void attempt(() => editor.settle().then(() => documents.refresh()));
         refresh();
-        const subscription = AppState.addEventListener('change', (state) => state === 'active' && refresh());
+        const stop = onReturn(refresh);
         return () => {
-            subscription.remove();
+            stop();
             editor.blur();
         };
     }, [editor, inFront, documents]);
