@@ -2,7 +2,7 @@ import { Failure } from '../failure';
 import { type Pattern, type PcreCompiler, TOO_SLOW } from './pattern';
 import { toPcreSyntax } from './perlSyntax';
 import { translate, type Translation } from './regExpTranslation';
-import type { SearchQuery } from './searchQuery';
+import { literalPattern, type SearchQuery } from './searchQuery';
 
 const WORD_CHARACTER = String.raw`[\p{L}\p{M}\p{N}_]`;
 /** Anywhere but inside a word, so that `$total` and `init(` can be whole words too. Both engines read this alike. */
@@ -15,7 +15,7 @@ export function compileQuery(query: SearchQuery, compilePcre: PcreCompiler): Pat
 }
 
 function pcreSourceOf({ pattern, regex }: SearchQuery): string {
-    return regex ? toPcreSyntax(pattern) : pattern.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+    return regex ? toPcreSyntax(pattern) : literalPattern(pattern);
 }
 
 /** What a query means: the faster way is tested against this one. */

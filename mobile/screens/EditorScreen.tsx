@@ -48,8 +48,8 @@ export function EditorScreen(): ReactNode {
             }),
         [documents, files, settings, editor, open, navigation],
     );
-    const onShortcut = (id: ShortcutId): void => actions?.runShortcut(id);
-    useWindowShortcuts(onShortcut);
+    const onShortcut = async (id: ShortcutId): Promise<unknown> => actions?.runShortcut(id);
+    useWindowShortcuts(editor, onShortcut);
     useEditorRoute(editor);
 
     const editing = editor && actions && !empty;
@@ -63,7 +63,7 @@ export function EditorScreen(): ReactNode {
                 >
                     {editing && roomy && <TabStrip actions={actions} />}
                     {editing && roomy && <EncodingNoticeBar actions={actions} />}
-                    <Panes editorRef={setEditor} onShortcut={onShortcut} />
+                    <Panes editorRef={setEditor} onShortcut={(id) => void onShortcut(id)} />
                     {editing && finding && <FindPanel editor={editor} />}
                     {editing && (roomy || !finding) && <StatusBar actions={actions} />}
                     {editing && <EditBar editor={editor} />}

@@ -1,7 +1,9 @@
+import { runScopeHandlers } from '@codemirror/view';
+import { type KeyPress, typedText } from '../shared/shortcuts';
 import type { EditorCommand } from './commands';
 import type { Desk } from './desk';
 import type { Finder } from './find/finder';
-import { commitComposition } from './typing/input';
+import { commitComposition, typeText } from './typing/input';
 import type { Action } from './typing/typeAhead';
 import { VIEW_COMMANDS } from './viewCommands';
 
@@ -37,6 +39,17 @@ export class Controls {
         } else if (tab?.content.state === 'arriving') {
             tab.typeAhead.add(action);
         }
+    }
+
+    focus(): void {
+        this.desk.focusedPane.focus();
+    }
+
+    press(press: KeyPress): void {
+        const text = typedText(press);
+        this.act((view) =>
+            text ? typeText(view, text) : runScopeHandlers(view, new KeyboardEvent('keydown', press), 'editor'),
+        );
     }
 
     run(command: EditorCommand): void {

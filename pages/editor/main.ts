@@ -4,6 +4,7 @@ import { connectToApp } from '../shared/appChannel';
 import { Controls } from './controls';
 import { Desk } from './desk';
 import { createFinder } from './find/finder';
+import { HeldKeys } from './heldKeys';
 import { listenForShortcuts } from './keyboard';
 import { BUSY_INTERVAL_MS, type FromEditor, type ToEditor } from './messages';
 import { goTo } from './positions';
@@ -13,6 +14,7 @@ const send = connectToApp<ToEditor, FromEditor>(receive);
 const finder = createFinder((status) => send({ type: 'findStatus', status }));
 const desk = new Desk(send, (view) => finder.attach(view));
 const controls = new Controls(desk, finder);
+const held = new HeldKeys(send);
 
 function receive(message: ToEditor): void {
     switch (message.type) {
@@ -37,10 +39,15 @@ function receive(message: ToEditor): void {
         case 'find':
             return finder.setQuery(message.query);
         case 'focus':
-            return desk.focusedPane.focus();
+            return controls.focus();
         case 'blur':
             return (document.activeElement as HTMLElement | null)?.blur();
+        case 'press':
+            return controls.press(message.press);
+        case 'releaseKeys':
+            return held.release(message.serial);
         case 'ask':
+            if (message.about === 'keys') return send({ type: 'answer', question: message.question, text: '' });
             return void answer(
                 message.question,
                 message.about === 'edits' ? controls.settle() : controls.selectedText(),
@@ -54,5 +61,5 @@ async function answer(question: number, work: Promise<string | void>): Promise<v
     send({ type: 'answer', question, text: text ?? '' });
 }
 
-listenForShortcuts(controls, send);
+listenForShortcuts(controls, held, send);
 send({ type: 'ready' });

@@ -3,7 +3,7 @@ import type { SearchQuery } from '@text-editor/core/search/searchQuery';
 import type { Language } from '@text-editor/core/text/languages';
 import type { Cursor } from '@text-editor/core/text/textFormat';
 import type { Appearance } from '../shared/appearance';
-import type { ShortcutId } from '../shared/shortcuts';
+import type { KeyPress, ShortcutId } from '../shared/shortcuts';
 import type { EditorCommand } from './commands';
 import type { FindStatus } from './find/findStatus';
 
@@ -36,6 +36,13 @@ export interface Reading {
     pass: number;
 }
 
+export interface HeldKey {
+    press: KeyPress;
+    /** When it was pressed, by the clock that the page and the app share. */
+    at: number;
+    serial: number;
+}
+
 /** While it works on an answer, the page says so this often. */
 export const BUSY_INTERVAL_MS = 1000;
 
@@ -53,8 +60,10 @@ export type ToEditor =
     | { type: 'find'; query: SearchQuery | null }
     | { type: 'focus' }
     | { type: 'blur' }
+    | { type: 'press'; press: KeyPress }
+    | { type: 'releaseKeys'; serial: number }
     /** The answer follows every edit made so far. */
-    | { type: 'ask'; question: number; about: 'edits' | 'selection' };
+    | { type: 'ask'; question: number; about: 'edits' | 'selection' | 'keys' };
 
 export type FromEditor =
     | { type: 'ready' }
@@ -66,6 +75,7 @@ export type FromEditor =
     | { type: 'status'; status: PaneStatus }
     | { type: 'findStatus'; status: FindStatus }
     | { type: 'shortcut'; id: ShortcutId }
+    | { type: 'heldKey'; key: HeldKey }
     | { type: 'busy' }
     | { type: 'answer'; question: number; text: string };
 

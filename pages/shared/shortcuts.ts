@@ -12,15 +12,17 @@ interface Binding {
     key: string;
     /** The editor page runs this itself. A shortcut without one is passed to the app. */
     command?: EditorCommand;
+    /** The keys that follow it are meant for another field or file. */
+    movesFocus?: boolean;
 }
 
 // prettier-ignore
 const TABLE = [
-    { id: 'newFile', label: 'New file', group: 'Files', modifiers: ['Mod'], key: 'n' },
-    { id: 'openFile', label: 'Open file', group: 'Files', modifiers: ['Mod'], key: 'o' },
+    { id: 'newFile', label: 'New file', group: 'Files', modifiers: ['Mod'], key: 'n', movesFocus: true },
+    { id: 'openFile', label: 'Open file', group: 'Files', modifiers: ['Mod'], key: 'o', movesFocus: true },
     { id: 'save', label: 'Save', group: 'Files', modifiers: ['Mod'], key: 's' },
-    { id: 'saveAs', label: 'Save as', group: 'Files', modifiers: ['Mod', 'Shift'], key: 's' },
-    { id: 'closeTab', label: 'Close tab', group: 'Files', modifiers: ['Mod'], key: 'w' },
+    { id: 'saveAs', label: 'Save as', group: 'Files', modifiers: ['Mod', 'Shift'], key: 's', movesFocus: true },
+    { id: 'closeTab', label: 'Close tab', group: 'Files', modifiers: ['Mod'], key: 'w', movesFocus: true },
 
     { id: 'undo', label: 'Undo', group: 'Editing', modifiers: ['Mod'], key: 'z', command: 'undo' },
     { id: 'redo', label: 'Redo', group: 'Editing', modifiers: ['Mod', 'Shift'], key: 'z', command: 'redo' },
@@ -33,14 +35,14 @@ const TABLE = [
     { id: 'duplicateLine', label: 'Duplicate line', group: 'Editing', modifiers: ['Mod', 'Shift'], key: 'd', command: 'duplicateLine' },
     { id: 'deleteLine', label: 'Delete line', group: 'Editing', modifiers: ['Mod', 'Shift'], key: 'k', command: 'deleteLine' },
 
-    { id: 'find', label: 'Find', group: 'Finding', modifiers: ['Mod'], key: 'f' },
+    { id: 'find', label: 'Find', group: 'Finding', modifiers: ['Mod'], key: 'f', movesFocus: true },
     { id: 'findNext', label: 'Next match', group: 'Finding', modifiers: ['Mod'], key: 'g', command: 'findNext' },
     { id: 'findPrevious', label: 'Previous match', group: 'Finding', modifiers: ['Mod', 'Shift'], key: 'g', command: 'findPrevious' },
     { id: 'closeFind', label: 'Close find', group: 'Finding', modifiers: [], key: 'Escape' },
-    { id: 'goToLine', label: 'Go to line', group: 'Finding', modifiers: ['Mod'], key: 'l' },
+    { id: 'goToLine', label: 'Go to line', group: 'Finding', modifiers: ['Mod'], key: 'l', movesFocus: true },
 
-    { id: 'nextTab', label: 'Next tab', group: 'View', modifiers: ['Ctrl'], key: 'Tab' },
-    { id: 'previousTab', label: 'Previous tab', group: 'View', modifiers: ['Ctrl', 'Shift'], key: 'Tab' },
+    { id: 'nextTab', label: 'Next tab', group: 'View', modifiers: ['Ctrl'], key: 'Tab', movesFocus: true },
+    { id: 'previousTab', label: 'Previous tab', group: 'View', modifiers: ['Ctrl', 'Shift'], key: 'Tab', movesFocus: true },
     { id: 'toggleSplit', label: 'Split', group: 'View', modifiers: ['Mod'], key: '\\' },
     { id: 'largerText', label: 'Larger text', group: 'View', modifiers: ['Mod'], key: '=' },
     { id: 'smallerText', label: 'Smaller text', group: 'View', modifiers: ['Mod'], key: '-' },
@@ -73,6 +75,16 @@ export interface KeyPress {
     altKey: boolean;
     shiftKey: boolean;
     isComposing?: boolean;
+}
+
+/** An event's keys as plain data, which can be posted. */
+export function pressOf({ key, code, ctrlKey, metaKey, altKey, shiftKey }: KeyPress): KeyPress {
+    return { key, code, ctrlKey, metaKey, altKey, shiftKey };
+}
+
+/** The character that a key types, if any. Ctrl with Alt is AltGr. */
+export function typedText({ key, ctrlKey, metaKey, altKey }: KeyPress): string | null {
+    return [...key].length === 1 && !metaKey && (!ctrlKey || altKey) ? key : null;
 }
 
 const SYMBOL_BY_CODE: Record<string, string> = { Slash: '/', Backslash: '\\', Equal: '=', Minus: '-' };

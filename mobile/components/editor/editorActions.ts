@@ -28,7 +28,8 @@ type PlainAction =
 
 /** All that the editor's controls and shortcuts can do. An action shows its own progress and failure. */
 export interface EditorActions extends Record<PlainAction, () => void> {
-    runShortcut(id: ShortcutId): void;
+    /** Resolves when the action has ended, its questions included. */
+    runShortcut(id: ShortcutId): Promise<unknown>;
     showTab(id: string): void;
     closeTabOf(id: string): void;
     reopenAs(encoding: Encoding): void;
@@ -36,7 +37,8 @@ export interface EditorActions extends Record<PlainAction, () => void> {
 
 export function createEditorActions(tools: FlowTools): EditorActions {
     const { documents, settings, editor } = tools;
-    const start = (work: () => Promise<unknown>): void => void attempt(work);
+    let latest: Promise<unknown> = Promise.resolve();
+    const start = (work: () => Promise<unknown>): void => void (latest = attempt(work));
     const onDocument = (flow: (tools: FlowTools, document: DocumentInfo) => Promise<unknown>) => (): void => {
         const document = focusedDocument(useWorkspace.getState());
         if (document) start(() => flow(tools, document));
@@ -53,8 +55,10 @@ export function createEditorActions(tools: FlowTools): EditorActions {
     const actions: EditorActions = {
         runShortcut(id) {
             const { command } = shortcutById(id);
+            latest = Promise.resolve();
             if (command) editor.run(command);
             else actions[id as AppShortcutId]();
+            return latest;
         },
 
         newFile: () => start(() => newFile(tools)),
@@ -74,7 +78,8 @@ export function createEditorActions(tools: FlowTools): EditorActions {
         convertLineEnding: onDocument(convertLineEnding),
         chooseLanguage: onDocument(chooseLanguage),
 
-        find: onDocument(() => openFind(editor)),
+        // Not waited for: the selection of a file that is still arriving comes long after the panel.
+        find: onDocument(async () => void openFind(editor)),
         closeFind: () => closeFind(editor),
         goToLine: onDocument(goToLine),
         compare: onDocument(compare),

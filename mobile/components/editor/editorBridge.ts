@@ -1,5 +1,5 @@
 import type { DocumentService, WorkspaceState } from '@text-editor/core/documents/documentService';
-import type { FromEditor, Layout, ToEditor } from '@text-editor/pages/editor/messages';
+import type { FromEditor, HeldKey, Layout, ToEditor } from '@text-editor/pages/editor/messages';
 import type { Appearance } from '@text-editor/pages/shared/appearance';
 import type { ShortcutId } from '@text-editor/pages/shared/shortcuts';
 import type { PageHandle } from '@/components/page/pageViewProps';
@@ -36,6 +36,7 @@ export class EditorBridge {
     private readonly feed: TextFeed;
     private state: WorkspaceState | null = null;
     private hadFocus = false;
+    private onHeldKey?: (key: HeldKey) => void;
 
     readonly handle: EditorHandle = {
         run: (command) => this.command({ type: 'run', command }),
@@ -49,6 +50,12 @@ export class EditorBridge {
                 this.post({ type: 'focus' });
             }),
         blur: () => this.command({ type: 'blur' }),
+        keys: {
+            listen: (listener) => void (this.onHeldKey = listener),
+            flush: () => this.ask('keys'),
+            press: (press) => this.command({ type: 'press', press }),
+            release: (serial) => this.command({ type: 'releaseKeys', serial }),
+        },
         settle: async () => {
             if (this.ready || this.early.length > 0) await this.ask('edits');
             await this.feed.delivered();
@@ -109,6 +116,8 @@ export class EditorBridge {
                 return this.report({ find: message.status });
             case 'shortcut':
                 return onShortcut(message.id);
+            case 'heldKey':
+                return this.onHeldKey?.(message.key);
             case 'busy':
                 return this.questions.extendDeadline();
             case 'answer':
@@ -136,7 +145,7 @@ export class EditorBridge {
         if (this.ready) this.post(message);
     }
 
-    private ask(about: 'edits' | 'selection'): Promise<string> {
+    private ask(about: 'edits' | 'selection' | 'keys'): Promise<string> {
         return this.questions.ask((question) => this.command({ type: 'ask', question, about }));
     }
 

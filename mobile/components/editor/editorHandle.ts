@@ -1,6 +1,8 @@
 import type { SearchQuery } from '@text-editor/core/search/searchQuery';
 import type { Cursor } from '@text-editor/core/text/textFormat';
 import type { EditorCommand } from '@text-editor/pages/editor/commands';
+import type { HeldKey } from '@text-editor/pages/editor/messages';
+import type { KeyPress } from '@text-editor/pages/shared/shortcuts';
 
 /** Drives the focused pane of the editor page. Calls made before the page or the text has loaded wait for it. */
 export interface EditorHandle {
@@ -16,4 +18,12 @@ export interface EditorHandle {
     blur(): void;
     /** Resolves once the document service has every edit made so far. Await it before saving or closing. */
     settle(): Promise<void>;
+    /** The keys that the page holds back while the focus moves. */
+    keys: {
+        listen(listener: (key: HeldKey) => void): void;
+        /** Resolves when every key pressed in the page so far has been heard. */
+        flush(): Promise<unknown>;
+        press(press: KeyPress): void;
+        release(serial: number): void;
+    };
 }

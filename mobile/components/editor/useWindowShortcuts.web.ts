@@ -1,23 +1,61 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ShortcutId, shortcutOf } from '@text-editor/pages/shared/shortcuts';
+import {
+    type KeyPress,
+    pressOf,
+    type Shortcut,
+    type ShortcutId,
+    shortcutOf,
+    typedText,
+} from '@text-editor/pages/shared/shortcuts';
 import { useEffect, useEffectEvent } from 'react';
-import { useOverlays } from '@/components/ui/overlayStack';
+import type { EditorHandle } from './editorHandle';
+import { useFindPanel } from './find/findPanelState';
+import { covered, KeyRelay } from './keyRelay';
 import { APPLE_KEYBOARD } from './shortcutKeys';
 
-export function useWindowShortcuts(onShortcut: (id: ShortcutId) => void): void {
+const isHistory = ({ id }: Shortcut): boolean => id === 'undo' || id === 'redo';
+
+/** Tab and the like keep their own meaning in a field or on a button. So does Undo in the field last changed. */
+function reachesEditor(shortcut: Shortcut): boolean {
+    const focused = document.activeElement;
+    if (shortcut.group !== 'Editing' || focused instanceof HTMLIFrameElement) return true;
+    return isHistory(shortcut) && (!(focused instanceof HTMLInputElement) || useFindPanel.getState().justReplaced);
+}
+
+/** Whether the relay can press this key later with the same effect. */
+function canWait(event: KeyboardEvent): boolean {
+    const shortcut = shortcutOf(event, APPLE_KEYBOARD);
+    if (shortcut) return shortcut.group !== 'Editing' && shortcut.id !== 'closeFind';
+    return typedText(event) !== null || event.key === 'Enter' || event.key === 'Backspace';
+}
+
+export function useWindowShortcuts(
+    editor: EditorHandle | null,
+    onShortcut: (id: ShortcutId) => Promise<unknown>,
+): void {
     const navigation = useNavigation();
-    const hear = useEffectEvent((event: KeyboardEvent) => {
-        const shortcut = shortcutOf(event, APPLE_KEYBOARD);
-        // Undo, Tab and the like keep their own meaning in a field or on a button.
-        if (!shortcut || shortcut.group === 'Editing') return;
-        if (!navigation.isFocused() || useOverlays.getState().overlays.length > 0) return;
-        event.preventDefault();
-        onShortcut(shortcut.id);
-    });
+    const run = useEffectEvent(onShortcut);
+
     useEffect(() => {
-        const listener = (event: KeyboardEvent): void => hear(event);
+        if (!editor) return;
+        const shortcutHere = (press: KeyPress): Shortcut | undefined => {
+            const shortcut = shortcutOf(press, APPLE_KEYBOARD);
+            return shortcut && navigation.isFocused() && !covered() && reachesEditor(shortcut) ? shortcut : undefined;
+        };
+        const relay = new KeyRelay(editor, shortcutHere, (id) => run(id));
+        const listener = (event: KeyboardEvent): void => {
+            // The relay's own events are not trusted.
+            if (!event.isTrusted || event.isComposing) return;
+            const shortcut = shortcutHere(event);
+            if (!shortcut && !(relay.holding && canWait(event))) return;
+            event.preventDefault();
+            event.stopPropagation();
+            if (shortcut && !relay.holding && !isHistory(shortcut)) void run(shortcut.id);
+            else relay.fromScreen(pressOf(event));
+        };
+        editor.keys.listen((key) => relay.fromPage(key));
         // Text fields stop their key events from bubbling.
         window.addEventListener('keydown', listener, true);
         return () => window.removeEventListener('keydown', listener, true);
-    }, []);
+    }, [editor, navigation]);
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import type { InputModeOptions } from 'react-native';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { useOverlays } from './overlayStack';
 import { TextField } from './TextField';
 
 export interface TextQuestion {
@@ -25,11 +26,10 @@ interface Props extends TextQuestion {
 export function TextDialog({ title, message, initial = '', confirm, validate, onClose, ...field }: Props): ReactNode {
     const [text, setText] = useState(initial);
     const [error, setError] = useState<string | null>(null);
-    const [checking, setChecking] = useState(false);
 
     async function submit(): Promise<void> {
-        if (checking) return;
-        setChecking(true);
+        if (useOverlays.getState().checking) return;
+        useOverlays.setState({ checking: true });
         try {
             const problem = await validate?.(text);
             if (problem) setError(problem);
@@ -37,7 +37,7 @@ export function TextDialog({ title, message, initial = '', confirm, validate, on
         } catch (failure) {
             setError(messageOf(failure));
         } finally {
-            setChecking(false);
+            useOverlays.setState({ checking: false });
         }
     }
 

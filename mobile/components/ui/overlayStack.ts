@@ -8,9 +8,11 @@ interface OverlayState {
     toast: { message: string; failed: boolean } | null;
     /** How many slow pieces of work are under way. */
     busy: number;
+    /** The dialog in front has its answer, and is checking it. */
+    checking: boolean;
 }
 
-export const useOverlays = create<OverlayState>(() => ({ overlays: [], toast: null, busy: 0 }));
+export const useOverlays = create<OverlayState>(() => ({ overlays: [], toast: null, busy: 0, checking: false }));
 
 /** Whether the overlay around a component is the one in front. */
 export const InFront = createContext(false);

@@ -8,7 +8,7 @@ import { TOUCH_TARGET, WIDE_LAYOUT } from '@/constants/theme';
 import { useEditorStatus } from '@/hooks/useEditorStatus';
 import { Chip } from '../Chip';
 import type { EditorHandle } from '../editorHandle';
-import { changeQuery, closeFind, useFindPanel } from './findPanelState';
+import { changeQuery, closeFind, replace, useFindPanel } from './findPanelState';
 import { MatchCount } from './MatchCount';
 
 const TOGGLES = [
@@ -92,12 +92,12 @@ export function FindPanel({ editor }: { editor: EditorHandle }): ReactNode {
                     label="Replace with"
                     value={query.replacement}
                     onChangeText={(replacement) => changeQuery({ replacement })}
-                    onSubmitEditing={() => editor.run('replace')}
+                    onSubmitEditing={() => replace(editor, 'replace')}
                     style={styles.field}
                 />
                 <View style={[styles.row, styles.buttons, wide && styles.wideButtons]}>
-                    <Chip label="Replace" onPress={() => editor.run('replace')} />
-                    <Chip label="Replace all" onPress={() => editor.run('replaceAll')} />
+                    <Chip label="Replace" onPress={() => replace(editor, 'replace')} />
+                    <Chip label="Replace all" onPress={() => replace(editor, 'replaceAll')} />
                 </View>
             </View>
             {!wide && options}

@@ -1,4 +1,4 @@
-import type { SearchQuery } from '@text-editor/core/search/searchQuery';
+import { literalPattern, type SearchQuery } from '@text-editor/core/search/searchQuery';
 import { create } from 'zustand';
 import { useEditorStatus } from '@/hooks/useEditorStatus';
 import { useWorkspace } from '@/hooks/useWorkspace';
@@ -10,12 +10,15 @@ interface FindPanelState {
     query: SearchQuery;
     /** Rises each time the pattern should be focused and selected. */
     summons: number;
+    /** A replacement is newer than any change to the query, so Undo is meant for the text. */
+    justReplaced: boolean;
 }
 
 export const useFindPanel = create<FindPanelState>(() => ({
     open: false,
     query: { pattern: '', replacement: '', regex: false, caseSensitive: false, wholeWord: false },
     summons: 0,
+    justReplaced: false,
 }));
 
 // Left open, the panel would take the focus from the next file.
@@ -26,7 +29,12 @@ useWorkspace.subscribe(({ workspace }) => {
 const LONGEST_SEED = 200;
 
 export function changeQuery(changes: Partial<SearchQuery>): void {
-    useFindPanel.setState(({ query }) => ({ query: { ...query, ...changes } }));
+    useFindPanel.setState(({ query }) => ({ query: { ...query, ...changes }, justReplaced: false }));
+}
+
+export function replace(editor: EditorHandle, command: 'replace' | 'replaceAll'): void {
+    useFindPanel.setState({ justReplaced: true });
+    editor.run(command);
 }
 
 function summon(): void {
@@ -45,7 +53,7 @@ export async function openFind(editor: EditorHandle): Promise<void> {
     const panel = useFindPanel.getState();
     const untouched = panel.open && panel.query === query;
     if (!untouched || isMatch || !seed || seed.length > LONGEST_SEED || seed.includes('\n')) return;
-    changeQuery({ pattern: query.regex ? seed.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&') : seed });
+    changeQuery({ pattern: query.regex ? literalPattern(seed) : seed });
     summon();
 }
 
