@@ -44,6 +44,8 @@ function receive(message: ToEditor): void {
             return (document.activeElement as HTMLElement | null)?.blur();
         case 'press':
             return controls.press(message.press);
+        case 'holdKeys':
+            return void (held.active = true);
         case 'releaseKeys':
             return held.release(message.serial);
         case 'ask':

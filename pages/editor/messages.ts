@@ -61,6 +61,7 @@ export type ToEditor =
     | { type: 'focus' }
     | { type: 'blur' }
     | { type: 'press'; press: KeyPress }
+    | { type: 'holdKeys' }
     | { type: 'releaseKeys'; serial: number }
     /** The answer follows every edit made so far. */
     | { type: 'ask'; question: number; about: 'edits' | 'selection' | 'keys' };

@@ -54,6 +54,7 @@ export class EditorBridge {
             listen: (listener) => void (this.onHeldKey = listener),
             flush: () => this.ask('keys'),
             press: (press) => this.command({ type: 'press', press }),
+            hold: () => this.command({ type: 'holdKeys' }),
             release: (serial) => this.command({ type: 'releaseKeys', serial }),
         },
         settle: async () => {

@@ -24,6 +24,7 @@ export interface EditorHandle {
         /** Resolves when every key pressed in the page so far has been heard. */
         flush(): Promise<unknown>;
         press(press: KeyPress): void;
+        hold(): void;
         release(serial: number): void;
     };
 }

@@ -95,13 +95,15 @@ export class KeyRelay {
         if (shortcut) {
             // A replacement that is still being worked out is the step to undo.
             if (shortcut.id === 'undo' || shortcut.id === 'redo') await this.editor.settle();
-            const done = this.run(shortcut.id);
-            if (shortcut.movesFocus) this.follow(done);
+            this.start(shortcut);
         } else if (focused instanceof HTMLInputElement) pressInField(focused, press);
         else if (!covered()) this.editor.keys.press(press);
     }
 
-    private follow(done: Promise<unknown>): void {
+    start({ id, movesFocus }: Shortcut): void {
+        const done = this.run(id);
+        if (!movesFocus) return;
+        this.editor.keys.hold();
         this.action = done;
         void done.then(() => {
             if (this.action === done) this.action = null;

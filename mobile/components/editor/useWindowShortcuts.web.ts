@@ -50,7 +50,7 @@ export function useWindowShortcuts(
             if (!shortcut && !(relay.holding && canWait(event))) return;
             event.preventDefault();
             event.stopPropagation();
-            if (shortcut && !relay.holding && !isHistory(shortcut)) void run(shortcut.id);
+            if (shortcut && !relay.holding && !isHistory(shortcut)) relay.start(shortcut);
             else relay.fromScreen(pressOf(event));
         };
         editor.keys.listen((key) => relay.fromPage(key));
