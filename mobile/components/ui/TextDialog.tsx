@@ -54,7 +54,8 @@ export function TextDialog({ title, message, initial = '', confirm, validate, on
             <TextField
                 {...field}
                 autoFocus
-                selectTextOnFocus
+                // A browser selects a moment late, which would take in the first letters typed.
+                selectTextOnFocus={initial !== ''}
                 value={text}
                 error={error}
                 returnKeyType="done"
