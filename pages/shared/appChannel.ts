@@ -12,8 +12,9 @@ export function connectToApp<Incoming, Outgoing>(receive: (message: Incoming) =>
         window.addEventListener('message', ({ data }) => receive(JSON.parse(data as string) as Incoming), true);
         return (message) => webView.postMessage(JSON.stringify(message));
     }
-    window.addEventListener('message', ({ source, data }) => {
-        if (source === window.parent) receive(data as Incoming);
-    });
-    return (message) => window.parent.postMessage(message, '*');
+    // A port sends at once. A window holds its messages until the sender's task ends, so the two sides would take turns.
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = ({ data }) => receive(data as Incoming);
+    window.parent.postMessage(null, '*', [port2]);
+    return (message) => port1.postMessage(message);
 }

@@ -10,24 +10,31 @@ export function PageView<ToPage, FromPage>({
     style,
 }: PageViewProps<ToPage, FromPage>): ReactElement {
     const frame = useRef<HTMLIFrameElement>(null);
+    const port = useRef<MessagePort>(null);
 
     useImperativeHandle(
         ref,
         () => ({
-            post: (message) => frame.current?.contentWindow?.postMessage(message, '*'),
+            post: (message) => port.current?.postMessage(message),
             focus: () => frame.current?.contentWindow?.focus(),
         }),
         [],
     );
 
-    const receive = useEffectEvent(({ source, data }: MessageEvent<FromPage>) => {
-        // Every sandboxed frame has the origin "null", so only the source tells ours from a stranger's.
-        if (source && source === frame.current?.contentWindow) onMessage(data);
-    });
+    const receive = useEffectEvent((message: FromPage) => onMessage(message));
     useEffect(() => {
-        const listener = (event: MessageEvent<FromPage>): void => receive(event);
+        const listener = ({ source, ports: [offered] }: MessageEvent): void => {
+            // Every sandboxed frame has the origin "null", so only the source tells ours from a stranger's.
+            if (!offered || !source || source !== frame.current?.contentWindow) return;
+            port.current?.close();
+            port.current = offered;
+            offered.onmessage = ({ data }: MessageEvent<FromPage>) => receive(data);
+        };
         window.addEventListener('message', listener);
-        return () => window.removeEventListener('message', listener);
+        return () => {
+            window.removeEventListener('message', listener);
+            port.current?.close();
+        };
     }, []);
 
     return (
