@@ -58,8 +58,8 @@ export interface Edit {
     generation: number;
     /** One more than the last. */
     revision: number;
-    /** `ChangeSet.toJSON()`. */
-    changes: unknown;
+    /** A `ChangeSet` as JSON. One string crosses to the service far faster than a Replace all's many arrays. */
+    changes: string;
 }
 
 export type OpenResult = { outcome: 'opened'; id: string } | { outcome: 'binary' };

@@ -98,7 +98,7 @@ export class OpenDocument {
         if (generation !== this.generation || revision !== this.revision + 1) {
             throw new Failure('invalid-input', `An edit to ${this.fileRef.name} arrived out of order.`);
         }
-        this.buffer.apply(ChangeSet.fromJSON(changes));
+        this.buffer.apply(ChangeSet.fromJSON(JSON.parse(changes)));
         this.revision = revision;
     }
 

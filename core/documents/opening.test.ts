@@ -53,7 +53,7 @@ test('the screens hear when the dirty mark changes, not of each keystroke', asyn
 test('an edit out of order, or to text that has been replaced, is rejected', async () => {
     const { run, documents, id } = await startWith({ '/a': 'a' });
     const { generation } = await documents.head(id);
-    const changes = [1, [0, 'b']];
+    const changes = '[1,[0,"b"]]';
     await expect(documents.edit(id, { generation, revision: 2, changes })).rejects.toThrow('out of order');
     await documents.reopen(id);
     await expect(documents.edit(id, { generation, revision: 1, changes })).rejects.toThrow('out of order');

@@ -91,7 +91,7 @@ function inverted(edits: EditList, doc: Text): EditList {
     return inverse;
 }
 
-/** CodeMirror's JSON form. Equal neighbours share one array, which `postMessage` then copies only once. */
+/** CodeMirror's JSON form. Equal neighbours share one array. */
 function serialized(edits: EditList, length: number): unknown[] {
     const parts: unknown[] = [];
     let last = { removed: 0, insert: '', part: [] as unknown[] };

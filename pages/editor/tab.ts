@@ -104,7 +104,7 @@ export class Tab {
                 listener.send({
                     type: 'edit',
                     reading,
-                    edit: { generation, revision: ++revision, changes: changes.toJSON() },
+                    edit: { generation, revision: ++revision, changes: JSON.stringify(changes) },
                 }),
             moved: (view) => listener.moved(this, view),
         });

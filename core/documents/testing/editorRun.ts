@@ -56,7 +56,7 @@ export async function startRun(disk: MemoryPlatform) {
         },
         async edit(id: string, spec: ChangeSpec) {
             const { generation, revision, length } = await documents.head(id);
-            const changes = ChangeSet.of(spec, length).toJSON();
+            const changes = JSON.stringify(ChangeSet.of(spec, length));
             await documents.edit(id, { generation, revision: revision + 1, changes });
         },
         /** Lets this many more writes through. The run then stops dead, and the result resolves. */

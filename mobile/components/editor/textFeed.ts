@@ -80,10 +80,13 @@ export class TextFeed {
 
     private async fetchSlice(id: string, pass: Pass): Promise<ToEditor> {
         try {
-            const head = (pass.head ??= await this.documents.head(id));
             const from = pass.fetched;
-            const to = Math.min(head.length, from + (from === 0 ? FIRST_SLICE_LENGTH : SLICE_LENGTH));
-            const text = await this.documents.slice(id, from, to);
+            const to = from + (from === 0 ? FIRST_SLICE_LENGTH : SLICE_LENGTH);
+            const [head, text] = await Promise.all([
+                pass.head ?? this.documents.head(id),
+                this.documents.slice(id, from, to),
+            ]);
+            pass.head = head;
             pass.fetched += text.length;
             return { type: 'slice', id, head, text };
         } catch (error) {
