@@ -1,6 +1,7 @@
+import type { WorkspaceState } from '@text-editor/core/documents/documentService';
 import { messageOf } from '@text-editor/core/failure';
 import { type FileEntry, type FileLocation, locationId } from '@text-editor/core/sources/fileRef';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { onReturn } from '@/platform/onReturn';
 import { useServices } from './useServices';
 import { useWorkspace } from './useWorkspace';
@@ -10,18 +11,22 @@ export interface Listing {
     entries?: FileEntry[];
     error?: string;
     reload: () => Promise<void>;
+    /** Reads the folder now, after each save and on coming back to the app, until its result is called. */
+    follow: () => () => void;
 }
 
-/** A folder's contents. While `onShow`, they are read again after a save and on coming back to the app. */
-export function useListing(folder: FileLocation, onShow = true): Listing {
+function savedSince(former: WorkspaceState, { documents }: WorkspaceState): boolean {
+    return Object.values(documents).some(({ id, fileRef }) => {
+        const was = former.documents[id]?.fileRef ?? fileRef;
+        return was.id !== fileRef.id || was.modifiedAt !== fileRef.modifiedAt;
+    });
+}
+
+/** A folder's contents. Run `follow` as an effect for as long as they are on show. */
+export function useListing(folder: FileLocation): Listing {
     const { files } = useServices();
     const [last, setLast] = useState<{ folderId: string; entries?: FileEntry[]; error?: string }>();
     const requests = useRef(0);
-    const savedVersions = useWorkspace(({ documents }) =>
-        Object.values(documents)
-            .map(({ fileRef }) => fileRef.id + fileRef.modifiedAt)
-            .join(),
-    );
 
     const reload = useCallback(() => {
         const request = ++requests.current;
@@ -36,11 +41,15 @@ export function useListing(folder: FileLocation, onShow = true): Listing {
             });
     }, [files, folder]);
 
-    useEffect(() => {
-        if (!onShow) return;
+    const follow = useCallback(() => {
         void reload();
-        return onReturn(() => void reload());
-    }, [onShow, reload, savedVersions]);
+        const stops = [
+            onReturn(() => void reload()),
+            useWorkspace.subscribe((state, former) => savedSince(former, state) && void reload()),
+        ];
+        return () => stops.forEach((stop) => stop());
+    }, [reload]);
 
-    return last?.folderId === locationId(folder) ? { entries: last.entries, error: last.error, reload } : { reload };
+    const known = last?.folderId === locationId(folder) ? last : undefined;
+    return { entries: known?.entries, error: known?.error, reload, follow };
 }

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { useTargets } from '@/hooks/useTargets';
@@ -18,7 +18,7 @@ const ICONS = { Files: 'files', Editor: 'editor', Settings: 'settings' } as cons
 export function TabNavigator(): ReactElement {
     const { colors } = useTheme();
     const { bottom } = useSafeAreaInsets();
-    const hasTabs = useWorkspace(({ workspace }) => workspace.tabIds.length > 0);
+    const [hasTabs] = useState(() => useWorkspace.getState().workspace.tabIds.length > 0);
     useTargets();
 
     return (

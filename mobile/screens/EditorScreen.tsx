@@ -24,6 +24,12 @@ import { useWorkspace } from '@/hooks/useWorkspace';
 /** With less height than this, as above the keyboard of a small or sideways phone, the tabs give way to the text. */
 const ROOM_FOR_TABS = { editing: 240, finding: 400 };
 
+/** Apart from the screen, so that coming to the front does not render every bar again. */
+function RouteFollower({ editor }: { editor: EditorHandle | null }): null {
+    useEditorRoute(editor);
+    return null;
+}
+
 export function EditorScreen(): ReactNode {
     const { colors } = useTheme();
     const { documents, files, settings } = useServices();
@@ -50,11 +56,11 @@ export function EditorScreen(): ReactNode {
     );
     const onShortcut = async (id: ShortcutId): Promise<unknown> => actions?.runShortcut(id);
     useWindowShortcuts(editor, onShortcut);
-    useEditorRoute(editor);
 
     const editing = editor && actions && !empty;
     return (
         <View style={styles.fill}>
+            <RouteFollower editor={editor} />
             <KeyboardFrame>
                 <View
                     aria-hidden={empty}
@@ -66,7 +72,7 @@ export function EditorScreen(): ReactNode {
                     <Panes editorRef={setEditor} onShortcut={(id) => void onShortcut(id)} />
                     {editing && finding && <FindPanel editor={editor} />}
                     {editing && (roomy || !finding) && <StatusBar actions={actions} />}
-                    {editing && <EditBar editor={editor} />}
+                    {editor && <EditBar editor={editor} />}
                 </View>
             </KeyboardFrame>
             {/* It covers the page instead of replacing it, so that the page is warm when a file opens. */}

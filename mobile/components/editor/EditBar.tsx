@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Key } from '@/components/keys/Key';
 import { KeyBar } from '@/components/keys/KeyBar';
 import { useEditorStatus } from '@/hooks/useEditorStatus';
@@ -16,18 +17,29 @@ const CHARACTER_RUNS = ['{}()[]<>', '"\'`;:=/', '\\|&$#_-', '+*!?%@~^,.', '12345
 /** The keys that a phone's keyboard lacks or hides. It is on show while the text has the focus. */
 export function EditBar({ editor }: { editor: EditorHandle }): ReactNode {
     const focused = useEditorStatus((status) => status.focused);
-    const canUndo = useEditorStatus((status) => status.canUndo);
-    const canRedo = useEditorStatus((status) => status.canRedo);
-    if (!focused) return null;
+    // Hidden and not dropped, as mounting some sixty keys would delay each return to the text.
+    return (
+        <View style={{ display: focused ? 'flex' : 'none' }}>
+            <EditKeys editor={editor} />
+        </View>
+    );
+}
 
+function HistoryKey({ editor, label }: { editor: EditorHandle; label: 'Undo' | 'Redo' }): ReactNode {
+    const command = label === 'Undo' ? 'undo' : 'redo';
+    const possible = useEditorStatus((status) => status[`can${label}`]);
+    return <Key label={label} icon={command} disabled={!possible} onPress={() => editor.run(command)} />;
+}
+
+const EditKeys = memo(function EditKeys({ editor }: { editor: EditorHandle }): ReactNode {
     const editing = (
         <>
             <Key label="Tab" icon="tab" onPress={() => editor.run('tab')} />
             {ARROWS.map(({ command, label }) => (
                 <Key key={command} repeats label={label} icon={command} onPress={() => editor.run(command)} />
             ))}
-            <Key label="Undo" icon="undo" disabled={!canUndo} onPress={() => editor.run('undo')} />
-            <Key label="Redo" icon="redo" disabled={!canRedo} onPress={() => editor.run('redo')} />
+            <HistoryKey label="Undo" editor={editor} />
+            <HistoryKey label="Redo" editor={editor} />
             <Key label="Outdent" icon="outdent" onPress={() => editor.run('outdent')} />
             <Key label="Home" onPress={() => editor.run('lineStart')} />
             <Key label="End" onPress={() => editor.run('lineEnd')} />
@@ -43,4 +55,4 @@ export function EditBar({ editor }: { editor: EditorHandle }): ReactNode {
             pinned={<Key flat label="Hide keyboard" icon="hideKeyboard" onPress={editor.blur} />}
         />
     );
-}
+});

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import type { FileEntry } from '@text-editor/core/sources/fileRef';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -27,7 +27,8 @@ import { useFileActions } from './useFileActions';
 export function FolderView(place: Place): ReactNode {
     const { folder, home, onVisit } = place;
     const settings = useSettings();
-    const listing = useListing(folder, useIsFocused());
+    const listing = useListing(folder);
+    useFocusEffect(listing.follow);
     const actions = useFileActions(folder, listing.reload);
     const [filter, setFilter] = useState('');
     const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);

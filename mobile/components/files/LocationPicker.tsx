@@ -1,5 +1,5 @@
 import type { FileEntry, FileLocation } from '@text-editor/core/sources/fileRef';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -44,6 +44,8 @@ function FolderSheet({
     const settings = useSettings();
     const [folder, setFolder] = useState(start ?? home);
     const listing = useListing(folder);
+    const { follow } = listing;
+    useEffect(() => follow(), [follow]);
     const shown = useMemo(() => sortEntries(listing.entries ?? [], settings), [listing.entries, settings]);
 
     async function makeFolder(): Promise<void> {

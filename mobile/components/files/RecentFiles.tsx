@@ -1,5 +1,5 @@
 import type { FileEntry, FileRef } from '@text-editor/core/sources/fileRef';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { attempt } from '@/components/ui/overlays';
@@ -24,7 +24,8 @@ export function RecentFiles({ home, entries }: Props): ReactNode {
     const { files, documents } = useServices();
     const { colors } = useTheme();
     const openFile = useOpenFile();
-    const recent = useWorkspace(({ recentFiles }) => recentFiles);
+    // The list changes as a file opens, and must not hold that up.
+    const recent = useDeferredValue(useWorkspace(({ recentFiles }) => recentFiles));
     const [goneIds, setGoneIds] = useState<string[]>([]);
 
     useEffect(() => {
