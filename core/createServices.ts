@@ -1,5 +1,6 @@
 import { createDocuments } from './documents/createDocuments';
 import type { Platform } from './platform';
+import { NO_SERVERS, type Publish } from './serversState';
 import type { Emit, Services } from './services';
 import { createSettings } from './settings/createSettings';
 import { createFiles } from './sources/createFiles';
@@ -17,6 +18,12 @@ export async function createServices(platform: Platform, emit: Emit): Promise<Se
     };
     const storage: Storage = { store: platform.records, randomId: () => platform.randomId(), report };
 
+    let servers = NO_SERVERS;
+    const publish: Publish = (changes) => {
+        servers = { ...servers, ...changes };
+        emit({ type: 'servers', changes });
+    };
+
     const settings = await createSettings(storage, emit);
     const { service: files, documentFiles } = createFiles(platform);
     const documents = await createDocuments(MAIN_WINDOW, { platform, storage, files: documentFiles, settings, emit });
@@ -27,5 +34,10 @@ export async function createServices(platform: Platform, emit: Emit): Promise<Se
         messages?.forEach(report);
         return documents.state();
     };
-    return { files, settings, documents: { ...documents, state } };
+    return {
+        files,
+        settings,
+        documents: { ...documents, state },
+        servers: { state: async () => servers },
+    };
 }

@@ -1,3 +1,4 @@
+import type { Network } from './network';
 import type { FileSource } from './sources/fileSource';
 
 /** Small records that are private to the user. `set` is all or nothing. */
@@ -14,6 +15,13 @@ export interface BlobStore {
     remove(key: string): Promise<void>;
 }
 
+/** Passwords and private keys, of any length. Keys match `[\w.-]+`. */
+export interface SecretStore extends RecordStore {
+    remove(key: string): Promise<void>;
+    /** False where there is no keychain, so that secrets are held in memory until exit. */
+    lasts(): Promise<boolean>;
+}
+
 /** Everything the core needs from a runtime. `mobile/platform` and `desktop` each provide one. */
 export interface Platform {
     records: RecordStore;
@@ -21,6 +29,10 @@ export interface Platform {
     /** Notes of file changes under way, from which the next start repairs what a crash cut short. */
     journal: BlobStore;
     localFiles: FileSource;
+    secrets: SecretStore;
+    /** Pinned host keys. Unlike secrets, they always last. */
+    hostKeys: RecordStore;
+    network: Network;
     /** Lower-case hexadecimal. */
     sha256(bytes: Uint8Array): Promise<string>;
     /** Unguessable, and usable in a file name. */

@@ -1,6 +1,8 @@
 import type { DocumentService, WorkspaceState } from './documents/documentService';
+import type { ServersState } from './serversState';
 import type { Settings, SettingsService } from './settings/settings';
 import type { FileService } from './sources/fileService';
+import type { TerminalOutput } from './terminal/terminalService';
 
 /**
  * All that the screens can ask of the core. On desktop these calls cross a socket, so every method is asynchronous
@@ -10,12 +12,15 @@ export interface Services {
     files: FileService;
     documents: DocumentService;
     settings: SettingsService;
+    servers: { state(): Promise<ServersState> };
 }
 
 /** What the core tells the screens unasked. An event arrives before the reply to the call that caused it. */
 export type ServiceEvent =
     | { type: 'workspace'; state: WorkspaceState }
     | { type: 'settings'; settings: Settings }
+    | { type: 'servers'; changes: Partial<ServersState> }
+    | { type: 'terminalOutput'; output: TerminalOutput }
     /** Work in the background failed, such as writing a draft. */
     | { type: 'problem'; message: string };
 

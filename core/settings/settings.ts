@@ -4,6 +4,8 @@ import { LINE_ENDINGS } from '../text/lineEndings';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
 export const FONT_SIZES = { min: 10, max: 32 } as const;
+/** Small enough for 80 columns on a phone. */
+export const TERMINAL_FONT_SIZES = { min: 7, max: 32 } as const;
 export const TAB_WIDTHS = [2, 4, 8] as const;
 
 /** Every field has a default, so settings stored before a field existed still open. */
@@ -15,6 +17,9 @@ export const settingsSchema = z.object({
     showInvisibles: z.boolean().default(false),
     defaultEncoding: z.enum(ENCODING_IDS).default('utf-8'),
     defaultLineEnding: z.enum(LINE_ENDINGS).default('LF'),
+    terminalFontSize: z.int().min(TERMINAL_FONT_SIZES.min).max(TERMINAL_FONT_SIZES.max).default(13),
+    localEcho: z.boolean().default(true),
+    snippets: z.array(z.object({ name: z.string(), command: z.string() })).default([]),
     showHiddenFiles: z.boolean().default(false),
     sortFilesBy: z.enum(['name', 'modified', 'size']).default('name'),
     sortFilesDescending: z.boolean().default(false),

@@ -5,6 +5,8 @@ import { AppState } from 'react-native';
 import { attempt, toast } from '@/components/ui/overlays';
 import type { Outage } from '@/platform/appListeners';
 import { startServices } from '@/platform/startServices';
+import { deliverTerminalOutput } from './terminalOutput';
+import { useServers } from './useServers';
 import { useSettings } from './useSettings';
 import { queueTargets } from './useTargets';
 import { useWorkspace } from './useWorkspace';
@@ -15,6 +17,10 @@ function mirror(event: ServiceEvent): void {
             return useWorkspace.setState(event.state, true);
         case 'settings':
             return useSettings.setState(event.settings, true);
+        case 'servers':
+            return useServers.setState(event.changes);
+        case 'terminalOutput':
+            return deliverTerminalOutput(event.output);
         case 'problem':
             return toast(event.message, { failed: true });
     }
@@ -25,6 +31,7 @@ async function start(onOutage: (outage: Outage) => void): Promise<Services> {
     await Promise.all([
         services.settings.get().then((settings) => mirror({ type: 'settings', settings })),
         services.documents.state().then((state) => mirror({ type: 'workspace', state })),
+        services.servers.state().then((changes) => mirror({ type: 'servers', changes })),
     ]);
     return services;
 }

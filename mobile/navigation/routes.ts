@@ -8,6 +8,7 @@ export type CompareSide = { file: FileLocation } | { documentId: string };
 export type TabRoutes = {
     Files: { folder: FileLocation } | undefined;
     Editor: { goTo: Cursor } | undefined;
+    Terminal: { terminalId: string } | undefined;
     Settings: undefined;
 };
 
@@ -15,6 +16,10 @@ export type RootRoutes = {
     Tabs: NavigatorScreenParams<TabRoutes>;
     Compare: { left?: CompareSide; right?: CompareSide };
     Shortcuts: undefined;
+    /** Without an id, a new connection. */
+    Connection: { id?: string };
+    Keys: undefined;
+    KnownHosts: undefined;
 };
 
 declare global {

@@ -1,0 +1,28 @@
+import type { Connection, ConnectionForm, ServerAddress } from './connection';
+
+/** A form as it stands. `password` is absent to keep the saved one, and empty to be asked at each login. */
+export interface ConnectionDraft {
+    id?: string;
+    form: ConnectionForm;
+    password?: string;
+}
+
+export interface ConnectionService {
+    save(draft: ConnectionDraft): Promise<Connection>;
+    remove(id: string): Promise<void>;
+    /** The saved connection to this server, or else a new one that asks for its password. */
+    forAddress(address: ServerAddress): Promise<Connection>;
+    /** False where there is no keychain, so that secrets last only until the app exits. */
+    keepsSecrets(): Promise<boolean>;
+}
+
+/** How the rest of the core reads connections. */
+export interface ConnectionBook {
+    /** Throws `not-found` for one that was removed. */
+    get(id: string): Connection;
+    password(id: string): Promise<string | null>;
+    /** Null forgets it. */
+    setPassword(id: string, password: string | null): Promise<void>;
+    change(id: string, changes: Partial<ConnectionForm>): Promise<void>;
+    onRemoved(listener: (id: string) => void): void;
+}

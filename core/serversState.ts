@@ -1,0 +1,19 @@
+import type { Connection } from './connections/connection';
+import type { KeyInfo } from './keys/keyService';
+import type { LoginPrompt } from './ssh/loginService';
+import type { TerminalInfo } from './terminal/terminalService';
+
+/** What the screens show of servers. Each part has one service that publishes it. */
+export interface ServersState {
+    connections: Connection[];
+    keys: KeyInfo[];
+    /** Oldest first. */
+    prompts: LoginPrompt[];
+    terminals: TerminalInfo[];
+    /** How many servers are logged in to, or being reconnected. */
+    openLinks: number;
+}
+
+export type Publish = (changes: Partial<ServersState>) => void;
+
+export const NO_SERVERS: ServersState = { connections: [], keys: [], prompts: [], terminals: [], openLinks: 0 };

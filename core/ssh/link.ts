@@ -1,0 +1,23 @@
+import type { RemoteFs } from '../sources/remoteFs';
+
+export type LinkStatus =
+    | { state: 'connecting' }
+    | { state: 'up'; remote: RemoteFs }
+    /** It was up, and is being retried with back-off. */
+    | { state: 'retrying'; reason: string }
+    /** Nothing more happens until `connect`: the first login failed, or a reconnect needs the user. */
+    | { state: 'stopped'; reason: string };
+
+/** A share in the one login to a server. The login ends shortly after its last share is released. */
+export interface Link {
+    readonly status: LinkStatus;
+    onStatus(listener: (status: LinkStatus) => void): void;
+    /** Resolves at once if the link is up. Otherwise logs in now, asking the user as needed, or rejects with why not. */
+    connect(): Promise<RemoteFs>;
+    release(): void;
+}
+
+export interface Links {
+    /** Does not connect. */
+    share(connectionId: string): Link;
+}

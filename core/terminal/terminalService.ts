@@ -1,0 +1,37 @@
+import type { TerminalSize } from '../sources/remoteFs';
+
+export interface TerminalInfo {
+    id: string;
+    connectionId: string;
+    /** The connection's name, numbered where it has several terminals. */
+    title: string;
+    /** `retrying` comes back by itself. `stopped` and `ended`, which is the shell's own exit, wait for `reconnect`. */
+    state: 'connecting' | 'open' | 'retrying' | 'stopped' | 'ended';
+    /** Why it is not open. */
+    reason: string | null;
+    /** The shell's folder as last reported. */
+    folder: string | null;
+}
+
+/** Shells on servers. They live on without a screen, and their output arrives as `terminalOutput` events. */
+export interface TerminalService {
+    /** Resolves to the new terminal's id at once; the login goes on. The shell starts once a size is known. */
+    open(connectionId: string, options?: { folder?: string }): Promise<string>;
+    /** A page starts to show a terminal: recent output is sent again, marked `replay`, and then what is new. */
+    attach(id: string, size: TerminalSize): Promise<void>;
+    resize(id: string, size: TerminalSize): Promise<void>;
+    /** Text is sent in the connection's encoding, and bytes as they are. Input is dropped while the link is down. */
+    send(id: string, input: string | Uint8Array): Promise<void>;
+    /** The page has drawn this many more bytes of output. Without it, the server is soon made to wait. */
+    acknowledge(id: string, byteCount: number): Promise<void>;
+    reconnect(id: string): Promise<void>;
+    close(id: string): Promise<void>;
+}
+
+export interface TerminalOutput {
+    id: string;
+    /** UTF-8 whatever the connection's encoding. It may end inside a character. */
+    bytes: Uint8Array;
+    /** Sent before, so the page must not answer the queries in it. */
+    replay: boolean;
+}
