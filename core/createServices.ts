@@ -1,3 +1,4 @@
+import { createConnections } from './connections/createConnections';
 import { createDocuments } from './documents/createDocuments';
 import type { Platform } from './platform';
 import { NO_SERVERS, type Publish } from './serversState';
@@ -25,6 +26,7 @@ export async function createServices(platform: Platform, emit: Emit): Promise<Se
     };
 
     const settings = await createSettings(storage, emit);
+    const connections = await createConnections(storage, platform.secrets, publish);
     const { service: files, documentFiles } = createFiles(platform);
     const documents = await createDocuments(MAIN_WINDOW, { platform, storage, files: documentFiles, settings, emit });
 
@@ -37,6 +39,7 @@ export async function createServices(platform: Platform, emit: Emit): Promise<Se
     return {
         files,
         settings,
+        connections: connections.service,
         documents: { ...documents, state },
         servers: { state: async () => servers },
     };

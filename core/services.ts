@@ -1,3 +1,4 @@
+import type { ConnectionService } from './connections/connectionService';
 import type { DocumentService, WorkspaceState } from './documents/documentService';
 import type { ServersState } from './serversState';
 import type { Settings, SettingsService } from './settings/settings';
@@ -12,6 +13,7 @@ export interface Services {
     files: FileService;
     documents: DocumentService;
     settings: SettingsService;
+    connections: ConnectionService;
     servers: { state(): Promise<ServersState> };
 }
 

@@ -1,5 +1,6 @@
 import { stat } from 'node:fs/promises';
 import path from 'node:path';
+import { parseSshUrl } from '@text-editor/core/connections/address';
 import { splitCursor, type Target } from '@text-editor/core/targets/target';
 import { Command, InvalidArgumentError } from 'commander';
 import envPaths from 'env-paths';
@@ -17,7 +18,10 @@ export async function readCommandLine(args: string[], cwd: string): Promise<Invo
     const command = new Command('text-editor')
         .description(description)
         .version(version)
-        .argument('[TARGET...]', 'FILE[:LINE[:COLUMN]] to edit, or a folder to show in Files')
+        .argument(
+            '[TARGET...]',
+            'FILE[:LINE[:COLUMN]] to edit, a folder to show in Files, or ssh://USER@HOST[:PORT] for a terminal',
+        )
         .option('--no-window', 'print the address without opening a window')
         .option('--port <N>', 'the loopback port to listen on; 0 picks a free one', parsePort, 0)
         .option('--data-dir <DIR>', 'where all state lives', envPaths('text-editor', { suffix: '' }).data)
@@ -34,7 +38,8 @@ function parsePort(text: string): number {
 
 async function resolveTarget(argument: string, cwd: string): Promise<Target> {
     const scheme = /^([a-z][a-z\d+.-]*):\/\//i.exec(argument)?.[1];
-    if (scheme) throw new Error(`Cannot open ${scheme}:// addresses. Give a file or a folder.`);
+    if (scheme?.toLowerCase() === 'ssh') return { kind: 'terminal', server: parseSshUrl(argument) };
+    if (scheme) throw new Error(`Cannot open ${scheme}:// addresses. Give a file, a folder or an ssh:// address.`);
 
     // A file that is really named "notes:12" wins over line 12 of "notes".
     const named = (await kindOf(path.resolve(cwd, argument))) ? { path: argument } : splitCursor(argument);
@@ -47,7 +52,7 @@ async function resolveTarget(argument: string, cwd: string): Promise<Target> {
     return { kind: 'file', file: location, cursor: named.cursor };
 }
 
-async function kindOf(location: string): Promise<Target['kind'] | null> {
+async function kindOf(location: string): Promise<'file' | 'folder' | null> {
     const found = await stat(location).catch(() => null);
     return found && (found.isDirectory() ? 'folder' : 'file');
 }

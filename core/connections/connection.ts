@@ -1,17 +1,29 @@
 import { z } from 'zod';
+import { Failure } from '../failure';
 import { ENCODING_IDS } from '../text/encodings';
 
 export const CONNECTION_TYPES = ['SSH'] as const;
 export const SSH_PORT = 22;
 
-/** What the user fills in. The form and the service both check against it. */
-export const connectionFormSchema = z.object({
+const PORT_RULE = 'Enter a port from 1 to 65535.';
+const HOST_NAME = /^[^\s\p{Cc}\p{Cf}@/\\:[\]?#%,]+$/u;
+const IPV6_ADDRESS = /^[\da-f]*(:[\da-f.]*){2,7}(%[\w.-]+)?$/i;
+
+const fieldsSchema = z.object({
     /** Empty for `user@host`. */
     name: z.string().trim(),
     type: z.enum(CONNECTION_TYPES),
-    host: z.string().trim().min(1, 'Enter a host name or address.'),
-    port: z.int('Enter a port from 1 to 65535.').min(1).max(65535),
-    username: z.string().trim().min(1, 'Enter a user name.'),
+    host: z
+        .string()
+        .trim()
+        .min(1, 'Enter a host name or address.')
+        .refine((host) => HOST_NAME.test(host) || IPV6_ADDRESS.test(host), 'This is not a host name or an IP address.'),
+    port: z.int(PORT_RULE).min(1, PORT_RULE).max(65535, PORT_RULE),
+    username: z
+        .string()
+        .trim()
+        .min(1, 'Enter a user name.')
+        .regex(/^[^\p{Cc}\p{Cf}]*$/u, 'The user name has a hidden character.'),
     authMethod: z.enum(['password', 'key']),
     /** With `key`, one of these two: a key in the app, or on desktop an existing key file. */
     keyId: z.string().nullable(),
@@ -24,6 +36,15 @@ export const connectionFormSchema = z.object({
     /** Runs shells in tmux, where the server has it. */
     keepShell: z.boolean(),
 });
+
+export const addressSchema = fieldsSchema.pick({ host: true, port: true, username: true });
+
+/** What the user fills in. The form and the service both check against it. */
+export const connectionFormSchema = fieldsSchema.refine(
+    ({ authMethod, keyId, keyFile }) => authMethod !== 'key' || Boolean(keyId ?? keyFile),
+    // Also while other fields are wrong, so that all errors show at once.
+    { path: ['keyId'], error: 'Choose a key.', when: () => true },
+);
 
 export type ConnectionForm = z.infer<typeof connectionFormSchema>;
 
@@ -54,4 +75,25 @@ export type ServerAddress = Pick<Connection, 'host' | 'port' | 'username'>;
 
 export function connectionName({ name, username, host }: ConnectionForm): string {
     return name || `${username}@${host}`;
+}
+
+export function sameServer(one: ServerAddress, other: ServerAddress): boolean {
+    return (
+        one.host.toLowerCase() === other.host.toLowerCase() &&
+        one.port === other.port &&
+        one.username === other.username
+    );
+}
+
+/** Throws `invalid-input` with the first rule that is broken. */
+export function checked<T>(schema: z.ZodType<T>, value: unknown): T {
+    const { data, error } = schema.safeParse(value);
+    if (error) throw new Failure('invalid-input', error.issues[0]?.message ?? error.message);
+    return data;
+}
+
+/** Whether the way to a connection includes `id`, as itself or as one of its jump hosts. */
+export function passesThrough(connections: Connection[], from: string | null, id: string): boolean {
+    if (from === null) return false;
+    return from === id || passesThrough(connections, connections.find((each) => each.id === from)?.jumpId ?? null, id);
 }

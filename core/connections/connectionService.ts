@@ -9,7 +9,11 @@ export interface ConnectionDraft {
 
 export interface ConnectionService {
     save(draft: ConnectionDraft): Promise<Connection>;
+    /** Refuses one that others use as their jump host. */
     remove(id: string): Promise<void>;
+    /** Copies the password too. */
+    duplicate(id: string): Promise<Connection>;
+    hasPassword(id: string): Promise<boolean>;
     /** The saved connection to this server, or else a new one that asks for its password. */
     forAddress(address: ServerAddress): Promise<Connection>;
     /** False where there is no keychain, so that secrets last only until the app exits. */

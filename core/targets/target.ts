@@ -1,8 +1,13 @@
+import type { ServerAddress } from '../connections/connection';
 import type { FileLocation } from '../sources/fileRef';
 import type { Cursor } from '../text/textFormat';
 
-/** Something that the command line asks the app to show. */
-export type Target = { kind: 'file'; file: FileLocation; cursor?: Cursor } | { kind: 'folder'; folder: FileLocation };
+/** Something that the command line or a link asks the app to show. */
+export type Target =
+    | { kind: 'file'; file: FileLocation; cursor?: Cursor }
+    | { kind: 'folder'; folder: FileLocation }
+    /** `unconfirmed`: it came as a link, which any page or message can hold. */
+    | { kind: 'terminal'; server: ServerAddress; unconfirmed?: boolean };
 
 /** Splits `FILE[:LINE[:COLUMN]]`. A last colon, as `grep -n` and compilers print, is allowed. */
 export function splitCursor(text: string): { path: string; cursor?: Cursor } {

@@ -1,0 +1,134 @@
+import { z } from 'zod';
+import { Failure } from '../failure';
+import type { SecretStore } from '../platform';
+import { createQueue } from '../queue';
+import type { Publish } from '../serversState';
+import { type Storage, StoredRecord } from '../storage/storedRecord';
+import {
+    BLANK_CONNECTION,
+    checked,
+    type Connection,
+    connectionFormSchema,
+    connectionName,
+    passesThrough,
+    sameServer,
+} from './connection';
+import type { ConnectionBook, ConnectionDraft, ConnectionService } from './connectionService';
+
+/** Looser than the form: a field that is missing takes its default, and one that is unknown is kept. */
+const storedSchema = z.array(
+    z
+        .looseObject({
+            id: z.string(),
+            createdAt: z.string(),
+            secretRef: z.string().nullable(),
+            host: z.string(),
+            port: z.int(),
+            username: z.string(),
+        })
+        .transform((stored): Connection => ({ ...BLANK_CONNECTION, ...stored })),
+);
+
+export async function createConnections(
+    storage: Storage,
+    secrets: SecretStore,
+    publish: Publish,
+): Promise<{ service: ConnectionService; book: ConnectionBook }> {
+    const record = new StoredRecord(storage, 'connections', storedSchema, 'your connections');
+    const changes = createQueue();
+    const removalListeners: ((id: string) => void)[] = [];
+    let connections = (await record.load()) ?? [];
+    if (connections.length > 0) publish({ connections });
+
+    function get(id: string): Connection {
+        const connection = connections.find((each) => each.id === id);
+        if (!connection) throw new Failure('not-found', 'This connection has been deleted.');
+        return connection;
+    }
+
+    async function passwordOf(id: string): Promise<string | null> {
+        const { secretRef } = get(id);
+        return secretRef && secrets.get(secretRef);
+    }
+
+    async function commit(next: Connection[]): Promise<void> {
+        await record.save(next);
+        connections = next;
+        publish({ connections });
+    }
+
+    function checkJump(jumpId: string | null, id: string): void {
+        if (jumpId !== null && !connections.some((each) => each.id === jumpId)) {
+            throw new Failure('invalid-input', 'The jump host has been deleted. Choose another.');
+        }
+        if (passesThrough(connections, jumpId, id)) {
+            throw new Failure('invalid-input', 'The jump host is itself reached through this connection.');
+        }
+    }
+
+    async function save({ id, form, password }: ConnectionDraft): Promise<Connection> {
+        const fields = checked(connectionFormSchema, form);
+        const former = id === undefined ? undefined : get(id);
+        const identity = former ?? { id: storage.randomId(), createdAt: new Date().toISOString() };
+        checkJump(fields.jumpId, identity.id);
+
+        // A password belongs to one account on one server. A new one gets a new name, so a failed save changes nothing.
+        const kept = former && password === undefined && sameServer(former, fields) ? former.secretRef : null;
+        const added = password ? `password.${storage.randomId()}` : null;
+        const saved: Connection = { ...identity, ...fields, secretRef: added ?? kept };
+        if (added && password) await secrets.set(added, password);
+        try {
+            await commit(
+                former ? connections.map((each) => (each === former ? saved : each)) : [...connections, saved],
+            );
+        } catch (error) {
+            if (added) await secrets.remove(added);
+            throw error;
+        }
+        if (former?.secretRef && !kept) await secrets.remove(former.secretRef);
+        return saved;
+    }
+
+    async function remove(id: string): Promise<void> {
+        const { secretRef } = get(id);
+        const behind = connections.filter(({ jumpId }) => jumpId === id).map(connectionName);
+        if (behind.length > 0) {
+            throw new Failure('invalid-input', `This is the jump host of ${behind.join(', ')}. Change that first.`);
+        }
+        if (secretRef) await secrets.remove(secretRef);
+        await commit(connections.filter((each) => each.id !== id));
+        for (const listener of removalListeners) listener(id);
+    }
+
+    async function duplicate(id: string): Promise<Connection> {
+        const form = { ...get(id), name: `${connectionName(get(id))} copy` };
+        return save({ form, password: (await passwordOf(id)) ?? '' });
+    }
+
+    return {
+        service: {
+            save: (draft) => changes.run(() => save(draft)),
+            remove: (id) => changes.run(() => remove(id)),
+            duplicate: (id) => changes.run(() => duplicate(id)),
+            hasPassword: async (id) => (await passwordOf(id)) !== null,
+            forAddress: (address) =>
+                changes.run(async () => {
+                    const matches = connections.filter((each) => sameServer(each, address));
+                    const known = matches.find(({ jumpId }) => jumpId === null) ?? matches[0];
+                    return known ?? save({ form: { ...BLANK_CONNECTION, ...address } });
+                }),
+            keepsSecrets: () => secrets.lasts(),
+        },
+        book: {
+            get,
+            password: passwordOf,
+            async setPassword(id, password) {
+                await changes.run(() => save({ id, form: get(id), password: password ?? '' }));
+            },
+            async change(id, fields) {
+                await changes.run(() => save({ id, form: { ...get(id), ...fields } }));
+            },
+            onRemoved: (listener) => void removalListeners.push(listener),
+        },
+    };
+}
