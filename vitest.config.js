@@ -6,6 +6,7 @@ export default defineConfig({
         include: ['{core,pages,desktop,mobile}/**/*.test.ts'],
         // Tests that need React Native run under jest-expo.
         exclude: ['**/node_modules/**', '**/*.expo.test.ts'],
+        env: { TEXT_EDITOR_KEYCHAIN: 'off' },
         testTimeout: 30_000,
     },
 });

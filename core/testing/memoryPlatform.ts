@@ -1,8 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
-import type { BlobStore, Platform } from '../platform';
+import type { BlobStore, Platform, RecordStore } from '../platform';
+import { createMemorySecrets } from '../storage/memorySecrets';
 import { createMemorySource, type MemorySource } from './memorySource';
 
-type Access = 'read' | 'write' | 'records' | 'drafts' | 'journal';
+type Access = 'read' | 'write' | 'records' | 'drafts' | 'journal' | 'secrets' | 'hostKeys';
 
 export interface MemoryPlatform extends Platform {
     localFiles: MemorySource;
@@ -14,10 +15,9 @@ export interface MemoryPlatform extends Platform {
     failures: Partial<Record<Access, Error>>;
 }
 
-/** To restart the app, build the services again on the same platform. Local's home is `/`. */
-export function createMemoryPlatform({ ignoreCase = false } = {}): MemoryPlatform {
+/** To restart the app, build the services again on the same platform. Local's home is `/`. Without a `keychain`, secrets only say that they will not last. */
+export function createMemoryPlatform({ ignoreCase = false, keychain = true } = {}): MemoryPlatform {
     const failures: MemoryPlatform['failures'] = {};
-    const records = new Map<string, string>();
     const localFiles = createMemorySource(guard, ignoreCase);
 
     function guard(access: Access) {
@@ -38,18 +38,25 @@ export function createMemoryPlatform({ ignoreCase = false } = {}): MemoryPlatfor
         };
     }
 
+    function recordStore(access: Access): RecordStore & { remove(key: string): Promise<void> } {
+        const store = createMemorySecrets();
+        return {
+            ...store,
+            async set(key, value) {
+                guard(access);
+                await store.set(key, value);
+            },
+        };
+    }
+
     return {
         failures,
         localFiles,
         drafts: blobStore('drafts'),
         journal: blobStore('journal'),
-        records: {
-            get: async (key) => records.get(key) ?? null,
-            async set(key, value) {
-                guard('records');
-                records.set(key, value);
-            },
-        },
+        records: recordStore('records'),
+        secrets: { ...recordStore('secrets'), lasts: async () => keychain },
+        hostKeys: recordStore('hostKeys'),
         sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
         randomId: randomUUID,
         putFile: (path, content) => localFiles.put(path, Buffer.from(content)),

@@ -28,6 +28,19 @@ export function platformContract({ describe, it, expect }: Runner, open: () => P
             for (const key of keys) expect(await records.get(key)).toBe(`\ufeff${key}`);
         });
 
+        test('keeps secrets of any length, apart from host keys', async ({ platform: { secrets, hostKeys } }) => {
+            await hostKeys.set('[::1]:22', 'pin');
+            await hostKeys.set('a', 'pin');
+            for (const value of ['x' + '🙂\n'.repeat(3000), '', 'short']) {
+                await secrets.set('a', value);
+                expect(await secrets.get('a')).toBe(value);
+            }
+            await secrets.remove('a');
+            await secrets.remove('never');
+            expect(await secrets.get('a')).toBeNull();
+            expect([await hostKeys.get('[::1]:22'), await hostKeys.get('a')]).toEqual(['pin', 'pin']);
+        });
+
         test('applies draft calls in order, out of sight of the user', async ({ platform: { drafts }, tree }) => {
             await Promise.all([
                 drafts.write('a.1', bytesOf('long '.repeat(100_000))),

@@ -1,8 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { mkdir } from 'node:fs/promises';
+import { mkdir, realpath } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import type { BlobStore, Platform, RecordStore } from '@text-editor/core/platform';
 import { createDiskSource } from './diskSource';
+import { openSecrets } from './keychain';
 import { openPrivateFolder } from './privateFolder';
 import { concerning } from './systemFailure';
 
@@ -11,6 +12,8 @@ export async function createPlatform(dataDir: string): Promise<Platform> {
     await concerning(resolve(dataDir), () => mkdir(home, { recursive: true, mode: 0o700 }));
     return {
         records: recordsIn(await openPrivateFolder(resolve(dataDir, 'records'))),
+        secrets: openSecrets(`text-editor.${sha256(await realpath(dataDir)).slice(0, 16)}`),
+        hostKeys: recordsIn(await openPrivateFolder(resolve(dataDir, 'host-keys'))),
         drafts: await openPrivateFolder(resolve(dataDir, 'drafts')),
         journal: await openPrivateFolder(resolve(dataDir, 'journal')),
         localFiles: createDiskSource(home),

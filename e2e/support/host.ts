@@ -15,6 +15,7 @@ export interface Host {
 export async function startHost(dataDir: string, args: string[] = [], cwd = dataDir): Promise<Host> {
     const child = spawn(process.execPath, [HOST_SCRIPT, '--no-window', '--data-dir', dataDir, ...args], {
         cwd,
+        env: { ...process.env, TEXT_EDITOR_KEYCHAIN: 'off' },
         stdio: ['ignore', 'pipe', 'inherit'],
     });
     const exited = once(child, 'exit');

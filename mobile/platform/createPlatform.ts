@@ -3,6 +3,7 @@ import type { Platform } from '@text-editor/core/platform';
 import { createHash, randomUUID } from 'react-native-quick-crypto';
 import { openBlobFolder } from './storage/blobFolder';
 import { openDeviceSource } from './storage/deviceSource';
+import { openSecureStores } from './storage/secureStores';
 
 export async function createPlatform(): Promise<Platform> {
     return {
@@ -10,6 +11,7 @@ export async function createPlatform(): Promise<Platform> {
             get: (key) => AsyncStorage.getItem(key),
             set: (key, value) => AsyncStorage.setItem(key, value),
         },
+        ...openSecureStores(),
         drafts: await openBlobFolder('/drafts'),
         journal: await openBlobFolder('/journal'),
         localFiles: await openDeviceSource(),

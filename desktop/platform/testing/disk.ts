@@ -26,7 +26,13 @@ let childScript: string | undefined;
 
 export function runChild(job: Job) {
     const entryPoints = [join(import.meta.dirname, 'child.ts')];
-    childScript ??= buildSync({ entryPoints, bundle: true, platform: 'node', write: false }).outputFiles[0].text;
+    childScript ??= buildSync({
+        entryPoints,
+        bundle: true,
+        platform: 'node',
+        external: ['@napi-rs/keyring'],
+        write: false,
+    }).outputFiles[0].text;
     const { signal, stdout } = spawnSync(process.execPath, ['-', JSON.stringify(job)], { input: childScript });
     return signal ? { killed: true } : JSON.parse(stdout.toString());
 }
