@@ -68,6 +68,8 @@ export class KeyRelay {
         try {
             do {
                 while (this.queue[0]?.unsure === false) await this.deliver(this.queue.shift()!.press);
+                // Keys go on reaching the page until the focus has moved, so ask for them only then.
+                if (this.action) await untilDoneOrAsking(this.action);
                 await this.catchUp();
             } while (this.queue.length > 0);
         } finally {
@@ -109,5 +111,6 @@ export class KeyRelay {
             if (this.action === done) this.action = null;
             return this.drain();
         });
+        void this.drain();
     }
 }

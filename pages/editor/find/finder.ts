@@ -49,7 +49,8 @@ export function createFinder(report: (status: FindStatus) => void): Finder {
             const isNew = !isSameSearch(next, query);
             query = next;
             session?.setQuery(next);
-            if (isNew) session?.press('nearest');
+            // A query can arrive after typing has moved on to the text, where the next key would replace the match.
+            if (isNew && !session?.pane.view.hasFocus) session?.press('nearest');
         },
         next: () => session?.press('next'),
         previous: () => session?.press('previous'),
