@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
     resolve: { alias: { '@': `${import.meta.dirname}/mobile` } },
     test: {
-        include: ['{core,pages,desktop,mobile}/**/*.test.ts'],
+        include: ['{core,pages,desktop,mobile,testing}/**/*.test.ts'],
         // Tests that need React Native run under jest-expo.
         exclude: ['**/node_modules/**', '**/*.expo.test.ts'],
         env: { TEXT_EDITOR_KEYCHAIN: 'off' },

@@ -1,0 +1,59 @@
+import {
+    type DropbearOptions,
+    type OpenSshOptions,
+    PROMPT,
+    type SshServer,
+    startDropbear,
+    startOpenSsh,
+    startRelay,
+} from '../../testing/servers';
+import type { App } from './app';
+import { test as base, expect } from './test';
+
+export { canSwitchUsers, PROMPT } from '../../testing/servers';
+export { expect };
+
+/** Starts servers and relays that are stopped when the test ends. */
+class Servers {
+    private readonly running: { stop(): Promise<void> }[] = [];
+
+    openSsh(options?: OpenSshOptions) {
+        return this.keep(startOpenSsh(options));
+    }
+
+    dropbear(options?: DropbearOptions) {
+        return this.keep(startDropbear(options));
+    }
+
+    relay(port: number) {
+        return this.keep(startRelay(port));
+    }
+
+    async stop() {
+        await Promise.all(this.running.map((each) => each.stop()));
+    }
+
+    private async keep<Running extends { stop(): Promise<void> }>(starting: Promise<Running>) {
+        const running = await starting;
+        this.running.push(running);
+        return running;
+    }
+}
+
+export const test = base.extend<{ servers: Servers }>({
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    servers: async ({}, provide) => {
+        const servers = new Servers();
+        await provide(servers);
+        await servers.stop();
+    },
+});
+
+/** Starts the app on a terminal for the server, reached at its own port or a relay's, and waits for the prompt. */
+export async function logIn(app: App, server: SshServer, port = server.port) {
+    await app.start(`ssh://${server.username}@${server.host}:${port}`);
+    await app.button('Trust').click();
+    await app.page.getByLabel('Password', { exact: true }).fill(server.password);
+    await app.button('Connect').click();
+    await expect(app.page.frameLocator('iframe[title="Terminal"]').locator('body')).toContainText(PROMPT);
+}

@@ -1,0 +1,7 @@
+export { PROMPT } from './account';
+export { type DropbearOptions, startDropbear } from './dropbear';
+export { canSwitchUsers } from './machine';
+export { type OpenSsh, type OpenSshOptions, startOpenSsh } from './openSsh';
+export { locate, programsEnv, runProgram } from './programs';
+export { type Direction, type Relay, startRelay } from './relay';
+export { freePort, type HostKeyType, type SshServer } from './sshServer';

@@ -1,0 +1,5 @@
+import { canSwitchUsers } from './machine';
+import { programsRoot } from './programs';
+
+programsRoot();
+if (!canSwitchUsers) console.log('Tests of sudo, file owners, codes and expired passwords need root, and are skipped.');

@@ -1,0 +1,136 @@
+import { once } from 'node:events';
+import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { HOST } from './sshServer';
+
+export type Direction = 'toServer' | 'toClient';
+
+/** How much may be under way in one direction before the sender is held back, as by a TCP window. */
+const WINDOW_BYTES = 4 << 20;
+
+/** A link to a loopback port that can be made slow, cut or silent. */
+export class Relay {
+    port = 0;
+    /** Bytes delivered so far. */
+    readonly bytes: Record<Direction, number> = { toServer: 0, toClient: 0 };
+    /** Connections accepted so far. */
+    connections = 0;
+    private readonly listener = createServer({ allowHalfOpen: true, noDelay: true }, (client) => this.join(client));
+    private readonly sockets = new Set<Socket>();
+    private budget: Record<Direction, number> = { toServer: Infinity, toClient: Infinity };
+    private oneWayMs = 0;
+    private pieceSize = Infinity;
+    private silence?: { ended: Promise<void>; end(): void };
+
+    constructor(private readonly target: number) {}
+
+    /** Connections whose client end is still open. */
+    get openConnections(): number {
+        return [...this.sockets].filter((socket) => socket.localPort === this.port).length;
+    }
+
+    setDelay(roundTripMs: number): void {
+        this.oneWayMs = roundTripMs / 2;
+    }
+
+    /** Closes every connection, losing what is under way. New ones work. */
+    drop(): void {
+        for (const socket of this.sockets) socket.destroy();
+    }
+
+    /** Passes nothing on, not even a close, on old connections and new. What is sent meanwhile waits for `restore`. */
+    goSilent(): void {
+        if (this.silence) return;
+        let end = (): void => {};
+        const ended = new Promise<void>((resolve) => (end = resolve));
+        this.silence = { ended, end };
+    }
+
+    /** Stops listening, so that new connections are refused. Open ones go on until `drop`. */
+    refuse(): void {
+        if (this.listener.listening) this.listener.close();
+    }
+
+    /** Delivers exactly this many more bytes in one direction, then drops every connection, once. */
+    cutAfter(bytes: number, direction: Direction): void {
+        this.budget[direction] = bytes;
+    }
+
+    oneByteAtATime(): void {
+        this.pieceSize = 1;
+    }
+
+    /** Ends every fault but the delay. */
+    async restore(): Promise<void> {
+        this.silence?.end();
+        this.silence = undefined;
+        this.pieceSize = Infinity;
+        this.budget = { toServer: Infinity, toClient: Infinity };
+        if (this.listener.listening) return;
+        await once(this.listener.listen(this.port, HOST), 'listening');
+        this.port = (this.listener.address() as AddressInfo).port;
+    }
+
+    async stop(): Promise<void> {
+        this.refuse();
+        this.drop();
+        await nextTurn();
+    }
+
+    private join(client: Socket): void {
+        this.connections++;
+        const server = connect({ host: HOST, port: this.target, allowHalfOpen: true, noDelay: true });
+        this.carry(client, server, 'toServer');
+        this.carry(server, client, 'toClient');
+    }
+
+    private carry(from: Socket, to: Socket, direction: Direction): void {
+        let queue = Promise.resolve();
+        let underWay = 0;
+        const later = (step: () => unknown): void => {
+            const due = performance.now() + this.oneWayMs;
+            queue = queue.then(async () => {
+                if (due > performance.now()) await sleep(due - performance.now());
+                await this.silence?.ended;
+                await step();
+            });
+        };
+        this.sockets.add(from);
+        from.on('data', (chunk: Buffer) => {
+            underWay += chunk.length;
+            if (underWay > WINDOW_BYTES) from.pause();
+            later(async () => {
+                await this.deliver(chunk, to, direction);
+                underWay -= chunk.length;
+                if (underWay <= WINDOW_BYTES) from.resume();
+            });
+        });
+        from.on('end', () => later(() => to.end()));
+        from.on('error', () => from.destroy());
+        from.on('close', () => {
+            this.sockets.delete(from);
+            later(() => to.destroy());
+        });
+    }
+
+    private async deliver(chunk: Buffer, to: Socket, direction: Direction): Promise<void> {
+        for (let offset = 0; offset < chunk.length && to.writable;) {
+            const piece = chunk.subarray(offset, offset + Math.min(this.pieceSize, this.budget[direction]));
+            offset += piece.length;
+            this.bytes[direction] += piece.length;
+            this.budget[direction] -= piece.length;
+            await new Promise((resolve) => to.write(piece, resolve));
+            if (this.budget[direction] === 0) {
+                this.budget[direction] = Infinity;
+                this.drop();
+            }
+            if (this.pieceSize === 1) await nextTurn();
+        }
+    }
+}
+
+export async function startRelay(port: number): Promise<Relay> {
+    const relay = new Relay(port);
+    await relay.restore();
+    return relay;
+}
