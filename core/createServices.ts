@@ -1,5 +1,6 @@
 import { createConnections } from './connections/createConnections';
 import { createDocuments } from './documents/createDocuments';
+import { createKeys } from './keys/createKeys';
 import type { Platform } from './platform';
 import { NO_SERVERS, type Publish } from './serversState';
 import type { Emit, Services } from './services';
@@ -27,6 +28,7 @@ export async function createServices(platform: Platform, emit: Emit): Promise<Se
 
     const settings = await createSettings(storage, emit);
     const connections = await createConnections(storage, platform.secrets, publish);
+    const keys = await createKeys(platform, storage, publish);
     const { service: files, documentFiles } = createFiles(platform);
     const documents = await createDocuments(MAIN_WINDOW, { platform, storage, files: documentFiles, settings, emit });
 
@@ -40,6 +42,7 @@ export async function createServices(platform: Platform, emit: Emit): Promise<Se
         files,
         settings,
         connections: connections.service,
+        keys: keys.service,
         documents: { ...documents, state },
         servers: { state: async () => servers },
     };

@@ -1,5 +1,7 @@
+import type { KeyFiles } from './keys/keyService';
 import type { Network } from './network';
 import type { FileSource } from './sources/fileSource';
+import type { Worker } from './worker/worker';
 
 /** Small records that are private to the user. `set` is all or nothing. */
 export interface RecordStore {
@@ -32,6 +34,9 @@ export interface Platform {
     secrets: SecretStore;
     /** Pinned host keys. Unlike secrets, they always last. */
     hostKeys: RecordStore;
+    /** Absent on phones. */
+    keyFiles?: KeyFiles;
+    worker: Worker;
     network: Network;
     /** Lower-case hexadecimal. */
     sha256(bytes: Uint8Array): Promise<string>;

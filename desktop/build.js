@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 
 await build({
     absWorkingDir: import.meta.dirname,
-    entryPoints: ['main.ts'],
+    entryPoints: ['main.ts', 'worker.ts'],
     outdir: 'dist',
     bundle: true,
     platform: 'node',

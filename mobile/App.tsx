@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { WorkerPages } from '@/components/page/WorkerPages';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { CODE_FONT } from '@/constants/theme';
@@ -21,6 +22,7 @@ export function App(): ReactElement {
             <SafeAreaProvider>
                 <KeyboardProvider>
                     <StatusBar style={dark ? 'light' : 'dark'} />
+                    <WorkerPages />
                     <Screens />
                 </KeyboardProvider>
             </SafeAreaProvider>

@@ -8,17 +8,45 @@ export interface KeyInfo {
     fingerprint: string;
     /** A line for `authorized_keys`. */
     publicKey: string;
+    /** There is no keychain and no exported file, so the key is gone at exit. No server may come to depend on it. */
+    needsExport?: boolean;
+    /** Where there is no keychain: the exported file, from which later runs open the key. */
+    file?: string;
 }
 
+export type Locked = 'needs-passphrase' | 'wrong-passphrase';
+
+/** A key's text is a few thousand characters. */
+export const MAX_KEY_BYTES = 64 * 1024;
+
 export interface KeyService {
+    /** Makes an Ed25519 key. */
     generate(name: string): Promise<KeyInfo>;
+    /** Without a name, the key takes its comment's. One that is here already keeps its id and name. */
+    import(text: string, options?: { name?: string; passphrase?: string }): Promise<KeyInfo | Locked>;
+    rename(id: string, name: string): Promise<void>;
+    remove(id: string): Promise<void>;
+    /** The private key in OpenSSH's format, encrypted. */
+    export(id: string, passphrase: string): Promise<string>;
+    /** On desktop, writes that to a new private file. */
+    exportToFile(id: string, passphrase: string, path: string): Promise<KeyInfo>;
 }
 
 /** An unencrypted private key in OpenSSH's format, or why there is none yet. */
-export type OpenedKey = { privateKey: string } | 'needs-passphrase' | 'wrong-passphrase';
+export type OpenedKey = { privateKey: string } | Locked;
 
-/** How a login gets its key. Both reject with a message for the user if the key is gone or unreadable. */
+/** How a login gets its key. All reject with a message for the user if the key is gone or unreadable. */
 export interface KeyRing {
+    /** The file to open in place of `privateKey`, for a key that no keychain has kept since an earlier run. */
+    fileOf(keyId: string): Promise<string | null>;
     privateKey(keyId: string): Promise<string>;
+    /** A file needs its passphrase once in a run. */
     openKeyFile(path: string, passphrase?: string): Promise<OpenedKey>;
+}
+
+/** Key files on a desktop. A path is absolute, or starts with `~/`. */
+export interface KeyFiles {
+    read(path: string): Promise<Uint8Array>;
+    /** Only the user can read the file. Rejects with `exists`, and never replaces. */
+    create(path: string, text: string): Promise<void>;
 }

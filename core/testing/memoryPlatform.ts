@@ -1,6 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type { BlobStore, Platform, RecordStore } from '../platform';
 import { createMemorySecrets } from '../storage/memorySecrets';
+import { doJob } from '../worker/jobs';
+import { createWorker } from '../worker/worker';
 import { createMemorySource, type MemorySource } from './memorySource';
 
 type Access = 'read' | 'write' | 'records' | 'drafts' | 'journal' | 'secrets' | 'hostKeys';
@@ -57,6 +59,11 @@ export function createMemoryPlatform({ ignoreCase = false, keychain = true } = {
         records: recordStore('records'),
         secrets: { ...recordStore('secrets'), lasts: async () => keychain },
         hostKeys: recordStore('hostKeys'),
+        keyFiles: {
+            read: async (path) => (await localFiles.read(path, Infinity)).bytes,
+            create: (path, text) => localFiles.createFile(path, Buffer.from(text)),
+        },
+        worker: createWorker(async (request) => doJob(request)),
         sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
         randomId: randomUUID,
         putFile: (path, content) => localFiles.put(path, Buffer.from(content)),

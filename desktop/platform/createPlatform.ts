@@ -4,19 +4,24 @@ import { resolve } from 'node:path';
 import type { BlobStore, Platform, RecordStore } from '@text-editor/core/platform';
 import { createDiskSource } from './diskSource';
 import { openSecrets } from './keychain';
+import { keyFilesOn } from './keyFiles';
 import { openPrivateFolder } from './privateFolder';
 import { concerning } from './systemFailure';
+import { threadWorker } from './threadWorker';
 
 export async function createPlatform(dataDir: string): Promise<Platform> {
     const home = resolve(dataDir, 'documents');
     await concerning(resolve(dataDir), () => mkdir(home, { recursive: true, mode: 0o700 }));
+    const localFiles = createDiskSource(home);
     return {
         records: recordsIn(await openPrivateFolder(resolve(dataDir, 'records'))),
         secrets: openSecrets(`text-editor.${sha256(await realpath(dataDir)).slice(0, 16)}`),
         hostKeys: recordsIn(await openPrivateFolder(resolve(dataDir, 'host-keys'))),
         drafts: await openPrivateFolder(resolve(dataDir, 'drafts')),
         journal: await openPrivateFolder(resolve(dataDir, 'journal')),
-        localFiles: createDiskSource(home),
+        localFiles,
+        keyFiles: keyFilesOn(localFiles),
+        worker: threadWorker,
         sha256: async (bytes) => sha256(bytes),
         randomId: randomUUID,
     };

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Platform } from '@text-editor/core/platform';
 import { createHash, randomUUID } from 'react-native-quick-crypto';
+import { pageWorker } from './pageWorker';
 import { openBlobFolder } from './storage/blobFolder';
 import { openDeviceSource } from './storage/deviceSource';
 import { openSecureStores } from './storage/secureStores';
@@ -12,6 +13,7 @@ export async function createPlatform(): Promise<Platform> {
             set: (key, value) => AsyncStorage.setItem(key, value),
         },
         ...openSecureStores(),
+        worker: pageWorker,
         drafts: await openBlobFolder('/drafts'),
         journal: await openBlobFolder('/journal'),
         localFiles: await openDeviceSource(),

@@ -31,6 +31,7 @@ export function runChild(job: Job) {
         bundle: true,
         platform: 'node',
         external: ['@napi-rs/keyring'],
+        define: { 'import.meta.url': 'undefined' },
         write: false,
     }).outputFiles[0].text;
     const { signal, stdout } = spawnSync(process.execPath, ['-', JSON.stringify(job)], { input: childScript });

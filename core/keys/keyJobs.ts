@@ -1,0 +1,57 @@
+// These run in the worker: a passphrase takes Hermes about ten seconds.
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- The other workspaces find the types only this way.
+/// <reference path="./formats/libraries.d.ts" />
+import { ed25519 } from '@noble/curves/ed25519.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { base64, base64nopad } from '@scure/base';
+import { Failure } from '../failure';
+import { readArmor } from './formats/armor';
+import { publicBlob, readOpenSsh, writeOpenSsh } from './formats/openSsh';
+import { readPem } from './formats/pem';
+import { checkKey, damaged, ed25519Key, type PrivateKey, WrongPassphrase } from './formats/privateKey';
+import type { Locked } from './keyService';
+
+export interface KeyPair {
+    type: string;
+    fingerprint: string;
+    comment: string;
+    /** The type and the key, as in `authorized_keys`. */
+    publicKey: string;
+    /** In OpenSSH's format, not encrypted. */
+    privateKey: string;
+}
+
+function readKey(text: string, passphrase: string): PrivateKey {
+    const armored = readArmor(text);
+    return checkKey(armored.label === 'OPENSSH' ? readOpenSsh(armored.body, passphrase) : readPem(armored, passphrase));
+}
+
+function pairOf(key: PrivateKey): KeyPair {
+    const blob = publicBlob(key);
+    return {
+        type: key.type,
+        comment: key.comment,
+        fingerprint: `SHA256:${base64nopad.encode(sha256(blob))}`,
+        publicKey: `${key.type} ${base64.encode(blob)}`,
+        privateKey: writeOpenSsh(key),
+    };
+}
+
+export function generateKey(): KeyPair {
+    return pairOf(ed25519Key(ed25519.utils.randomSecretKey()));
+}
+
+export function openKey({ text, passphrase }: { text: string; passphrase: string }): KeyPair | Locked {
+    try {
+        return pairOf(readKey(text, passphrase));
+    } catch (error) {
+        if (error instanceof WrongPassphrase) return passphrase === '' ? 'needs-passphrase' : 'wrong-passphrase';
+        // A parser's own message may quote the key.
+        throw error instanceof Failure ? error : damaged();
+    }
+}
+
+export function lockKey(request: { privateKey: string; comment: string; passphrase: string }): string {
+    const { privateKey, comment, passphrase } = request;
+    return writeOpenSsh({ ...readKey(privateKey, ''), comment }, passphrase);
+}
