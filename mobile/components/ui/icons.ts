@@ -64,6 +64,13 @@ export const ICONS = {
     down: { symbol: 'arrow.down', glyph: 'arrow-down' },
     tab: { symbol: 'arrow.right.to.line', glyph: 'keyboard-tab' },
     outdent: { symbol: 'arrow.left.to.line', glyph: 'keyboard-tab-reverse' },
+    terminal: { symbol: 'terminal', glyph: 'console-line' },
+    server: { symbol: 'server.rack', glyph: 'server' },
+    paste: { symbol: 'doc.on.clipboard', glyph: 'content-paste' },
+    compose: { symbol: 'character.cursor.ibeam', glyph: 'form-textbox' },
+    snippets: { symbol: 'text.badge.star', glyph: 'lightning-bolt-outline' },
+    history: { symbol: 'clock.arrow.circlepath', glyph: 'history' },
+    showKeyboard: { symbol: 'keyboard', glyph: 'keyboard-outline' },
     hideKeyboard: { symbol: 'keyboard.chevron.compact.down', glyph: 'keyboard-close-outline' },
 } as const satisfies Record<string, { symbol: SFSymbol; glyph: keyof typeof MaterialCommunityIcons.glyphMap }>;
 

@@ -1,0 +1,49 @@
+import type { TerminalInfo } from '@text-editor/core/terminal/terminalService';
+import { create } from 'zustand';
+import { useServers } from '@/hooks/useServers';
+import type { TerminalHandle } from './terminalHandle';
+
+/** How much of the window the terminal has. */
+export type Placement = 'full' | 'beside' | 'hidden';
+
+interface PaneState {
+    handle: TerminalHandle | null;
+    placement: Placement;
+    chosenId: string | null;
+    /** The Terminal tab shows the connections, though terminals are open. */
+    listing: boolean;
+    /** The user wants the terminal beside the editor, where there is room. */
+    beside: boolean;
+    /** The editor's share of the width. */
+    ratio: number;
+    /** Where typing goes. */
+    side: 'editor' | 'terminal';
+    /** The editor is to take the keyboard once it is in front. */
+    editorCalled: boolean;
+    composing: boolean;
+    /** The compose line's text, which outlasts the line. */
+    draft: string;
+}
+
+export const useTerminalPane = create<PaneState>(() => ({
+    handle: null,
+    placement: 'hidden',
+    chosenId: null,
+    listing: false,
+    beside: false,
+    ratio: 0.5,
+    side: 'editor',
+    editorCalled: false,
+    composing: false,
+    draft: '',
+}));
+
+export function chooseTerminal(chosenId: string): void {
+    useTerminalPane.setState({ chosenId, listing: false, side: 'terminal' });
+}
+
+/** The chosen terminal, or the newest once that one is closed. */
+export function useShownTerminal(): TerminalInfo | undefined {
+    const chosenId = useTerminalPane((pane) => pane.chosenId);
+    return useServers(({ terminals }) => terminals.find(({ id }) => id === chosenId) ?? terminals.at(-1));
+}
