@@ -1,6 +1,6 @@
 import { stat } from 'node:fs/promises';
 import path from 'node:path';
-import { parseSshUrl } from '@text-editor/core/connections/address';
+import { isSshUrl, parseSshUrl } from '@text-editor/core/connections/address';
 import { splitCursor, type Target } from '@text-editor/core/targets/target';
 import { Command, InvalidArgumentError } from 'commander';
 import envPaths from 'env-paths';
@@ -37,8 +37,8 @@ function parsePort(text: string): number {
 }
 
 async function resolveTarget(argument: string, cwd: string): Promise<Target> {
+    if (isSshUrl(argument)) return { kind: 'terminal', server: parseSshUrl(argument) };
     const scheme = /^([a-z][a-z\d+.-]*):\/\//i.exec(argument)?.[1];
-    if (scheme?.toLowerCase() === 'ssh') return { kind: 'terminal', server: parseSshUrl(argument) };
     if (scheme) throw new Error(`Cannot open ${scheme}:// addresses. Give a file, a folder or an ssh:// address.`);
 
     // A file that is really named "notes:12" wins over line 12 of "notes".

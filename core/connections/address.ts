@@ -6,6 +6,10 @@ export type PartialAddress = Pick<ServerAddress, 'host'> & Partial<ServerAddress
 
 const SSH_SCHEME = /^ssh:\/\//i;
 
+export function isSshUrl(text: string): boolean {
+    return SSH_SCHEME.test(text);
+}
+
 /** NaN unless the text is all digits. */
 export function parsePort(text: string): number {
     return /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;
@@ -35,7 +39,7 @@ function splitUrl(url: string): PartialAddress {
 
 /** Reads `[user@]host[:port]`, or the same as an `ssh://` address. The parts are not checked. */
 export function splitAddress(text: string): PartialAddress {
-    return SSH_SCHEME.test(text) ? splitUrl(text) : splitAuthority(text);
+    return isSshUrl(text) ? splitUrl(text) : splitAuthority(text);
 }
 
 /** Its errors never quote the address, which may hold a password. */

@@ -1,4 +1,6 @@
 import type { Connection, ConnectionForm, ServerAddress } from './connection';
+import type { ImportChoices } from './importedForm';
+import type { ConfigHost } from './sshConfig';
 
 /** A form as it stands. `password` is absent to keep the saved one, and empty to be asked at each login. */
 export interface ConnectionDraft {
@@ -16,6 +18,8 @@ export interface ConnectionService {
     hasPassword(id: string): Promise<boolean>;
     /** The saved connection to this server, or else a new one that asks for its password. */
     forAddress(address: ServerAddress): Promise<Connection>;
+    /** Adds those of the hosts and their jump hosts that are not saved yet, and resolves to how many that was. */
+    importHosts(hosts: ConfigHost[], choices: ImportChoices): Promise<number>;
     /** False where there is no keychain, so that secrets last only until the app exits. */
     keepsSecrets(): Promise<boolean>;
 }

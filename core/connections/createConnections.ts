@@ -14,6 +14,8 @@ import {
     sameServer,
 } from './connection';
 import type { ConnectionBook, ConnectionDraft, ConnectionService } from './connectionService';
+import { findImported, type ImportChoices, importedForm } from './importedForm';
+import type { ConfigHost } from './sshConfig';
 
 /** Looser than the form: a field that is missing takes its default, and one that is unknown is kept. */
 const storedSchema = z.array(
@@ -105,6 +107,12 @@ export async function createConnections(
         return save({ form, password: (await passwordOf(id)) ?? '' });
     }
 
+    async function importHost(host: ConfigHost, choices: ImportChoices): Promise<Connection> {
+        const jump = host.jump && (await importHost(host.jump, choices));
+        const form = importedForm(host, choices, jump?.id ?? null);
+        return findImported(connections, form) ?? save({ form });
+    }
+
     return {
         service: {
             save: (draft) => changes.run(() => save(draft)),
@@ -116,6 +124,12 @@ export async function createConnections(
                     const matches = connections.filter((each) => sameServer(each, address));
                     const known = matches.find(({ jumpId }) => jumpId === null) ?? matches[0];
                     return known ?? save({ form: { ...BLANK_CONNECTION, ...address } });
+                }),
+            importHosts: (hosts, choices) =>
+                changes.run(async () => {
+                    const before = connections.length;
+                    for (const host of hosts) await importHost(host, choices);
+                    return connections.length - before;
                 }),
             keepsSecrets: () => secrets.lasts(),
         },

@@ -1,0 +1,49 @@
+import { expect, test } from 'vitest';
+import { addressLabel, parseSshUrl } from './address';
+import { readPastedAddress } from './pastedAddress';
+
+test.each([
+    ['ssh://deploy@example.org', 'deploy@example.org'],
+    ['SSH://deploy@example.org:2222/', 'deploy@example.org:2222'],
+    ['ssh://deploy@example.org:', 'deploy@example.org'],
+    ['ssh://deploy@[::1]:2222', 'deploy@[::1]:2222'],
+    ['ssh://deploy@[fe80::1%25en0]', 'deploy@fe80::1%en0'],
+    ['ssh://CORP%5Cweb%20team%40hq@example.org', 'CORP\\web team@hq@example.org'],
+    ['ssh://deploy;fingerprint=ssh-rsa-c1-b1@example.org', 'deploy@example.org'],
+    ['ssh://deploy:s3c@r:et%@example.org', 'deploy@example.org'],
+])('%s is %s', (url, label) => {
+    expect(addressLabel(parseSshUrl(url))).toBe(label);
+});
+
+test.each([
+    ['ssh://example.org', 'user name'],
+    ['ssh://deploy:s3cret@', 'host name'],
+    ['ssh://deploy:s3cret', 'port'],
+    ['ssh://deploy:s3cret@example.org:70000', 'port'],
+    ['ssh://deploy:s3cret/x@example.org', 'Nothing may follow'],
+    ['ssh://deploy:s3cret@[::1', 'not a host name'],
+    ['ssh://100%:s3cret@example.org', '%25'],
+    ['ssh://a%0Ab@example.org', 'hidden character'],
+    ['ssh://deploy@example.org%E2%80%AE', 'not a host name'],
+])('%s is refused without being quoted', (url, cause) => {
+    expect(() => parseSshUrl(url)).toThrow(cause);
+    expect(() => parseSshUrl(url)).not.toThrow('s3cret');
+});
+
+test.each([
+    [' deploy@example.org:2222\n', { username: 'deploy', host: 'example.org', port: 2222 }],
+    ['2001:db8::22', { host: '2001:db8::22' }],
+    ['[::1]:2222', { host: '::1', port: 2222 }],
+    ['ssh://deploy:s3cret@example.org', { username: 'deploy', host: 'example.org' }],
+    ['ssh -p 2222 deploy@example.org', { username: 'deploy', host: 'example.org', port: 2222 }],
+    ['$ ssh example.org -vp2222 -l deploy ls -l /', { username: 'deploy', host: 'example.org', port: 2222 }],
+    ['ssh -i "my key.pem" \\\n -o Port=2222 -L 80:a:80 web', { host: 'web', port: 2222, keyFile: 'my key.pem' }],
+    ['ssh -J gate deploy@web', { username: 'deploy', host: 'web', indirect: true }],
+    ['ssh -p', null],
+    ['deploy@', null],
+    ['example.org:http', null],
+    ['write to deploy@example.org', null],
+    ['https://example.org/', null],
+])('pasting %j', (text, address) => {
+    expect(readPastedAddress(text)).toEqual(address);
+});

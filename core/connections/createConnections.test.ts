@@ -1,0 +1,92 @@
+import { expect, test } from 'vitest';
+import { createMemoryPlatform } from '../testing/memoryPlatform';
+import { BLANK_CONNECTION } from './connection';
+import { createConnections } from './createConnections';
+import { readSshConfig } from './sshConfig';
+
+const form = { ...BLANK_CONNECTION, host: 'example.org', username: 'deploy' };
+
+async function start(disk = createMemoryPlatform()) {
+    const shown = { connections: [] };
+    const storage = { store: disk.records, randomId: disk.randomId, report: expect.unreachable };
+    const made = await createConnections(storage, disk.secrets, (changes) => Object.assign(shown, changes));
+    return { ...made, disk, shown };
+}
+
+test('a password is only in secure storage, and goes with its connection but not with a copy', async () => {
+    const { service, disk } = await start();
+    const saved = await service.save({ form, password: 's3cret' });
+    const copy = await service.duplicate(saved.id);
+    expect(await disk.records.get('connections')).not.toContain('s3cret');
+
+    const later = await start(disk);
+    expect(later.shown.connections).toEqual([saved, copy]);
+    const removed = [];
+    later.book.onRemoved((id) => removed.push(id));
+    await later.service.remove(saved.id);
+    expect(removed).toEqual([saved.id]);
+    expect(await disk.secrets.get(saved.secretRef)).toBeNull();
+    expect(await later.book.password(copy.id)).toBe('s3cret');
+});
+
+test.each([
+    [{ name: 'Live', host: 'EXAMPLE.org' }, 's3cret'],
+    [{ host: 'example.net' }, null],
+    [{ port: 2222 }, null],
+    [{ username: 'root' }, null],
+])('after the change %j the password is %s', async (changes, password) => {
+    const { service, book, disk } = await start();
+    const { id, secretRef } = await service.save({ form, password: 's3cret' });
+    await book.change(id, changes);
+    expect([await book.password(id), await disk.secrets.get(secretRef)]).toEqual([password, password]);
+});
+
+test('a failed save changes nothing', async () => {
+    const { service, book, disk, shown } = await start();
+    const saved = await service.save({ form, password: 's3cret' });
+    await expect(service.save({ form: { ...form, authMethod: 'key' } })).rejects.toThrow('Choose a key');
+    disk.failures.records = new Error('Disk full');
+    await expect(service.save({ id: saved.id, form: { ...form, port: 1 }, password: 'new' })).rejects.toThrow(
+        'Disk full',
+    );
+    expect(shown.connections).toEqual([saved]);
+    expect(await book.password(saved.id)).toBe('s3cret');
+});
+
+test('a jump host in use is neither deleted nor put behind its own user', async () => {
+    const { service, book } = await start();
+    const gate = await service.save({ form });
+    const inner = await service.save({ form: { ...form, name: 'Inner', jumpId: gate.id } });
+    await expect(service.remove(gate.id)).rejects.toThrow('jump host of Inner');
+    await expect(book.change(gate.id, { jumpId: inner.id })).rejects.toThrow('through this connection');
+    await expect(book.change(inner.id, { jumpId: 'gone' })).rejects.toThrow('deleted');
+});
+
+test('addresses of one server share one connection', async () => {
+    const { service, shown } = await start();
+    await Promise.all(['web', 'WEB'].map((host) => service.forAddress({ host, port: 22, username: 'deploy' })));
+    expect(shown.connections).toHaveLength(1);
+});
+
+test('a stored connection takes defaults for missing fields and keeps unknown ones', async () => {
+    const disk = createMemoryPlatform();
+    const stored = { id: 'a', createdAt: '', secretRef: null, host: 'web', port: 22, username: 'u', colour: 'red' };
+    await disk.records.set('connections', JSON.stringify({ format: 1, data: [stored] }));
+    await (await start(disk)).book.change('a', { name: 'Web' });
+    expect((await start(disk)).shown.connections).toEqual([{ ...BLANK_CONNECTION, ...stored, name: 'Web' }]);
+});
+
+test.each([
+    [{}, { authMethod: 'key', keyFile: '~/id', keyId: null }],
+    [{ keyId: 'k' }, { authMethod: 'key', keyFile: null, keyId: 'k' }],
+    [{ keyId: null }, { authMethod: 'password', keyFile: null, keyId: null }],
+])('an import with %j brings jump hosts, once', async (key, login) => {
+    const { service, shown } = await start();
+    const { hosts } = readSshConfig('Host web www\nHostName 10.0.0.2\nIdentityFile ~/id\nProxyJump admin@gate');
+    expect(await service.importHosts(hosts, { username: 'deploy', ...key })).toBe(2);
+    expect(await service.importHosts(hosts, { username: 'deploy', ...key })).toBe(0);
+    expect(shown.connections).toMatchObject([
+        { name: 'gate', username: 'admin', authMethod: 'password' },
+        { name: 'web', username: 'deploy', jumpId: shown.connections[0].id, ...login },
+    ]);
+});

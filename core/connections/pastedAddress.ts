@@ -1,0 +1,57 @@
+import { parsePort, type PartialAddress, splitAddress } from './address';
+import { addressSchema } from './connection';
+import { splitWords } from './words';
+
+export interface PastedAddress extends PartialAddress {
+    keyFile?: string;
+    /** The command named a jump host or a proxy. */
+    indirect?: boolean;
+}
+
+/** Any flags, then an option of ssh(1) that takes a value, with the value if it is attached. */
+const VALUED_OPTION = /^-[46AaCfGgKkMNnqsTtVvXxYy]*([BbcDEeFIiJLlmOoPpQRSWw])(.*)$/;
+const LONG_NAMES: Record<string, string> = {
+    port: 'p',
+    user: 'l',
+    identityfile: 'i',
+    proxyjump: 'J',
+    proxycommand: 'J',
+};
+
+function readCommand(words: string[]): PastedAddress {
+    const options = new Map<string, string>();
+    let destination: string | undefined;
+    for (let word = words.shift(); word !== undefined; word = words.shift()) {
+        const [, letter, attached] = VALUED_OPTION.exec(word) ?? [];
+        if (letter) {
+            const value = attached || (words.shift() ?? '');
+            const [, name = '', setting = value] = (letter === 'o' && /^(\w+)[=\s]+(.*)$/.exec(value)) || [];
+            const option = LONG_NAMES[name.toLowerCase()] ?? letter;
+            if (!options.has(option)) options.set(option, setting);
+        } else if (!word.startsWith('-')) {
+            // What follows the destination is a command for the server.
+            if (destination !== undefined) break;
+            destination = word;
+        }
+    }
+    const [port, username, keyFile, jump] = ['p', 'l', 'i', 'J'].map((letter) => options.get(letter));
+    return {
+        ...splitAddress(destination ?? ''),
+        ...(port && { port: parsePort(port) }),
+        ...(username && { username }),
+        ...(keyFile && { keyFile }),
+        ...(jump && jump !== 'none' && { indirect: true }),
+    };
+}
+
+/** Reads `user@host:port`, an `ssh://` address or an `ssh` command. Null for anything else. */
+export function readPastedAddress(text: string): PastedAddress | null {
+    const command = /^(?:\$\s+)?ssh\s+(.*)$/s.exec(text.trim())?.[1];
+    try {
+        const address = command ? readCommand(splitWords(command.replace(/\\\s*\n/g, ' '))) : splitAddress(text.trim());
+        const plausible = addressSchema.partial().safeParse(address).success && (command || !/\s/.test(text.trim()));
+        return plausible ? address : null;
+    } catch {
+        return null;
+    }
+}
