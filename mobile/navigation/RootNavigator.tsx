@@ -1,9 +1,11 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { LoginPrompts } from '@/components/login/LoginPrompts';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useTheme } from '@/hooks/useTheme';
 import { CompareScreen } from '@/screens/CompareScreen';
+import { KnownHostsScreen } from '@/screens/KnownHostsScreen';
 import { ShortcutsScreen } from '@/screens/ShortcutsScreen';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -30,8 +32,10 @@ export function RootNavigator(): ReactElement {
             <Stack.Navigator screenOptions={{ headerShown: false }}>
                 <Stack.Screen name="Tabs" component={TabNavigator} />
                 <Stack.Screen name="Compare" component={CompareScreen} />
+                <Stack.Screen name="KnownHosts" component={KnownHostsScreen} />
                 <Stack.Screen name="Shortcuts" component={ShortcutsScreen} />
             </Stack.Navigator>
+            <LoginPrompts />
             <OverlayHost />
         </NavigationContainer>
     );

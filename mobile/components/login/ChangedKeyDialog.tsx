@@ -1,0 +1,36 @@
+import { hostLabel } from '@text-editor/core/connections/address';
+import { type ReactNode, useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Fingerprints } from './Fingerprints';
+import type { PromptProps } from './promptProps';
+import { SwitchLine } from './SwitchLine';
+
+/** Replacing the pin takes a button, a switch and a button, so that neither keys typed ahead nor stray taps can do it. */
+export function ChangedKeyDialog({ prompt, onAnswer }: PromptProps<'changed-key'>): ReactNode {
+    const [replacing, setReplacing] = useState(false);
+    const [verified, setVerified] = useState(false);
+    const replace = replacing ? (
+        <Button label="Replace" destructive disabled={!verified} onPress={() => onAnswer({ values: [] })} />
+    ) : (
+        <Button label="Replace key…" destructive onPress={() => setReplacing(true)} />
+    );
+    return (
+        <Dialog
+            title="Host key has changed"
+            message={`The login to ${hostLabel(prompt.server)} was blocked before any secret was sent. Either the server was reinstalled, or someone is posing as it.`}
+            onClose={() => onAnswer(null)}
+            buttons={[<Button label="Cancel" variant="filled" onPress={() => onAnswer(null)} />, replace]}
+        >
+            <Fingerprints label="Pinned" keys={prompt.pinned} />
+            <Fingerprints label="Offered now" keys={[prompt.offered]} />
+            {replacing && (
+                <SwitchLine
+                    label="I have checked the new fingerprint another way"
+                    value={verified}
+                    onChange={setVerified}
+                />
+            )}
+        </Dialog>
+    );
+}

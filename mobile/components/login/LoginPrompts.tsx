@@ -1,0 +1,38 @@
+import type { LoginPrompt, PromptAnswer } from '@text-editor/core/ssh/loginService';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { attempt, showSheet } from '@/components/ui/overlays';
+import { useServers } from '@/hooks/useServers';
+import { useServices } from '@/hooks/useServices';
+import { ChangedKeyDialog } from './ChangedKeyDialog';
+import { QuestionsDialog } from './QuestionsDialog';
+import { TrustDialog } from './TrustDialog';
+
+function dialogFor(prompt: LoginPrompt, onAnswer: (answer: PromptAnswer | null) => void): ReactNode {
+    switch (prompt.kind) {
+        case 'trust':
+            return <TrustDialog prompt={prompt} onAnswer={onAnswer} />;
+        case 'changed-key':
+            return <ChangedKeyDialog prompt={prompt} onAnswer={onAnswer} />;
+        default:
+            return <QuestionsDialog prompt={prompt} onAnswer={onAnswer} />;
+    }
+}
+
+/** Shows the oldest waiting prompt over any screen, for as long as its login waits. Mount it once. */
+export function LoginPrompts(): null {
+    const { logins } = useServices();
+    const prompt = useServers(({ prompts }) => prompts[0]);
+    const promptId = prompt?.id;
+
+    const show = useEffectEvent(() => {
+        if (!prompt) return undefined;
+        let dismiss: (() => void) | undefined;
+        void showSheet((close) => {
+            dismiss = () => close(null);
+            return dialogFor(prompt, (answer) => void attempt(() => logins.answer(prompt.id, answer)));
+        });
+        return dismiss;
+    });
+    useEffect(() => show(), [promptId]);
+    return null;
+}

@@ -1,0 +1,99 @@
+import { addressLabel } from '@text-editor/core/connections/address';
+import { type ReactNode, useRef, useState } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
+import { useKeepsSecrets } from '@/components/connections/useKeepsSecrets';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { TextField } from '@/components/ui/TextField';
+import type { PromptProps } from './promptProps';
+import { SwitchLine } from './SwitchLine';
+
+type Props = PromptProps<'password' | 'passphrase' | 'questions'>;
+
+interface Field {
+    label: string;
+    secureTextEntry: boolean;
+    autoComplete?: TextInputProps['autoComplete'];
+    error?: string | null;
+}
+
+/** The protocol does not say what a question asks for, so its words have to. */
+function autofillFor(question: string): Field['autoComplete'] {
+    if (!/password/i.test(question) || /one.time|otp|code|token/i.test(question)) return 'one-time-code';
+    return /new/i.test(question) ? 'new-password' : 'current-password';
+}
+
+function wordsOf(prompt: Props['prompt']): { message?: string; fields: Field[] } {
+    switch (prompt.kind) {
+        case 'password': {
+            const error = prompt.refused ? 'The server refused that password.' : null;
+            return { fields: [{ label: 'Password', secureTextEntry: true, autoComplete: 'current-password', error }] };
+        }
+        case 'passphrase': {
+            const error = prompt.refused ? 'Wrong passphrase.' : null;
+            return {
+                message: `The key ${prompt.keyFile} is locked.`,
+                fields: [{ label: 'Passphrase', secureTextEntry: true, autoComplete: 'off', error }],
+            };
+        }
+        case 'questions':
+            return {
+                message: `The server asks:\n${prompt.instruction}`.trim(),
+                fields: prompt.questions.map(({ text, secret }) => ({
+                    label: text.trim() || 'Answer',
+                    secureTextEntry: secret,
+                    autoComplete: autofillFor(text),
+                })),
+            };
+    }
+}
+
+/** Asks for whatever must be typed to log in. */
+export function QuestionsDialog({ prompt, onAnswer }: Props): ReactNode {
+    const { message, fields } = wordsOf(prompt);
+    const [values, setValues] = useState(() => fields.map(() => ''));
+    const [remember, setRemember] = useState(false);
+    const inputs = useRef<(TextInput | null)[]>([]);
+    const keepsSecrets = useKeepsSecrets();
+    const submit = (): void => onAnswer({ values, remember });
+
+    return (
+        <Dialog
+            title={`Log in as ${addressLabel(prompt.server)}`}
+            message={message}
+            onClose={() => onAnswer(null)}
+            buttons={[
+                <Button label="Connect" variant="filled" onPress={submit} />,
+                <Button label="Cancel" onPress={() => onAnswer(null)} />,
+            ]}
+        >
+            {fields.map(({ error, ...field }, index) => {
+                const last = index === fields.length - 1;
+                return (
+                    <TextField
+                        key={index}
+                        {...field}
+                        ref={(input) => void (inputs.current[index] = input)}
+                        autoFocus={index === 0}
+                        value={values[index]}
+                        error={values[index] ? null : error}
+                        returnKeyType={last ? 'go' : 'next'}
+                        submitBehavior="submit"
+                        blurOnSubmit={false}
+                        onChangeText={(text) =>
+                            setValues((all) => all.map((value, at) => (at === index ? text : value)))
+                        }
+                        onSubmitEditing={last ? submit : () => inputs.current[index + 1]?.focus()}
+                    />
+                );
+            })}
+            {prompt.kind === 'password' && prompt.canRemember && (
+                <SwitchLine
+                    label={keepsSecrets ? 'Remember' : 'Remember until the app exits'}
+                    value={remember}
+                    onChange={setRemember}
+                />
+            )}
+        </Dialog>
+    );
+}

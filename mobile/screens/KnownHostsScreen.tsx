@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { hostLabel } from '@text-editor/core/connections/address';
+import { messageOf } from '@text-editor/core/failure';
+import type { PinnedHost } from '@text-editor/core/ssh/loginService';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FieldBlock } from '@/components/connections/FieldBlock';
+import { Fingerprints } from '@/components/login/Fingerprints';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Group } from '@/components/ui/Group';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { ask, attempt } from '@/components/ui/overlays';
+import { Page } from '@/components/ui/Page';
+import { Row } from '@/components/ui/Row';
+import { GUTTER } from '@/constants/theme';
+import { useServices } from '@/hooks/useServices';
+
+export function KnownHostsScreen(): ReactNode {
+    const navigation = useNavigation();
+    const { bottom } = useSafeAreaInsets();
+    const { logins } = useServices();
+    const [{ hosts, error }, setListing] = useState<{ hosts?: PinnedHost[]; error?: string }>({});
+
+    const load = useCallback(() => {
+        logins.pinnedHosts().then(
+            (pinned) => setListing({ hosts: pinned }),
+            (failure: unknown) => setListing({ error: messageOf(failure) }),
+        );
+    }, [logins]);
+    useEffect(load, [load]);
+
+    async function forget(pinned: PinnedHost): Promise<void> {
+        const confirmed = await ask({
+            title: `Forget ${hostLabel(pinned)}?`,
+            message: 'The next login will ask you to trust its key, and cannot warn you if that has changed.',
+            actions: ['Forget'],
+            destructive: 'Forget',
+        });
+        if (!confirmed) return;
+        await attempt(() => logins.forgetHost(pinned.host, pinned.port));
+        load();
+    }
+
+    return (
+        <Page grouped>
+            <Header
+                title="Known hosts"
+                leading={<IconButton icon="back" label="Back" onPress={() => navigation.goBack()} />}
+            />
+            <ScrollView contentContainerStyle={[styles.hosts, { paddingBottom: bottom + GUTTER }]}>
+                {error && (
+                    <EmptyState title="Could not read the host keys" message={error}>
+                        <Button label="Try again" onPress={load} />
+                    </EmptyState>
+                )}
+                {hosts?.length === 0 && (
+                    <EmptyState
+                        title="No known hosts"
+                        message="A server’s key is pinned here when you first trust it."
+                    />
+                )}
+                {hosts?.map((pinned) => (
+                    <Group key={hostLabel(pinned)}>
+                        <Row label={hostLabel(pinned)}>
+                            <Button
+                                label="Forget"
+                                aria-label={`Forget ${hostLabel(pinned)}`}
+                                variant="text"
+                                destructive
+                                onPress={() => void forget(pinned)}
+                            />
+                        </Row>
+                        <FieldBlock>
+                            <Fingerprints keys={pinned.keys} />
+                        </FieldBlock>
+                    </Group>
+                ))}
+            </ScrollView>
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({ hosts: { flexGrow: 1, gap: GUTTER, paddingHorizontal: GUTTER, paddingTop: 8 } });
