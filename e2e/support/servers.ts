@@ -14,7 +14,7 @@ export { canSwitchUsers, PROMPT } from '../../testing/servers';
 export { expect };
 
 /** Starts servers and relays that are stopped when the test ends. */
-class Servers {
+export class Servers {
     private readonly running: { stop(): Promise<void> }[] = [];
 
     openSsh(options?: OpenSshOptions) {
