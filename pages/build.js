@@ -39,7 +39,7 @@ async function bundle(entry) {
         write: false,
         minify: true,
         target: ['safari16.4', 'chrome105'],
-        loader: { '.woff2': 'dataurl', '.wasm': 'binary' },
+        loader: { '.woff2': 'dataurl', '.ttf': 'dataurl', '.wasm': 'binary' },
         plugins: [workerSource],
     });
     const output = (extension) => outputFiles.find((file) => file.path.endsWith(extension))?.text ?? '';

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { createTheme } from './theme';
+import { createTheme, TERMINAL_COLORS } from './theme';
 
 const channels = (hex) => hex.match(/\w\w/g).map((pair) => parseInt(pair, 16) / 255);
 
@@ -32,6 +32,13 @@ test('contrast is measured as WCAG does', () => {
     expect(contrast('#000000', '#FFFFFF')).toBeCloseTo(21);
     expect(contrast('#767676', '#FFFFFF')).toBeCloseTo(4.54);
     expect(contrast('#FFFFFF', '#FFFFFF', '#00000089')).toBeCloseTo(4.54);
+});
+
+test('the terminal’s text has a contrast of 4.5:1 in every colour but black', () => {
+    const inks = Object.keys(TERMINAL_COLORS).filter((role) => !/background$|^(black|cursorAccent|menu)$/i.test(role));
+    expect(tooFaint(TERMINAL_COLORS, inks, [['background']])).toEqual([]);
+    expect(tooFaint(TERMINAL_COLORS, ['selectionForeground'], [['selectionBackground']])).toEqual([]);
+    expect(tooFaint(TERMINAL_COLORS, ['foreground'], [['menu']])).toEqual([]);
 });
 
 describe.each([

@@ -1,4 +1,5 @@
 import type { CodeColors } from '@text-editor/pages/shared/appearance';
+import type { TerminalColors } from '@text-editor/pages/terminal/messages';
 
 export interface Palette {
     page: string;
@@ -133,6 +134,35 @@ export function createTheme(scheme: Scheme, system: string): Theme {
         code: { ...SYNTAX[scheme], background: page, text, divider, cursor: accent, invalid: danger },
     };
 }
+
+/** A terminal is black in every theme. The plain colours also serve as backgrounds, so they are no lighter than need be. */
+export const TERMINAL_COLORS: TerminalColors = {
+    background: '#000000',
+    foreground: '#E8E8ED',
+    cursor: NEUTRAL.dark.accent,
+    cursorAccent: '#000000',
+    selectionBackground: '#24507F',
+    selectionInactiveBackground: '#24507F',
+    selectionForeground: '#FFFFFF',
+    handle: '#6CB0FF',
+    menu: NEUTRAL.dark.control,
+    black: '#000000',
+    red: '#E5534B',
+    green: '#3FB559',
+    yellow: '#D2A528',
+    blue: '#3B78E0',
+    magenta: '#C063D6',
+    cyan: '#2BB3C0',
+    white: '#D4D4D9',
+    brightBlack: '#85858B',
+    brightRed: '#FF8A80',
+    brightGreen: '#7EE394',
+    brightYellow: '#F5D76E',
+    brightBlue: '#82B1FF',
+    brightMagenta: '#E3A1F5',
+    brightCyan: '#7FE3EE',
+    brightWhite: '#FFFFFF',
+};
 
 export const TOUCH_TARGET = 44;
 export const GUTTER = 16;

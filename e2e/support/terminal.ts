@@ -1,0 +1,45 @@
+import { expect } from '@playwright/test';
+import type { App } from './app';
+
+type Window = Pick<App, 'page'>;
+
+export const terminalFrame = ({ page }: Window) => page.frameLocator('iframe[title="Terminal"]');
+
+/** The field that takes the keyboard, in the terminal on show. */
+export const terminalInput = (app: Window) => terminalFrame(app).getByRole('textbox', { name: 'Terminal input' });
+
+export const terminalRows = (app: Window) => terminalFrame(app).locator('.shown .xterm-rows > div');
+
+/** Every row on show, without the spaces at its end. A long line takes several rows. */
+export async function screenRows(app: Window) {
+    return (await terminalRows(app).allTextContents()).map((row) => row.replaceAll('\u00a0', ' ').trimEnd());
+}
+
+export const screenText = async (app: Window) => (await screenRows(app)).join('\n').trimEnd();
+
+export async function expectScreen(app: Window, expected: string | RegExp) {
+    await expect.poll(() => screenText(app)).toMatch(expected);
+}
+
+/** Waits until the screen ends in a shell's prompt. */
+export const expectPrompt = (app: Window) => expectScreen(app, /[$#]$/);
+
+/** Types a line and Enter, and waits for the screen to show what is expected, if anything is. */
+export async function run(app: Window, command: string, expected?: string | RegExp) {
+    await terminalInput(app).focus();
+    await app.page.keyboard.type(`${command}\n`);
+    if (expected) await expectScreen(app, expected);
+}
+
+/** Where the middle of a text is drawn, in the last row that has it. The row must hold no wide characters before it. */
+export async function pointOf(app: Window, text: string) {
+    const rows = await screenRows(app);
+    const index = rows.findLastIndex((row) => row.includes(text));
+    const row = terminalRows(app).nth(index);
+    const box = (await row.boundingBox())!;
+    const cellWidth = await row.evaluate(({ firstChild }) => {
+        const span = firstChild as HTMLElement;
+        return span.getBoundingClientRect().width / span.textContent!.length;
+    });
+    return { x: box.x + (rows[index].indexOf(text) + text.length / 2) * cellWidth, y: box.y + box.height / 2 };
+}

@@ -1,0 +1,140 @@
+import type { TerminalSize } from '@text-editor/core/sources/remoteFs';
+import type { TerminalOutput, TerminalService } from '@text-editor/core/terminal/terminalService';
+import type { Modifiers } from '@text-editor/pages/terminal/keys';
+import type { FromTerminal, TapTarget, TerminalSetup, ToTerminal } from '@text-editor/pages/terminal/messages';
+import { PageQuestions } from '@/components/editor/pageQuestions';
+import type { PageHandle } from '@/components/page/pageViewProps';
+import type { useTerminalStatus } from '@/hooks/useTerminalStatus';
+import type { TerminalHandle } from './terminalHandle';
+
+/** What the page needs of the app around it. */
+export interface TerminalHost {
+    terminals: TerminalService;
+    status: Pick<typeof useTerminalStatus, 'getState' | 'setState'>;
+    packBytes(bytes: Uint8Array): Uint8Array | string;
+    storeFontSize(fontSize: number): Promise<void>;
+    copy(text: string): Promise<void>;
+    readClipboard(): Promise<string>;
+    confirmPaste(text: string): Promise<boolean>;
+    open(target: TapTarget, terminalId: string): Promise<void>;
+    onFailure(error: unknown): void;
+}
+
+/** The app's end of the terminal page. The page can start again at any time, and is then told everything anew. */
+export class TerminalBridge {
+    private page: PageHandle<ToTerminal> | null = null;
+    private ready = false;
+    private focusWanted = false;
+    private setup: TerminalSetup | null = null;
+    private lastSize: TerminalSize | null = null;
+    private readonly attached = new Set<string>();
+    private readonly questions = new PageQuestions();
+
+    readonly handle: TerminalHandle = {
+        press: (key) => this.post({ type: 'press', key }),
+        type: (text) => this.post({ type: 'type', text }),
+        setModifiers: (modifiers) => this.setModifiers(modifiers),
+        paste: (text) => this.paste(this.setup?.shownId, text),
+        history: async () => {
+            const text = await this.ask((question) => ({ type: 'history', question }));
+            return text ? text.split('\n') : [];
+        },
+        focus: () => {
+            this.focusWanted = !this.ready;
+            this.page?.focus();
+            this.post({ type: 'focus' });
+        },
+        blur: () => {
+            this.focusWanted = false;
+            this.post({ type: 'blur' });
+        },
+    };
+
+    constructor(private readonly host: TerminalHost) {}
+
+    connect(page: PageHandle<ToTerminal> | null): void {
+        this.page = page;
+        if (page) return;
+        this.questions.abandon();
+        this.host.status.setState({ focused: false });
+    }
+
+    setUp(setup: TerminalSetup): void {
+        this.setup = setup;
+        this.post({ type: 'setup', setup, lastSize: this.lastSize });
+    }
+
+    output({ id, bytes, replay }: TerminalOutput): void {
+        if (this.attached.has(id)) this.post({ type: 'output', id, bytes: this.host.packBytes(bytes), replay });
+    }
+
+    receive(message: Exclude<FromTerminal, { type: 'switchToEditor' }>): void {
+        this.act(message).catch(this.host.onFailure);
+    }
+
+    private async act(message: Exclude<FromTerminal, { type: 'switchToEditor' }>): Promise<unknown> {
+        const { host } = this;
+        switch (message.type) {
+            case 'ready':
+                return this.start();
+            case 'attach':
+            case 'resize':
+                this.attached.add(message.id);
+                this.lastSize = message.size;
+                return host.terminals[message.type](message.id, message.size);
+            case 'input': {
+                const { id, data, binary } = message;
+                return host.terminals.send(id, binary ? Uint8Array.from(data, (byte) => byte.charCodeAt(0)) : data);
+            }
+            case 'parsed':
+                return host.terminals.acknowledge(message.id, message.byteCount);
+            case 'answer':
+                return this.questions.answer(message.question, message.answer);
+            case 'status':
+                return host.status.setState(message.status);
+            case 'zoomed':
+                return host.storeFontSize(message.fontSize);
+            case 'copy':
+                return host.copy(message.text);
+            case 'pasteClipboard':
+                return this.paste(this.setup?.shownId, await host.readClipboard());
+            case 'confirmPaste':
+                return this.paste(message.id, message.text);
+            case 'open':
+                return host.open(message.target, message.id);
+        }
+    }
+
+    private start(): void {
+        const { focused, modifiers } = this.host.status.getState();
+        this.ready = true;
+        this.attached.clear();
+        this.questions.abandon();
+        this.host.status.setState({ focused: false });
+        if (this.setup) this.setUp(this.setup);
+        this.setModifiers(modifiers);
+        if (focused || this.focusWanted) this.handle.focus();
+    }
+
+    private setModifiers(modifiers: Modifiers): void {
+        this.host.status.setState({ modifiers });
+        this.post({ type: 'modifiers', modifiers });
+    }
+
+    /** Goes to the terminal that it was meant for, whichever is on show once the user has answered. */
+    private async paste(id: string | null | undefined, text: string, confirmed = false): Promise<boolean> {
+        const live = this.setup?.terminals.some((terminal) => terminal.id === id && terminal.live);
+        if (!id || !live || !text) return false;
+        const answer = await this.ask((question) => ({ type: 'paste', question, id, text, confirmed }));
+        if (answer !== 'ask') return answer === 'pasted';
+        return (await this.host.confirmPaste(text)) && this.paste(id, text, true);
+    }
+
+    private async ask(message: (question: number) => ToTerminal): Promise<string> {
+        return this.ready ? this.questions.ask((question) => this.post(message(question))) : '';
+    }
+
+    private post(message: ToTerminal): void {
+        if (this.ready) this.page?.post(message);
+    }
+}

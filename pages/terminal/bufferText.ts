@@ -1,0 +1,68 @@
+import type { IBuffer } from '@xterm/xterm';
+
+/** Counted from 0, and from the top of the scrollback. */
+export interface Cell {
+    x: number;
+    y: number;
+}
+
+/** Both ends are included. */
+export interface CellRange {
+    start: Cell;
+    end: Cell;
+}
+
+/** Bounds the work of a tap or a hover on a line of megabytes. */
+const MAX_ROWS_AROUND = 50;
+
+/** The scrollback, and the screen of a full-screen program after it, with wrapped lines joined. */
+export function historyOf({ normal, active }: Record<'normal' | 'active', IBuffer>): string[] {
+    return active.type === 'normal' ? linesOf(normal) : [...linesOf(normal), ...linesOf(active)];
+}
+
+function linesOf(buffer: IBuffer): string[] {
+    const lines: string[] = [];
+    for (let y = 0; y < buffer.length; y++) {
+        const row = buffer.getLine(y)!;
+        lines.push((row.isWrapped ? (lines.pop() ?? '') : '') + row.translateToString(true));
+    }
+    const trimmed = lines.map((line) => line.trimEnd());
+    return trimmed.slice(0, trimmed.findLastIndex(Boolean) + 1);
+}
+
+/** Finds a global pattern in the line that a row is part of, across its wraps. */
+export function matchesAround(buffer: IBuffer, y: number, pattern: RegExp): (CellRange & { text: string })[] {
+    let [first, last] = [y, y];
+    while (first > Math.max(0, y - MAX_ROWS_AROUND) && buffer.getLine(first)?.isWrapped) first--;
+    while (last < y + MAX_ROWS_AROUND && buffer.getLine(last + 1)?.isWrapped) last++;
+
+    let text = '';
+    const places: CellRange[] = [];
+    for (let y = first; y <= last; y++) {
+        const row = buffer.getLine(y);
+        for (let x = 0; row && x < row.length; x++) {
+            const cell = row.getCell(x)!;
+            // A wide character leaves an empty cell after it, or before it when it has to wrap.
+            if (!cell.getChars() && (cell.getWidth() === 0 || (y < last && x === row.length - 1))) continue;
+            text += (!cell.isInvisible() && cell.getChars()) || ' ';
+            while (places.length < text.length)
+                places.push({ start: { x, y }, end: { x: x + cell.getWidth() - 1, y } });
+        }
+    }
+    return [...text.matchAll(pattern)].map(({ 0: text, index }) => ({
+        text,
+        start: places[index]!.start,
+        end: places[index + text.length - 1]!.end,
+    }));
+}
+
+export function compareCells(a: Cell, b: Cell): number {
+    return a.y - b.y || a.x - b.x;
+}
+
+/** A path, an address or an option counts as one word. */
+export function wordAt(buffer: IBuffer, cell: Cell): CellRange | undefined {
+    return matchesAround(buffer, cell.y, /[^\s()[\]{}<>'"`,;|│]+|\S/gu).find(
+        ({ start, end }) => compareCells(start, cell) <= 0 && compareCells(cell, end) <= 0,
+    );
+}

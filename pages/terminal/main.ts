@@ -1,0 +1,59 @@
+import './terminal.css';
+import { connectToApp } from '../shared/appChannel';
+import { historyOf } from './bufferText';
+import type { FromTerminal, ToTerminal } from './messages';
+import { TerminalStack } from './terminalStack';
+
+const send = connectToApp<ToTerminal, FromTerminal>(receive);
+const stack = new TerminalStack(send);
+
+function receive(message: ToTerminal): void {
+    const { shown, views } = stack;
+    switch (message.type) {
+        case 'setup':
+            return stack.arrange(message.setup, message.lastSize);
+        case 'output':
+            return views.get(message.id)?.output.write(bytesOf(message.bytes), message.replay);
+        case 'press':
+            return shown?.keyboard.press({ name: message.key });
+        case 'type':
+            return shown?.keyboard.type(message.text);
+        case 'modifiers':
+            // A word under way was typed without them.
+            shown?.keyboard.finishWord();
+            stack.modifiers.state = message.modifiers;
+            return;
+        case 'paste': {
+            const keyboard = views.get(message.id)?.keyboard;
+            const answer = !keyboard ? '' : keyboard.paste(message.text, message.confirmed) ? 'pasted' : 'ask';
+            return send({ type: 'answer', question: message.question, answer });
+        }
+        case 'history': {
+            const answer = shown ? historyOf(shown.terminal.buffer).join('\n') : '';
+            return send({ type: 'answer', question: message.question, answer });
+        }
+        case 'focus':
+            return stack.focus();
+        case 'blur':
+            return stack.blur();
+    }
+}
+
+function bytesOf(sent: Uint8Array | string): Uint8Array {
+    if (typeof sent !== 'string') return sent;
+    const binary = atob(sent);
+    const bytes = new Uint8Array(binary.length);
+    // Many times quicker than `Uint8Array.from`.
+    for (let index = 0; index < binary.length; index++) bytes[index] = binary.charCodeAt(index);
+    return bytes;
+}
+
+for (const type of ['focusin', 'focusout']) {
+    document.addEventListener(type, () => send({ type: 'status', status: { focused: type === 'focusin' } }));
+}
+
+// A dialog gives the focus back to the frame as a whole. A WebView gets it from any touch, which must raise no keyboard.
+if (!window.ReactNativeWebView) window.addEventListener('focus', () => stack.focus());
+
+// xterm.js measures its cells once, so the font must be there first.
+void document.fonts.load('1em "JetBrains Mono"').finally(() => send({ type: 'ready' }));

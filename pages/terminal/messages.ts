@@ -1,0 +1,55 @@
+import type { TerminalSize } from '@text-editor/core/sources/remoteFs';
+import type { ITheme } from '@xterm/xterm';
+import type { Modifiers, NamedKey } from './keys';
+
+export type TerminalColors = ITheme & Record<'background' | 'foreground' | 'handle' | 'menu', string>;
+
+export interface TerminalSetup {
+    /** `live` while the link is up. */
+    terminals: { id: string; live: boolean }[];
+    shownId: string | null;
+    colors: TerminalColors;
+    fontSize: number;
+    /** How far a pinch may go. */
+    fontSizes: { min: number; max: number };
+    localEcho: boolean;
+}
+
+/** Something in the output that a tap can open. */
+export interface TapTarget {
+    /** A `labelledLink` hides its address behind other text. */
+    kind: 'link' | 'labelledLink';
+    address: string;
+}
+
+export type ToTerminal =
+    /** `lastSize` serves a page that starts out of sight, where it cannot measure itself. */
+    | { type: 'setup'; setup: TerminalSetup; lastSize: TerminalSize | null }
+    /** Bytes come as base64 where the bridge carries only text. */
+    | { type: 'output'; id: string; bytes: Uint8Array | string; replay: boolean }
+    | { type: 'press'; key: NamedKey }
+    | { type: 'type'; text: string }
+    | { type: 'modifiers'; modifiers: Modifiers }
+    /** Answered with `pasted`, or with `ask` if the user must agree first. */
+    | { type: 'paste'; question: number; id: string; text: string; confirmed: boolean }
+    /** Answered with the text. */
+    | { type: 'history'; question: number }
+    | { type: 'focus' }
+    | { type: 'blur' };
+
+export type FromTerminal =
+    | { type: 'ready' }
+    | { type: 'attach' | 'resize'; id: string; size: TerminalSize }
+    /** Each character of `binary` data stands for one byte. */
+    | { type: 'input'; id: string; data: string; binary?: boolean }
+    | { type: 'parsed'; id: string; byteCount: number }
+    | { type: 'answer'; question: number; answer: string }
+    | { type: 'status'; status: { focused: boolean } | { modifiers: Modifiers } }
+    | { type: 'zoomed'; fontSize: number }
+    | { type: 'copy'; text: string }
+    | { type: 'pasteClipboard' }
+    | { type: 'confirmPaste'; id: string; text: string }
+    | { type: 'open'; id: string; target: TapTarget }
+    | { type: 'switchToEditor' };
+
+export type Send = (message: FromTerminal) => void;

@@ -1,0 +1,96 @@
+import type { TerminalSize } from '@text-editor/core/sources/remoteFs';
+import { clamp } from './grid';
+import { StickyModifiers } from './input/keyboard';
+import type { Send, TerminalSetup } from './messages';
+import { type Surroundings, TerminalView } from './terminalView';
+
+/** The keyboard and a pinch pass through many sizes, and a program redraws for each one that it is told. */
+const SETTLE_MS = 60;
+
+/** Every terminal, all of one size, with one of them on show. */
+export class TerminalStack implements Surroundings {
+    readonly views = new Map<string, TerminalView>();
+    readonly modifiers: StickyModifiers;
+    private setup?: TerminalSetup;
+    private fontSize = 0;
+    private pinchedFrom: number | null = null;
+    private lastSize: TerminalSize | null = null;
+    private settling: number | null = null;
+    private focusWanted = false;
+
+    readonly zoom = {
+        pinch: (scale: number): void => {
+            this.pinchedFrom ??= this.fontSize;
+            const { min, max } = this.setup!.fontSizes;
+            this.setFontSize(clamp(Math.round(this.pinchedFrom * scale), min, max));
+        },
+        endPinch: (): void => {
+            this.pinchedFrom = null;
+            this.send({ type: 'zoomed', fontSize: this.fontSize });
+        },
+    };
+
+    constructor(readonly send: Send) {
+        this.modifiers = new StickyModifiers(send);
+        new ResizeObserver(() => this.fitSoon()).observe(document.body);
+    }
+
+    get shown(): TerminalView | undefined {
+        return this.views.get(this.setup?.shownId ?? '');
+    }
+
+    arrange(setup: TerminalSetup, lastSize: TerminalSize | null): void {
+        this.focusWanted ||= document.hasFocus() && !!this.shown?.hasFocus;
+        if (setup.fontSize !== this.setup?.fontSize) this.setFontSize(setup.fontSize);
+        this.setup = setup;
+        this.lastSize = lastSize;
+        for (const role of ['background', 'foreground', 'handle', 'menu'] as const) {
+            document.documentElement.style.setProperty(`--${role}`, setup.colors[role]);
+        }
+        for (const [id, view] of this.views) {
+            if (setup.terminals.some((terminal) => terminal.id === id)) continue;
+            view.dispose();
+            this.views.delete(id);
+        }
+        for (const { id } of setup.terminals) {
+            const view = this.views.get(id) ?? new TerminalView(id, { ...setup, fontSize: this.fontSize }, this);
+            this.views.set(id, view);
+            view.update(setup);
+        }
+        this.fit();
+        if (this.focusWanted) this.focus();
+    }
+
+    /** With no terminal on show, the next one gets the focus. */
+    focus(): void {
+        this.focusWanted = !this.shown;
+        if (!this.shown?.hasFocus || !document.hasFocus()) this.shown?.terminal.focus();
+    }
+
+    blur(): void {
+        this.focusWanted = false;
+        this.shown?.terminal.blur();
+    }
+
+    settleSize(): void {
+        if (this.settling !== null) this.fit();
+    }
+
+    private setFontSize(fontSize: number): void {
+        if (fontSize === this.fontSize) return;
+        this.fontSize = fontSize;
+        for (const { terminal } of this.views.values()) terminal.options.fontSize = fontSize;
+        this.fitSoon();
+    }
+
+    private fitSoon(): void {
+        clearTimeout(this.settling ?? undefined);
+        this.settling = window.setTimeout(() => this.fit(), SETTLE_MS);
+    }
+
+    private fit(): void {
+        clearTimeout(this.settling ?? undefined);
+        this.settling = null;
+        for (const view of this.views.values()) view.fit(this.lastSize);
+    }
+}
