@@ -1,0 +1,108 @@
+import type { KeyInfo } from '@text-editor/core/keys/keyService';
+import { checkKeySize, keyText } from '@text-editor/core/keys/keyText';
+import { type ReactNode, useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ask, toast } from '@/components/ui/overlays';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { useServers } from '@/hooks/useServers';
+import { useServices } from '@/hooks/useServices';
+import { pickDocuments } from '@/platform/pickDocuments';
+import { type Problem, useSubmit } from './useSubmit';
+
+type Field = 'key' | 'passphrase';
+
+async function pickKeyFile(): Promise<string | null> {
+    const picked = await pickDocuments();
+    try {
+        // People often select a key together with its public half.
+        const file = picked.find(({ name }) => !name.endsWith('.pub')) ?? picked[0];
+        if (!file) return null;
+        checkKeySize(file.size);
+        return keyText(await file.read());
+    } finally {
+        for (const file of picked) file.release();
+    }
+}
+
+export function ImportSheet({ onClose }: { onClose: (key: KeyInfo | null) => void }): ReactNode {
+    const { keys } = useServices();
+    const [text, setText] = useState('');
+    /** A chosen file that waits for its passphrase. It is never put on show. */
+    const [fileText, setFileText] = useState<string | null>(null);
+    /** Null until the key proves to need one. */
+    const [passphrase, setPassphrase] = useState<string | null>(null);
+    const { busy, errorAt, clear, run } = useSubmit<Field>();
+
+    async function open(key: string, phrase: string | null): Promise<Problem<Field> | void> {
+        const before = useServers.getState().keys;
+        const result = await keys.import(key, { passphrase: phrase ?? '' });
+        if (result === 'wrong-passphrase') return { field: 'passphrase', message: 'Wrong passphrase. Try again.' };
+        if (result === 'needs-passphrase') {
+            return phrase === null ? setPassphrase('') : { field: 'passphrase', message: 'Enter the passphrase.' };
+        }
+        toast(`${before.some(({ id }) => id === result.id) ? 'Already here as' : 'Imported'} “${result.name}”`);
+        onClose(result);
+    }
+
+    const submit = (): void => run(fileText === null ? 'key' : 'passphrase', () => open(fileText ?? text, passphrase));
+
+    const chooseFile = (): void =>
+        run('key', async () => {
+            const picked = await pickKeyFile();
+            if (picked === null) return;
+            setPassphrase(null);
+            setFileText(null);
+            await open(picked, null);
+            setFileText(picked);
+        });
+
+    async function close(): Promise<void> {
+        const discard = { title: 'Discard the pasted key?', actions: ['Discard'], destructive: 'Discard' };
+        if (text === '' || (await ask(discard))) onClose(null);
+    }
+
+    return (
+        <Sheet
+            title="Import key"
+            guarded
+            onClose={() => void close()}
+            footer={<Button label={busy ? 'Opening…' : 'Import'} variant="filled" disabled={busy} onPress={submit} />}
+        >
+            <Button label={fileText ? 'Choose another file' : 'Choose file'} icon="import" onPress={chooseFile} />
+            {fileText === null && (
+                <TextField
+                    label="Private key"
+                    placeholder="Or paste it here"
+                    code
+                    multiline
+                    numberOfLines={4}
+                    importantForAutofill="no"
+                    value={text}
+                    error={errorAt('key')}
+                    onChangeText={(typed) => {
+                        setText(typed);
+                        clear();
+                    }}
+                />
+            )}
+            {passphrase !== null && (
+                <TextField
+                    label="Passphrase"
+                    secureTextEntry
+                    autoFocus
+                    returnKeyType="done"
+                    submitBehavior="submit"
+                    blurOnSubmit={false}
+                    value={passphrase}
+                    error={errorAt('passphrase')}
+                    onChangeText={(typed) => {
+                        setPassphrase(typed);
+                        clear();
+                    }}
+                    onSubmitEditing={submit}
+                />
+            )}
+        </Sheet>
+    );
+}

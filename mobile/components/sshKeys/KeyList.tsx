@@ -1,0 +1,18 @@
+import type { KeyInfo } from '@text-editor/core/keys/keyService';
+import type { ReactNode } from 'react';
+import { Group } from '@/components/ui/Group';
+import { Row } from '@/components/ui/Row';
+import { useServers } from '@/hooks/useServers';
+import { keySummary } from './keyWords';
+
+export function KeyList({ onPress }: { onPress: (key: KeyInfo) => void }): ReactNode {
+    const keys = useServers((servers) => servers.keys);
+    if (keys.length === 0) return null;
+    return (
+        <Group>
+            {keys.map((key) => (
+                <Row key={key.id} label={key.name} detail={keySummary(key)} onPress={() => onPress(key)} />
+            ))}
+        </Group>
+    );
+}
