@@ -5,6 +5,7 @@ import { LoginPrompts } from '@/components/login/LoginPrompts';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useTheme } from '@/hooks/useTheme';
 import { CompareScreen } from '@/screens/CompareScreen';
+import { ConnectionScreen } from '@/screens/ConnectionScreen';
 import { KnownHostsScreen } from '@/screens/KnownHostsScreen';
 import { ShortcutsScreen } from '@/screens/ShortcutsScreen';
 import type { RootRoutes } from './routes';
@@ -32,6 +33,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Navigator screenOptions={{ headerShown: false }}>
                 <Stack.Screen name="Tabs" component={TabNavigator} />
                 <Stack.Screen name="Compare" component={CompareScreen} />
+                <Stack.Screen name="Connection" component={ConnectionScreen} />
                 <Stack.Screen name="KnownHosts" component={KnownHostsScreen} />
                 <Stack.Screen name="Shortcuts" component={ShortcutsScreen} />
             </Stack.Navigator>

@@ -1,0 +1,98 @@
+import { hostLabel } from '@text-editor/core/connections/address';
+import { addressSchema } from '@text-editor/core/connections/connection';
+import type { ImportChoices } from '@text-editor/core/connections/importedForm';
+import { type ConfigHost, type SshConfig, withJumps } from '@text-editor/core/connections/sshConfig';
+import { type ReactNode, useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Group } from '@/components/ui/Group';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { Switch } from '@/components/ui/Switch';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { HAS_KEY_FILES } from './formValues';
+import { KeyRow } from './KeyRow';
+
+export interface ImportRequest {
+    hosts: ConfigHost[];
+    choices: ImportChoices;
+}
+
+interface Props {
+    config: SshConfig;
+    onClose: (request: ImportRequest | null) => void;
+}
+
+function describe(host: ConfigHost): string {
+    return (host.username ? `${host.username}@` : '') + hostLabel(host) + (host.jump ? ` via ${host.jump.name}` : '');
+}
+
+export function ImportSheet({ config: { hosts, skipped }, onClose }: Props): ReactNode {
+    const [chosen, setChosen] = useState(hosts);
+    const [username, setUsername] = useState('');
+    const [error, setError] = useState<string>();
+    const [keyId, setKeyId] = useState<string | null>(null);
+    const needed = chosen.flatMap(withJumps);
+    const needsUser = needed.some((host) => !host.username);
+    const all = chosen.length === hosts.length;
+
+    function submit(): void {
+        const problem = needsUser && addressSchema.shape.username.safeParse(username).error?.issues[0]?.message;
+        if (problem) setError(problem);
+        else onClose({ hosts: chosen, choices: HAS_KEY_FILES ? { username } : { username, keyId } });
+    }
+
+    const footer = (
+        <>
+            {needsUser && (
+                <TextField
+                    label="Username for hosts that name none"
+                    value={username}
+                    error={error}
+                    onChangeText={(text) => {
+                        setUsername(text);
+                        setError(undefined);
+                    }}
+                    onSubmitEditing={submit}
+                />
+            )}
+            <Button label="Import" variant="filled" disabled={chosen.length === 0} onPress={submit} />
+        </>
+    );
+
+    return (
+        <Sheet title="Import hosts" guarded footer={footer} onClose={() => onClose(null)}>
+            {hosts.length > 0 && (
+                <Group note={needed.length > chosen.length ? 'A host brings its jump hosts with it.' : undefined}>
+                    <Row label="All hosts">
+                        <Switch label="All hosts" value={all} onChange={(on) => setChosen(on ? hosts : [])} />
+                    </Row>
+                    {hosts.map((host) => (
+                        <Row key={host.name} label={host.name} detail={describe(host)}>
+                            <Switch
+                                label={host.name}
+                                value={chosen.includes(host)}
+                                onChange={(on) =>
+                                    setChosen(on ? [...chosen, host] : chosen.filter((each) => each !== host))
+                                }
+                            />
+                        </Row>
+                    ))}
+                </Group>
+            )}
+            {!HAS_KEY_FILES && needed.some(({ keyFile }) => keyFile) && (
+                <Group note="Takes the place of the key files that the config names. Without one, those hosts ask for a password.">
+                    <KeyRow keyId={keyId} onChange={setKeyId} />
+                </Group>
+            )}
+            {skipped.length > 0 && (
+                <>
+                    <Text role="heading" variant="label" tone="supporting">
+                        Skipped
+                    </Text>
+                    <Text variant="small">{skipped.join('\n')}</Text>
+                </>
+            )}
+        </Sheet>
+    );
+}

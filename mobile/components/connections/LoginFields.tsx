@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Group } from '@/components/ui/Group';
+import { Row } from '@/components/ui/Row';
+import { Segmented } from '@/components/ui/Segmented';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { FieldBlock } from './FieldBlock';
+import { HAS_KEY_FILES, type LoginWay } from './formValues';
+import { KeyRow } from './KeyRow';
+import type { FormState } from './useConnectionForm';
+import { useKeepsSecrets } from './useKeepsSecrets';
+
+const WAY_LABELS: Record<LoginWay, string> = { password: 'Password', key: 'Key', keyFile: 'Key file' };
+const WAYS: LoginWay[] = HAS_KEY_FILES ? ['password', 'key', 'keyFile'] : ['password', 'key'];
+const NO_KEYCHAIN = 'This computer has no keychain, so passwords and keys are kept only until the app exits.';
+
+export function LoginFields({ form: { values, errors, passwordSaved, change } }: { form: FormState }): ReactNode {
+    const keepsSecrets = useKeepsSecrets();
+    const { way } = values;
+    return (
+        <Group note={keepsSecrets || way === 'keyFile' ? undefined : NO_KEYCHAIN}>
+            <Row label="Log in with">
+                <Segmented
+                    label="Log in with"
+                    options={WAYS}
+                    labelOf={(option) => WAY_LABELS[option]}
+                    value={way}
+                    onChange={(option) => change({ way: option })}
+                />
+            </Row>
+            {way === 'password' && (
+                <FieldBlock>
+                    <TextField
+                        label="Password"
+                        secureTextEntry
+                        autoComplete="current-password"
+                        placeholder={passwordSaved ? 'Saved' : 'Ask at each login'}
+                        value={values.password ?? ''}
+                        trailing={
+                            passwordSaved && (
+                                <Button label="Forget" variant="text" onPress={() => change({ password: '' })} />
+                            )
+                        }
+                        onChangeText={(password) => change({ password })}
+                    />
+                </FieldBlock>
+            )}
+            {way === 'key' && <KeyRow keyId={values.keyId} onChange={(keyId) => change({ keyId })} />}
+            {way === 'key' && errors.keyId && (
+                <FieldBlock>
+                    <Text variant="small" tone="danger" role="alert">
+                        {errors.keyId}
+                    </Text>
+                </FieldBlock>
+            )}
+            {way === 'keyFile' && (
+                <FieldBlock>
+                    <TextField
+                        label="Key file"
+                        placeholder="~/.ssh/id_ed25519"
+                        value={values.keyFile}
+                        error={errors.keyId}
+                        onChangeText={(keyFile) => change({ keyFile })}
+                    />
+                </FieldBlock>
+            )}
+        </Group>
+    );
+}

@@ -1,0 +1,59 @@
+import { addressLabel } from '@text-editor/core/connections/address';
+import { connectionName, passesThrough } from '@text-editor/core/connections/connection';
+import { encodingLabel, ENCODINGS } from '@text-editor/core/text/encodings';
+import type { ReactNode } from 'react';
+import { Group } from '@/components/ui/Group';
+import { choose } from '@/components/ui/overlays';
+import { Row } from '@/components/ui/Row';
+import { Switch } from '@/components/ui/Switch';
+import { TextField } from '@/components/ui/TextField';
+import { useServers } from '@/hooks/useServers';
+import { FieldBlock } from './FieldBlock';
+import type { FormState } from './useConnectionForm';
+
+interface Props {
+    id: string | undefined;
+    form: FormState;
+}
+
+const NO_JUMP = { id: '', label: 'None' };
+
+export function OptionFields({ id, form: { values, change } }: Props): ReactNode {
+    const connections = useServers((state) => state.connections);
+    const jumps = connections
+        .filter((each) => id === undefined || !passesThrough(connections, each.id, id))
+        .map((each) => ({ id: each.id, label: connectionName(each), detail: addressLabel(each) }));
+    const jump = jumps.find((each) => each.id === values.jumpId) ?? NO_JUMP;
+
+    async function chooseJump(): Promise<void> {
+        const jumpId = await choose({ title: 'Jump host', options: [NO_JUMP, ...jumps], selected: jump.id });
+        if (jumpId !== null) change({ jumpId: jumpId || null });
+    }
+
+    async function chooseEncoding(): Promise<void> {
+        const encoding = await choose({ title: 'Encoding', options: ENCODINGS, selected: values.encoding });
+        if (encoding) change({ encoding });
+    }
+
+    return (
+        <Group note="Where the server has tmux, a kept shell and its program outlast a dropped link.">
+            <FieldBlock>
+                <TextField
+                    label="Start path"
+                    placeholder="Home folder"
+                    value={values.startPath}
+                    onChangeText={(startPath) => change({ startPath })}
+                />
+            </FieldBlock>
+            <Row label="Jump host" value={jump.label} onPress={() => void chooseJump()} />
+            <Row label="Encoding" value={encodingLabel(values.encoding)} onPress={() => void chooseEncoding()} />
+            <Row label="Keep my shell running">
+                <Switch
+                    label="Keep my shell running"
+                    value={values.keepShell}
+                    onChange={(keepShell) => change({ keepShell })}
+                />
+            </Row>
+        </Group>
+    );
+}

@@ -1,0 +1,78 @@
+import { readPastedAddress } from '@text-editor/core/connections/pastedAddress';
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
+import { Group } from '@/components/ui/Group';
+import { toast } from '@/components/ui/overlays';
+import { TextField } from '@/components/ui/TextField';
+import { FieldBlock } from './FieldBlock';
+import { fromPasted } from './formValues';
+import type { FormState } from './useConnectionForm';
+
+/** React Native has no paste event, but a key puts in one character at a time. */
+function cameAtOnce(before: string, after: string): boolean {
+    let same = 0;
+    while (same < after.length && before[same] === after[same]) same++;
+    return !before.slice(same).endsWith(after.slice(same + 1));
+}
+
+export function ServerFields({ form: { values, errors, change } }: { form: FormState }): ReactNode {
+    const username = useRef<TextInput>(null);
+
+    function spread(text: string): void {
+        const address = readPastedAddress(text);
+        change(address ? fromPasted(address) : { host: text });
+        if (address?.indirect)
+            toast('That command goes through another host. Choose it under Jump host.', { failed: true });
+    }
+
+    return (
+        <Group>
+            <FieldBlock>
+                <TextField
+                    label="Host"
+                    placeholder="Name, address or ssh command"
+                    inputMode="url"
+                    autoFocus={values.host === ''}
+                    value={values.host}
+                    error={errors.host}
+                    returnKeyType="next"
+                    submitBehavior="submit"
+                    onChangeText={(host) => (cameAtOnce(values.host, host) ? spread(host) : change({ host }))}
+                    onBlur={() => spread(values.host)}
+                    onSubmitEditing={() => username.current?.focus()}
+                />
+                <View style={styles.line}>
+                    <TextField
+                        ref={username}
+                        label="Username"
+                        value={values.username}
+                        error={errors.username}
+                        onChangeText={(text) => change({ username: text })}
+                        style={styles.wide}
+                    />
+                    <TextField
+                        label="Port"
+                        inputMode="numeric"
+                        value={values.port}
+                        error={errors.port}
+                        onChangeText={(port) => change({ port })}
+                        style={styles.narrow}
+                    />
+                </View>
+                <TextField
+                    label="Name"
+                    placeholder="Optional"
+                    autoCapitalize="sentences"
+                    value={values.name}
+                    onChangeText={(name) => change({ name })}
+                />
+            </FieldBlock>
+        </Group>
+    );
+}
+
+const styles = StyleSheet.create({
+    line: { flexDirection: 'row', gap: 12 },
+    wide: { flex: 2 },
+    narrow: { flex: 1 },
+});

@@ -1,0 +1,52 @@
+import { parsePort } from '@text-editor/core/connections/address';
+import { type ConnectionForm, connectionFormSchema } from '@text-editor/core/connections/connection';
+import type { PastedAddress } from '@text-editor/core/connections/pastedAddress';
+import { Platform } from 'react-native';
+
+export const HAS_KEY_FILES = Platform.OS === 'web';
+
+export type LoginWay = 'password' | 'key' | 'keyFile';
+
+/** The form as it is typed. What was entered for another way to log in is kept until it is saved. */
+export interface FormValues extends Omit<ConnectionForm, 'port' | 'authMethod' | 'keyFile'> {
+    port: string;
+    way: LoginWay;
+    keyFile: string;
+    /** Absent while the saved one is left alone. */
+    password?: string;
+}
+
+export type FormErrors = Partial<Record<keyof ConnectionForm, string>>;
+
+export function toValues({ authMethod, port, keyFile, ...rest }: ConnectionForm): FormValues {
+    const way = authMethod === 'key' && keyFile ? 'keyFile' : authMethod;
+    return { ...rest, way, port: `${port}`, keyFile: keyFile ?? '' };
+}
+
+export function toForm(values: FormValues): ConnectionForm {
+    const { name, type, host, username, jumpId, startPath, encoding, keepShell, way } = values;
+    return {
+        ...{ name, type, jumpId, startPath, encoding, keepShell },
+        host: host.trim(),
+        port: parsePort(values.port),
+        username: username.trim(),
+        authMethod: way === 'password' ? way : 'key',
+        keyId: way === 'key' ? values.keyId : null,
+        keyFile: (way === 'keyFile' && values.keyFile.trim()) || null,
+    };
+}
+
+export function errorsOf(form: ConnectionForm): FormErrors {
+    const issues = connectionFormSchema.safeParse(form).error?.issues ?? [];
+    // Reversed, so that a field's first error wins.
+    return Object.fromEntries(issues.reverse().map(({ path, message }) => [String(path[0]), message]));
+}
+
+export function fromPasted({ host, port, username, keyFile }: PastedAddress): Partial<FormValues> {
+    return {
+        host,
+        ...(port && { port: `${port}` }),
+        ...(username && { username }),
+        ...(keyFile && (HAS_KEY_FILES ? { way: 'keyFile', keyFile } : { way: 'key' })),
+    };
+}

@@ -1,0 +1,36 @@
+import type { ConnectionService } from '@text-editor/core/connections/connectionService';
+import { readSshConfig } from '@text-editor/core/connections/sshConfig';
+import { Failure } from '@text-editor/core/failure';
+import { decodeFile } from '@text-editor/core/text/decodeFile';
+import { showSheet, toast } from '@/components/ui/overlays';
+import { type PickedDocument, pickDocuments } from '@/platform/pickDocuments';
+import { ImportSheet, type ImportRequest } from './ImportSheet';
+
+const LARGEST_CONFIG = 1024 * 1024;
+
+async function readText(document: PickedDocument): Promise<string> {
+    if (document.size > LARGEST_CONFIG) throw new Failure('too-large', `${document.name} is over 1 MB.`);
+    return decodeFile(await document.read(), { defaultEncoding: 'utf-8', defaultLineEnding: 'LF' }).text.toString();
+}
+
+/** Asks for config files, and then which of their hosts to add. */
+export async function importConfig(connections: ConnectionService): Promise<void> {
+    const documents = await pickDocuments();
+    if (documents.length === 0) return;
+    const texts = await Promise.all(documents.map(readText)).finally(() => documents.forEach((each) => each.release()));
+    // Files picked together are read as one, as if included, so that a host in one can jump through a host in another.
+    const config = readSshConfig(texts.join('\nHost *\n'));
+    if (config.hosts.length === 0 && config.skipped.length === 0) {
+        throw new Failure(
+            'invalid-input',
+            'No hosts were found. Choose an OpenSSH config file, such as ~/.ssh/config.',
+        );
+    }
+
+    const request = await showSheet<ImportRequest>((close) => <ImportSheet config={config} onClose={close} />);
+    if (!request) return;
+    const added = await connections.importHosts(request.hosts, request.choices);
+    toast(
+        added === 0 ? 'These hosts are saved already' : `Added ${added} ${added === 1 ? 'connection' : 'connections'}`,
+    );
+}

@@ -1,0 +1,94 @@
+import { type StaticScreenProps, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ConnectionDraft } from '@text-editor/core/connections/connectionService';
+import { LoginFields } from '@/components/connections/LoginFields';
+import { OptionFields } from '@/components/connections/OptionFields';
+import { ServerFields } from '@/components/connections/ServerFields';
+import { TestBar } from '@/components/connections/TestBar';
+import { useConnectionForm } from '@/components/connections/useConnectionForm';
+import { Button } from '@/components/ui/Button';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { ask, attempt } from '@/components/ui/overlays';
+import { Page } from '@/components/ui/Page';
+import { GUTTER } from '@/constants/theme';
+import { useOpenTerminal } from '@/hooks/useOpenTerminal';
+import { useServers } from '@/hooks/useServers';
+import { useServices } from '@/hooks/useServices';
+import { useTheme } from '@/hooks/useTheme';
+import type { RootRoutes } from '@/navigation/routes';
+
+/** Keeps the error under the focused field in view. */
+const ROOM_UNDER_FIELD = 48;
+
+export function ConnectionScreen({ route }: StaticScreenProps<RootRoutes['Connection']>): ReactNode {
+    const { id } = route.params;
+    const navigation = useNavigation();
+    const { colors } = useTheme();
+    const { bottom } = useSafeAreaInsets();
+    const { connections } = useServices();
+    const openTerminal = useOpenTerminal();
+    const form = useConnectionForm(useServers((state) => state.connections.find((each) => each.id === id)));
+    const fields = useRef<KeyboardAwareScrollViewRef>(null);
+    const stored = useRef(false);
+    const [saving, setSaving] = useState(false);
+
+    usePreventRemove(form.dirty, ({ data }) => {
+        if (stored.current) return navigation.dispatch(data.action);
+        void ask({
+            title: 'Discard your changes?',
+            actions: ['Discard'],
+            destructive: 'Discard',
+            cancel: 'Keep editing',
+        }).then((discard) => discard && navigation.dispatch(data.action));
+    });
+
+    function check(): ConnectionDraft | null {
+        const draft = form.check();
+        if (draft) Keyboard.dismiss();
+        else fields.current?.scrollTo({ y: 0 });
+        return draft;
+    }
+
+    async function save(): Promise<void> {
+        const draft = check();
+        if (!draft) return;
+        setSaving(true);
+        const connection = await attempt(() => connections.save(draft));
+        if (!connection) return setSaving(false);
+        stored.current = true;
+        if (id === undefined) await openTerminal(connection.id);
+        if (navigation.isFocused()) navigation.goBack();
+    }
+
+    return (
+        <Page grouped>
+            <Header
+                title={id === undefined ? 'New connection' : 'Edit connection'}
+                leading={<IconButton icon="back" label="Back" onPress={() => navigation.goBack()} />}
+                trailing={<Button label="Save" variant="filled" disabled={saving} onPress={() => void save()} />}
+            />
+            <KeyboardAwareScrollView
+                ref={fields}
+                bottomOffset={ROOM_UNDER_FIELD}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.groups}
+            >
+                <ServerFields form={form} />
+                <LoginFields form={form} />
+                <OptionFields id={id} form={form} />
+            </KeyboardAwareScrollView>
+            <View style={[styles.footer, { paddingBottom: bottom, borderColor: colors.divider }]}>
+                <TestBar key={form.revision} check={check} />
+            </View>
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({
+    groups: { gap: GUTTER, padding: GUTTER, paddingTop: 8 },
+    footer: { borderTopWidth: StyleSheet.hairlineWidth },
+});
