@@ -1,15 +1,21 @@
 import type { Appearance } from '@text-editor/pages/shared/appearance';
-import { useEffect, useMemo } from 'react';
+import { createContext, use, useEffect, useMemo } from 'react';
 import { Appearance as SystemAppearance, Platform, useColorScheme } from 'react-native';
 import { createTheme, type Theme } from '@/constants/theme';
 import { useSettings } from './useSettings';
 
 const THEMES = { light: createTheme('light', Platform.OS), dark: createTheme('dark', Platform.OS) };
 
+/** The terminal is black in every theme and on every system, and so are the controls around it. */
+export const BLACK_THEME = createTheme('dark', 'ios');
+
+/** Takes the place of the chosen theme for what is inside it. */
+export const FixedTheme = createContext<Theme | null>(null);
+
 export function useTheme(): Theme {
     const system = useColorScheme() === 'dark' ? 'dark' : 'light';
     const chosen = useSettings((settings) => settings.theme);
-    return THEMES[chosen === 'system' ? system : chosen];
+    return use(FixedTheme) ?? THEMES[chosen === 'system' ? system : chosen];
 }
 
 /** Makes what the system draws (menus, pickers, scroll bars) follow the chosen theme. Call it once, at the root. */

@@ -1,23 +1,30 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTerminalPane } from '@/components/terminal/paneState';
+import { TerminalDock } from '@/components/terminal/TerminalDock';
 import { Icon } from '@/components/ui/Icon';
 import { useTargets } from '@/hooks/useTargets';
-import { useTheme } from '@/hooks/useTheme';
+import { BLACK_THEME, FixedTheme, useTheme } from '@/hooks/useTheme';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { EditorScreen } from '@/screens/EditorScreen';
 import { FilesScreen } from '@/screens/FilesScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
+import { TerminalScreen } from '@/screens/TerminalScreen';
 import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const BAR_HEIGHT = 54;
-const ICONS = { Files: 'files', Editor: 'editor', Settings: 'settings' } as const;
+const ICONS = { Files: 'files', Editor: 'editor', Terminal: 'terminal', Settings: 'settings' } as const;
 
 export function TabNavigator(): ReactElement {
-    const { colors } = useTheme();
-    const { bottom } = useSafeAreaInsets();
+    const chosenTheme = useTheme();
+    const placement = useTerminalPane((pane) => pane.placement);
+    const ratio = useTerminalPane((pane) => pane.ratio);
+    const barTheme = placement === 'full' ? BLACK_THEME : chosenTheme;
+    const { colors } = barTheme;
+    const barHeight = BAR_HEIGHT + useSafeAreaInsets().bottom;
     const [hasTabs] = useState(() => useWorkspace.getState().workspace.tabIds.length > 0);
     useTargets();
 
@@ -27,18 +34,33 @@ export function TabNavigator(): ReactElement {
             backBehavior="firstRoute"
             // A detached WebView may be put to sleep.
             detachInactiveScreens={false}
+            layout={({ state, children }) => (
+                <TerminalDock tab={state.routes[state.index]?.name} bottom={barHeight}>
+                    {children}
+                </TerminalDock>
+            )}
             screenOptions={({ route }) => ({
                 headerShown: false,
                 tabBarHideOnKeyboard: true,
-                tabBarStyle: { height: BAR_HEIGHT + bottom },
+                tabBarStyle: { height: barHeight, backgroundColor: colors.sheet, borderColor: colors.divider },
+                tabBarActiveTintColor: colors.accent,
                 tabBarAccessibilityLabel: route.name,
                 tabBarInactiveTintColor: colors.supporting,
-                tabBarIcon: ({ focused }) => <Icon name={ICONS[route.name]} tone={focused ? 'accent' : 'supporting'} />,
+                tabBarIcon: ({ focused }) => (
+                    <FixedTheme value={barTheme}>
+                        <Icon name={ICONS[route.name]} tone={focused ? 'accent' : 'supporting'} />
+                    </FixedTheme>
+                ),
             })}
         >
             <Tabs.Screen name="Files" component={FilesScreen} />
             {/* Mounted from the start, so that its page is ready when the first file opens. */}
-            <Tabs.Screen name="Editor" component={EditorScreen} options={{ lazy: false }} />
+            <Tabs.Screen
+                name="Editor"
+                component={EditorScreen}
+                options={{ lazy: false, sceneStyle: placement === 'beside' && { width: `${ratio * 100}%` } }}
+            />
+            <Tabs.Screen name="Terminal" component={TerminalScreen} />
             <Tabs.Screen name="Settings" component={SettingsScreen} />
         </Tabs.Navigator>
     );

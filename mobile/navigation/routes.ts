@@ -8,7 +8,7 @@ export type CompareSide = { file: FileLocation } | { documentId: string };
 export type TabRoutes = {
     Files: { folder: FileLocation } | undefined;
     Editor: { goTo: Cursor } | undefined;
-    Terminal: { terminalId: string } | undefined;
+    Terminal: undefined;
     Settings: undefined;
 };
 

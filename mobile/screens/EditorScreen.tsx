@@ -14,6 +14,7 @@ import { TabStrip } from '@/components/editor/tabs/TabStrip';
 import { useEditorRoute } from '@/components/editor/useEditorRoute';
 import { useWindowShortcuts } from '@/components/editor/useWindowShortcuts';
 import { KeyboardFrame } from '@/components/keys/KeyboardFrame';
+import { useSides } from '@/components/terminal/useSides';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useOpenFile } from '@/hooks/useOpenFile';
@@ -35,6 +36,7 @@ export function EditorScreen(): ReactNode {
     const { documents, files, settings } = useServices();
     const navigation = useNavigation();
     const open = useOpenFile();
+    const { showTerminal } = useSides();
     const [editor, setEditor] = useState<EditorHandle | null>(null);
     const [height, setHeight] = useState(Infinity);
     const empty = useWorkspace(({ workspace }) => workspace.tabIds.length === 0);
@@ -50,9 +52,10 @@ export function EditorScreen(): ReactNode {
                 settings,
                 editor,
                 open,
+                showTerminal,
                 showCompare: (sides) => navigation.navigate('Compare', sides),
             }),
-        [documents, files, settings, editor, open, navigation],
+        [documents, files, settings, editor, open, showTerminal, navigation],
     );
     const onShortcut = async (id: ShortcutId): Promise<unknown> => actions?.runShortcut(id);
     useWindowShortcuts(editor, onShortcut);

@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { type Settings, TAB_WIDTHS, THEMES } from '@text-editor/core/settings/settings';
+import {
+    FONT_SIZES,
+    type Settings,
+    TAB_WIDTHS,
+    TERMINAL_FONT_SIZES,
+    THEMES,
+} from '@text-editor/core/settings/settings';
 import { encodingLabel, ENCODINGS } from '@text-editor/core/text/encodings';
 import { LINE_ENDINGS } from '@text-editor/core/text/lineEndings';
 import type { ReactNode } from 'react';
@@ -47,7 +53,13 @@ export function SettingsScreen(): ReactNode {
                             onChange={(theme) => change({ theme })}
                         />
                     </Row>
-                    <FontSizeRow size={settings.fontSize} onChange={(fontSize) => change({ fontSize })} />
+                    <FontSizeRow
+                        label="Font size"
+                        font="font"
+                        limits={FONT_SIZES}
+                        size={settings.fontSize}
+                        onChange={(fontSize) => change({ fontSize })}
+                    />
                     <CodeSample />
                 </Group>
                 <Group label="Editing">
@@ -74,6 +86,29 @@ export function SettingsScreen(): ReactNode {
                         />
                     </Row>
                     <Row label="Keyboard shortcuts" onPress={() => navigation.navigate('Shortcuts')} />
+                </Group>
+                <Group
+                    label="Terminal"
+                    note="On a slow link, local echo shows what you type before the server confirms it."
+                >
+                    <FontSizeRow
+                        label="Text size"
+                        font="terminal text"
+                        limits={TERMINAL_FONT_SIZES}
+                        size={settings.terminalFontSize}
+                        onChange={(terminalFontSize) => change({ terminalFontSize })}
+                    />
+                    <Row label="Local echo">
+                        <Switch
+                            label="Local echo"
+                            value={settings.localEcho}
+                            onChange={(localEcho) => change({ localEcho })}
+                        />
+                    </Row>
+                </Group>
+                <Group label="SSH">
+                    <Row label="Keys" onPress={() => navigation.navigate('Keys')} />
+                    <Row label="Known hosts" onPress={() => navigation.navigate('KnownHosts')} />
                 </Group>
                 <Group
                     label="Defaults"

@@ -24,6 +24,7 @@ test.each([
     ['Greek with Shift', { key: 'Σ', code: 'KeyS', ctrlKey: true, shiftKey: true }, 'saveAs'],
     ['Dvorak, by the letter', { key: 'o', code: 'KeyS', ctrlKey: true }, 'openFile'],
     ['a German slash', { key: '/', code: 'Digit7', ctrlKey: true, shiftKey: true }, 'toggleComment'],
+    ['a dead key in place of the backquote', { key: 'Dead', code: 'Backquote', ctrlKey: true }, 'switchToTerminal'],
     ['Polish AltGr on Windows', { key: 'ś', code: 'KeyS', ctrlKey: true, altKey: true }, undefined],
     ['German AltGr on Windows', { key: '\\', code: 'Minus', ctrlKey: true, altKey: true }, undefined],
     ['Escape during composition', { key: 'Escape', code: 'Escape', isComposing: true }, undefined],

@@ -43,6 +43,8 @@ const TABLE = [
 
     { id: 'nextTab', label: 'Next tab', group: 'View', modifiers: ['Ctrl'], key: 'Tab', movesFocus: true },
     { id: 'previousTab', label: 'Previous tab', group: 'View', modifiers: ['Ctrl', 'Shift'], key: 'Tab', movesFocus: true },
+    // Not Command on Apple keyboards, where the system takes that to switch windows.
+    { id: 'switchToTerminal', label: 'Editor or terminal', group: 'View', modifiers: ['Ctrl'], key: '`', movesFocus: true },
     { id: 'toggleSplit', label: 'Split', group: 'View', modifiers: ['Mod'], key: '\\' },
     { id: 'largerText', label: 'Larger text', group: 'View', modifiers: ['Mod'], key: '=' },
     { id: 'smallerText', label: 'Smaller text', group: 'View', modifiers: ['Mod'], key: '-' },
@@ -87,12 +89,12 @@ export function typedText({ key, ctrlKey, metaKey, altKey }: KeyPress): string |
     return [...key].length === 1 && !metaKey && (!ctrlKey || altKey) ? key : null;
 }
 
-const SYMBOL_BY_CODE: Record<string, string> = { Slash: '/', Backslash: '\\', Equal: '=', Minus: '-' };
+const SYMBOL_BY_CODE: Record<string, string> = { Slash: '/', Backslash: '\\', Equal: '=', Minus: '-', Backquote: '`' };
 
 /** A key that types no ASCII, as on a Russian or Greek layout, stands for the US key in its place. */
 function keyOf({ key, code }: KeyPress): string {
     if (/^[ -~]$/.test(key)) return key.toLowerCase();
-    if (/^[A-Z]\w+$/.test(key)) return key;
+    if (/^[A-Z]\w+$/.test(key) && key !== 'Dead') return key;
     return /^Key([A-Z])$/.exec(code)?.[1]?.toLowerCase() ?? SYMBOL_BY_CODE[code] ?? key;
 }
 

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Key } from '@/components/keys/Key';
 import { KeyBar } from '@/components/keys/KeyBar';
+import { useSides } from '@/components/terminal/useSides';
 import { useEditorStatus } from '@/hooks/useEditorStatus';
 import type { EditorHandle } from './editorHandle';
 
@@ -32,6 +33,7 @@ function HistoryKey({ editor, label }: { editor: EditorHandle; label: 'Undo' | '
 }
 
 const EditKeys = memo(function EditKeys({ editor }: { editor: EditorHandle }): ReactNode {
+    const { showTerminal } = useSides();
     const editing = (
         <>
             <Key label="Tab" icon="tab" onPress={() => editor.run('tab')} />
@@ -52,7 +54,12 @@ const EditKeys = memo(function EditKeys({ editor }: { editor: EditorHandle }): R
         <KeyBar
             label="Edit bar"
             runs={[editing, ...characters]}
-            pinned={<Key flat label="Hide keyboard" icon="hideKeyboard" onPress={editor.blur} />}
+            pinned={
+                <>
+                    <Key flat label="Switch to terminal" icon="terminal" onPress={showTerminal} />
+                    <Key flat label="Hide keyboard" icon="hideKeyboard" onPress={editor.blur} />
+                </>
+            }
         />
     );
 });

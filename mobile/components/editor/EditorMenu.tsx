@@ -1,5 +1,6 @@
 import { shortcutById, type ShortcutId } from '@text-editor/pages/shared/shortcuts';
 import type { ReactNode } from 'react';
+import { useBesideItems } from '@/components/terminal/useSides';
 import type { IconName } from '@/components/ui/icons';
 import { MenuButton } from '@/components/ui/MenuButton';
 import type { MenuItem } from '@/components/ui/menuItems';
@@ -24,6 +25,7 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactNode {
     const split = useWorkspace(({ workspace }) => workspace.split);
     const stacked = useWorkspace(({ workspace }) => workspace.stacked);
     const { showInvisibles, softWrap } = useSettings();
+    const besideItems = useBesideItems();
     const item = (id: ShortcutId, icon: IconName): MenuItem => shortcutItem(actions, id, icon);
     const stack: MenuItem = {
         label: 'Stack the panes',
@@ -43,6 +45,7 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactNode {
         { label: 'Language', icon: 'language', onSelect: actions.chooseLanguage },
         { ...item('toggleSplit', 'split'), checked: split, startsGroup: true },
         ...(split ? [stack] : []),
+        ...besideItems,
         { label: 'Compare', icon: 'compare', onSelect: actions.compare },
         { label: 'Show invisibles', icon: 'invisibles', checked: showInvisibles, onSelect: actions.toggleInvisibles },
         { label: 'Soft wrap', icon: 'wrap', checked: softWrap, onSelect: actions.toggleSoftWrap },

@@ -84,6 +84,7 @@ export function createEditorActions(tools: FlowTools): EditorActions {
         goToLine: onDocument(goToLine),
         compare: onDocument(compare),
 
+        switchToTerminal: tools.showTerminal,
         toggleSplit: toggleLayout('split'),
         toggleStacked: toggleLayout('stacked'),
         toggleInvisibles: toggleSetting('showInvisibles'),

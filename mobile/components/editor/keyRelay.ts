@@ -1,5 +1,6 @@
 import type { HeldKey } from '@text-editor/pages/editor/messages';
 import { type KeyPress, type Shortcut, type ShortcutId, typedText } from '@text-editor/pages/shared/shortcuts';
+import { useTerminalPane } from '@/components/terminal/paneState';
 import { useOverlays } from '@/components/ui/overlayStack';
 import type { EditorHandle } from './editorHandle';
 
@@ -24,6 +25,13 @@ function pressInField(field: HTMLInputElement, press: KeyPress): void {
     else if (press.key === 'Backspace') document.execCommand('delete');
     else if (press.key === 'a' && (press.ctrlKey || press.metaKey)) field.select();
     else field.dispatchEvent(new KeyboardEvent('keydown', { ...press, bubbles: true, cancelable: true }));
+}
+
+function pressInTerminal(press: KeyPress): void {
+    const { handle } = useTerminalPane.getState();
+    const text = typedText(press);
+    if (text) handle?.type(text);
+    else if (press.key === 'Enter' || press.key === 'Backspace') handle?.press(press.key);
 }
 
 /**
@@ -99,6 +107,7 @@ export class KeyRelay {
             if (shortcut.id === 'undo' || shortcut.id === 'redo') await this.editor.settle();
             this.start(shortcut);
         } else if (focused instanceof HTMLInputElement) pressInField(focused, press);
+        else if (useTerminalPane.getState().side === 'terminal') pressInTerminal(press);
         else if (!covered()) this.editor.keys.press(press);
     }
 

@@ -1,5 +1,6 @@
 import { type RouteProp, useIsFocused, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useTerminalPane } from '@/components/terminal/paneState';
 import { attempt } from '@/components/ui/overlays';
 import { useServices } from '@/hooks/useServices';
 import type { TabRoutes } from '@/navigation/routes';
@@ -11,6 +12,13 @@ export function useEditorRoute(editor: EditorHandle | null): void {
     const { documents } = useServices();
     const goTo = useRoute<RouteProp<TabRoutes, 'Editor'>>().params?.goTo;
     const inFront = useIsFocused();
+    const called = useTerminalPane((pane) => pane.editorCalled);
+
+    useEffect(() => {
+        if (!editor || !inFront || !called) return;
+        useTerminalPane.setState({ editorCalled: false });
+        editor.focus();
+    }, [editor, inFront, called]);
 
     useEffect(() => {
         if (goTo) editor?.goTo(goTo);

@@ -8,6 +8,7 @@ import {
     typedText,
 } from '@text-editor/pages/shared/shortcuts';
 import { useEffect, useEffectEvent } from 'react';
+import { useTerminalPane } from '@/components/terminal/paneState';
 import type { EditorHandle } from './editorHandle';
 import { useFindPanel } from './find/findPanelState';
 import { covered, KeyRelay } from './keyRelay';
@@ -40,7 +41,8 @@ export function useWindowShortcuts(
         if (!editor) return;
         const shortcutHere = (press: KeyPress): Shortcut | undefined => {
             const shortcut = shortcutOf(press, APPLE_KEYBOARD);
-            return shortcut && navigation.isFocused() && !covered() && reachesEditor(shortcut) ? shortcut : undefined;
+            const inEditor = navigation.isFocused() && !covered() && useTerminalPane.getState().side === 'editor';
+            return shortcut && inEditor && reachesEditor(shortcut) ? shortcut : undefined;
         };
         const relay = new KeyRelay(editor, shortcutHere, (id) => run(id));
         const listener = (event: KeyboardEvent): void => {

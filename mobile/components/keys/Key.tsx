@@ -15,15 +15,22 @@ interface Props {
     repeats?: boolean;
     /** Has no cap, which sets a key that types nothing apart. */
     flat?: boolean;
+    /** Shares the width of its row with its neighbours. */
+    grows?: boolean;
+    /** Makes it a modifier, which is on for one key or until it is pressed again. */
+    latch?: keyof typeof LATCH_WORDS;
     disabled?: boolean;
     onPress: () => void;
+    onLongPress?: () => void;
 }
 
+const LATCH_WORDS = { off: 'off', once: 'on for one key', locked: 'locked' };
 const REPEAT_DELAY_MS = 350;
 const REPEAT_INTERVAL_MS = 55;
 
 /** Acts on release, so that a swipe along the bar types nothing. */
-export function Key({ label, icon, legend = label, repeats, flat, disabled, onPress }: Props): ReactNode {
+export function Key(props: Props): ReactNode {
+    const { label, icon, legend = label, repeats, flat, grows, latch, disabled, onPress, onLongPress } = props;
     const { dark, colors } = useTheme();
     const [held, setHeld] = useState(false);
     const press = useEffectEvent(onPress);
@@ -34,24 +41,42 @@ export function Key({ label, icon, legend = label, repeats, flat, disabled, onPr
         return () => clearInterval(timer);
     }, [held]);
 
+    const on = latch === 'once' || latch === 'locked';
+    const resting = dark ? colors.control : colors.card;
     return (
         <Touchable
             aria-label={label}
+            // Browsers read the first two, and phones the last.
+            {...(latch && {
+                'aria-pressed': on,
+                'aria-roledescription': `modifier, ${LATCH_WORDS[latch]}`,
+                accessibilityValue: { text: LATCH_WORDS[latch] },
+            })}
             tabIndex={-1}
             disabled={disabled}
             delayLongPress={REPEAT_DELAY_MS}
             onPress={onPress}
-            onLongPress={repeats ? () => setHeld(true) : undefined}
+            onLongPress={repeats ? () => setHeld(true) : onLongPress}
             onPressOut={() => setHeld(false)}
+            style={grows && styles.growing}
         >
-            <View style={[styles.cap, !flat && { backgroundColor: dark ? colors.control : colors.card }]}>
+            <View
+                style={[styles.cap, grows && styles.snug, !flat && { backgroundColor: on ? colors.accent : resting }]}
+            >
                 {icon ? (
                     <Icon name={icon} size={20} />
                 ) : (
-                    <Text variant="code" maxFontSizeMultiplier={1.3} style={legend.length === 1 && styles.character}>
+                    <Text
+                        variant="code"
+                        tone={on ? 'onAccent' : 'text'}
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={1.3}
+                        style={legend.length === 1 && styles.character}
+                    >
                         {legend}
                     </Text>
                 )}
+                {latch === 'locked' && <View style={[styles.lock, { backgroundColor: colors.onAccent }]} />}
             </View>
         </Touchable>
     );
@@ -68,5 +93,8 @@ const styles = StyleSheet.create({
         // A browser tells nobody of a press inside a disabled button, and then moves the focus.
         pointerEvents: 'none',
     },
+    growing: { flex: 1 },
+    snug: { paddingHorizontal: 0 },
+    lock: { position: 'absolute', bottom: 4, width: 18, height: 2.5, borderRadius: 2 },
     character: { fontSize: 18, lineHeight: 24 },
 });

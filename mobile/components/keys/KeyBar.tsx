@@ -10,10 +10,12 @@ interface Props {
     runs: ReactNode[];
     /** Keys that stay in view. */
     pinned: ReactNode;
+    /** A second row, which does not scroll. */
+    below?: ReactNode;
 }
 
 /** A row of keys that never takes the focus. As the last child of a `KeyboardFrame` it sits on the keyboard. */
-export function KeyBar({ label, runs, pinned }: Props): ReactNode {
+export function KeyBar({ label, runs, pinned, below }: Props): ReactNode {
     const { colors } = useTheme();
     const row = useRef<ScrollView>(null);
     const starts = useRef<number[]>([]);
@@ -27,36 +29,41 @@ export function KeyBar({ label, runs, pinned }: Props): ReactNode {
 
     return (
         <View role="toolbar" aria-label={label} {...keepFocus} style={styles.bar}>
-            <ScrollView
-                ref={row}
-                horizontal
-                showsHorizontalScrollIndicator={false}
-                keyboardShouldPersistTaps="always"
-                scrollEventThrottle={16}
-                onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
-                    const { x } = contentOffset;
-                    scrolled.current = { x, atEnd: x + layoutMeasurement.width >= contentSize.width - 1 };
-                }}
-            >
-                {runs.map((keys, index) => (
-                    <View
-                        key={index}
-                        onLayout={({ nativeEvent }) => (starts.current[index] = nativeEvent.layout.x)}
-                        style={styles.run}
-                    >
-                        {keys}
-                    </View>
-                ))}
-            </ScrollView>
-            <View style={[styles.edge, { backgroundColor: colors.divider }]} />
-            <Key flat label="More keys" legend="#+=" onPress={showNextRun} />
-            {pinned}
+            <View style={styles.row}>
+                <ScrollView
+                    ref={row}
+                    horizontal
+                    showsHorizontalScrollIndicator={false}
+                    keyboardShouldPersistTaps="always"
+                    scrollEventThrottle={16}
+                    onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+                        const { x } = contentOffset;
+                        scrolled.current = { x, atEnd: x + layoutMeasurement.width >= contentSize.width - 1 };
+                    }}
+                >
+                    {runs.map((keys, index) => (
+                        <View
+                            key={index}
+                            onLayout={({ nativeEvent }) => (starts.current[index] = nativeEvent.layout.x)}
+                            style={styles.run}
+                        >
+                            {keys}
+                        </View>
+                    ))}
+                </ScrollView>
+                <View style={[styles.edge, { backgroundColor: colors.divider }]} />
+                <Key flat label="More keys" legend="#+=" onPress={showNextRun} />
+                {pinned}
+            </View>
+            {below ? <View style={[styles.row, styles.below]}>{below}</View> : null}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    bar: { flexDirection: 'row', paddingBottom: 2, paddingRight: 2 },
+    bar: { paddingBottom: 2, paddingRight: 2 },
+    row: { flexDirection: 'row' },
+    below: { paddingLeft: 4, paddingRight: 2 },
     edge: { width: StyleSheet.hairlineWidth, marginVertical: 3, marginRight: 2 },
     run: { flexDirection: 'row', paddingHorizontal: 4 },
 });

@@ -1,4 +1,3 @@
-import { FONT_SIZES } from '@text-editor/core/settings/settings';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
@@ -6,19 +5,23 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 
 interface Props {
+    /** What is sized, in lower case. */
+    font: string;
+    label: string;
+    limits: { min: number; max: number };
     size: number;
     onChange: (size: number) => void;
 }
 
-export function FontSizeRow({ size, onChange }: Props): ReactNode {
+export function FontSizeRow({ font, label, limits, size, onChange }: Props): ReactNode {
     return (
-        <Row label="Font size">
+        <Row label={label}>
             <View style={styles.stepper}>
                 <IconButton
                     icon="minus"
-                    label="Smaller font"
+                    label={`Smaller ${font}`}
                     variant="tonal"
-                    disabled={size <= FONT_SIZES.min}
+                    disabled={size <= limits.min}
                     onPress={() => onChange(size - 1)}
                 />
                 <Text centered aria-live="polite" style={styles.size}>
@@ -26,9 +29,9 @@ export function FontSizeRow({ size, onChange }: Props): ReactNode {
                 </Text>
                 <IconButton
                     icon="add"
-                    label="Larger font"
+                    label={`Larger ${font}`}
                     variant="tonal"
-                    disabled={size >= FONT_SIZES.max}
+                    disabled={size >= limits.max}
                     onPress={() => onChange(size + 1)}
                 />
             </View>

@@ -5,17 +5,18 @@ import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
 interface Props {
+    label?: string;
     value: string;
     onChange: (value: string) => void;
     onSubmit?: () => void;
 }
 
 /** Narrows the list below it. */
-export function FilterField({ value, onChange, onSubmit }: Props): ReactNode {
+export function FilterField({ label = 'Filter', value, onChange, onSubmit }: Props): ReactNode {
     return (
         <TextField
             compact
-            label="Filter"
+            label={label}
             icon="find"
             returnKeyType="search"
             value={value}
@@ -23,7 +24,12 @@ export function FilterField({ value, onChange, onSubmit }: Props): ReactNode {
             onSubmitEditing={onSubmit}
             trailing={
                 value !== '' && (
-                    <IconButton icon="close" label="Clear filter" onPress={() => onChange('')} style={styles.clear} />
+                    <IconButton
+                        icon="close"
+                        label={`Clear ${label.toLowerCase()}`}
+                        onPress={() => onChange('')}
+                        style={styles.clear}
+                    />
                 )
             }
             style={styles.field}

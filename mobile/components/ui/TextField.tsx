@@ -1,5 +1,13 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { type StyleProp, StyleSheet, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+import {
+    Platform,
+    type StyleProp,
+    StyleSheet,
+    TextInput,
+    type TextInputProps,
+    View,
+    type ViewStyle,
+} from 'react-native';
 import { CODE_FONT, TOUCH_TARGET } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon } from './Icon';
@@ -59,7 +67,7 @@ export function TextField({ label, compact, error, icon, trailing, code, style, 
                         setFocused(false);
                         props.onBlur?.(event);
                     }}
-                    style={[styles.input, code && styles.code, { color: colors.text }]}
+                    style={[styles.input, code && styles.code, props.multiline && styles.lines, { color: colors.text }]}
                 />
                 {trailing}
             </View>
@@ -88,6 +96,13 @@ const styles = StyleSheet.create({
         // The box shows the focus.
         outlineStyle: 'solid',
         outlineWidth: 0,
+    },
+    // A phone's field grows with its text unasked.
+    lines: {
+        maxHeight: 132,
+        paddingVertical: 11,
+        lineHeight: 22,
+        ...Platform.select({ web: { fieldSizing: 'content' } as object }),
     },
     code: { fontFamily: CODE_FONT },
 });

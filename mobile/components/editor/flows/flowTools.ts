@@ -9,6 +9,7 @@ import type { EditorHandle } from '../editorHandle';
 export interface FlowTools extends Pick<Services, 'documents' | 'files' | 'settings'> {
     editor: EditorHandle;
     open: OpenFile;
+    showTerminal(): void;
     showCompare(sides: RootRoutes['Compare']): void;
 }
 

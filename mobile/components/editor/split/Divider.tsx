@@ -5,6 +5,9 @@ import { TOUCH_TARGET } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 interface Props {
+    label?: string;
+    /** The least share that either side keeps. */
+    smallest?: number;
     stacked: boolean;
     /** The first pane's share when no drag is under way. */
     restingRatio: number;
@@ -13,7 +16,6 @@ interface Props {
     onDrop: (ratio: number) => void;
 }
 
-const SMALLEST_SHARE = 0.15;
 const STEPS: Record<string, number> = {
     increment: 0.05,
     ArrowRight: 0.05,
@@ -23,10 +25,10 @@ const STEPS: Record<string, number> = {
     ArrowUp: -0.05,
 };
 
-const limit = (ratio: number): number => Math.min(Math.max(ratio, SMALLEST_SHARE), 1 - SMALLEST_SHARE);
-
 /** Lies over the two panes. Only its grip takes touches, which leaves the text beside the line within reach. */
-export function Divider({ stacked, restingRatio, ratio, onDrag, onDrop }: Props): ReactNode {
+export function Divider(props: Props): ReactNode {
+    const { label = 'Split divider', smallest = 0.15, stacked, restingRatio, ratio, onDrag, onDrop } = props;
+    const limit = (share: number): number => Math.min(Math.max(share, smallest), 1 - smallest);
     const { colors } = useTheme();
     const [area, setArea] = useState({ width: 1, height: 1 });
     const ratioAt = ({ translationX, translationY }: { translationX: number; translationY: number }): number =>
@@ -56,7 +58,7 @@ export function Divider({ stacked, restingRatio, ratio, onDrag, onDrop }: Props)
                 <View
                     accessible
                     role="slider"
-                    aria-label="Split divider"
+                    aria-label={label}
                     aria-valuemin={0}
                     aria-valuemax={100}
                     aria-valuenow={Math.round(ratio * 100)}

@@ -1,0 +1,109 @@
+import type { TerminalInfo } from '@text-editor/core/terminal/terminalService';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shortcutText } from '@/components/editor/shortcutKeys';
+import { keepFocus } from '@/components/keys/keepFocus';
+import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/ui/MenuButton';
+import type { MenuItem } from '@/components/ui/menuItems';
+import { ask, attempt, showSheet } from '@/components/ui/overlays';
+import { Text } from '@/components/ui/Text';
+import { useOpenTerminal } from '@/hooks/useOpenTerminal';
+import { useServices } from '@/hooks/useServices';
+import { HistorySheet } from './history/HistorySheet';
+import { pasteClipboard, pickSnippet, toggleComposeLine } from './input';
+import { useTerminalPane } from './paneState';
+import type { TerminalHandle } from './terminalHandle';
+import { useBesideItems, useSides } from './useSides';
+
+interface Props {
+    terminal: TerminalInfo;
+    handle: TerminalHandle;
+}
+
+export function TerminalHeader({ terminal, handle }: Props): ReactNode {
+    const { id, connectionId, title, state, folder } = terminal;
+    const { terminals } = useServices();
+    const openTerminal = useOpenTerminal();
+    const { showEditor, showConnections } = useSides();
+    const besideItems = useBesideItems();
+    const composing = useTerminalPane((pane) => pane.composing);
+
+    async function close(): Promise<void> {
+        const question = {
+            title: `Close “${title}”?`,
+            message: 'Its shell ends, along with any program that is running in it.',
+            actions: ['Close terminal'],
+            destructive: 'Close terminal',
+        };
+        const mayBeRunning = state === 'open' || state === 'retrying';
+        if (!mayBeRunning || (await ask(question))) await terminals.close(id);
+    }
+
+    async function showHistory(): Promise<void> {
+        const lines = await handle.history();
+        void showSheet((done) => <HistorySheet title={title} lines={lines} onClose={() => done(null)} />);
+    }
+
+    const items: MenuItem[] = [
+        { label: 'New terminal', icon: 'add', onSelect: () => openTerminal(connectionId, folder ? { folder } : {}) },
+        { label: 'Connections', icon: 'server', onSelect: showConnections },
+        {
+            label: 'Paste',
+            icon: 'paste',
+            startsGroup: true,
+            disabled: state !== 'open',
+            onSelect: () => pasteClipboard(handle),
+        },
+        { label: 'Compose line', icon: 'compose', checked: composing, onSelect: toggleComposeLine },
+        { label: 'Snippets', icon: 'snippets', onSelect: () => pickSnippet(handle) },
+        { label: 'History', icon: 'history', onSelect: () => attempt(showHistory) },
+        {
+            label: 'Switch to editor',
+            icon: 'editor',
+            shortcut: shortcutText('switchToTerminal'),
+            startsGroup: true,
+            onSelect: showEditor,
+        },
+        ...besideItems,
+    ];
+
+    return (
+        <View {...keepFocus} style={styles.header}>
+            <IconButton icon="close" label="Close terminal" variant="tonal" onPress={() => void attempt(close)} />
+            <View style={styles.titles}>
+                <Text
+                    role="heading"
+                    variant="strong"
+                    centered
+                    numberOfLines={1}
+                    ellipsizeMode="middle"
+                    maxFontSizeMultiplier={1.3}
+                >
+                    {title}
+                </Text>
+                {folder ? (
+                    <Text
+                        variant="caption"
+                        tone="supporting"
+                        centered
+                        numberOfLines={1}
+                        ellipsizeMode="head"
+                        maxFontSizeMultiplier={1.3}
+                        style={styles.folder}
+                    >
+                        {folder}
+                    </Text>
+                ) : null}
+            </View>
+            <MenuButton label="Terminal menu" variant="tonal" items={items} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    // Of one height with a folder or without, so that the shell's size does not change when it reports one.
+    header: { flexDirection: 'row', alignItems: 'center', height: 52, paddingHorizontal: 6 },
+    titles: { flex: 1, paddingHorizontal: 8 },
+    folder: { marginTop: -3 },
+});

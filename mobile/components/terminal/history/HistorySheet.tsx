@@ -1,0 +1,158 @@
+import { FlashList } from '@shopify/flash-list';
+import { setStringAsync } from 'expo-clipboard';
+import { type ReactNode, useMemo, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FilterField } from '@/components/ui/FilterField';
+import { IconButton } from '@/components/ui/IconButton';
+import { attempt, toast } from '@/components/ui/overlays';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { GUTTER } from '@/constants/theme';
+import { useOpenFile } from '@/hooks/useOpenFile';
+import { useServices } from '@/hooks/useServices';
+import { useTheme } from '@/hooks/useTheme';
+import { shareFile } from '@/platform/shareFile';
+import { historyFileName, isSelected, matchingLines, type Selection, selectionAfterTap } from './historyLines';
+
+interface Props {
+    title: string;
+    lines: string[];
+    onClose: () => void;
+}
+
+/** One wrapped line can fill the whole scrollback. Its row shows the start, and the actions take all of it. */
+const LONGEST_ROW = 2000;
+
+const countOf = ({ length }: unknown[]): string => `${length.toLocaleString()} ${length === 1 ? 'line' : 'lines'}`;
+
+/** The scrollback as a list. Its actions take the selected lines, or else all that the search leaves. */
+export function HistorySheet({ title, lines, onClose }: Props): ReactNode {
+    const { colors, code } = useTheme();
+    const { files } = useServices();
+    const openFile = useOpenFile();
+    const [search, setSearch] = useState('');
+    const [selection, setSelection] = useState<Selection>([]);
+    const shown = useMemo(() => matchingLines(lines, search), [lines, search]);
+    const selecting = selection.length > 0;
+    const taken = selecting ? shown.filter(({ index }) => isSelected(selection, index)) : shown;
+    const none = taken.length === 0;
+    const takenText = (): string => taken.map(({ text }) => text).join('\n');
+    const takenBytes = (): Uint8Array => new TextEncoder().encode(`${takenText()}\n`);
+
+    async function copy(): Promise<void> {
+        if (!(await setStringAsync(takenText()))) throw new Error('The clipboard refused the text.');
+        toast(`Copied ${countOf(taken)}`);
+    }
+
+    async function openAsDocument(): Promise<void> {
+        const file = await files.createFile(await files.home(), historyFileName(title), takenBytes(), 'keep-both');
+        onClose();
+        await openFile(file);
+    }
+
+    const hint = selection.length === 1 ? ' selected. Tap another for a range.' : ' selected';
+    const footer = (
+        <>
+            <Text variant="caption" tone="supporting" centered aria-live="polite">
+                {countOf(taken)}
+                {selecting ? hint : !none && '. Tap one to select it.'}
+            </Text>
+            <View style={styles.actions}>
+                <IconButton
+                    icon="copy"
+                    label="Copy"
+                    variant="tonal"
+                    disabled={none}
+                    onPress={() => void attempt(copy)}
+                />
+                <IconButton
+                    icon="share"
+                    label="Share"
+                    variant="tonal"
+                    disabled={none}
+                    onPress={() => void attempt(() => shareFile(historyFileName(title), takenBytes()))}
+                />
+                <Button
+                    label="Open as document"
+                    variant="filled"
+                    disabled={none}
+                    onPress={() => void attempt(openAsDocument)}
+                    style={styles.open}
+                />
+            </View>
+        </>
+    );
+
+    return (
+        <Sheet
+            tall
+            title="History"
+            onClose={onClose}
+            footer={footer}
+            leading={
+                selecting && (
+                    <IconButton icon="select" label="Clear selection" toggled onPress={() => setSelection([])} />
+                )
+            }
+        >
+            <FilterField
+                label="Search"
+                value={search}
+                onChange={(text) => {
+                    setSearch(text);
+                    setSelection([]);
+                }}
+            />
+            <View style={[styles.list, { backgroundColor: colors.page }]}>
+                {shown.length === 0 ? (
+                    <EmptyState
+                        title={search ? 'No matches' : 'No output yet'}
+                        message={search ? 'Try a shorter search.' : 'What the server prints appears here.'}
+                    />
+                ) : (
+                    <FlashList
+                        // Each search starts again from the newest line.
+                        key={search}
+                        data={shown}
+                        extraData={selection}
+                        keyExtractor={({ index }) => String(index)}
+                        maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
+                        keyboardShouldPersistTaps="handled"
+                        keyboardDismissMode="on-drag"
+                        renderItem={({ item: { index, text } }) => (
+                            <Pressable
+                                role="checkbox"
+                                aria-label={text.slice(0, LONGEST_ROW) || 'Blank line'}
+                                aria-checked={isSelected(selection, index)}
+                                onPress={() => setSelection(selectionAfterTap(selection, index))}
+                                style={({ pressed }) => [
+                                    styles.row,
+                                    (pressed || isSelected(selection, index)) && { backgroundColor: code.selection },
+                                ]}
+                            >
+                                <Text variant="code" tone="supporting" style={[styles.small, styles.number]}>
+                                    {index + 1}
+                                </Text>
+                                <Text variant="code" style={[styles.small, styles.text]}>
+                                    {text.length > LONGEST_ROW ? `${text.slice(0, LONGEST_ROW)}…` : text}
+                                </Text>
+                            </Pressable>
+                        )}
+                    />
+                )}
+            </View>
+        </Sheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    list: { flex: 1 },
+    row: { flexDirection: 'row', gap: 10, paddingLeft: 8, paddingRight: GUTTER, paddingVertical: 3 },
+    small: { fontSize: 12 },
+    number: { minWidth: 30, textAlign: 'right' },
+    text: { flex: 1 },
+    actions: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+    open: { flex: 1, paddingHorizontal: 8 },
+});

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { MenuItem } from '@/components/ui/menuItems';
+import { WIDE_LAYOUT } from '@/constants/theme';
+import { useServers } from '@/hooks/useServers';
+import { useTerminalPane } from './paneState';
+
+interface Sides {
+    showEditor: () => void;
+    showTerminal: () => void;
+    showConnections: () => void;
+}
+
+/** Passes the keyboard between the editor and the terminal, changing tabs unless both are on show. */
+export function useSides(): Sides {
+    const navigation = useNavigation();
+    return useMemo(
+        () => ({
+            showEditor() {
+                useTerminalPane.setState({ side: 'editor', editorCalled: true });
+                navigation.navigate('Tabs', { screen: 'Editor' });
+            },
+            showTerminal() {
+                useTerminalPane.setState({ side: 'terminal', listing: false });
+                if (useTerminalPane.getState().placement === 'beside') return;
+                navigation.navigate('Tabs', { screen: 'Terminal' });
+            },
+            showConnections() {
+                useTerminalPane.setState({ listing: true });
+                navigation.navigate('Tabs', { screen: 'Terminal' });
+            },
+        }),
+        [navigation],
+    );
+}
+
+export function useRoomBeside(): boolean {
+    return useWindowDimensions().width >= WIDE_LAYOUT;
+}
+
+/** The menu item that puts the terminal beside the editor, where there is a terminal and room for it. */
+export function useBesideItems(): MenuItem[] {
+    const { showEditor } = useSides();
+    const room = useRoomBeside();
+    const anyOpen = useServers(({ terminals }) => terminals.length > 0);
+    const checked = useTerminalPane(({ placement }) => placement === 'beside');
+    function toggle(): void {
+        useTerminalPane.setState({ beside: !checked });
+        showEditor();
+    }
+    return room && anyOpen ? [{ label: 'Terminal beside editor', icon: 'split', checked, onSelect: toggle }] : [];
+}
