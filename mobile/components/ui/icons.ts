@@ -18,7 +18,6 @@ export const ICONS = {
     files: { symbol: 'folder', glyph: 'folder-outline' },
     editor: { symbol: 'square.and.pencil', glyph: 'square-edit-outline' },
     settings: { symbol: 'gearshape', glyph: 'cog-outline' },
-    server: { symbol: 'server.rack', glyph: 'server' },
     folder: { symbol: 'folder.fill', glyph: 'folder' },
     file: { symbol: 'doc', glyph: 'file-outline' },
     textFile: { symbol: 'doc.text', glyph: 'file-document-outline' },
