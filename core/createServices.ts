@@ -6,6 +6,7 @@ import { NO_SERVERS, type Publish } from './serversState';
 import type { Emit, Services } from './services';
 import { createSettings } from './settings/createSettings';
 import { createFiles } from './sources/createFiles';
+import { createLogins } from './ssh/createLogins';
 import type { Storage } from './storage/storedRecord';
 
 const MAIN_WINDOW = 'main';
@@ -29,6 +30,7 @@ export async function createServices(platform: Platform, emit: Emit): Promise<Se
     const settings = await createSettings(storage, emit);
     const connections = await createConnections(storage, platform.secrets, publish);
     const keys = await createKeys(platform, storage, publish);
+    const logins = createLogins({ platform, book: connections.book, keyRing: keys.ring, publish, report });
     const { service: files, documentFiles } = createFiles(platform);
     const documents = await createDocuments(MAIN_WINDOW, { platform, storage, files: documentFiles, settings, emit });
 
@@ -43,6 +45,7 @@ export async function createServices(platform: Platform, emit: Emit): Promise<Se
         settings,
         connections: connections.service,
         keys: keys.service,
+        logins: logins.service,
         documents: { ...documents, state },
         servers: { state: async () => servers },
     };

@@ -1,5 +1,6 @@
 /** A connected socket as a Node-style duplex stream, which is what the protocol libraries take. */
 export interface Socket {
+    on(event: 'data', listener: (bytes: Uint8Array) => void): void;
     destroy(): void;
 }
 

@@ -4,6 +4,7 @@ import type { KeyService } from './keys/keyService';
 import type { ServersState } from './serversState';
 import type { Settings, SettingsService } from './settings/settings';
 import type { FileService } from './sources/fileService';
+import type { LoginService } from './ssh/loginService';
 import type { TerminalOutput } from './terminal/terminalService';
 
 /**
@@ -16,6 +17,7 @@ export interface Services {
     settings: SettingsService;
     connections: ConnectionService;
     keys: KeyService;
+    logins: LoginService;
     servers: { state(): Promise<ServersState> };
 }
 

@@ -8,8 +8,8 @@ await build({
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    // Each needs a file that lies beside it: a script, and a native library.
-    external: ['open', '@napi-rs/keyring'],
+    // Each needs a file that lies beside it: a script or a native library.
+    external: ['open', '@napi-rs/keyring', 'ssh2'],
     // CommonJS dependencies require Node's own modules.
     banner: { js: "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);" },
 });

@@ -3,6 +3,7 @@ import type { BlobStore, Platform, RecordStore } from '../platform';
 import { createMemorySecrets } from '../storage/memorySecrets';
 import { doJob } from '../worker/jobs';
 import { createWorker } from '../worker/worker';
+import { loopbackNetwork } from './loopbackNetwork';
 import { createMemorySource, type MemorySource } from './memorySource';
 
 type Access = 'read' | 'write' | 'records' | 'drafts' | 'journal' | 'secrets' | 'hostKeys';
@@ -64,6 +65,7 @@ export function createMemoryPlatform({ ignoreCase = false, keychain = true } = {
             create: (path, text) => localFiles.createFile(path, Buffer.from(text)),
         },
         worker: createWorker(async (request) => doJob(request)),
+        network: { ...loopbackNetwork },
         sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
         randomId: randomUUID,
         putFile: (path, content) => localFiles.put(path, Buffer.from(content)),

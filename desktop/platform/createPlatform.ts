@@ -5,6 +5,7 @@ import type { BlobStore, Platform, RecordStore } from '@text-editor/core/platfor
 import { createDiskSource } from './diskSource';
 import { openSecrets } from './keychain';
 import { keyFilesOn } from './keyFiles';
+import { network } from './network';
 import { openPrivateFolder } from './privateFolder';
 import { concerning } from './systemFailure';
 import { threadWorker } from './threadWorker';
@@ -22,6 +23,7 @@ export async function createPlatform(dataDir: string): Promise<Platform> {
         localFiles,
         keyFiles: keyFilesOn(localFiles),
         worker: threadWorker,
+        network,
         sha256: async (bytes) => sha256(bytes),
         randomId: randomUUID,
     };

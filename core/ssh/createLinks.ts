@@ -1,0 +1,80 @@
+import type { ConnectionBook } from '../connections/connectionService';
+import { Failure, messageOf } from '../failure';
+import type { Link, Links, LinkStatus } from './link';
+import type { LoginPool } from './loginPool';
+import { type Route, routeOf } from './route';
+import { NOT_CONNECTED, type SharedLogin } from './sharedLogin';
+
+export function createLinks(pool: LoginPool, book: ConnectionBook): Links {
+    const removalListeners = new Set<(id: string) => void>();
+    book.onRemoved((id) => [...removalListeners].forEach((listener) => listener(id)));
+
+    function share(connectionId: string): Link {
+        const listeners: ((status: LinkStatus) => void)[] = [];
+        let status = NOT_CONNECTED;
+        let held: { login: SharedLogin; release(): void } | null = null;
+
+        function setStatus(next: LinkStatus): void {
+            status = next;
+            for (const listener of listeners) listener(next);
+        }
+
+        function leave(): void {
+            held?.release();
+            held = null;
+        }
+
+        function stop(reason: string): void {
+            leave();
+            setStatus({ state: 'stopped', reason });
+        }
+
+        /** Looks the connection up afresh, since it may have been edited to lead elsewhere. */
+        function join(): { login: SharedLogin; route: Route } {
+            const route = routeOf(book, connectionId);
+            const login = pool.loginFor(route);
+            if (login !== held?.login) {
+                const release = login.hold(setStatus);
+                leave();
+                held = { login, release };
+                if (login.status !== status && login.status.state !== 'stopped') setStatus(login.status);
+            }
+            return { login, route };
+        }
+
+        const onRemoved = (id: string): void => void (id === connectionId && stop('This connection was removed.'));
+        removalListeners.add(onRemoved);
+        try {
+            join();
+        } catch (error) {
+            stop(messageOf(error));
+        }
+
+        return {
+            get status() {
+                return status;
+            },
+            onStatus: (listener) => void listeners.push(listener),
+            async connect() {
+                if (!removalListeners.has(onRemoved)) throw new Failure('cancelled', 'The connection was closed.');
+                if (status.state === 'up') return status.remote;
+                let joined;
+                try {
+                    joined = join();
+                } catch (error) {
+                    stop(messageOf(error));
+                    throw error;
+                }
+                return joined.login.connect(joined.route, true);
+            },
+            release() {
+                removalListeners.delete(onRemoved);
+                listeners.length = 0;
+                status = NOT_CONNECTED;
+                leave();
+            },
+        };
+    }
+
+    return { share };
+}

@@ -1,0 +1,54 @@
+import { checked, connectionFormSchema } from '../connections/connection';
+import type { ConnectionBook } from '../connections/connectionService';
+import type { KeyRing } from '../keys/keyService';
+import type { Platform } from '../platform';
+import type { Publish } from '../serversState';
+import { Attempt } from './attempt';
+import { createLinks } from './createLinks';
+import type { Links } from './link';
+import { LoginPool } from './loginPool';
+import type { LoginService } from './loginService';
+import { Pins } from './pins';
+import { Prompts } from './prompts';
+import { routeOf } from './route';
+import { TIMING, type Timing } from './timing';
+
+export interface LoginContext {
+    platform: Pick<Platform, 'network' | 'hostKeys' | 'randomId'>;
+    book: ConnectionBook;
+    keyRing: KeyRing;
+    publish: Publish;
+    report(message: string): void;
+    timing?: Partial<Timing>;
+}
+
+export function createLogins(context: LoginContext): { service: LoginService; links: Links } {
+    const { platform, book, keyRing, publish, report } = context;
+    const randomId = (): string => platform.randomId();
+    const pins = new Pins({ store: platform.hostKeys, randomId, report });
+    const prompts = new Prompts(publish, randomId);
+    const timing = { ...TIMING, ...context.timing };
+    const pool = new LoginPool({ network: platform.network, keyRing, pins, prompts, timing, report }, book, publish);
+    let lastTest: Attempt | undefined;
+
+    const service: LoginService = {
+        answer: (id, answer) => prompts.answer(id, answer),
+        async test({ id, form, password }) {
+            const fields = checked(connectionFormSchema, form);
+            lastTest?.cancel();
+            const attempt = (lastTest = new Attempt(fields, true));
+            try {
+                await pool.tryOut(routeOf(book, id, fields), attempt, password);
+                return { ok: true };
+            } catch (error) {
+                const { server, step, message } = attempt.failure(error);
+                return { ok: false, server, step, message };
+            }
+        },
+        cancelTest: async () => lastTest?.cancel(),
+        pinnedHosts: () => pins.all(),
+        forgetHost: (host, port) => pins.set({ host, port }, null),
+        checkLinks: async () => pool.check(),
+    };
+    return { service, links: createLinks(pool, book) };
+}

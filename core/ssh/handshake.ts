@@ -1,0 +1,92 @@
+import { Failure, isFailure } from '../failure';
+import type { Attempt } from './attempt';
+import { AuthExchange } from './authExchange';
+import type { SshError } from './loadClient.cjs';
+import type { HostKey } from './loginService';
+import type { Transport } from './transport';
+import { describeHostKey } from './describeHostKey';
+
+const RSA_ALGORITHMS = ['rsa-sha2-512', 'rsa-sha2-256', 'ssh-rsa'];
+/** How web, FTP and mail servers begin. Some of them then wait for ever. */
+const OTHER_PROTOCOL = /^(HTTP\/\d|220[ -]|\* OK|\+OK)/;
+const SERVER_OFFER = /^Handshake: \(remote\) [^:]+: (.*)/;
+const NO_MATCH = /no matching (?:[CS]->[CS] )?(.+)/;
+const GREETING_LENGTH = 80;
+
+export interface Handshake {
+    /** The server has proved that it holds this key. Whether to trust it is still open. */
+    key: HostKey;
+    exchange: AuthExchange;
+}
+
+/** Agrees on encryption. Neither the user name nor any secret is sent until the exchange is used. */
+export async function handshake(
+    transport: Transport,
+    attempt: Attempt,
+    pinned: HostKey[],
+    limit: number,
+): Promise<Handshake> {
+    const { client, socket } = transport;
+    const exchange = new AuthExchange(transport, attempt.server.username);
+    let key: HostKey | undefined;
+    let greeting = '';
+    let serverOffer = '';
+
+    const notSsh = (): Failure | null => {
+        if (client._remoteVer !== undefined || !greeting || greeting.startsWith('SSH-')) return null;
+        const said = greeting.split(/[\r\n]/)[0]!.replace(/[^ -~]/g, '?');
+        return new Failure('unreachable', `${attempt.place} did not answer as an SSH server. It said: ${said}`);
+    };
+    const close = (error?: SshError): void => transport.close(notSsh() ?? explain(attempt, serverOffer, error));
+    client.on('error', close);
+    client.on('end', close);
+    client.on('close', close);
+
+    // Asking for the pinned type first keeps a server that adds another from looking changed.
+    const preferred = pinned.flatMap(({ type }) => (type === 'ssh-rsa' ? RSA_ALGORITHMS : [type]));
+    client.connect({
+        sock: socket,
+        username: attempt.server.username,
+        readyTimeout: 0,
+        algorithms: { compress: ['none'], serverHostKey: { remove: preferred, prepend: preferred } },
+        // Called again at each rekey, when the key must be the same.
+        hostVerifier(blob) {
+            const offered = describeHostKey(blob);
+            return (key ??= offered).fingerprint === offered.fingerprint;
+        },
+        authHandler: exchange.onTurn,
+    });
+    const protocol = client._protocol;
+    // The debug log is the only place where ssh2 tells what the server offered.
+    protocol._debug = (line) => (serverOffer = SERVER_OFFER.exec(line)?.[1] ?? serverOffer);
+    // Left alone, ssh2 has the server sign with each of its other keys just when the shell should start.
+    protocol._handlers.GLOBAL_REQUEST = (_, __, wantsReply) => void (wantsReply && protocol.requestFailure());
+    socket.on('data', (bytes) => {
+        if (greeting.length >= GREETING_LENGTH) return;
+        greeting += String.fromCharCode(...bytes.subarray(0, GREETING_LENGTH - greeting.length));
+        if (OTHER_PROTOCOL.test(greeting) && greeting.includes('\n') && notSsh()) close();
+    });
+    exchange.prepare();
+
+    try {
+        await attempt.wait(
+            transport.request<void>((resolve) => client.on('handshake', () => resolve())),
+            limit,
+        );
+    } catch (error) {
+        throw (isFailure(error, 'unreachable') && notSsh()) || error;
+    }
+    protocol._debug = undefined;
+    return { key: key!, exchange };
+}
+
+function explain({ place }: Attempt, serverOffer: string, error?: SshError): Failure {
+    if (typeof error?.code === 'number') return new Failure('other', `${place} hung up, saying: ${error.message}`);
+    const unmatched = error && NO_MATCH.exec(error.message)?.[1];
+    if (unmatched) {
+        const offer = serverOffer.split(',').filter((name) => !/^(kex-strict|ext-info)-/.test(name));
+        return new Failure('other', `${place} shares no ${unmatched} with this app. It offers: ${offer.join(', ')}.`);
+    }
+    const cause = error ? `was lost: ${error.message}` : 'was closed.';
+    return new Failure('unreachable', `The connection to ${place} ${cause}`);
+}

@@ -1,0 +1,64 @@
+import { Failure } from '../failure';
+import type { Publish } from '../serversState';
+import type { Attempt } from './attempt';
+import type { LoginPrompt, PromptAnswer } from './loginService';
+
+type Without<T, Keys extends PropertyKey> = T extends unknown ? Omit<T, Keys> : never;
+export type Question = Without<LoginPrompt, 'id' | 'server'>;
+export type Ask = (question: Question) => Promise<PromptAnswer>;
+
+type OnAnswer = (answer: PromptAnswer | null) => void | Promise<void>;
+
+/** The questions that wait for the user. They live here, so they outlast any screen. */
+export class Prompts {
+    private readonly waiting = new Map<string, { prompt: LoginPrompt; onAnswer: OnAnswer }>();
+
+    constructor(
+        private readonly publish: Publish,
+        private readonly randomId: () => string,
+    ) {}
+
+    /** Takes the place of any prompt with the same id. */
+    show(prompt: LoginPrompt, onAnswer: OnAnswer): void {
+        this.waiting.set(prompt.id, { prompt, onAnswer });
+        this.announce();
+    }
+
+    withdraw(id: string): void {
+        if (this.waiting.delete(id)) this.announce();
+    }
+
+    async ask(attempt: Attempt, question: Question): Promise<PromptAnswer> {
+        if (!attempt.mayAsk) throw new Failure('other', `${attempt.server.host} needs you to log in again.`);
+        const id = this.randomId();
+        const answered = new Promise<PromptAnswer>((resolve) => {
+            const prompt = { ...question, id, server: attempt.server };
+            this.show(prompt, (answer) => (answer ? resolve(answer) : attempt.cancel()));
+        });
+        try {
+            return await attempt.wait(answered);
+        } finally {
+            this.withdraw(id);
+        }
+    }
+
+    async answer(id: string, answer: PromptAnswer | null): Promise<void> {
+        const entry = this.waiting.get(id);
+        if (!entry) return;
+        const expected = valueCount(entry.prompt);
+        if (answer && answer.values.length !== expected) {
+            throw new Failure('invalid-input', `Expected ${expected} answers, but got ${answer.values.length}.`);
+        }
+        await entry.onAnswer(answer);
+        this.withdraw(id);
+    }
+
+    private announce(): void {
+        this.publish({ prompts: [...this.waiting.values()].map(({ prompt }) => prompt) });
+    }
+}
+
+function valueCount(prompt: LoginPrompt): number {
+    if (prompt.kind === 'questions') return prompt.questions.length;
+    return prompt.kind === 'password' || prompt.kind === 'passphrase' ? 1 : 0;
+}

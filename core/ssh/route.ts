@@ -1,0 +1,49 @@
+import { type ConnectionForm, connectionName } from '../connections/connection';
+import type { ConnectionBook } from '../connections/connectionService';
+import { Failure } from '../failure';
+import type { SavedPassword } from './credentials';
+
+/** A connection as it stood when it was looked up, with its jump hosts. */
+export interface Route {
+    /** Absent for a form that is not saved yet. */
+    id: string | undefined;
+    form: ConnectionForm;
+    jump: Route | null;
+    /** The same for routes that lead to one user on one server by the same way. */
+    key: string;
+}
+
+export function routeOf(book: ConnectionBook, id: string | undefined, form: ConnectionForm = book.get(id!)): Route {
+    const follow = (id: string | undefined, form: ConnectionForm, passed: (string | undefined)[]): Route => {
+        const { jumpId, username, host, port } = form;
+        const seen = [...passed, id];
+        if (jumpId !== null && seen.includes(jumpId)) {
+            throw new Failure('invalid-input', `The jump hosts of ${connectionName(form)} lead round in a loop.`);
+        }
+        const jump = jumpId === null ? null : follow(jumpId, book.get(jumpId), seen);
+        return { id, form, jump, key: (jump?.key ?? '') + JSON.stringify([username, host.toLowerCase(), port]) };
+    };
+    return follow(id, form, []);
+}
+
+/** Null unless the route's connection is saved, and still leads to the same place. */
+export function savedPassword(book: ConnectionBook, { id, key }: Route): SavedPassword | null {
+    if (id === undefined) return null;
+    const isUnchanged = (): boolean => {
+        try {
+            return routeOf(book, id).key === key;
+        } catch {
+            return false;
+        }
+    };
+    if (!isUnchanged()) return null;
+    return {
+        async get() {
+            const password = isUnchanged() ? await book.password(id) : null;
+            return isUnchanged() ? password : null;
+        },
+        async set(password) {
+            if (isUnchanged()) await book.setPassword(id, password);
+        },
+    };
+}
