@@ -43,3 +43,45 @@ export async function pointOf(app: Window, text: string) {
     });
     return { x: box.x + (rows[index].indexOf(text) + text.length / 2) * cellWidth, y: box.y + box.height / 2 };
 }
+
+type Point = { x: number; y: number };
+
+/** Real fingers and a composing keyboard. */
+export async function handsOn({ page }: Window) {
+    const session = await page.context().newCDPSession(page);
+    // Events carry a clock of their own, so that a flick is as fast on a busy machine.
+    let timestamp = Date.now() / 1000;
+    const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: Point[]) =>
+        session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: (timestamp += 0.016) });
+    return {
+        touch,
+        /** Without a flick, the finger rests before it lifts. */
+        async drag(from: Point, dx: number, dy: number, { flick = false } = {}) {
+            const moves = Array.from({ length: 8 }, (_, step) => (step + 1) / 8);
+            const events = [touch('touchStart', from)];
+            for (const part of moves) events.push(touch('touchMove', { x: from.x + dx * part, y: from.y + dy * part }));
+            if (!flick) timestamp += 0.5;
+            await Promise.all([...events, touch('touchEnd')]);
+        },
+        async longPress(point: Point) {
+            await touch('touchStart', point);
+            await terminalFrame({ page }).getByRole('button', { name: 'Paste' }).waitFor();
+            await touch('touchEnd');
+        },
+        async compose(...steps: string[]) {
+            for (const text of steps) {
+                await session.send('Input.dispatchKeyEvent', { type: 'rawKeyDown', windowsVirtualKeyCode: 229 });
+                const end = text.length;
+                await session.send('Input.imeSetComposition', { text, selectionStart: end, selectionEnd: end });
+            }
+        },
+        commit: (text: string) => session.send('Input.insertText', { text }),
+        /** Android's Backspace outside a word: an edit, with no key that a page can recognise. */
+        erase: () =>
+            session.send('Input.dispatchKeyEvent', {
+                type: 'rawKeyDown',
+                windowsVirtualKeyCode: 229,
+                commands: ['deleteBackward'],
+            }),
+    };
+}

@@ -58,9 +58,14 @@ body {
     border-radius: 2px;
 }
 
-/* iOS zooms in on a field with smaller text. */
+/* A field with no area loses its caret, and iOS zooms in on one with smaller text. */
 .view .xterm .xterm-helper-textarea {
+    left: 0;
+    min-width: 8px;
+    min-height: 8px;
     font-size: 16px;
+    user-select: text;
+    pointer-events: none;
     white-space: pre;
     caret-color: transparent;
 }

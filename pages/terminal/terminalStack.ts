@@ -14,7 +14,8 @@ export class TerminalStack implements Surroundings {
     private setup?: TerminalSetup;
     private fontSize = 0;
     private pinchedFrom: number | null = null;
-    private lastSize: TerminalSize | null = null;
+    private size: TerminalSize | null = null;
+    private measuredSpace = '';
     private settling: number | null = null;
     private focusWanted = false;
 
@@ -43,7 +44,7 @@ export class TerminalStack implements Surroundings {
         this.focusWanted ||= document.hasFocus() && !!this.shown?.hasFocus;
         if (setup.fontSize !== this.setup?.fontSize) this.setFontSize(setup.fontSize);
         this.setup = setup;
-        this.lastSize = lastSize;
+        this.size ??= lastSize;
         for (const role of ['background', 'foreground', 'handle', 'menu'] as const) {
             document.documentElement.style.setProperty(`--${role}`, setup.colors[role]);
         }
@@ -91,6 +92,11 @@ export class TerminalStack implements Surroundings {
     private fit(): void {
         clearTimeout(this.settling ?? undefined);
         this.settling = null;
-        for (const view of this.views.values()) view.fit(this.lastSize);
+        const views = [...this.views.values()];
+        // Measured once, since rounding can make a second look at the same space differ by a column.
+        const space = [document.body.clientWidth, document.body.clientHeight, this.fontSize].join();
+        const measured = space !== this.measuredSpace && (this.shown ?? views[0])?.measure();
+        if (measured) [this.size, this.measuredSpace] = [measured, space];
+        for (const view of views) if (this.size) view.resize(this.size);
     }
 }

@@ -2,6 +2,7 @@ import type { TerminalSize } from '@text-editor/core/sources/remoteFs';
 import { FitAddon } from '@xterm/addon-fit';
 import { Unicode11Addon } from '@xterm/addon-unicode11';
 import { Terminal } from '@xterm/xterm';
+import { attachLocalEcho, type LocalEcho } from './echo/localEcho';
 import { createElement, type Point, screenOf } from './grid';
 import { Keyboard, type StickyModifiers } from './input/keyboard';
 import { attachLinks } from './links';
@@ -34,6 +35,8 @@ export class TerminalView {
     private readonly fitAddon = new FitAddon();
     private readonly scroller: Scroller;
     private readonly selection: TouchSelection;
+    private readonly echo: LocalEcho;
+    private live = false;
     private attached = false;
 
     constructor(
@@ -62,6 +65,7 @@ export class TerminalView {
 
         this.output = new OutputFeed(terminal, (byteCount) => send({ type: 'parsed', id, byteCount }));
         this.keyboard = new Keyboard({ id, terminal, modifiers, send, onInput: (data) => this.typed(data) });
+        this.echo = attachLocalEcho(terminal);
         this.scroller = new Scroller(terminal);
         this.selection = new TouchSelection(terminal, send);
 
@@ -83,19 +87,24 @@ export class TerminalView {
         return document.activeElement === this.terminal.textarea;
     }
 
-    update({ shownId }: TerminalSetup): void {
+    update({ terminals, shownId, localEcho }: TerminalSetup): void {
+        this.live = terminals.some(({ id, live }) => id === this.id && live);
+        if (!this.live) this.echo.reset();
+        this.echo.setEnabled(localEcho);
         const shown = shownId === this.id;
         this.element.classList.toggle('shown', shown);
-        if (!shown) this.leaveAlone();
+        if (!shown) this.endGestures();
     }
 
-    /** Takes the size that fits. Out of sight it keeps the one that it has, or starts with `fallback`. */
-    fit(fallback: TerminalSize | null): void {
-        const proposed = this.element.clientHeight > 0 ? this.fitAddon.proposeDimensions() : undefined;
-        const measured = proposed && proposed.cols >= MIN_SIZE.cols && proposed.rows >= MIN_SIZE.rows;
-        const size = measured ? proposed : this.attached ? null : fallback;
+    /** The size that would fill the page, or null out of sight. */
+    measure(): TerminalSize | null {
+        const size = this.element.clientHeight > 0 ? this.fitAddon.proposeDimensions() : undefined;
+        return size && size.cols >= MIN_SIZE.cols && size.rows >= MIN_SIZE.rows ? size : null;
+    }
+
+    resize(size: TerminalSize): void {
         const { terminal } = this;
-        if (!size || (this.attached && size.cols === terminal.cols && size.rows === terminal.rows)) return;
+        if (this.attached && size.cols === terminal.cols && size.rows === terminal.rows) return;
         terminal.resize(size.cols, size.rows);
         this.surroundings.send({ type: this.attached ? 'resize' : 'attach', id: this.id, size });
         this.attached = true;
@@ -103,19 +112,21 @@ export class TerminalView {
 
     dispose(): void {
         this.scroller.stop();
+        this.echo.dispose();
         this.terminal.dispose();
         this.element.remove();
     }
 
-    private leaveAlone(): void {
+    private endGestures(): void {
         this.scroller.stop();
         this.selection.dismiss();
     }
 
     private typed(data: string): void {
         this.surroundings.settleSize();
+        if (this.live) this.echo.typed(data);
         this.surroundings.send({ type: 'input', id: this.id, data });
-        this.leaveAlone();
+        this.endGestures();
         this.terminal.scrollToBottom();
     }
 

@@ -35,7 +35,8 @@ export class Scroller {
 
     drag({ clientY: y }: Point, time: number): void {
         this.scrollBy(this.trail.at(-1)!.y - y);
-        this.trail = [...this.trail.filter((step) => time - step.time < FLICK_MS), { y, time }];
+        this.trail.push({ y, time });
+        while (this.trail.length > 2 && time - this.trail[0]!.time > FLICK_MS) this.trail.shift();
     }
 
     release(time: number): void {
