@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { CARD_RADIUS, GUTTER } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
+import { useCloseTerminal } from './useCloseTerminal';
 
 export const STATE_WORDS = {
     open: 'Connected',
@@ -18,10 +19,11 @@ export const STATE_WORDS = {
 };
 
 /** Says why a terminal is not open. It sits under the text, so that the last lines stay readable. */
-export function LinkNotice({ terminal: { id, state, reason } }: { terminal: TerminalInfo }): ReactNode {
+export function LinkNotice({ terminal }: { terminal: TerminalInfo }): ReactNode {
+    const { id, state, reason } = terminal;
+    const close = useCloseTerminal(terminal);
     const { colors } = useTheme();
     const { terminals } = useServices();
-    if (state === 'open') return null;
     const waiting = state === 'connecting' || state === 'retrying';
     return (
         <View {...keepFocus} style={[styles.card, { backgroundColor: colors.sheet }]}>
@@ -42,7 +44,7 @@ export function LinkNotice({ terminal: { id, state, reason } }: { terminal: Term
                 </ScrollView>
             </View>
             {state === 'connecting' ? (
-                <Button label="Cancel" onPress={() => void attempt(() => terminals.close(id))} />
+                <Button label="Cancel" onPress={close} />
             ) : (
                 <Button
                     label="Reconnect"

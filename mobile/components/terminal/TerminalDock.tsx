@@ -50,8 +50,9 @@ export function TerminalDock({ tab, bottom, children }: Props): ReactNode {
     if (terminal && tab === 'Editor' && wantedBeside && room) placement = 'beside';
 
     // Out of sight it keeps its size, so that programs do not redraw for nobody.
-    const [narrow, setNarrow] = useState(false);
-    if (placement !== 'hidden' && narrow !== (placement === 'beside')) setNarrow(!narrow);
+    const [lastSeen, setLastSeen] = useState<Placement | null>(null);
+    if (placement !== 'hidden' && placement !== lastSeen) setLastSeen(placement);
+    const narrow = lastSeen === 'beside';
 
     useLayoutEffect(() => {
         useTerminalPane.setState({ placement });
@@ -71,7 +72,8 @@ export function TerminalDock({ tab, bottom, children }: Props): ReactNode {
             <View onStartShouldSetResponderCapture={() => turnTo('editor')} style={styles.fill}>
                 {children}
             </View>
-            {terminal && (
+            {/* Shells left from the last run load no page, and log in nowhere, until they are looked at. */}
+            {terminal && lastSeen && (
                 <View
                     aria-hidden={hidden}
                     onStartShouldSetResponderCapture={() => turnTo('terminal')}

@@ -6,14 +6,14 @@ import { keepFocus } from '@/components/keys/keepFocus';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuButton } from '@/components/ui/MenuButton';
 import type { MenuItem } from '@/components/ui/menuItems';
-import { ask, attempt, showSheet } from '@/components/ui/overlays';
+import { attempt, showSheet } from '@/components/ui/overlays';
 import { Text } from '@/components/ui/Text';
 import { useOpenTerminal } from '@/hooks/useOpenTerminal';
-import { useServices } from '@/hooks/useServices';
 import { HistorySheet } from './history/HistorySheet';
 import { pasteClipboard, pickSnippet, toggleComposeLine } from './input';
 import { useTerminalPane } from './paneState';
 import type { TerminalHandle } from './terminalHandle';
+import { useCloseTerminal } from './useCloseTerminal';
 import { useBesideItems, useSides } from './useSides';
 
 interface Props {
@@ -22,23 +22,12 @@ interface Props {
 }
 
 export function TerminalHeader({ terminal, handle }: Props): ReactNode {
-    const { id, connectionId, title, state, folder } = terminal;
-    const { terminals } = useServices();
+    const { connectionId, title, state, folder } = terminal;
+    const close = useCloseTerminal(terminal);
     const openTerminal = useOpenTerminal();
     const { showEditor, showConnections } = useSides();
     const besideItems = useBesideItems();
     const composing = useTerminalPane((pane) => pane.composing);
-
-    async function close(): Promise<void> {
-        const question = {
-            title: `Close “${title}”?`,
-            message: 'Its shell ends, along with any program that is running in it.',
-            actions: ['Close terminal'],
-            destructive: 'Close terminal',
-        };
-        const mayBeRunning = state === 'open' || state === 'retrying';
-        if (!mayBeRunning || (await ask(question))) await terminals.close(id);
-    }
 
     async function showHistory(): Promise<void> {
         const lines = await handle.history();
@@ -70,7 +59,7 @@ export function TerminalHeader({ terminal, handle }: Props): ReactNode {
 
     return (
         <View {...keepFocus} style={styles.header}>
-            <IconButton icon="close" label="Close terminal" variant="tonal" onPress={() => void attempt(close)} />
+            <IconButton icon="close" label="Close terminal" variant="tonal" onPress={close} />
             <View style={styles.titles}>
                 <Text
                     role="heading"

@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
         maxHeight: 132,
         paddingVertical: 11,
         lineHeight: 22,
-        ...Platform.select({ web: { fieldSizing: 'content' } as object }),
+        ...Platform.select({ web: { fieldSizing: 'content' } }),
     },
     code: { fontFamily: CODE_FONT },
 });
