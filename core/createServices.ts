@@ -1,6 +1,7 @@
 import { createConnections } from './connections/createConnections';
 import { createDocuments } from './documents/createDocuments';
 import { createKeys } from './keys/createKeys';
+import { createKeyInstaller } from './keys/installKey';
 import type { Platform } from './platform';
 import { NO_SERVERS, type Publish } from './serversState';
 import type { Emit, Services } from './services';
@@ -44,7 +45,7 @@ export async function createServices(platform: Platform, emit: Emit): Promise<Se
         files,
         settings,
         connections: connections.service,
-        keys: keys.service,
+        keys: { ...keys.service, ...createKeyInstaller(keys, connections.book, logins) },
         logins: logins.service,
         documents: { ...documents, state },
         servers: { state: async () => servers },

@@ -1,6 +1,6 @@
 import type { ConnectionService } from './connections/connectionService';
 import type { DocumentService, WorkspaceState } from './documents/documentService';
-import type { KeyService } from './keys/keyService';
+import type { KeyInstaller, KeyService } from './keys/keyService';
 import type { ServersState } from './serversState';
 import type { Settings, SettingsService } from './settings/settings';
 import type { FileService } from './sources/fileService';
@@ -16,7 +16,7 @@ export interface Services {
     documents: DocumentService;
     settings: SettingsService;
     connections: ConnectionService;
-    keys: KeyService;
+    keys: KeyService & KeyInstaller;
     logins: LoginService;
     servers: { state(): Promise<ServersState> };
 }

@@ -111,13 +111,12 @@ export async function createKeys(platform: Platform, storage: Storage, publish: 
             const pair = await worker.run('generateKey', null);
             return changes.run(() => add(pair, name));
         },
-        async import(text, { name, passphrase = '' } = {}) {
+        async import(text, { fileName = '', passphrase = '' } = {}) {
             checkKeySize(text.length);
-            const chosen = name ? checkedName(name) : null;
             const pair = await worker.run('openKey', { text, passphrase });
             if (typeof pair === 'string') return pair;
-            const comment = oneLine(pair.comment.slice(0, MAX_NAME_LENGTH));
-            return changes.run(() => add(pair, chosen ?? (comment || 'Imported key')));
+            const name = oneLine((pair.comment || fileName).slice(0, MAX_NAME_LENGTH));
+            return changes.run(() => add(pair, name || 'Imported key'));
         },
         rename: (id, name) => change(id, (key) => named(key, checkedName(name))),
         remove: (id) =>

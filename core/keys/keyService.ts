@@ -22,14 +22,19 @@ export const MAX_KEY_BYTES = 64 * 1024;
 export interface KeyService {
     /** Makes an Ed25519 key. */
     generate(name: string): Promise<KeyInfo>;
-    /** Without a name, the key takes its comment's. One that is here already keeps its id and name. */
-    import(text: string, options?: { name?: string; passphrase?: string }): Promise<KeyInfo | Locked>;
+    /** The key is named by its comment, or else its file. One that is here already keeps its id and name. */
+    import(text: string, options?: { fileName?: string; passphrase?: string }): Promise<KeyInfo | Locked>;
     rename(id: string, name: string): Promise<void>;
     remove(id: string): Promise<void>;
     /** The private key in OpenSSH's format, encrypted. */
     export(id: string, passphrase: string): Promise<string>;
     /** On desktop, writes that to a new private file. */
     exportToFile(id: string, passphrase: string, path: string): Promise<KeyInfo>;
+}
+
+export interface KeyInstaller {
+    /** Adds the key to the server's `authorized_keys`. Once it has logged in, the connection uses it. */
+    install(keyId: string, connectionId: string): Promise<void>;
 }
 
 /** An unencrypted private key in OpenSSH's format, or why there is none yet. */

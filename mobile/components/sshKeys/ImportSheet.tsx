@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ask, toast } from '@/components/ui/overlays';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useServers } from '@/hooks/useServers';
 import { useServices } from '@/hooks/useServices';
@@ -12,14 +13,19 @@ import { type Problem, useSubmit } from './useSubmit';
 
 type Field = 'key' | 'passphrase';
 
-async function pickKeyFile(): Promise<string | null> {
+interface KeySource {
+    text: string;
+    fileName?: string;
+}
+
+async function pickKeyFile(): Promise<KeySource | null> {
     const picked = await pickDocuments();
     try {
         // People often select a key together with its public half.
         const file = picked.find(({ name }) => !name.endsWith('.pub')) ?? picked[0];
         if (!file) return null;
         checkKeySize(file.size);
-        return keyText(await file.read());
+        return { text: keyText(await file.read()), fileName: file.name };
     } finally {
         for (const file of picked) file.release();
     }
@@ -29,14 +35,14 @@ export function ImportSheet({ onClose }: { onClose: (key: KeyInfo | null) => voi
     const { keys } = useServices();
     const [text, setText] = useState('');
     /** A chosen file that waits for its passphrase. It is never put on show. */
-    const [fileText, setFileText] = useState<string | null>(null);
+    const [file, setFile] = useState<KeySource | null>(null);
     /** Null until the key proves to need one. */
     const [passphrase, setPassphrase] = useState<string | null>(null);
     const { busy, errorAt, clear, run } = useSubmit<Field>();
 
-    async function open(key: string, phrase: string | null): Promise<Problem<Field> | void> {
+    async function open(source: KeySource, phrase: string | null): Promise<Problem<Field> | void> {
         const before = useServers.getState().keys;
-        const result = await keys.import(key, { passphrase: phrase ?? '' });
+        const result = await keys.import(source.text, { fileName: source.fileName, passphrase: phrase ?? '' });
         if (result === 'wrong-passphrase') return { field: 'passphrase', message: 'Wrong passphrase. Try again.' };
         if (result === 'needs-passphrase') {
             return phrase === null ? setPassphrase('') : { field: 'passphrase', message: 'Enter the passphrase.' };
@@ -45,16 +51,14 @@ export function ImportSheet({ onClose }: { onClose: (key: KeyInfo | null) => voi
         onClose(result);
     }
 
-    const submit = (): void => run(fileText === null ? 'key' : 'passphrase', () => open(fileText ?? text, passphrase));
+    const submit = (): void => run(file ? 'passphrase' : 'key', () => open(file ?? { text }, passphrase));
 
     const chooseFile = (): void =>
-        run('key', async () => {
+        run(file ? 'passphrase' : 'key', async () => {
             const picked = await pickKeyFile();
             if (picked === null) return;
-            setPassphrase(null);
-            setFileText(null);
             await open(picked, null);
-            setFileText(picked);
+            setFile(picked);
         });
 
     async function close(): Promise<void> {
@@ -69,8 +73,10 @@ export function ImportSheet({ onClose }: { onClose: (key: KeyInfo | null) => voi
             onClose={() => void close()}
             footer={<Button label={busy ? 'Opening…' : 'Import'} variant="filled" disabled={busy} onPress={submit} />}
         >
-            <Button label={fileText ? 'Choose another file' : 'Choose file'} icon="import" onPress={chooseFile} />
-            {fileText === null && (
+            <Button label={file ? 'Choose another file' : 'Choose file'} icon="import" onPress={chooseFile} />
+            {file ? (
+                <Text tone="supporting">{file.fileName} is protected by a passphrase.</Text>
+            ) : (
                 <TextField
                     label="Private key"
                     placeholder="Or paste it here"

@@ -1,0 +1,51 @@
+import type { ConnectionBook } from '../connections/connectionService';
+import { Failure } from '../failure';
+import type { Links } from '../ssh/link';
+import type { LoginService, TestResult } from '../ssh/loginService';
+import { authorizeKey } from './authorizeKey';
+import type { Keys } from './createKeys';
+import type { KeyInstaller } from './keyService';
+
+/** Apart from the keys themselves, which logins depend on. */
+export function createKeyInstaller(
+    keys: Pick<Keys, 'get'>,
+    book: ConnectionBook,
+    logins: { service: LoginService; links: Links },
+): KeyInstaller {
+    async function send(connectionId: string, publicKey: string): Promise<void> {
+        const link = logins.links.share(connectionId);
+        try {
+            await authorizeKey(await link.connect(), publicKey);
+        } finally {
+            link.release();
+        }
+    }
+
+    return {
+        async install(keyId, id) {
+            const { publicKey, needsExport } = keys.get(keyId);
+            if (needsExport) throw new Failure('invalid-input', 'There is no keychain here. Export the key first.');
+            const byKey = { authMethod: 'key', keyId, keyFile: null } as const;
+            const tryKey = (): Promise<TestResult> => logins.service.test({ id, form: { ...book.get(id), ...byKey } });
+
+            const former = book.get(id);
+            if (former.authMethod === 'key' && former.keyId === keyId) {
+                // The key was chosen before the server knew it, so only a password can bring it there.
+                const first = await tryKey();
+                if (first.ok) return;
+                if (first.step !== 'login') throw new Failure('other', first.message);
+                await book.change(id, { authMethod: 'password' });
+                await send(id, publicKey).finally(() => book.change(id, byKey));
+            } else {
+                await send(id, publicKey);
+            }
+
+            const result = await tryKey();
+            if (!result.ok) {
+                const message = `The key was added but did not log in, so the connection is unchanged. ${result.message}`;
+                throw new Failure('other', message);
+            }
+            await book.change(id, byKey);
+        },
+    };
+}
