@@ -11,6 +11,8 @@ export interface TerminalInfo {
     reason: string | null;
     /** The shell's folder as last reported. */
     folder: string | null;
+    /** Our shell is at its prompt. Otherwise a program has the terminal, and may be in another folder or on another host. */
+    atPrompt: boolean;
 }
 
 /** Shells on servers. They live on without a screen, and their output arrives as `terminalOutput` events. */

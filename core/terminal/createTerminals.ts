@@ -1,0 +1,133 @@
+import { connectionName } from '../connections/connection';
+import type { ConnectionBook } from '../connections/connectionService';
+import { Failure, isFailure } from '../failure';
+import type { Publish } from '../serversState';
+import type { Emit } from '../services';
+import type { Link, Links } from '../ssh/link';
+import type { Storage } from '../storage/storedRecord';
+import { type KeptShell, loadKeptShells } from './keptShells';
+import { Terminal } from './terminal';
+import type { TerminalInfo, TerminalService } from './terminalService';
+
+export interface TerminalsContext {
+    storage: Storage;
+    book: ConnectionBook;
+    links: Links;
+    publish: Publish;
+    emit: Emit;
+}
+
+interface Entry {
+    terminal: Terminal;
+    link: Link;
+    /** Left running by the last run of the app. It connects when it is first wanted. */
+    dormant: boolean;
+}
+
+const keptShellOf = ({ info: { id, connectionId, folder } }: Terminal): KeptShell => ({ id, connectionId, folder });
+
+export async function createTerminals({ storage, book, links, publish, emit }: TerminalsContext): Promise<TerminalService> {
+    const kept = await loadKeptShells(storage);
+    const entries = new Map<string, Entry>();
+    const terminals = (): Terminal[] => [...entries.values()].map(({ terminal }) => terminal);
+
+    function onChange(): void {
+        const keptTerminals = terminals().filter(({ inTmux }) => inTmux);
+        kept.setOpen(keptTerminals.map(keptShellOf));
+        publish({ terminals: terminals().map(({ info }) => info) });
+    }
+
+    function titleFor(name: string): string {
+        const taken = new Set(terminals().map(({ info }) => info.title));
+        let title = name;
+        for (let number = 2; taken.has(title); number++) title = `${name} (${number})`;
+        return title;
+    }
+
+    function add({ id, connectionId, folder }: KeptShell, dormant: boolean): Entry {
+        const connection = book.get(connectionId);
+        const link = links.share(connectionId);
+        const info: TerminalInfo = {
+            id,
+            connectionId,
+            title: titleFor(connectionName(connection)),
+            state: 'stopped',
+            reason: dormant ? 'This shell was left running on the server.' : null,
+            folder: dormant ? folder : null,
+            atPrompt: false,
+        };
+        const terminal = new Terminal(info, dormant, folder ?? connection.startPath, {
+            connection: () => book.get(connectionId),
+            link,
+            randomId: storage.randomId,
+            emit: (output) => emit({ type: 'terminalOutput', output }),
+            onChange,
+        });
+        link.onStatus(() => void endClosed(connectionId, link));
+        const entry = { terminal, link, dormant };
+        entries.set(id, entry);
+        return entry;
+    }
+
+    async function endClosed(connectionId: string, { status }: Link): Promise<void> {
+        if (status.state === 'up') await kept.endClosed(connectionId, status.remote);
+    }
+
+    function connect(entry: Entry): void {
+        entry.dormant = false;
+        entry.terminal.connect();
+    }
+
+    function close(id: string): void {
+        const entry = entries.get(id);
+        if (!entry) return;
+        const { terminal, link } = entry;
+        entries.delete(id);
+        terminal.close();
+        onChange();
+        if (!terminal.inTmux) return link.release();
+        kept.close(keptShellOf(terminal));
+        void endClosed(terminal.info.connectionId, link).then(() => link.release());
+    }
+
+    function entryOf(id: string): Entry {
+        const entry = entries.get(id);
+        if (!entry) throw new Failure('not-found', 'This terminal has been closed.');
+        return entry;
+    }
+
+    for (const shell of kept.restored) {
+        try {
+            add(shell, true);
+        } catch (error) {
+            if (!isFailure(error, 'not-found')) throw error;
+        }
+    }
+    if (kept.restored.length > 0) onChange();
+    book.onRemoved((connectionId) => {
+        for (const { info } of terminals()) if (info.connectionId === connectionId) close(info.id);
+    });
+
+    // A page may still be talking when its terminal closes, so its calls are let pass.
+    return {
+        async open(connectionId, options) {
+            const folder = options?.folder ?? null;
+            const waiting = [...entries.values()].find(
+                ({ dormant, terminal }) => dormant && folder === null && terminal.info.connectionId === connectionId,
+            );
+            const entry = waiting ?? add({ id: storage.randomId(), connectionId, folder }, false);
+            connect(entry);
+            return entry.terminal.info.id;
+        },
+        async attach(id, size) {
+            const entry = entries.get(id);
+            entry?.terminal.attach(size);
+            if (entry?.dormant) connect(entry);
+        },
+        resize: async (id, size) => entries.get(id)?.terminal.resize(size),
+        send: async (id, input) => entries.get(id)?.terminal.send(input),
+        acknowledge: async (id, byteCount) => entries.get(id)?.terminal.acknowledge(byteCount),
+        reconnect: async (id) => connect(entryOf(id)),
+        close: async (id) => close(id),
+    };
+}

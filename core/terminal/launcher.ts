@@ -1,0 +1,134 @@
+import { latin1toString } from '@exodus/bytes/single-byte.js';
+import { BASH_STARTUP, COMMON_STARTUP, REPORT_FORMAT, SH_STARTUP, TMUX, ZSH_STARTUP } from './startupFiles';
+import { TMUX_CONFIG } from './tmuxConfig';
+
+export interface Launch {
+    /** Marks the launcher's hello and names its temporary folder. It is no secret. */
+    nonce: string;
+    /** As the server spells it, or empty for the home folder. */
+    folder: Uint8Array;
+    /** Whether to print the message of the day. */
+    greet: boolean;
+    /** The id of the tmux session to join or start. */
+    session: string | null;
+}
+
+const sessionTarget = (session: string): string => `=${session}:`;
+
+/** A command's search path is shorter than a login's. */
+const FIND_TMUX = 'tmux=$(PATH=$PATH:/usr/local/bin:/opt/homebrew/bin:$HOME/.local/bin; command -v tmux)';
+
+/** What sshd and pam_motd print for a `shell` request, and leave out for a command. */
+const GREET = `[ -e "$HOME/.hushlogin" ] || cat /run/motd.dynamic /run/motd /etc/motd /run/motd.d/* /etc/motd.d/* 2>/dev/null`;
+
+/** Becomes the user's shell, with the start-up file that lies in `$dir`. Apple's bash ignores `$ENV`. */
+const START_SHELL = `
+unset __te_key
+case \${SHELL##*/} in
+bash)
+    [ "$SHELL" = /bin/bash ] && [ -d /System/Library ] && exec "$SHELL" --rcfile "$dir/.zshenv"
+    ENV=$dir/.zshenv exec "$SHELL" --posix -l;;
+zsh) ZDOTDIR=$dir exec "$SHELL" -l;;
+sh|dash|ash) ENV=$dir/.zshenv exec "$SHELL" -i;;
+esac
+. "$dir/.zshenv"
+exec "$SHELL" -l`;
+
+/** Its arguments are named on the first line. Only built-in commands are ever given the key. */
+const LAUNCHER = `
+nonce=$1 folder=$2 session=$3 greet=$4 start=$5 common=$6 bash=$7 zsh=$8 sh=$9 config=\${10}
+gone='The folder to start in is missing or closed to you, so this shell starts in your home folder.'
+q="'" dir=\${TMPDIR:-/tmp}/text-editor.$nonce
+{ read -r key </proc/sys/kernel/random/uuid || key=$(od -An -N16 -tx1 /dev/urandom | tr -dc 0-9a-f); } 2>/dev/null
+[ -n "$key" ] && [ -x "$SHELL" ] || exit 1
+hello() { printf ${REPORT_FORMAT} "$nonce" 0 "$1" "$key"; }
+set_to() {
+    printf %s "$1="
+    rest=$2
+    while :; do
+        printf %s "$q\${rest%%"$q"*}$q"
+        case $rest in *"$q"*) printf '"%s"' "$q"; rest=\${rest#*"$q"};; *) break; esac
+    done
+    echo
+}
+write_startup() {
+    set_to __te_dir "$dir"
+    echo 'command rm -rf "$__te_dir"; unset __te_dir ENV ZDOTDIR'
+    [ -z "$ENV" ] || set_to ENV "$ENV"
+    [ -z "$ZDOTDIR" ] || { set_to ZDOTDIR "$ZDOTDIR"; echo export ZDOTDIR; }
+    if [ -z "$1" ]; then set_to __te_key "$key"; else echo unset TMUX TMUX_PANE; fi
+    set_to __te_tmux "$1"
+    set_to __te_session "$session"
+    set_to __te_folder "$folder"
+    set_to __te_folder_gone "$gone"
+    case \${SHELL##*/} in
+    bash) own=$bash;;
+    zsh) own=$zsh;;
+    sh|dash|ash) own=$sh;;
+    *) own=__te_enter
+    esac
+    printf '%s\\n' "$common" "$own"
+}
+if [ -n "$session" ]; then
+    ${FIND_TMUX}
+    if [ -n "$tmux" ] && last=$("$tmux" ${TMUX} show -qv -t "$session" @last ';' has-session -t "$session" 2>/dev/null); then
+        hello hello-tmux
+        printf ${REPORT_FORMAT} "$key" 0 "\${last%%;*}" "\${last#*;}"
+        __te_key=$key exec "$tmux" ${TMUX} attach -d -t "$session"
+    fi
+fi
+mkdir -m 700 "$dir" 2>/dev/null || dir=
+if [ -n "$session" ] && [ -n "$tmux" ] && [ -n "$dir" ] && {
+    write_startup "$tmux" >"$dir/.zshenv" && printf '%s\\n' "$config" >"$dir/config" &&
+    printf '%s\\n' 'dir=\${0%/*}' "$greet" "$start" >"$dir/start"
+} 2>/dev/null; then
+    hello hello-tmux
+    name=\${session#=}
+    __te_key=$key "$tmux" ${TMUX} -f "$dir/config" new-session -s "\${name%:}" sh "$dir/start"
+    status=$?
+    [ -d "$dir" ] && [ "$status" != 0 ] || exit "$status"
+    nonce=$key
+fi
+hello hello
+if [ -n "$session" ]; then
+    if [ -n "$tmux" ]; then why='tmux could not start'; else why='This server has no tmux'; fi
+    echo "$why, so this shell will end with the connection."
+fi
+eval "$greet"
+[ -n "$dir" ] && { write_startup '' >"$dir/.zshenv"; } 2>/dev/null && eval "$start"
+[ -z "$dir" ] || rm -rf "$dir"
+[ -z "$folder" ] || cd "$folder" 2>/dev/null || echo "$gone"
+exec "$SHELL" -l`;
+
+/** The one command that starts a terminal's shell. */
+export function launchCommand({ nonce, folder, greet, session }: Launch): string {
+    return scriptCommand(LAUNCHER, [
+        nonce,
+        latin1toString(folder),
+        session ? sessionTarget(session) : '',
+        greet ? GREET : '',
+        ...[START_SHELL, COMMON_STARTUP, BASH_STARTUP, ZSH_STARTUP, SH_STARTUP].map(unindent),
+        session ? TMUX_CONFIG : '',
+    ]);
+}
+
+export function endSessionCommand(session: string): string {
+    return scriptCommand(`${FIND_TMUX} && "$tmux" ${TMUX} kill-session -t "$1"`, [sessionTarget(session)]);
+}
+
+/** Dropbear refuses a command of over 9,000 bytes. */
+const unindent = (script: string): string => script.replace(/^ +/gm, '');
+
+/**
+ * Runs a script in `sh`, as one line that bash, zsh, fish and csh all read alike. Each character of an argument stands
+ * for a byte. The arguments travel with escapes, and `printf` restores each, with a dot to guard a last line break.
+ */
+function scriptCommand(script: string, args: string[]): string {
+    const words = [unindent(script), ...args].map((word) => `'${word.replace(/[^ -~]|['\\!]/g, escapeByte)}'`);
+    const restore = 'for a do a=$(printf %b. "$a"); shift; set -- "$@" "${a%.}"; done; a=$1; shift; eval "$a"';
+    return `exec sh -c '${restore}' sh ${words.join(' ')}`;
+}
+
+function escapeByte(byte: string): string {
+    return byte === '\n' ? '\\n' : `\\0${byte.charCodeAt(0).toString(8).padStart(3, '0')}`;
+}

@@ -1,0 +1,85 @@
+import { joinBytes } from '../text/bytes';
+import { RecentOutput } from './recentOutput';
+
+/** About 5,000 full lines. */
+export const REPLAY_SIZE = 512 * 1024;
+/** The server waits while the page has this much left to draw, which is also drawn before Ctrl-C shows. */
+export const MAX_UNDRAWN = 128 * 1024;
+
+/** In each window the first few packets go at once, and the rest together at its end or when they fill a batch. */
+const WINDOW_MS = 8;
+const PROMPT_PACKETS = 3;
+const BATCH_SIZE = 32 * 1024;
+
+export interface OutputEnds {
+    emit(bytes: Uint8Array, replay: boolean): void;
+    setPaused(paused: boolean): void;
+}
+
+/** Carries a terminal's output to its page, no faster than the page draws it. */
+export class OutputFlow {
+    paused = false;
+    private readonly recent = new RecentOutput(REPLAY_SIZE);
+    private batch: Uint8Array[] = [];
+    private batchSize = 0;
+    private undrawn = 0;
+    private promptPackets = PROMPT_PACKETS;
+    private window: unknown = null;
+
+    constructor(private readonly ends: OutputEnds) {}
+
+    push(bytes: Uint8Array): void {
+        if (bytes.length === 0) return;
+        this.batch.push(bytes);
+        this.batchSize += bytes.length;
+        if (this.promptPackets-- > 0 || this.batchSize >= BATCH_SIZE) this.flush();
+        this.window ??= setTimeout(() => this.endWindow(), WINDOW_MS);
+    }
+
+    /** The user typed, so what comes next is awaited. */
+    expectEcho(): void {
+        this.promptPackets = PROMPT_PACKETS;
+    }
+
+    acknowledge(byteCount: number): void {
+        this.undrawn = Math.max(0, this.undrawn - byteCount);
+        if (this.undrawn <= MAX_UNDRAWN / 2) this.setPaused(false);
+    }
+
+    /**
+     * Starts over with a new page, and tells whether the replay lacks its start. The replay is not counted as undrawn,
+     * so acknowledgements of it, or late ones from the old page, can only let the server go on a little early.
+     */
+    replay(): boolean {
+        this.flush();
+        const bytes = this.recent.read();
+        if (bytes.length > 0) this.ends.emit(bytes, true);
+        this.acknowledge(this.undrawn);
+        return this.recent.cut;
+    }
+
+    private endWindow(): void {
+        this.window = null;
+        // A flood stays in batches until it pauses for a whole window.
+        if (this.batchSize > 0) this.window = setTimeout(() => this.endWindow(), WINDOW_MS);
+        else this.promptPackets = PROMPT_PACKETS;
+        this.flush();
+    }
+
+    private flush(): void {
+        if (this.batchSize === 0) return;
+        const bytes = joinBytes(this.batch);
+        this.batch = [];
+        this.batchSize = 0;
+        this.recent.add(bytes);
+        this.undrawn += bytes.length;
+        this.ends.emit(bytes, false);
+        if (this.undrawn >= MAX_UNDRAWN) this.setPaused(true);
+    }
+
+    private setPaused(paused: boolean): void {
+        if (paused === this.paused) return;
+        this.paused = paused;
+        this.ends.setPaused(paused);
+    }
+}

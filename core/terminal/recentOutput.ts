@@ -1,0 +1,64 @@
+import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
+import { joinBytes } from '../text/bytes';
+
+const ESCAPE = 0x1b;
+const LINE_FEED = 0x0a;
+const BLOCK_SIZE = 16 * 1024;
+
+/** Cursor keys, wrapping, the cursor, the alternate screen, the mouse, focus events and bracketed paste. */
+const LASTING_MODES = new Set([1, 7, 25, 47, 1047, 1049, 1000, 1002, 1003, 1004, 1006, 2004].map(String));
+
+/** The end of a terminal's output, within a limit. It starts on a new line, in the modes that were set before it. */
+export class RecentOutput {
+    /** Whether the start has been dropped. */
+    cut = false;
+    private readonly blocks: Uint8Array[] = [];
+    private size = 0;
+    private readonly modes = new Map<string, string>();
+    /** The last bytes dropped, which may begin a sequence. */
+    private droppedEnd = '';
+
+    constructor(private readonly limit: number) {}
+
+    add(bytes: Uint8Array): void {
+        // Copies, since a packet may be a view of a much larger buffer.
+        for (let at = 0; at < bytes.length; at += BLOCK_SIZE) {
+            this.blocks.push(new Uint8Array(bytes.subarray(at, at + BLOCK_SIZE)));
+        }
+        this.size += bytes.length;
+        while (this.size > this.limit) {
+            const block = this.blocks.shift()!;
+            this.size -= block.length;
+            this.drop(block);
+        }
+    }
+
+    read(): Uint8Array {
+        const bytes = joinBytes(this.blocks);
+        if (!this.cut) return bytes;
+        const lineStart = bytes.subarray(0, BLOCK_SIZE).indexOf(LINE_FEED) + 1;
+        this.noteModes(bytes.subarray(0, lineStart));
+        const modes = [...this.modes].map(([mode, setting]) => `\x1b[?${mode}${setting}`);
+        return joinBytes([latin1fromString(modes.join('')), bytes.subarray(lineStart)]);
+    }
+
+    private drop(block: Uint8Array): void {
+        this.cut = true;
+        this.droppedEnd = this.noteModes(block);
+    }
+
+    /** Returns the end of the text, if a sequence could go on from it. */
+    private noteModes(bytes: Uint8Array): string {
+        if (!this.droppedEnd.includes('\x1b') && !bytes.includes(ESCAPE)) return '';
+        const text = this.droppedEnd + latin1toString(bytes);
+        // eslint-disable-next-line no-control-regex
+        for (const [, modes, setting] of text.matchAll(/\x1b\[\?([\d;]+)([hl])/g)) {
+            for (const mode of modes!.split(';').filter((each) => LASTING_MODES.has(each))) {
+                // The latest goes last, since the mouse modes replace one another.
+                this.modes.delete(mode);
+                this.modes.set(mode, setting!);
+            }
+        }
+        return text.slice(-32);
+    }
+}

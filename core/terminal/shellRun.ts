@@ -1,0 +1,132 @@
+import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
+import type { Channel, ChannelEnd, RemoteFs, TerminalSize } from '../sources/remoteFs';
+import { type Launch, launchCommand } from './launcher';
+import { PromptWatch } from './promptWatch';
+import { type Report, ReportReader } from './reports';
+
+/** Output before the launcher's hello is the user's files running once too often, or a program that took its place. */
+const HELLO_WAIT_MS = 400;
+const MAX_EARLY_OUTPUT = 64 * 1024;
+
+export interface ShellListener {
+    onOpen(): void;
+    onOutput(bytes: Uint8Array): void;
+    onHello(inTmux: boolean): void;
+    onPlace(folder: Uint8Array, atPrompt: boolean): void;
+}
+
+/** One shell on one login. It starts through the launcher, or plainly where the server will not run that. */
+export class ShellRun {
+    private channel: Channel | null = null;
+    private closed = false;
+    private paused = false;
+    private inTmux = false;
+    private folder: Uint8Array | null = null;
+    private readonly prompt = new PromptWatch();
+    private readonly reader: ReportReader;
+    /** Null once the output is being shown. */
+    private early: { packets: Uint8Array[]; size: number; timer: unknown } | null = null;
+
+    constructor(
+        private readonly launch: Launch,
+        private size: TerminalSize,
+        private readonly listener: ShellListener,
+    ) {
+        this.reader = new ReportReader(
+            launch.nonce,
+            (bytes) => this.receive(bytes),
+            (report) => this.onReport(report),
+        );
+    }
+
+    /** Resolves when the shell has ended. */
+    async run(remote: RemoteFs): Promise<ChannelEnd> {
+        this.early = { packets: [], size: 0, timer: null };
+        const launched = await this.follow((size) => remote.exec(launchCommand(this.launch), size)).catch(() => null);
+        if (launched && (launched.lost || !this.early)) return launched;
+        this.dropEarlyOutput();
+        return this.closed ? { lost: true } : this.follow((size) => remote.shell(size));
+    }
+
+    write(bytes: Uint8Array): void {
+        this.channel?.write(bytes);
+        const lines = latin1toString(bytes).match(/[\r\n]/g)?.length ?? 0;
+        if (lines === 0) return;
+        this.prompt.onLinesEntered(lines);
+        if (this.folder) this.listener.onPlace(this.folder, this.prompt.atPrompt);
+    }
+
+    resize(size: TerminalSize): void {
+        this.size = size;
+        this.channel?.resize(size);
+    }
+
+    setPaused(paused: boolean): void {
+        this.paused = paused;
+        if (paused) this.channel?.pause();
+        else this.channel?.resume();
+    }
+
+    /** The listener hears nothing more. */
+    close(): void {
+        this.closed = true;
+        this.dropEarlyOutput();
+        this.setPaused(false);
+        this.channel?.close();
+    }
+
+    private async follow(open: (size: TerminalSize) => Promise<Channel>): Promise<ChannelEnd> {
+        const askedSize = this.size;
+        const channel = await open(askedSize);
+        if (this.closed) {
+            channel.close();
+            return { lost: true };
+        }
+        this.channel = channel;
+        if (this.size !== askedSize) channel.resize(this.size);
+        if (this.paused) channel.pause();
+        this.listener.onOpen();
+        channel.onOutput((bytes) => {
+            if (!this.closed) this.reader.push(bytes);
+        });
+        const end = await channel.ended;
+        this.channel = null;
+        return end;
+    }
+
+    private receive(bytes: Uint8Array): void {
+        const { early } = this;
+        if (!early) return this.listener.onOutput(bytes);
+        early.packets.push(bytes);
+        early.size += bytes.length;
+        early.timer ??= setTimeout(() => this.showEarlyOutput(), HELLO_WAIT_MS);
+        if (early.size > MAX_EARLY_OUTPUT) this.showEarlyOutput();
+    }
+
+    private showEarlyOutput(): void {
+        const packets = this.early?.packets ?? [];
+        this.dropEarlyOutput();
+        for (const packet of packets) this.listener.onOutput(packet);
+    }
+
+    private dropEarlyOutput(): void {
+        clearTimeout(this.early?.timer);
+        this.early = null;
+    }
+
+    private onReport(report: Report): void {
+        const value = latin1toString(report.value);
+        if (report.kind.startsWith('hello')) {
+            this.dropEarlyOutput();
+            this.reader.expect(value);
+            this.inTmux = report.kind === 'hello-tmux';
+            this.listener.onHello(this.inTmux);
+            return;
+        }
+        // A terminal puts a carriage return before each line feed, unless tmux has made it raw.
+        const raw = this.inTmux && report.count > 0;
+        this.folder = latin1fromString((raw ? value : value.replaceAll('\r\n', '\n')).slice(0, -1));
+        this.prompt.onReport(report);
+        this.listener.onPlace(this.folder, this.prompt.atPrompt);
+    }
+}

@@ -1,0 +1,83 @@
+import { REPORT_CODE } from './reports';
+
+// The launcher puts these lines first: the file deletes itself, and sets `__te_key` or `__te_tmux`, and `__te_folder`.
+
+/** For `printf`, with a key, a count, a kind and a value. */
+export const REPORT_FORMAT = String.raw`'\033]${REPORT_CODE};%s;%s;%s;%s\000\007'`;
+
+export const TMUX = '-u -L text-editor';
+
+/**
+ * Defined before the user's files run, so that their aliases cannot reach in. Errors are dropped to keep the key out
+ * of `set -x`. A folder is sent with a slash after it, which keeps a last line break or semicolon from being trimmed.
+ * Inside tmux a report goes straight to the attached client's terminal, under that client's key.
+ */
+export const COMMON_STARTUP = `
+__te_count=0
+__te_report() {
+    if [ -z "$__te_tmux" ]; then
+        printf ${REPORT_FORMAT} "$__te_key" "$__te_count" "$1" "$PWD/" >/dev/tty
+    else
+        __te_to=$("$__te_tmux" ${TMUX} set -t "$__te_session" @last "$1;$PWD/" ';' list-clients -t "$__te_session" -F '#{client_tty} #{__te_key}')
+        [ -c "\${__te_to% *}" ] && printf ${REPORT_FORMAT} "\${__te_to##* }" "$__te_count" "$1" "$PWD/" >"\${__te_to% *}"
+    fi
+    return 0
+} 2>/dev/null
+__te_prompt() {
+    set -- "$?"
+    __te_count=$((__te_count + 1))
+    __te_report "$__te_kind"
+    return "$1"
+} 2>/dev/null
+__te_enter() {
+    [ -z "$__te_folder" ] || cd "$__te_folder" >/dev/null 2>&1 || printf '%s\\n' "$__te_folder_gone"
+    unset __te_folder __te_folder_gone
+}`;
+
+/**
+ * In POSIX mode a login bash reads `$ENV` and nothing else, which leaves the user's files to us. The hooks are named
+ * through variables, so that they expand to nothing in a child that inherits them.
+ */
+export const BASH_STARTUP = `
+set +o posix
+shopt -u inherit_errexit 2>/dev/null
+[ "$HISTFILE" = ~/.sh_history ] && HISTFILE=~/.bash_history
+[ -r /etc/profile ] && . /etc/profile
+if [ -r ~/.bash_profile ]; then . ~/.bash_profile
+elif [ -r ~/.bash_login ]; then . ~/.bash_login
+elif [ -r ~/.profile ]; then . ~/.profile
+fi
+__te_enter
+__te_kind=bare __te_hook=__te_prompt __te_run=__te_report
+__te_bash=$((BASH_VERSINFO[0] * 100 + BASH_VERSINFO[1]))
+export -n __te_hook __te_run
+((__te_bash >= 404)) && shopt -q promptvars && PS0=\${PS0-}'\${__te_run:+$($__te_run run)}' && __te_kind=prompt
+if ! (PROMPT_COMMAND=) 2>/dev/null; then :
+elif ((__te_bash >= 501)); then PROMPT_COMMAND[100]='\${__te_hook-}'
+else PROMPT_COMMAND=\${PROMPT_COMMAND-}$'\\n\${__te_hook-}'
+fi`;
+
+/** Stands in for `.zshenv` alone, and zsh goes on to the user's other files. `sched` outlives their list of hooks. */
+export const ZSH_STARTUP = `
+__te_kind=prompt
+__te_run() { __te_report run; }
+__te_install() {
+    (( \${+__te_folder} )) || return 0
+    __te_enter
+    precmd_functions=(\${precmd_functions:#__te_install} __te_prompt)
+    preexec_functions+=(__te_run)
+    __te_prompt
+}
+precmd_functions+=(__te_install)
+zmodload zsh/sched 2>/dev/null && sched +0 __te_install
+[[ -r \${ZDOTDIR:-$HOME}/.zshenv ]] && . "\${ZDOTDIR:-$HOME}/.zshenv"`;
+
+/** The only hook is the prompt's own expansion. The count rises outside `$(…)`, which runs in a child. */
+export const SH_STARTUP = `
+[ -r /etc/profile ] && command . /etc/profile
+[ -r "$HOME/.profile" ] && command . "$HOME/.profile"
+[ -r "\${ENV-}" ] && command . "$ENV"
+__te_enter
+__te_ps1=\${PS1-} __te_blank=x
+unset PS1
+PS1='\${__te_blank#[x$((__te_count += 1))]}$(__te_report bare)'$__te_ps1`;

@@ -1,0 +1,176 @@
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import type { Connection } from '../connections/connection';
+import { isFailure, messageOf } from '../failure';
+import type { RemoteFs, TerminalSize } from '../sources/remoteFs';
+import type { Link } from '../ssh/link';
+import { OutputFlow } from './outputFlow';
+import { ShellRun } from './shellRun';
+import type { TerminalInfo, TerminalOutput } from './terminalService';
+import { WireText } from './wireText';
+
+/**
+ * Undoes what a dead program left on, and keeps the scrollback. Leaving the alternate screen restores the saved cursor
+ * even if it was never entered, so the cursor is saved first. A soft reset covers all the rest but the mouse.
+ */
+const RESET_MODES = '\x18\x1b7\x1b[?1049l\x1b[!p\x1b[?1000l\x1b[?1006l\x1b[0 q';
+
+const marked = (text: string): Uint8Array => utf8fromStringLoose(`${RESET_MODES}\r\n\x1b[J\x1b[2m[${text}]\x1b[m\r\n`);
+
+export interface TerminalHost {
+    connection(): Connection;
+    link: Link;
+    randomId(): string;
+    emit(output: TerminalOutput): void;
+    onChange(): void;
+}
+
+/** One terminal, through all the shells and logins that serve it. */
+export class Terminal {
+    private readonly flow: OutputFlow;
+    private text: WireText;
+    private size: TerminalSize | null = null;
+    private shell: ShellRun | null = null;
+    /** Exact, where `info.folder` is only as much as decodes. */
+    private folderBytes: Uint8Array | null = null;
+    private greeted = false;
+    private closed = false;
+
+    /** `inTmux`: a tmux session named by the id may be running on the server. */
+    constructor(
+        public info: TerminalInfo,
+        public inTmux: boolean,
+        private readonly startFolder: string,
+        private readonly host: TerminalHost,
+    ) {
+        this.text = new WireText(host.connection().encoding);
+        this.flow = new OutputFlow({
+            emit: (bytes, replay) => host.emit({ id: info.id, bytes, replay }),
+            setPaused: (paused) => this.shell?.setPaused(paused),
+        });
+        host.link.onStatus(() => this.followLink());
+    }
+
+    /** Does not wait for the login, whose outcome shows in `info`. */
+    connect(): void {
+        if (this.shell) return;
+        this.change({ state: 'connecting', reason: null });
+        this.host.link.connect().then(
+            () => this.followLink(),
+            (error: unknown) => {
+                if (this.host.link.status.state === 'retrying') this.followLink();
+                else this.change({ state: 'stopped', reason: messageOf(error) });
+            },
+        );
+    }
+
+    attach(size: TerminalSize): void {
+        // A full-screen program draws itself afresh when its size changes.
+        if (this.flow.replay()) this.shell?.resize({ ...size, rows: size.rows + 1 });
+        this.resize(size);
+    }
+
+    resize(size: TerminalSize): void {
+        this.size = size;
+        if (this.shell) this.shell.resize(size);
+        else if (this.info.state === 'connecting' && this.host.link.status.state === 'up') this.followLink();
+    }
+
+    send(input: string | Uint8Array): void {
+        if (this.info.state !== 'open') return;
+        const bytes = typeof input === 'string' ? this.text.encode(input) : input;
+        this.flow.expectEcho();
+        this.shell?.write(bytes);
+    }
+
+    acknowledge(byteCount: number): void {
+        this.flow.acknowledge(byteCount);
+    }
+
+    close(): void {
+        this.closed = true;
+        this.shell?.close();
+        this.shell = null;
+    }
+
+    private followLink(): void {
+        if (this.closed || this.info.state === 'ended') return;
+        const { status } = this.host.link;
+        if (status.state === 'up') {
+            if (this.shell) return;
+            this.change({ state: 'connecting', reason: null });
+            if (this.size) void this.runShell(status.remote, this.size);
+            return;
+        }
+        this.endShell('Connection lost');
+        this.change({ state: status.state, reason: 'reason' in status ? status.reason : null });
+    }
+
+    private async runShell(remote: RemoteFs, size: TerminalSize): Promise<void> {
+        let shell: ShellRun | null = null;
+        try {
+            shell = this.shell = this.createShell(size);
+            shell.setPaused(this.flow.paused);
+            const end = await shell.run(remote);
+            // A lost link tells of itself through its status.
+            if (this.shell !== shell || end.lost) return;
+            const reason = end.status ? `The shell ended with status ${end.status}` : 'The shell ended';
+            this.endShell(reason);
+            // After an error, the tmux session may still be there.
+            if (end.status === 0) this.inTmux = false;
+            this.change({ state: 'ended', reason: `${reason}.` });
+        } catch (error) {
+            if (this.shell !== shell || isFailure(error, 'unreachable')) return;
+            this.shell = null;
+            this.change({ state: 'stopped', reason: messageOf(error) });
+        }
+    }
+
+    private createShell(size: TerminalSize): ShellRun {
+        const { encoding, keepShell } = this.host.connection();
+        const text = (this.text = new WireText(encoding));
+        const tmuxFits = text.encoding === 'utf-8';
+        if (keepShell && !tmuxFits) this.flow.push(marked('tmux needs UTF-8, so this shell will end with the connection'));
+        // Set ahead of the hello, since the app may be killed while that is on its way.
+        this.inTmux ||= keepShell && tmuxFits;
+        const launch = {
+            nonce: this.host.randomId(),
+            folder: this.folderBytes ?? text.encode(pathFromHome(this.startFolder)),
+            greet: !this.greeted,
+            session: this.inTmux ? this.info.id : null,
+        };
+        return new ShellRun(launch, size, {
+            onOpen: () => this.change({ state: 'open', reason: null }),
+            onOutput: (bytes) => this.flow.push(text.outputToUtf8(bytes)),
+            onHello: (inTmux) => {
+                this.greeted = true;
+                this.inTmux = inTmux;
+                this.host.onChange();
+            },
+            onPlace: (folder, atPrompt) => {
+                this.folderBytes = folder;
+                this.change({ folder: text.decode(folder), atPrompt });
+            },
+        });
+    }
+
+    private endShell(mark: string): void {
+        const { shell } = this;
+        this.shell = null;
+        shell?.close();
+        if (shell && this.info.state === 'open') this.flow.push(marked(mark));
+    }
+
+    private change(changes: Partial<TerminalInfo>): void {
+        const info = { ...this.info, ...changes };
+        info.atPrompt &&= info.state === 'open';
+        if (this.closed || JSON.stringify(info) === JSON.stringify(this.info)) return;
+        this.info = info;
+        this.host.onChange();
+    }
+}
+
+/** A shell starts in the home folder. The dot keeps `cd` from reading a name as an option or searching `$CDPATH`. */
+function pathFromHome(path: string): string {
+    const relative = path.replace(/^~(\/|$)/, '');
+    return relative === '' || path.startsWith('/') ? relative : `./${relative}`;
+}
