@@ -9,6 +9,7 @@ import { createSettings } from './settings/createSettings';
 import { createFiles } from './sources/createFiles';
 import { createLogins } from './ssh/createLogins';
 import type { Storage } from './storage/storedRecord';
+import { createTerminals } from './terminal/createTerminals';
 
 const MAIN_WINDOW = 'main';
 
@@ -32,6 +33,7 @@ export async function createServices(platform: Platform, emit: Emit): Promise<Se
     const connections = await createConnections(storage, platform.secrets, publish);
     const keys = await createKeys(platform, storage, publish);
     const logins = createLogins({ platform, book: connections.book, keyRing: keys.ring, publish, report });
+    const terminals = await createTerminals({ storage, book: connections.book, links: logins.links, publish, emit });
     const { service: files, documentFiles } = createFiles(platform);
     const documents = await createDocuments(MAIN_WINDOW, { platform, storage, files: documentFiles, settings, emit });
 
@@ -47,6 +49,7 @@ export async function createServices(platform: Platform, emit: Emit): Promise<Se
         connections: connections.service,
         keys: { ...keys.service, ...createKeyInstaller(keys, connections.book, logins) },
         logins: logins.service,
+        terminals,
         documents: { ...documents, state },
         servers: { state: async () => servers },
     };

@@ -5,7 +5,7 @@ import type { ServersState } from './serversState';
 import type { Settings, SettingsService } from './settings/settings';
 import type { FileService } from './sources/fileService';
 import type { LoginService } from './ssh/loginService';
-import type { TerminalOutput } from './terminal/terminalService';
+import type { TerminalOutput, TerminalService } from './terminal/terminalService';
 
 /**
  * All that the screens can ask of the core. On desktop these calls cross a socket, so every method is asynchronous
@@ -18,6 +18,7 @@ export interface Services {
     connections: ConnectionService;
     keys: KeyService & KeyInstaller;
     logins: LoginService;
+    terminals: TerminalService;
     servers: { state(): Promise<ServersState> };
 }
 

@@ -26,7 +26,13 @@ interface Entry {
 
 const keptShellOf = ({ info: { id, connectionId, folder } }: Terminal): KeptShell => ({ id, connectionId, folder });
 
-export async function createTerminals({ storage, book, links, publish, emit }: TerminalsContext): Promise<TerminalService> {
+export async function createTerminals({
+    storage,
+    book,
+    links,
+    publish,
+    emit,
+}: TerminalsContext): Promise<TerminalService> {
     const kept = await loadKeptShells(storage);
     const entries = new Map<string, Entry>();
     const terminals = (): Terminal[] => [...entries.values()].map(({ terminal }) => terminal);

@@ -129,7 +129,8 @@ export class Terminal {
         const { encoding, keepShell } = this.host.connection();
         const text = (this.text = new WireText(encoding));
         const tmuxFits = text.encoding === 'utf-8';
-        if (keepShell && !tmuxFits) this.flow.push(marked('tmux needs UTF-8, so this shell will end with the connection'));
+        if (keepShell && !tmuxFits)
+            this.flow.push(marked('tmux needs UTF-8, so this shell will end with the connection'));
         // Set ahead of the hello, since the app may be killed while that is on its way.
         this.inTmux ||= keepShell && tmuxFits;
         const launch = {
