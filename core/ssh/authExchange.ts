@@ -81,7 +81,10 @@ export class AuthExchange {
     }
 
     changePassword(password: string, newPassword: string): Promise<AuthReply> {
-        return this.request(() => this.transport.client._protocol.authPassword(this.username, password, newPassword));
+        const protocol = this.transport.client._protocol;
+        // ssh2 still awaits a verdict on the expired password, and would misread any questions that follow.
+        protocol._authsQueue.length = 0;
+        return this.request(() => protocol.authPassword(this.username, password, newPassword));
     }
 
     startQuestions(): Promise<AuthReply> {

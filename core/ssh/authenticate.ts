@@ -45,13 +45,15 @@ export class Authentication {
             // The first method is a guess, and a server that does not offer it has not judged it.
             const wasJudged = (round === 0 ? verdict.offered : offered).includes(method);
             offered = verdict.offered;
+            if (!verdict.partial) this.credentials.replacePassword(undefined);
             if (verdict.partial) {
                 this.passwordAccepted ||= this.sent.password;
                 if (method !== 'keyboard-interactive') this.usable.delete(method);
             } else if (wasJudged && method === 'publickey') {
                 throw this.refusal('the key', offered);
             } else if (wasJudged && this.sent.password) {
-                this.credentials.refusePassword();
+                // After a code, the server does not say which was wrong. A saved password gets one benefit of the doubt.
+                if (!this.sent.answers || refusals > 0 || this.credentials.wasTyped) this.credentials.refusePassword();
                 const what = this.sent.answers ? 'the password or the answer' : 'the password';
                 if (given !== undefined || ++refusals === MAX_REFUSALS) throw this.refusal(what, offered);
             } else if (wasJudged) {

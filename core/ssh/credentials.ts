@@ -31,6 +31,8 @@ type ServerQuestions = Extract<Question, { kind: 'questions' }>;
 
 /** The secrets of one attempt. They outlast a server that hangs up while the user is typing. */
 export class Credentials {
+    /** The password was asked for during this attempt. */
+    wasTyped = false;
     private current: string | undefined;
     private replacement: string | undefined;
     private remember = false;
@@ -69,18 +71,19 @@ export class Credentials {
 
         const wasRefused = this.wasRefused || known.length > 0;
         const answer = await this.ask({ kind: 'password', refused: wasRefused, canRemember: saved !== null });
+        this.wasTyped = true;
         this.remember = answer.remember === true;
         return (this.current = answer.values[0]!);
     }
 
     refusePassword(): void {
         if (this.current !== undefined) this.sources.refused.add(this.current);
-        this.current = this.replacement = undefined;
+        this.current = undefined;
         this.wasRefused = true;
     }
 
     /** The user chose a new password, which counts once the login succeeds. */
-    replacePassword(password: string): void {
+    replacePassword(password: string | undefined): void {
         this.replacement = password;
     }
 

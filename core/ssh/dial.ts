@@ -1,5 +1,5 @@
 import { Failure, messageOf } from '../failure';
-import type { Dialling, Network, Socket } from '../network';
+import type { Network, Socket } from '../network';
 import type { Attempt } from './attempt';
 import { loadClient, type SshError } from './loadClient.cjs';
 
@@ -10,7 +10,7 @@ const NO_ROUTE = /E(HOST|NET)UNREACH|ENETDOWN|no route|unreachable/i;
 
 /** Opens a socket to the attempt's server, over the device's network or a jump host's. */
 export async function dial(network: Network, attempt: Attempt, limit: number): Promise<Socket> {
-    const dialling: Dialling = network.dial(attempt.server.host, attempt.server.port);
+    const dialling = network.dial(attempt.server.host, attempt.server.port);
     const opened = dialling.socket.catch((error: SshError) => {
         throw explain(error, attempt);
     });

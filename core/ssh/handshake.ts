@@ -1,10 +1,10 @@
 import { Failure, isFailure } from '../failure';
 import type { Attempt } from './attempt';
 import { AuthExchange } from './authExchange';
+import { describeHostKey } from './describeHostKey';
 import type { SshError } from './loadClient.cjs';
 import type { HostKey } from './loginService';
 import type { Transport } from './transport';
-import { describeHostKey } from './describeHostKey';
 
 const RSA_ALGORITHMS = ['rsa-sha2-512', 'rsa-sha2-256', 'ssh-rsa'];
 /** How web, FTP and mail servers begin. Some of them then wait for ever. */

@@ -30,6 +30,8 @@ export interface ParsedKey {
 
 export interface Protocol {
     _debug: ((line: string) => void) | undefined;
+    /** The methods that await a verdict. The first decides how a reply is read. */
+    _authsQueue: string[];
     _handlers: {
         EXT_INFO: (protocol: Protocol, extensions: unknown) => void;
         SERVICE_ACCEPT: (protocol: Protocol, service: string) => void;

@@ -25,7 +25,8 @@ export function watchLink(transport: Transport, tick: number, onDead: () => void
     let sincePing = 0;
     protocol.channelData = (id, bytes) => {
         for (let start = 0; start < bytes.length; start += BYTES_PER_PING) {
-            const piece = bytes.subarray(start, start + BYTES_PER_PING);
+            // On a Buffer `slice` copies nothing, and unlike `subarray` it still gives a Buffer on Hermes.
+            const piece = bytes.slice(start, start + BYTES_PER_PING);
             send(id, piece);
             sincePing += piece.length;
             if (sincePing < BYTES_PER_PING) continue;
