@@ -1,4 +1,4 @@
-// The parts in use. The published types would bring Node's globals into the core.
+// The parts in use. The published types would bring Node's globals into the pages.
 
 declare module 'bcrypt-pbkdf' {
     const bcrypt: {
@@ -39,7 +39,10 @@ declare module 'node-forge' {
             getCipher(oid: string, parameters: Asn1, passphrase: string): Decipher;
             opensslDeriveBytes(passphrase: string, salt: string, length: number): string;
         };
-        util: { createBuffer(bytes: string): ByteBuffer };
+        util: {
+            createBuffer(bytes: string): ByteBuffer;
+            binary: { raw: { encode(bytes: Uint8Array): string; decode(bytes: string): Uint8Array } };
+        };
     };
     export default forge;
 }

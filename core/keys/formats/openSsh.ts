@@ -1,7 +1,6 @@
 // The format is described in PROTOCOL.key, in OpenSSH's sources.
-import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { ctr } from '@noble/ciphers/aes.js';
-import { concatBytes, randomBytes } from '@noble/hashes/utils.js';
+import { bytesToUtf8, concatBytes, randomBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
 import bcrypt from 'bcrypt-pbkdf';
 import * as P from 'micro-packed';
 import { Failure } from '../../failure';
@@ -62,7 +61,7 @@ function deriveKey(passphrase: string, kdfOptions: Uint8Array, length: number): 
         throw new Failure('too-large', `This key’s passphrase takes ${rounds} rounds, and the limit is ${MAX_ROUNDS}.`);
     }
     if (passphrase === '') throw new WrongPassphrase();
-    const phrase = utf8fromStringLoose(passphrase);
+    const phrase = utf8ToBytes(passphrase);
     const derived = new Uint8Array(length);
     if (bcrypt.pbkdf(phrase, phrase.length, salt, salt.length, derived, length, rounds) !== 0) throw damaged();
     return derived;
@@ -90,7 +89,7 @@ export function readOpenSsh(bytes: Uint8Array, passphrase: string): PrivateKey {
     const { count } = layoutOf(type);
     const plain = file.cipher === 'none' ? file.secret : decrypt(file, passphrase);
     const { fields, comment } = secretPart(count).decode(plain, { allowUnreadBytes: true });
-    return { type, fields, comment: utf8toStringLoose(comment) };
+    return { type, fields, comment: bytesToUtf8(comment) };
 }
 
 export function publicBlob({ type, fields }: PrivateKey): Uint8Array {
@@ -99,7 +98,7 @@ export function publicBlob({ type, fields }: PrivateKey): Uint8Array {
 
 export function writeOpenSsh(key: PrivateKey, passphrase?: string): string {
     const check = P.U32BE.decode(randomBytes(4));
-    const comment = utf8fromStringLoose(key.comment);
+    const comment = utf8ToBytes(key.comment);
     const content = secretPart(key.fields.length).encode({ ...key, comment, checks: [check, check] });
     const padded = (blockSize: number): Uint8Array =>
         concatBytes(

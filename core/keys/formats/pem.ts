@@ -1,6 +1,5 @@
 // PKCS#1 (RFC 8017), SEC1 (RFC 5915) and PKCS#8 (RFC 5958), with the two ways in which OpenSSL encrypts them.
-import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import { utf8ToBytes } from '@noble/ciphers/utils.js';
 import { bytesToNumberBE } from '@noble/curves/utils.js';
 import forge, { type Asn1, type Decipher } from 'node-forge';
 import type { Armored } from './armor';
@@ -31,8 +30,9 @@ const PEM_CIPHERS = new Map([
 ]);
 
 // Forge holds bytes in strings, one to a character.
+const { encode: toForge, decode: fromForge } = forge.util.binary.raw;
 const parse = (der: string): Asn1 => forge.asn1.fromDer(der, { decodeBitStrings: false });
-const asBytes = (text: string): string => latin1toString(utf8fromStringLoose(text));
+const asBytes = (text: string): string => toForge(utf8ToBytes(text));
 
 function child({ value }: Asn1, index: number): Asn1 {
     if (typeof value === 'string' || !value[index]) throw damaged();
@@ -44,7 +44,7 @@ function content({ value }: Asn1): string {
     return value;
 }
 
-const bytesAt = (node: Asn1, index: number): Uint8Array => latin1fromString(content(child(node, index)));
+const bytesAt = (node: Asn1, index: number): Uint8Array => fromForge(content(child(node, index)));
 const oidOf = (node: Asn1): string => forge.asn1.derToOid(content(node));
 
 function rsaKey(pkcs1: Asn1): PrivateKey {
@@ -68,7 +68,7 @@ function pkcs8Key(info: Asn1): PrivateKey {
     const key = (): Asn1 => parse(content(child(info, 2)));
     if (oid === OIDS.rsa) return rsaKey(key());
     if (oid === OIDS.ec) return ecKey(key(), child(algorithm, 1));
-    if (oid === OIDS.ed25519) return ed25519Key(latin1fromString(content(key())));
+    if (oid === OIDS.ed25519) return ed25519Key(fromForge(content(key())));
     throw unsupportedType(oid === OIDS.dsa ? 'a DSA key' : 'a kind of key that SSH does not use');
 }
 
@@ -86,9 +86,9 @@ function decrypt(decipher: Decipher, data: string): Asn1 {
 function decryptPem(data: string, { cipher, iv }: NonNullable<Armored['encryption']>, passphrase: string): Asn1 {
     const known = PEM_CIPHERS.get(cipher);
     if (!known) throw unsupportedCipher();
-    const key = forge.pbe.opensslDeriveBytes(asBytes(passphrase), latin1toString(iv.subarray(0, 8)), known.keyLength);
+    const key = forge.pbe.opensslDeriveBytes(asBytes(passphrase), toForge(iv.subarray(0, 8)), known.keyLength);
     const decipher = forge.cipher.createDecipher(known.algorithm, key);
-    decipher.start({ iv: latin1toString(iv) });
+    decipher.start({ iv: toForge(iv) });
     return decrypt(decipher, data);
 }
 
@@ -107,7 +107,7 @@ function decryptPkcs8(info: Asn1, passphrase: string): Asn1 {
 
 export function readPem({ label, body, encryption }: Armored, passphrase: string): PrivateKey {
     if (label === 'DSA') throw unsupportedType('a DSA key');
-    const der = latin1toString(body);
+    const der = toForge(body);
     const root = encryption ? decryptPem(der, encryption, passphrase) : parse(der);
     if (label === 'RSA') return rsaKey(root);
     if (label === 'EC') return ecKey(root, child(child(root, 2), 0));
