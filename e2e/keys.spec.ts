@@ -1,0 +1,122 @@
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { sshKeygen } from '../core/keys/testing/realKeys';
+import type { App } from './support/app';
+import { expect, logIn, PROMPT, test } from './support/servers';
+
+const PHRASE = 'blue tree 7';
+const field = (app: App, name: string) => app.page.getByLabel(name, { exact: true });
+const dialog = (app: App, name: string) => app.page.getByRole('dialog', { name });
+
+async function showKeys(app: App) {
+    await app.tab('Settings').click();
+    await app.button('Keys').click();
+}
+
+async function act(app: App, action: string) {
+    await app.button('Key actions').click();
+    await app.page.getByRole('menuitem', { name: action }).click();
+}
+
+function dataFolderText({ dataDir }: App) {
+    const entries = readdirSync(dataDir, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
+    return entries.map(({ parentPath, name }) => readFileSync(path.join(parentPath, name), 'utf8')).join();
+}
+
+test('a new key is exported, installed, and logs in after a restart', async ({ app, page, servers, context }) => {
+    await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+    const server = await servers.openSsh();
+    const file = `${server.keyFile}.exported`;
+    await logIn(app, server);
+    await showKeys(app);
+    await app.button('New key').click();
+    await field(app, 'Name').fill('My phone');
+    await app.button('Create').click();
+    await expect(dialog(app, 'My phone')).toContainText('no keychain');
+    await expect(app.button('Copy public key').or(app.button('Install on server'))).toHaveCount(0);
+
+    await app.button('Export private key').click();
+    await field(app, 'Passphrase').fill(PHRASE);
+    await field(app, 'File').fill(file);
+    await app.button('Export').click();
+    await expect(page.getByRole('alert')).toHaveText('The two passphrases differ.');
+    await field(app, 'Repeat passphrase').fill(PHRASE);
+    await app.button('Export').click();
+    await app.button('Copy public key').click();
+    const publicKey = execFileSync('ssh-keygen', ['-y', '-P', PHRASE, '-f', file], { encoding: 'utf8' }).trim();
+    await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(publicKey);
+    expect(statSync(file).mode & 0o777).toBe(0o600);
+
+    await app.button('Install on server').click();
+    await page.getByRole('radio', { name: /tester@/ }).click();
+    await expect(page.getByText('now logs in with “My phone”')).toBeVisible();
+    expect(readFileSync(`${server.home}/.ssh/authorized_keys`, 'utf8')).toContain(publicKey);
+
+    await app.host!.stop();
+    await app.start(`ssh://${server.username}@${server.host}:${server.port}`);
+    await field(app, 'Passphrase').fill(PHRASE);
+    await app.button('Connect').click();
+    await expect(page.frameLocator('iframe[title="Terminal"]').locator('body')).toContainText(PROMPT);
+    for (const secret of ['PRIVATE KEY', 'b3BlbnNzaC1rZXk', PHRASE, server.password]) {
+        expect(dataFolderText(app)).not.toContain(secret);
+    }
+
+    await showKeys(app);
+    await page.getByRole('button', { name: /My phone/ }).click();
+    await act(app, 'Delete');
+    await expect(dialog(app, 'Delete')).toContainText(`Used by tester@${server.host}`);
+    await app.button('Delete').click();
+    await expect(page.getByText('No keys yet')).toBeVisible();
+});
+
+test('keys are imported from a paste or a file, and a mistake is named', async ({ app, page }) => {
+    const [pasted, saved] = [sshKeygen('-t ed25519', PHRASE), sshKeygen('-t rsa -b 2048 -m PEM', PHRASE)];
+    await app.start();
+    await showKeys(app);
+    await app.button('Import key').click();
+    await field(app, 'Private key').fill(pasted.publicKey);
+    await app.button('Import').click();
+    await expect(page.getByRole('alert')).toContainText('This is a public key');
+    await field(app, 'Private key').fill(pasted.text.trim().replace(/^/gm, '  '));
+    await app.button('Import').click();
+    await field(app, 'Passphrase').fill('red tree');
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('alert')).toContainText('Wrong passphrase');
+    await field(app, 'Passphrase').fill(PHRASE);
+    await page.keyboard.press('Enter');
+    await expect(dialog(app, 'me@laptop')).toContainText(pasted.fingerprint);
+    await act(app, 'Rename');
+    await field(app, 'Name').fill('Laptop');
+    await app.button('Rename').click();
+    await dialog(app, 'Laptop').getByRole('button', { name: 'Close' }).click();
+
+    await app.button('Import key').click();
+    const chooser = page.waitForEvent('filechooser');
+    await app.button('Choose file').click();
+    const buffer = Buffer.from(`\ufeff${saved.text.replaceAll('\n', '\r\n')}`);
+    await (await chooser).setFiles({ name: 'work.pem', mimeType: 'text/plain', buffer });
+    await field(app, 'Passphrase').fill(PHRASE);
+    await app.button('Import').click();
+    await expect(dialog(app, 'work.pem')).toContainText(saved.fingerprint);
+});
+
+test('the phone’s worker page opens a key', async ({ page }) => {
+    const { default: html } = await import('@text-editor/pages/html/worker');
+    const { text, fingerprint } = sshKeygen('-t ecdsa -m PKCS8', PHRASE);
+    const messages = [];
+    await page.exposeFunction('toApp', (data: string) => messages.push(JSON.parse(data)));
+    await page.evaluate('window.ReactNativeWebView = { postMessage: (data) => toApp(data) }');
+    await page.setContent(html);
+
+    const openKey = { name: 'openKey', input: { text, passphrase: PHRASE } };
+    for (const [index, request] of [openKey, { name: 'generateKey', input: null }].entries()) {
+        await page.evaluate((data) => dispatchEvent(new MessageEvent('message', { data })), JSON.stringify(request));
+        await expect.poll(() => messages.length).toBe(index + 2);
+    }
+    expect(messages).toMatchObject([
+        { type: 'ready' },
+        { reply: { output: { fingerprint } } },
+        { reply: { output: { type: 'ssh-ed25519' } } },
+    ]);
+});
