@@ -70,6 +70,7 @@ export async function createTerminals({
             onChange,
         });
         link.onStatus(() => void endClosed(connectionId, link));
+        void endClosed(connectionId, link);
         const entry = { terminal, link, dormant };
         entries.set(id, entry);
         return entry;

@@ -1,4 +1,5 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
+import { NO_BYTES } from '../text/bytes';
 import { BASH_STARTUP, COMMON_STARTUP, REPORT_FORMAT, SH_STARTUP, TMUX, ZSH_STARTUP } from './startupFiles';
 import { TMUX_CONFIG } from './tmuxConfig';
 
@@ -21,7 +22,7 @@ const FIND_TMUX = 'tmux=$(PATH=$PATH:/usr/local/bin:/opt/homebrew/bin:$HOME/.loc
 /** What sshd and pam_motd print for a `shell` request, and leave out for a command. */
 const GREET = `[ -e "$HOME/.hushlogin" ] || cat /run/motd.dynamic /run/motd /etc/motd /run/motd.d/* /etc/motd.d/* 2>/dev/null`;
 
-/** Becomes the user's shell, with the start-up file that lies in `$dir`. Apple's bash ignores `$ENV`. */
+/** Becomes the user's shell. The start-up file has the one name that zsh takes. Apple's bash ignores `$ENV`. */
 const START_SHELL = `
 unset __te_key
 case \${SHELL##*/} in
@@ -54,7 +55,7 @@ set_to() {
 write_startup() {
     set_to __te_dir "$dir"
     echo 'command rm -rf "$__te_dir"; unset __te_dir ENV ZDOTDIR'
-    [ -z "$ENV" ] || set_to ENV "$ENV"
+    [ -z "$ENV" ] || { set_to ENV "$ENV"; echo export ENV; }
     [ -z "$ZDOTDIR" ] || { set_to ZDOTDIR "$ZDOTDIR"; echo export ZDOTDIR; }
     if [ -z "$1" ]; then set_to __te_key "$key"; else echo unset TMUX TMUX_PANE; fi
     set_to __te_tmux "$1"
@@ -100,9 +101,13 @@ eval "$greet"
 [ -z "$folder" ] || cd "$folder" 2>/dev/null || echo "$gone"
 exec "$SHELL" -l`;
 
-/** The one command that starts a terminal's shell. */
-export function launchCommand({ nonce, folder, greet, session }: Launch): string {
-    return scriptCommand(LAUNCHER, [
+/** Dropbear drops the whole connection over a longer one. */
+export const MAX_COMMAND_SIZE = 9000;
+
+/** The one command that starts a terminal's shell. A folder whose name does not fit is left out. */
+export function launchCommand(launch: Launch): string {
+    const { nonce, folder, greet, session } = launch;
+    const command = scriptCommand(LAUNCHER, [
         nonce,
         latin1toString(folder),
         session ? sessionTarget(session) : '',
@@ -110,13 +115,13 @@ export function launchCommand({ nonce, folder, greet, session }: Launch): string
         ...[START_SHELL, COMMON_STARTUP, BASH_STARTUP, ZSH_STARTUP, SH_STARTUP].map(unindent),
         session ? TMUX_CONFIG : '',
     ]);
+    return command.length <= MAX_COMMAND_SIZE ? command : launchCommand({ ...launch, folder: NO_BYTES });
 }
 
 export function endSessionCommand(session: string): string {
     return scriptCommand(`${FIND_TMUX} && "$tmux" ${TMUX} kill-session -t "$1"`, [sessionTarget(session)]);
 }
 
-/** Dropbear refuses a command of over 9,000 bytes. */
 const unindent = (script: string): string => script.replace(/^ +/gm, '');
 
 /**

@@ -13,7 +13,8 @@ export class RecentOutput {
     /** Whether the start has been dropped. */
     cut = false;
     private readonly blocks: Uint8Array[] = [];
-    private size = 0;
+    private filling = new Uint8Array(BLOCK_SIZE);
+    private filled = 0;
     private readonly modes = new Map<string, string>();
     /** The last bytes dropped, which may begin a sequence. */
     private droppedEnd = '';
@@ -21,20 +22,17 @@ export class RecentOutput {
     constructor(private readonly limit: number) {}
 
     add(bytes: Uint8Array): void {
-        // Copies, since a packet may be a view of a much larger buffer.
-        for (let at = 0; at < bytes.length; at += BLOCK_SIZE) {
-            this.blocks.push(new Uint8Array(bytes.subarray(at, at + BLOCK_SIZE)));
-        }
-        this.size += bytes.length;
-        while (this.size > this.limit) {
-            const block = this.blocks.shift()!;
-            this.size -= block.length;
-            this.drop(block);
+        for (let at = 0; at < bytes.length;) {
+            const piece = bytes.subarray(at, at + BLOCK_SIZE - this.filled);
+            this.filling.set(piece, this.filled);
+            this.filled += piece.length;
+            at += piece.length;
+            if (this.filled === BLOCK_SIZE) this.nextBlock();
         }
     }
 
     read(): Uint8Array {
-        const bytes = joinBytes(this.blocks);
+        const bytes = joinBytes([...this.blocks, this.filling.slice(0, this.filled)]);
         if (!this.cut) return bytes;
         const lineStart = bytes.subarray(0, BLOCK_SIZE).indexOf(LINE_FEED) + 1;
         this.noteModes(bytes.subarray(0, lineStart));
@@ -42,9 +40,13 @@ export class RecentOutput {
         return joinBytes([latin1fromString(modes.join('')), bytes.subarray(lineStart)]);
     }
 
-    private drop(block: Uint8Array): void {
+    private nextBlock(): void {
+        this.blocks.push(this.filling);
+        this.filling = new Uint8Array(BLOCK_SIZE);
+        this.filled = 0;
+        if (this.blocks.length * BLOCK_SIZE < this.limit) return;
         this.cut = true;
-        this.droppedEnd = this.noteModes(block);
+        this.droppedEnd = this.noteModes(this.blocks.shift()!);
     }
 
     /** Returns the end of the text, if a sequence could go on from it. */
@@ -52,8 +54,9 @@ export class RecentOutput {
         if (!this.droppedEnd.includes('\x1b') && !bytes.includes(ESCAPE)) return '';
         const text = this.droppedEnd + latin1toString(bytes);
         // eslint-disable-next-line no-control-regex
-        for (const [, modes, setting] of text.matchAll(/\x1b\[\?([\d;]+)([hl])/g)) {
-            for (const mode of modes!.split(';').filter((each) => LASTING_MODES.has(each))) {
+        for (const [, modes, setting] of text.matchAll(/\x1b(?:c|\[!p|\[\?([\d;]+)([hl]))/g)) {
+            if (!modes) this.modes.clear();
+            for (const mode of modes?.split(';').filter((each) => LASTING_MODES.has(each)) ?? []) {
                 // The latest goes last, since the mouse modes replace one another.
                 this.modes.delete(mode);
                 this.modes.set(mode, setting!);

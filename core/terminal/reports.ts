@@ -28,7 +28,7 @@ export class ReportReader {
     private lastCount = -1;
 
     constructor(
-        key: string,
+        public key: string,
         private readonly onOutput: (bytes: Uint8Array) => void,
         private readonly onReport: (report: Report) => void,
     ) {
@@ -37,6 +37,7 @@ export class ReportReader {
 
     /** From now on, only what carries this key is a report. */
     expect(key: string): void {
+        this.key = key;
         this.start = latin1fromString(`\x1b]${REPORT_CODE};${key};`);
         this.lastCount = -1;
     }

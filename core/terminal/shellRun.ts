@@ -12,6 +12,7 @@ export interface ShellListener {
     onOpen(): void;
     onOutput(bytes: Uint8Array): void;
     onHello(inTmux: boolean): void;
+    onLauncherFailed(): void;
     onPlace(folder: Uint8Array, atPrompt: boolean): void;
 }
 
@@ -23,35 +24,46 @@ export class ShellRun {
     private inTmux = false;
     private folder: Uint8Array | null = null;
     private readonly prompt = new PromptWatch();
-    private readonly reader: ReportReader;
+    private reader: ReportReader | null;
     /** Null once the output is being shown. */
     private early: { packets: Uint8Array[]; size: number; timer: unknown } | null = null;
 
+    /** With no `launch`, the shell starts plainly. */
     constructor(
-        private readonly launch: Launch,
+        private readonly launch: Launch | null,
         private size: TerminalSize,
         private readonly listener: ShellListener,
     ) {
-        this.reader = new ReportReader(
-            launch.nonce,
-            (bytes) => this.receive(bytes),
-            (report) => this.onReport(report),
-        );
+        this.reader =
+            launch &&
+            new ReportReader(
+                launch.nonce,
+                (bytes) => this.receive(bytes),
+                (report) => this.onReport(report),
+            );
     }
 
     /** Resolves when the shell has ended. */
     async run(remote: RemoteFs): Promise<ChannelEnd> {
-        this.early = { packets: [], size: 0, timer: null };
-        const launched = await this.follow((size) => remote.exec(launchCommand(this.launch), size)).catch(() => null);
-        if (launched && (launched.lost || !this.early)) return launched;
-        this.dropEarlyOutput();
-        return this.closed ? { lost: true } : this.follow((size) => remote.shell(size));
+        const { launch } = this;
+        if (launch) {
+            this.early = { packets: [], size: 0, timer: null };
+            // Null if the server refuses to run commands.
+            const end = await this.follow((size) => remote.exec(launchCommand(launch), size)).catch(() => null);
+            if (this.closed) return { lost: true };
+            if (end && (end.lost || !this.launcherFailed(end.status))) return end;
+            this.dropEarlyOutput();
+            if (end) this.listener.onLauncherFailed();
+        }
+        return this.follow((size) => remote.shell(size));
     }
 
     write(bytes: Uint8Array): void {
         this.channel?.write(bytes);
         const lines = latin1toString(bytes).match(/[\r\n]/g)?.length ?? 0;
         if (lines === 0) return;
+        // The user is at work in something else, where a file could say hello: the nonce is on a command line.
+        if (!this.early && this.reader?.key === this.launch?.nonce) this.reader = null;
         this.prompt.onLinesEntered(lines);
         if (this.folder) this.listener.onPlace(this.folder, this.prompt.atPrompt);
     }
@@ -87,11 +99,18 @@ export class ShellRun {
         if (this.paused) channel.pause();
         this.listener.onOpen();
         channel.onOutput((bytes) => {
-            if (!this.closed) this.reader.push(bytes);
+            if (this.closed) return;
+            if (this.reader) this.reader.push(bytes);
+            else this.receive(bytes);
         });
         const end = await channel.ended;
         this.channel = null;
         return end;
+    }
+
+    /** It said no hello, and ended either at once or with an error before the user entered anything. */
+    private launcherFailed(status: number | null): boolean {
+        return this.reader?.key === this.launch?.nonce && (this.early !== null || status !== 0);
     }
 
     private receive(bytes: Uint8Array): void {
@@ -118,7 +137,7 @@ export class ShellRun {
         const value = latin1toString(report.value);
         if (report.kind.startsWith('hello')) {
             this.dropEarlyOutput();
-            this.reader.expect(value);
+            this.reader?.expect(value);
             this.inTmux = report.kind === 'hello-tmux';
             this.listener.onHello(this.inTmux);
             return;

@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { appendFileSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { canSwitchUsers, PROMPT, startDropbear, startOpenSsh } from '../../testing/servers';
 import { forThisTest } from '../ssh/testing/startLogins';
-import { launchCommand } from './launcher';
+import { launchCommand, MAX_COMMAND_SIZE } from './launcher';
 import { openTerminal, putFile, putFolder } from './testing/startTerminals';
 
 const ODD_NAME = `it's "$(x)" \\n; !é\x1b]\x07\r\n%s *\n`;
@@ -116,8 +117,39 @@ test.each([
     await screen.reaches({ state: 'ended', folder: null });
 });
 
+test('a server that is slow to refuse the launcher gets a plain shell, and is not asked again', async () => {
+    const server = await forThisTest(startOpenSsh({ config: ['ForceCommand ~/menu'] }));
+    const refusal = 'echo asked | tee -a ~/log; sleep 0.6; exit 1';
+    putFile(server, 'menu', `#!/bin/sh\n[ -z "$SSH_ORIGINAL_COMMAND" ] || { ${refusal}; }\necho Choice:; cat`);
+    const { screen, relay } = await openTerminal(server, { keepShell: true });
+    await screen.shows(/This server cannot run tmux.*\nChoice:/);
+    relay.drop();
+    await screen.shows(/Connection lost]\nChoice:/);
+    expect(readFileSync(`${server.home}/log`, 'utf8')).toBe('asked\n');
+});
+
+test('where the launcher never ran, a file cannot say hello in its place', async () => {
+    const server = await forThisTest(startOpenSsh({ config: ['ForceCommand ~/menu'] }));
+    const script = [
+        String.raw`nonce=$(printf %s "$SSH_ORIGINAL_COMMAND" | grep -Eo '[0-9a-f-]{36}')`,
+        'echo Choice:; read choice',
+        String.raw`printf '\033]7701;%s;0;%s;%s\000\007' "$nonce" hello key key prompt /forged/`,
+        'echo played; cat',
+    ];
+    putFile(server, 'menu', script.join('\n'));
+    const { screen } = await openTerminal(server);
+    await screen.shows('Choice:');
+    await screen.type('\r');
+    await screen.shows('played');
+    expect(screen.info().folder).toBeNull();
+});
+
 test('the command fits Dropbear, and holds nothing that fish or csh reads otherwise', () => {
-    const command = launchCommand({ nonce: 'n', folder: Buffer.from(ODD_NAME), greet: true, session: 's' });
-    expect(command.length).toBeLessThan(8200);
+    const id = randomUUID();
+    const commandFor = (folder: string) =>
+        launchCommand({ nonce: id, folder: Buffer.from(folder), greet: true, session: id });
+    expect(commandFor('/folder'.repeat(100))).toContain('/folder');
+    expect(commandFor('/é'.repeat(1000)).length).toBeLessThanOrEqual(MAX_COMMAND_SIZE);
+    const command = commandFor(ODD_NAME);
     expect(command).not.toMatch(/[^ -~]|!|\\\\|\\'/);
 });

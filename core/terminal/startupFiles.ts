@@ -1,9 +1,9 @@
 import { REPORT_CODE } from './reports';
 
-// The launcher puts these lines first: the file deletes itself, and sets `__te_key` or `__te_tmux`, and `__te_folder`.
+// The launcher begins each file with lines that delete it and set `__te_key`, `__te_tmux` and `__te_folder`.
 
 /** For `printf`, with a key, a count, a kind and a value. */
-export const REPORT_FORMAT = String.raw`'\033]${REPORT_CODE};%s;%s;%s;%s\000\007'`;
+export const REPORT_FORMAT = `'\\033]${REPORT_CODE};%s;%s;%s;%s\\000\\007'`;
 
 export const TMUX = '-u -L text-editor';
 

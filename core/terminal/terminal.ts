@@ -1,20 +1,12 @@
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { Connection } from '../connections/connection';
 import { isFailure, messageOf } from '../failure';
 import type { RemoteFs, TerminalSize } from '../sources/remoteFs';
 import type { Link } from '../ssh/link';
+import { breakMark, notKept } from './notices';
 import { OutputFlow } from './outputFlow';
 import { ShellRun } from './shellRun';
 import type { TerminalInfo, TerminalOutput } from './terminalService';
 import { WireText } from './wireText';
-
-/**
- * Undoes what a dead program left on, and keeps the scrollback. Leaving the alternate screen restores the saved cursor
- * even if it was never entered, so the cursor is saved first. A soft reset covers all the rest but the mouse.
- */
-const RESET_MODES = '\x18\x1b7\x1b[?1049l\x1b[!p\x1b[?1000l\x1b[?1006l\x1b[0 q';
-
-const marked = (text: string): Uint8Array => utf8fromStringLoose(`${RESET_MODES}\r\n\x1b[J\x1b[2m[${text}]\x1b[m\r\n`);
 
 export interface TerminalHost {
     connection(): Connection;
@@ -33,6 +25,8 @@ export class Terminal {
     /** Exact, where `info.folder` is only as much as decodes. */
     private folderBytes: Uint8Array | null = null;
     private greeted = false;
+    /** The server runs no launcher. Some routers hang up after trying, so it is not asked again. */
+    private plain = false;
     private closed = false;
 
     /** `inTmux`: a tmux session named by the id may be running on the server. */
@@ -129,22 +123,28 @@ export class Terminal {
         const { encoding, keepShell } = this.host.connection();
         const text = (this.text = new WireText(encoding));
         const tmuxFits = text.encoding === 'utf-8';
-        if (keepShell && !tmuxFits)
-            this.flow.push(marked('tmux needs UTF-8, so this shell will end with the connection'));
+        if (keepShell && !tmuxFits) this.flow.push(notKept('tmux needs UTF-8'));
         // Set ahead of the hello, since the app may be killed while that is on its way.
-        this.inTmux ||= keepShell && tmuxFits;
+        this.inTmux ||= keepShell && tmuxFits && !this.plain;
         const launch = {
             nonce: this.host.randomId(),
-            folder: this.folderBytes ?? text.encode(pathFromHome(this.startFolder)),
+            folder: this.folderBytes ?? text.encodePath(pathFromHome(this.startFolder)),
             greet: !this.greeted,
             session: this.inTmux ? this.info.id : null,
         };
-        return new ShellRun(launch, size, {
+        return new ShellRun(this.plain ? null : launch, size, {
             onOpen: () => this.change({ state: 'open', reason: null }),
             onOutput: (bytes) => this.flow.push(text.outputToUtf8(bytes)),
             onHello: (inTmux) => {
                 this.greeted = true;
                 this.inTmux = inTmux;
+                this.host.onChange();
+            },
+            onLauncherFailed: () => {
+                if (this.greeted) return;
+                if (keepShell) this.flow.push(notKept('This server cannot run tmux'));
+                this.plain = true;
+                this.inTmux = false;
                 this.host.onChange();
             },
             onPlace: (folder, atPrompt) => {
@@ -158,7 +158,7 @@ export class Terminal {
         const { shell } = this;
         this.shell = null;
         shell?.close();
-        if (shell && this.info.state === 'open') this.flow.push(marked(mark));
+        if (shell && this.info.state === 'open') this.flow.push(breakMark(mark));
     }
 
     private change(changes: Partial<TerminalInfo>): void {

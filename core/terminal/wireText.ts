@@ -33,6 +33,11 @@ export class WireText {
         return decodeBytes(bytes, this.codec).content.replace(DAMAGED_BYTES, '\ufffd');
     }
 
+    /** A name that the encoding cannot hold may well be in UTF-8. */
+    encodePath(path: string): Uint8Array {
+        return this.codec.encode(path) ?? utf8fromStringLoose(path);
+    }
+
     /** All or nothing: a command with a character left out or replaced is another command. */
     encode(text: string): Uint8Array {
         const bytes = this.codec.encode(text);
