@@ -101,6 +101,20 @@ test('keys are imported from a paste or a file, and a mistake is named', async (
     await expect(dialog(app, 'work.pem')).toContainText(saved.fingerprint);
 });
 
+test('the connection form takes a new key once it is exported', async ({ app, page }) => {
+    await app.start();
+    await app.tab('Terminal').click();
+    await app.button('New connection').click();
+    await page.getByRole('radio', { name: 'Key', exact: true }).click();
+    await page.getByRole('button', { name: /Key.*Choose/ }).click();
+    await app.button('New key').click();
+    await app.button('Create').click();
+    for (const name of ['Passphrase', 'Repeat passphrase']) await field(app, name).fill(PHRASE);
+    await field(app, 'File').fill(app.path('id'));
+    await app.button('Export').click();
+    await expect(page.getByRole('button', { name: /Key.*Text Editor/ })).toBeVisible();
+});
+
 test('the phone’s worker page opens a key', async ({ page }) => {
     const { default: html } = await import('@text-editor/pages/html/worker');
     const { text, fingerprint } = sshKeygen('-t ecdsa -m PKCS8', PHRASE);
