@@ -1,5 +1,6 @@
 import type { HeldKey } from '@text-editor/pages/editor/messages';
 import { type KeyPress, type Shortcut, type ShortcutId, typedText } from '@text-editor/pages/shared/shortcuts';
+import { typeCharacter } from '@/components/terminal/input';
 import { useTerminalPane } from '@/components/terminal/paneState';
 import { useOverlays } from '@/components/ui/overlayStack';
 import type { EditorHandle } from './editorHandle';
@@ -28,10 +29,10 @@ function pressInField(field: HTMLInputElement, press: KeyPress): void {
 }
 
 function pressInTerminal(press: KeyPress): void {
-    const { handle } = useTerminalPane.getState();
+    const { handle, composing } = useTerminalPane.getState();
     const text = typedText(press);
-    if (text) handle?.type(text);
-    else if (press.key === 'Enter' || press.key === 'Backspace') handle?.press(press.key);
+    if (text && handle) typeCharacter(handle, text);
+    else if (!composing && (press.key === 'Enter' || press.key === 'Backspace')) handle?.press(press.key);
 }
 
 /**
@@ -82,8 +83,13 @@ export class KeyRelay {
             } while (this.queue.length > 0);
         } finally {
             this.busy = false;
-            if (!this.action) this.editor.keys.release(this.serial);
+            if (!this.action) this.release();
         }
+    }
+
+    private release(): void {
+        this.editor.keys.release(this.serial);
+        useTerminalPane.setState({ keysInTransit: false });
     }
 
     /** Ends early if a key comes from the page, so that it does not wait for the round trip. */
@@ -112,6 +118,7 @@ export class KeyRelay {
     }
 
     start({ id, movesFocus }: Shortcut): void {
+        if (id === 'switchToTerminal') useTerminalPane.setState({ keysInTransit: true });
         const done = this.run(id);
         if (!movesFocus) return;
         this.editor.keys.hold();

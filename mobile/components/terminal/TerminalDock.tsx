@@ -58,6 +58,9 @@ export function TerminalDock({ tab, bottom, children }: Props): ReactNode {
         useTerminalPane.setState({ placement });
         if (placement !== 'beside') useTerminalPane.setState({ side: tab === 'Terminal' ? 'terminal' : 'editor' });
     }, [placement, tab]);
+    useEffect(() => {
+        if (tab !== 'Terminal') useTerminalPane.setState({ listing: false });
+    }, [tab]);
     useSideFollowsFocus();
     useSwitchKey(inFront);
 
@@ -109,5 +112,5 @@ const styles = StyleSheet.create({
     dock: { position: 'absolute', top: 0, right: 0 },
     seam: { left: 0, pointerEvents: 'box-none' },
     // In a browser, only `visibility` also takes it out of the Tab key's way.
-    hidden: { opacity: 0, pointerEvents: 'none', ...Platform.select({ web: { visibility: 'hidden' } as object }) },
+    hidden: { opacity: 0, pointerEvents: 'none', ...Platform.select({ web: { visibility: 'hidden' } }) },
 });

@@ -1,10 +1,12 @@
 import type { Modifier, Modifiers, NamedKey } from '@text-editor/pages/terminal/keys';
 import { memo, type ReactNode, useRef } from 'react';
+import { Keyboard } from 'react-native';
 import { Key } from '@/components/keys/Key';
 import { KeyBar } from '@/components/keys/KeyBar';
 import { useTerminalStatus } from '@/hooks/useTerminalStatus';
-import { pasteClipboard, pickSnippet, toggleComposeLine } from './input';
+import { pasteClipboard, pickSnippet, toggleComposeLine, typeCharacter } from './input';
 import { afterTap } from './modifierTaps';
+import { useTerminalPane } from './paneState';
 import type { TerminalHandle } from './terminalHandle';
 import { useSides } from './useSides';
 
@@ -42,8 +44,13 @@ function ModifierKey({ handle, name, grows }: { handle: TerminalHandle; name: Mo
 
 function KeyboardKey({ handle }: { handle: TerminalHandle }): ReactNode {
     const focused = useTerminalStatus((status) => status.focused);
-    return focused ? (
-        <Key flat label="Hide keyboard" icon="hideKeyboard" onPress={() => handle.blur()} />
+    const composing = useTerminalPane((pane) => pane.composing);
+    function hide(): void {
+        handle.blur();
+        Keyboard.dismiss();
+    }
+    return focused || composing ? (
+        <Key flat label="Hide keyboard" icon="hideKeyboard" onPress={hide} />
     ) : (
         <Key flat label="Show keyboard" icon="showKeyboard" onPress={() => handle.focus()} />
     );
@@ -76,7 +83,7 @@ export const TerminalKeys = memo(function TerminalKeys({
     const typing = (
         <>
             {[...'|/-~'].map((character) => (
-                <Key key={character} label={character} onPress={() => handle.type(character)} />
+                <Key key={character} label={character} onPress={() => typeCharacter(handle, character)} />
             ))}
             <Key label="Paste" icon="paste" onPress={() => void pasteClipboard(handle)} />
             <Key label="Compose line" icon="compose" onPress={toggleComposeLine} />

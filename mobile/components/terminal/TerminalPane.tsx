@@ -35,10 +35,11 @@ export function TerminalPane({ terminal, inFront }: Props): ReactNode {
     const barsShown = useTerminalPane(({ placement, side }) => placement !== 'beside' || side === 'terminal');
     const covered = useOverlays(({ overlays }) => overlays.length > 0);
     const prompting = useServers(({ prompts }) => prompts.length > 0);
+    const keysInTransit = useTerminalPane((pane) => pane.keysInTransit);
     const open = terminal.state === 'open';
-    const hasKeyboard = active && inFront && !covered && !prompting;
+    const hasKeyboard = active && inFront && !covered && !prompting && !keysInTransit;
 
-    // Not again on `open` alone: a link that comes back by itself should not raise a keyboard that was put away.
+    // A link that comes back by itself does not raise a keyboard that was put away.
     useEffect(() => {
         if (hasKeyboard && !composing) handle?.focus();
     }, [handle, hasKeyboard, composing, terminal.id]);

@@ -24,6 +24,10 @@ function addToDraft(text: string): boolean {
     return composing;
 }
 
+export function typeCharacter(handle: TerminalHandle, character: string): void {
+    if (!addToDraft(character)) handle.type(character);
+}
+
 export async function pasteClipboard(handle: TerminalHandle): Promise<void> {
     await attempt(async () => {
         const text = await getStringAsync();

@@ -20,6 +20,8 @@ interface PaneState {
     side: 'editor' | 'terminal';
     /** The editor is to take the keyboard once it is in front. */
     editorCalled: boolean;
+    /** Keys pressed straight after Ctrl+` are still on their way from the editor, and later ones must not overtake them. */
+    keysInTransit: boolean;
     composing: boolean;
     /** The compose line's text, which outlasts the line. */
     draft: string;
@@ -34,6 +36,7 @@ export const useTerminalPane = create<PaneState>(() => ({
     ratio: 0.5,
     side: 'editor',
     editorCalled: false,
+    keysInTransit: false,
     composing: false,
     draft: '',
 }));

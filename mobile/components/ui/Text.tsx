@@ -28,5 +28,6 @@ const typeStyles = StyleSheet.create({
     heading: { fontSize: 18, lineHeight: 26, fontWeight: '600' },
     title: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
     largeTitle: { fontSize: 32, lineHeight: 38, fontWeight: '700' },
-    code: { fontSize: 14, lineHeight: 20, fontFamily: CODE_FONT },
+    // Without the font's ligatures, which would join `--` into a dash.
+    code: { fontSize: 14, lineHeight: 20, fontFamily: CODE_FONT, fontVariant: ['no-contextual'] },
 });

@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
         lineHeight: 22,
         ...Platform.select({ web: { fieldSizing: 'content' } }),
     },
-    code: { fontFamily: CODE_FONT },
+    code: { fontFamily: CODE_FONT, fontVariant: ['no-contextual'] },
 });

@@ -9,7 +9,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { attempt, toast } from '@/components/ui/overlays';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { GUTTER } from '@/constants/theme';
 import { useOpenFile } from '@/hooks/useOpenFile';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
@@ -24,6 +23,8 @@ interface Props {
 
 /** One wrapped line can fill the whole scrollback. Its row shows the start, and the actions take all of it. */
 const LONGEST_ROW = 2000;
+/** A longer list opens at its newest line. */
+const SCREENFUL = 20;
 
 const countOf = ({ length }: unknown[]): string => `${length.toLocaleString()} ${length === 1 ? 'line' : 'lines'}`;
 
@@ -118,7 +119,7 @@ export function HistorySheet({ title, lines, onClose }: Props): ReactNode {
                         data={shown}
                         extraData={selection}
                         keyExtractor={({ index }) => String(index)}
-                        maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
+                        maintainVisibleContentPosition={{ startRenderingFromBottom: shown.length > SCREENFUL }}
                         keyboardShouldPersistTaps="handled"
                         keyboardDismissMode="on-drag"
                         renderItem={({ item: { index, text } }) => (
@@ -148,8 +149,8 @@ export function HistorySheet({ title, lines, onClose }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    list: { flex: 1 },
-    row: { flexDirection: 'row', gap: 10, paddingLeft: 8, paddingRight: GUTTER, paddingVertical: 3 },
+    list: { flex: 1, marginHorizontal: 8, borderRadius: 12, overflow: 'hidden' },
+    row: { flexDirection: 'row', gap: 10, paddingHorizontal: 6, paddingVertical: 3 },
     small: { fontSize: 12 },
     number: { minWidth: 30, textAlign: 'right' },
     text: { flex: 1 },
