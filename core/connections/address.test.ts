@@ -16,7 +16,7 @@ test.each([
 });
 
 test.each([
-    ['ssh://example.org', 'user name'],
+    ['ssh://example.org', 'username'],
     ['ssh://deploy:s3cret@', 'host name'],
     ['ssh://deploy:s3cret', 'port'],
     ['ssh://deploy:s3cret@example.org:70000', 'port'],

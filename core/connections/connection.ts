@@ -22,8 +22,8 @@ const fieldsSchema = z.object({
     username: z
         .string()
         .trim()
-        .min(1, 'Enter a user name.')
-        .regex(/^[^\p{Cc}\p{Cf}]*$/u, 'The user name has a hidden character.'),
+        .min(1, 'Enter a username.')
+        .regex(/^[^\p{Cc}\p{Cf}]*$/u, 'The username has a hidden character.'),
     authMethod: z.enum(['password', 'key']),
     /** With `key`, one of these two: a key in the app, or on desktop an existing key file. */
     keyId: z.string().nullable(),

@@ -1,9 +1,9 @@
 import { type StaticScreenProps, useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { ConnectionDraft } from '@text-editor/core/connections/connectionService';
 import { type ReactNode, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { ConnectionDraft } from '@text-editor/core/connections/connectionService';
 import { LoginFields } from '@/components/connections/LoginFields';
 import { OptionFields } from '@/components/connections/OptionFields';
 import { ServerFields } from '@/components/connections/ServerFields';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '@/constants/theme';
 
-/** Text fields as one row of a `Group`. */
+/** Fields or lines of text as one row of a `Group`. */
 export function FieldBlock({ children }: { children: ReactNode }): ReactNode {
     return <View style={styles.block}>{children}</View>;
 }

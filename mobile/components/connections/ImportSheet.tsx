@@ -3,13 +3,15 @@ import { addressSchema } from '@text-editor/core/connections/connection';
 import type { ImportChoices } from '@text-editor/core/connections/importedForm';
 import { type ConfigHost, type SshConfig, withJumps } from '@text-editor/core/connections/sshConfig';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { SwitchLine } from '@/components/login/SwitchLine';
 import { Button } from '@/components/ui/Button';
 import { Group } from '@/components/ui/Group';
-import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { GUTTER } from '@/constants/theme';
+import { FieldBlock } from './FieldBlock';
 import { HAS_KEY_FILES } from './formValues';
 import { KeyRow } from './KeyRow';
 
@@ -64,19 +66,23 @@ export function ImportSheet({ config: { hosts, skipped }, onClose }: Props): Rea
         <Sheet title="Import hosts" guarded footer={footer} onClose={() => onClose(null)}>
             {hosts.length > 0 && (
                 <Group note={needed.length > chosen.length ? 'A host brings its jump hosts with it.' : undefined}>
-                    <Row label="All hosts">
-                        <Switch label="All hosts" value={all} onChange={(on) => setChosen(on ? hosts : [])} />
-                    </Row>
+                    <SwitchLine
+                        label="All hosts"
+                        value={all}
+                        onChange={(on) => setChosen(on ? hosts : [])}
+                        style={styles.row}
+                    />
                     {hosts.map((host) => (
-                        <Row key={host.name} label={host.name} detail={describe(host)}>
-                            <Switch
-                                label={host.name}
-                                value={chosen.includes(host)}
-                                onChange={(on) =>
-                                    setChosen(on ? [...chosen, host] : chosen.filter((each) => each !== host))
-                                }
-                            />
-                        </Row>
+                        <SwitchLine
+                            key={host.name}
+                            detail={describe(host)}
+                            label={host.name}
+                            value={chosen.includes(host)}
+                            onChange={(on) =>
+                                setChosen(on ? [...chosen, host] : chosen.filter((each) => each !== host))
+                            }
+                            style={styles.row}
+                        />
                     ))}
                 </Group>
             )}
@@ -86,13 +92,18 @@ export function ImportSheet({ config: { hosts, skipped }, onClose }: Props): Rea
                 </Group>
             )}
             {skipped.length > 0 && (
-                <>
-                    <Text role="heading" variant="label" tone="supporting">
-                        Skipped
-                    </Text>
-                    <Text variant="small">{skipped.join('\n')}</Text>
-                </>
+                <Group label="Skipped">
+                    <FieldBlock>
+                        {skipped.map((reason) => (
+                            <Text key={reason} variant="small">
+                                {reason}
+                            </Text>
+                        ))}
+                    </FieldBlock>
+                </Group>
             )}
         </Sheet>
     );
 }
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: GUTTER, paddingVertical: 6 } });

@@ -26,7 +26,12 @@ export function toValues({ authMethod, port, keyFile, ...rest }: ConnectionForm)
 export function toForm(values: FormValues): ConnectionForm {
     const { name, type, host, username, jumpId, startPath, encoding, keepShell, way } = values;
     return {
-        ...{ name, type, jumpId, startPath, encoding, keepShell },
+        name,
+        type,
+        jumpId,
+        startPath,
+        encoding,
+        keepShell,
         host: host.trim(),
         port: parsePort(values.port),
         username: username.trim(),

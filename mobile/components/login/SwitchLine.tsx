@@ -1,15 +1,25 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Switch, type SwitchProps } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 
-/** A switch with its label, for a dialog. */
-export function SwitchLine(props: SwitchProps): ReactNode {
+interface Props extends SwitchProps {
+    detail?: string;
+    style?: StyleProp<ViewStyle>;
+}
+
+/** A switch that stays beside its label, however long that is. */
+export function SwitchLine({ detail, style, ...props }: Props): ReactNode {
     return (
-        <View style={styles.line}>
-            <Text variant="small" aria-hidden style={styles.label}>
-                {props.label}
-            </Text>
+        <View style={[styles.line, style]}>
+            <View style={styles.label}>
+                <Text aria-hidden>{props.label}</Text>
+                {detail && (
+                    <Text variant="small" tone="supporting">
+                        {detail}
+                    </Text>
+                )}
+            </View>
             <Switch {...props} />
         </View>
     );
