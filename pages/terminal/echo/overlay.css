@@ -17,7 +17,11 @@
     text-underline-offset: 0.15em;
 }
 
-/* The guesses cover the real cursor, so this stands in for it. */
+/* The cursor moves on to the end of the guesses. */
 .local-echo span:last-child {
-    box-shadow: 2px 0 currentColor;
+    box-shadow: 2px 0 var(--echo-cursor);
+}
+
+.local-echo ~ .xterm-rows .xterm-cursor {
+    visibility: hidden;
 }

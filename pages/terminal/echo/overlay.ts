@@ -26,6 +26,7 @@ export function drawGuesses(overlay: HTMLElement, terminal: Terminal, guesses: s
     });
     overlay.replaceChildren(...cells);
     overlay.style.setProperty('--echo-background', options.theme?.background ?? '#000');
+    overlay.style.setProperty('--echo-cursor', options.theme?.cursor ?? '#fff');
     Object.assign(overlay.style, {
         left: `${(100 * cursorX) / cols}%`,
         top: `${(100 * row) / rows}%`,
@@ -34,5 +35,5 @@ export function drawGuesses(overlay: HTMLElement, terminal: Terminal, guesses: s
         fontFamily: options.fontFamily,
         fontSize: `${options.fontSize}px`,
     });
-    terminal.element?.querySelector('.xterm-screen')?.append(overlay);
+    terminal.element?.querySelector('.xterm-screen')?.prepend(overlay);
 }
