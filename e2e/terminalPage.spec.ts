@@ -72,12 +72,13 @@ test('a Japanese keyboard shows its draft and sends only the result', async ({ t
 
 test('keys follow the program’s modes and the bar’s modifiers', async ({ terminal, page }) => {
     await page.keyboard.type('a  B');
-    for (const key of ['Control+w', 'Alt+b', 'Tab', 'Escape', 'ArrowUp', 'Control+`']) await page.keyboard.press(key);
+    for (const key of ['Control+w', 'Alt+b', 'Tab', 'Escape', 'ArrowUp']) await page.keyboard.press(key);
     await terminal.print('\x1b[?1h');
     await terminal.post({ type: 'press', key: 'ArrowUp' });
     await terminal.post({ type: 'modifiers', modifiers: { ...OFF, ctrl: 'once', alt: 'locked' } });
     await page.keyboard.type('xy');
     await terminal.post({ type: 'type', text: '/' });
+    for (const key of ['Control+`', 'z']) await page.keyboard.press(key);
     expect(await terminal.sent()).toBe('a  B\x17\x1bb\t\x1b\x1b[A\x1bOA\x1b\x18\x1by\x1b/');
     expect(await terminal.take('switchToEditor')).toHaveLength(1);
 });
@@ -128,6 +129,8 @@ test('a finger scrolls the scrollback or the program, and a pinch zooms', async 
     const start = await top();
     await drag(MIDDLE, 0, 180);
     await expect.poll(top).toBe(start - 10);
+    await terminal.page.keyboard.press('Shift+PageDown');
+    await expect.poll(top).toBe(start);
     await drag(MIDDLE, 0, 180, { flick: true });
     await expect.poll(top).toBeLessThan(start - 35);
     await terminal.post({ type: 'type', text: 'x' }, { type: 'history', question: 1 });

@@ -61,7 +61,8 @@ export async function handsOn({ page }: Window) {
             const events = [touch('touchStart', from)];
             for (const part of moves) events.push(touch('touchMove', { x: from.x + dx * part, y: from.y + dy * part }));
             if (!flick) timestamp += 0.5;
-            await Promise.all([...events, touch('touchEnd')]);
+            await Promise.all(events);
+            await touch('touchEnd');
         },
         async longPress(point: Point) {
             await touch('touchStart', point);

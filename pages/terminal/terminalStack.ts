@@ -41,7 +41,7 @@ export class TerminalStack implements Surroundings {
     }
 
     arrange(setup: TerminalSetup, lastSize: TerminalSize | null): void {
-        this.focusWanted ||= document.hasFocus() && !!this.shown?.hasFocus;
+        this.focusWanted ||= setup.shownId !== this.setup?.shownId && document.hasFocus() && !!this.shown?.hasFocus;
         if (setup.fontSize !== this.setup?.fontSize) this.setFontSize(setup.fontSize);
         this.setup = setup;
         this.size ??= lastSize;
@@ -65,12 +65,13 @@ export class TerminalStack implements Surroundings {
     /** With no terminal on show, the next one gets the focus. */
     focus(): void {
         this.focusWanted = !this.shown;
-        if (!this.shown?.hasFocus || !document.hasFocus()) this.shown?.terminal.focus();
+        // A frame waits to be given the focus, or a late request would take it from a dialog.
+        if (window.ReactNativeWebView || document.hasFocus()) this.shown?.terminal.focus();
     }
 
     blur(): void {
         this.focusWanted = false;
-        this.shown?.terminal.blur();
+        this.shown?.blur();
     }
 
     settleSize(): void {

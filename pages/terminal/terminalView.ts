@@ -110,6 +110,11 @@ export class TerminalView {
         this.attached = true;
     }
 
+    blur(): void {
+        this.endGestures();
+        this.terminal.blur();
+    }
+
     dispose(): void {
         this.scroller.stop();
         this.echo.dispose();

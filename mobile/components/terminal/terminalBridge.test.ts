@@ -10,6 +10,7 @@ function start() {
     const host = {
         terminals: { attach: vi.fn(), send: vi.fn() },
         status: create(() => ({ focused: false, modifiers: NO_MODIFIERS })),
+        isCovered: vi.fn(),
         packBytes: (bytes) => bytes,
         confirmPaste: vi.fn(),
     };
@@ -38,6 +39,14 @@ test('a page that starts again gets the size, modifiers and focus back, and no o
     bridge.output({ id: 'a', bytes: Uint8Array.of(1), replay: false });
     expect(posted).toMatchObject([{ type: 'setup', lastSize: SIZE }, { modifiers }, { type: 'focus' }]);
     expect(await history).toEqual([]);
+});
+
+test('a page that starts under a dialog leaves it the keyboard', () => {
+    const { host, bridge, posted } = start();
+    host.status.setState({ focused: true });
+    host.isCovered.mockReturnValue(true);
+    bridge.receive({ type: 'ready' });
+    expect(posted.map(({ type }) => type)).toEqual(['setup', 'modifiers']);
 });
 
 test('a paste goes where it was meant, once agreed and while the link is up', async () => {

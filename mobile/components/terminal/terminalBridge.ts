@@ -11,6 +11,8 @@ import type { TerminalHandle } from './terminalHandle';
 export interface TerminalHost {
     terminals: TerminalService;
     status: Pick<typeof useTerminalStatus, 'getState' | 'setState'>;
+    /** Whether a dialog is in front. */
+    isCovered(): boolean;
     packBytes(bytes: Uint8Array): Uint8Array | string;
     storeFontSize(fontSize: number): Promise<void>;
     copy(text: string): Promise<void>;
@@ -113,7 +115,9 @@ export class TerminalBridge {
         this.host.status.setState({ focused: false });
         if (this.setup) this.setUp(this.setup);
         this.setModifiers(modifiers);
-        if (focused || this.focusWanted) this.handle.focus();
+        // A dialog may have opened while the page loaded, and a password must not be typed here in its place.
+        if ((focused || this.focusWanted) && !this.host.isCovered()) this.handle.focus();
+        this.focusWanted = false;
     }
 
     private setModifiers(modifiers: Modifiers): void {

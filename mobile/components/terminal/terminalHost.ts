@@ -5,6 +5,8 @@ import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { packBytes } from '@/components/page/packBytes';
 import { ask, toast } from '@/components/ui/overlays';
+import { useOverlays } from '@/components/ui/overlayStack';
+import { useServers } from '@/hooks/useServers';
 import { useTerminalStatus } from '@/hooks/useTerminalStatus';
 import type { TerminalHost } from './terminalBridge';
 
@@ -41,6 +43,7 @@ export function createTerminalHost({ terminals, settings }: Services): TerminalH
     return {
         terminals,
         status: useTerminalStatus,
+        isCovered: () => useOverlays.getState().overlays.length > 0 || useServers.getState().prompts.length > 0,
         packBytes,
         storeFontSize: (terminalFontSize) => settings.update({ terminalFontSize }),
         copy,

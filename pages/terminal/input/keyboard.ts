@@ -136,9 +136,15 @@ export class Keyboard {
         const meaning = meaningOf(press, APPLE);
         if (!meaning) return;
         event.preventDefault();
-        if (meaning === 'switchToEditor') send({ type: 'switchToEditor' });
-        else if (meaning !== 'copy') this.press(meaning.key, meaning.down);
-        else if (terminal.hasSelection()) send({ type: 'copy', text: terminal.getSelection() });
+        if (meaning === 'switchToEditor') {
+            // At once, since the next keys are not meant for the shell.
+            terminal.blur();
+            send({ type: 'switchToEditor' });
+        } else if (meaning === 'copy') {
+            if (terminal.hasSelection()) send({ type: 'copy', text: terminal.getSelection() });
+        } else if (event.shiftKey && event.key.startsWith('Page') && terminal.buffer.active.type === 'normal') {
+            terminal.scrollPages(event.key === 'PageUp' ? -1 : 1);
+        } else this.press(meaning.key, meaning.down);
     }
 }
 
