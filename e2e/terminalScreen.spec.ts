@@ -111,16 +111,39 @@ test('several terminals keep their own shells, and say when one is not open', as
 
 test('a login can be cancelled, and one that fails says why', async ({ app, servers }) => {
     const server = await servers.openSsh();
-    await app.start(`ssh://${server.username}@${server.host}:${server.port}`);
+    const relay = await servers.relay(server.port);
+    relay.goSilent();
+    await app.start(`ssh://${server.username}@${server.host}:${relay.port}`);
+    await expect(notice(app)).toContainText('Connecting');
+    await app.button('Cancel').click();
+    await expect(frame(app)).toHaveCount(0);
+
+    relay.restore();
+    await app.page.getByText(`${server.username}@${server.host}`, { exact: true }).click();
     await dialogButton(app, 'Cancel').click();
     await expect(notice(app)).toContainText('Not connected');
-    await server.stop();
+    await relay.stop();
     await app.button('Reconnect').click();
     await expect(notice(app)).toContainText(/refused/i);
 
     await app.button('Close terminal').click();
     await expect(frame(app)).toHaveCount(0);
     await expect(app.button('New connection')).toBeVisible();
+});
+
+test('a lost link is said under the text, and a composed command waits for it', async ({ app, servers }) => {
+    const server = await servers.openSsh();
+    const relay = await servers.relay(server.port);
+    await logIn(app, server, relay.port);
+    await fromTerminalMenu(app, 'Compose line');
+    relay.goSilent();
+    relay.drop();
+    await expect(notice(app)).toContainText('Reconnecting');
+    await app.page.keyboard.type('echo waited$((1+1))\n');
+    await expect(app.button('Send')).toBeDisabled();
+    relay.restore();
+    await app.button('Send').click();
+    await expect(screen(app)).toContainText('waited2');
 });
 
 test('the keyboard passes between editor and terminal, and shortcuts stay on their side', async ({ app, servers }) => {

@@ -25,6 +25,7 @@ export function LinkNotice({ terminal }: { terminal: TerminalInfo }): ReactNode 
     const { colors } = useTheme();
     const { terminals } = useServices();
     const waiting = state === 'connecting' || state === 'retrying';
+    const repeatsHeadline = reason?.toLowerCase() === `the ${STATE_WORDS[state].toLowerCase()}.`;
     return (
         <View {...keepFocus} style={[styles.card, { backgroundColor: colors.sheet }]}>
             <View role="status" aria-label="Connection" aria-live="polite" style={styles.words}>
@@ -33,7 +34,7 @@ export function LinkNotice({ terminal }: { terminal: TerminalInfo }): ReactNode 
                     {waiting && <ActivityIndicator aria-hidden size={14} color={colors.supporting} />}
                 </View>
                 <ScrollView keyboardShouldPersistTaps="always" style={styles.reason}>
-                    {reason ? (
+                    {reason && !repeatsHeadline ? (
                         <Text variant="caption" tone="supporting">
                             {reason}
                         </Text>
