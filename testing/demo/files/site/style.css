@@ -1,0 +1,5 @@
+body {
+    max-width: 40em;
+    margin: 2em auto;
+    font-family: system-ui, sans-serif;
+}
