@@ -197,3 +197,22 @@ test('a link opens on a tap, and one behind a label shows its address first', as
     await dialogButton(app, 'Open').click();
     await expect(page.locator('body')).toHaveAttribute('data-opened', 'https://example.org/b');
 });
+
+test('a flood runs to its end behind another tab, at the size it began with', async ({ app, servers }) => {
+    const server = await servers.openSsh();
+    writeFileSync(
+        `${server.home}/flood.sh`,
+        'stty size > sizes; until [ -e go ]; do sleep 0.1; done; seq 1000000; stty size >> sizes',
+    );
+    await logIn(app, server);
+    await run(app, 'echo $((6*7))', '\n42\n');
+    await run(app, 'sh flood.sh');
+    await app.tab('Files').click();
+    await expect(app.button('Terminal menu')).toBeHidden();
+    writeFileSync(`${server.home}/go`, '');
+    await expect(() => expect(readFileSync(`${server.home}/sizes`, 'utf8')).toMatch(/^(\d+ \d+\n)\1$/)).toPass({
+        timeout: 60_000,
+    });
+    await app.tab('Terminal').click();
+    await expectScreen(app, /\n1000000\n\S+$/);
+});
