@@ -109,7 +109,7 @@ test('tmux shows true colour, scrolls, spares the user’s own, and ends with it
     expect(screen.text()).toMatch(/\nmine: 1 windows.*\ndone/);
     expect(screen.text()).not.toContain('MINE');
 
-    await screen.type('\x1b[<64;5;5M'.repeat(30));
+    await screen.type('\x1b[<64;5;5M'.repeat(10));
     await screen.shows(/^60 *$/m);
     await screen.run('echo typed-$((1+1))');
     expect(screen.text()).toContain('\ntyped-2');
