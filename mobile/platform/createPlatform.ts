@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Platform } from '@text-editor/core/platform';
 import { createHash, randomUUID } from 'react-native-quick-crypto';
+import { network } from './network/network';
 import { pageWorker } from './pageWorker';
 import { openBlobFolder } from './storage/blobFolder';
 import { openDeviceSource } from './storage/deviceSource';
@@ -14,6 +15,7 @@ export async function createPlatform(): Promise<Platform> {
         },
         ...openSecureStores(),
         worker: pageWorker,
+        network,
         drafts: await openBlobFolder('/drafts'),
         journal: await openBlobFolder('/journal'),
         localFiles: await openDeviceSource(),

@@ -1,0 +1,12 @@
+import type { Network } from '@text-editor/core/network';
+import { TcpStream } from './tcpStream';
+
+export const network: Network = {
+    dial(host, port) {
+        const stream = new TcpStream(host, port);
+        return {
+            socket: new Promise((resolve, reject) => stream.on('connect', () => resolve(stream)).on('error', reject)),
+            cancel: () => void stream.destroy(new Error('Dialling was cancelled.')),
+        };
+    },
+};

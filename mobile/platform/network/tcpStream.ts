@@ -1,0 +1,132 @@
+import { joinBytes } from '@text-editor/core/text/bytes';
+import { fromByteArray, toByteArray } from 'react-native-quick-base64';
+import { Duplex } from 'readable-stream';
+import { listen, nativeSockets } from './nativeSockets';
+import { socketError } from './socketError';
+
+/** In each direction, how many bytes may wait before their sender is held back. */
+const BUFFERED_BYTES = 256 * 1024;
+/** Just over the caller's limit. Android dials on two threads, which a dial without a limit would hold for minutes. */
+const DIAL_LIMIT_MS = 16_000;
+/** How long the last writes, such as a goodbye, may take. Closing drops whatever is still queued. */
+const LINGER_MS = 1000;
+
+type Done = (error?: Error | null) => void;
+
+let nextId = 0;
+
+/** A native TCP socket as a Node stream. Write to it only after `connect`. */
+export class TcpStream extends Duplex {
+    private readonly id = nextId++;
+    private readonly native = nativeSockets();
+    private readonly stopListening: () => void;
+    private link: 'dialling' | 'open' | 'closed' = 'dialling';
+    private readingPaused = false;
+    private batch: Uint8Array[] = [];
+    /** Bytes taken from the writer that the system has not yet accepted. */
+    private unwritten = 0;
+    /** What to do once there are none. */
+    private onDrained: (() => void) | null = null;
+
+    constructor(host: string, port: number) {
+        super({ allowHalfOpen: false, highWaterMark: BUFFERED_BYTES });
+        this.stopListening = listen(this.id, {
+            connect: () => this.onConnect(),
+            data: ({ data }) => this.onData(toByteArray(data)),
+            written: ({ msgId, err }) => (err ? this.fail(err) : this.onWritten(msgId)),
+            end: () => this.onEnd(),
+            close: () => this.onEnd(),
+            error: ({ error }) => this.fail(error),
+        });
+        this.native.connect(this.id, host, port, { connectTimeout: DIAL_LIMIT_MS });
+    }
+
+    _read(): void {
+        if (!this.readingPaused || this.link !== 'open') return;
+        this.readingPaused = false;
+        this.native.resume(this.id);
+    }
+
+    /** ssh2 writes a packet in three pieces. Joined, they cost one native call and one segment. */
+    _write(bytes: Uint8Array, _encoding: string, done: Done): void {
+        if (this.link !== 'open') return done();
+        if (this.batch.push(bytes) === 1) queueMicrotask(() => this.flush());
+        this.unwritten += bytes.length;
+        if (this.unwritten < BUFFERED_BYTES) done();
+        else this.onDrained = done;
+    }
+
+    /** The native sockets cannot close one direction, so the end of writing closes both. */
+    _final(done: Done): void {
+        this.whenDrained(() => {
+            this.onEnd();
+            done();
+        });
+    }
+
+    _destroy(error: Error | null, done: Done): void {
+        // Android crashes if told to close a socket that it has not yet registered, so a dial is left to finish.
+        if (this.link === 'open') {
+            const timer = setTimeout(() => this.close(), LINGER_MS);
+            this.whenDrained(() => {
+                clearTimeout(timer);
+                this.close();
+            });
+        }
+        done(error);
+    }
+
+    private onConnect(): void {
+        this.link = 'open';
+        if (this.destroyed) return this.close();
+        this.native.setNoDelay(this.id, true);
+        this.emit('connect');
+    }
+
+    private onData(bytes: Uint8Array): void {
+        if (this.destroyed || this.push(bytes) || this.readingPaused || this.link !== 'open') return;
+        this.readingPaused = true;
+        this.native.pause(this.id);
+    }
+
+    private onWritten(byteCount: number): void {
+        this.unwritten -= byteCount;
+        if (this.unwritten > 0) return;
+        const { onDrained } = this;
+        this.onDrained = null;
+        onDrained?.();
+    }
+
+    private onEnd(): void {
+        if (this.link === 'dialling') return this.fail('Connection reset');
+        this.close();
+        this.push(null);
+    }
+
+    private fail(text: string | null | undefined): void {
+        this.destroy(socketError(text));
+        this.close();
+    }
+
+    private flush(): void {
+        const bytes = joinBytes(this.batch);
+        this.batch = [];
+        // The length serves as the message's id, so the acknowledgement says how much went.
+        if (this.link === 'open') this.native.write(this.id, fromByteArray(bytes), bytes.length);
+    }
+
+    private whenDrained(callback: () => void): void {
+        if (this.unwritten === 0) callback();
+        else this.onDrained = callback;
+    }
+
+    private close(): void {
+        if (this.link === 'closed') return;
+        // Android's reading thread would otherwise wait for ever.
+        this._read();
+        this.link = 'closed';
+        this.stopListening();
+        this.native.destroy(this.id);
+        this.onWritten(this.unwritten);
+    }
+}

@@ -1,0 +1,29 @@
+// Runs in the bundler: says what stands for each of Node's modules on a phone.
+const path = require('node:path');
+
+const shim = (file) => path.join(__dirname, file);
+
+/** Only these packages get substitutes, so a Node import anywhere else still fails the build. */
+const NODE_PACKAGES = /node_modules[\\/](ssh2|asn1|safer-buffer|readable-stream)[\\/]/;
+
+const SUBSTITUTES = new Map(
+    Object.entries({
+        assert: shim('assert.cjs'),
+        buffer: shim('buffer.ts'),
+        crypto: shim('crypto.ts'),
+        fs: shim('fs.ts'),
+        process: shim('process.ts'),
+        'process/': shim('process.ts'),
+        stream: 'readable-stream',
+        util: shim('util.ts'),
+        zlib: shim('zlib.ts'),
+        child_process: shim('unused.cjs'),
+        dns: shim('unused.cjs'),
+        net: shim('unused.cjs'),
+        './crypto/poly1305.js': shim('unused.cjs'),
+        'cpu-features': shim('absent.cjs'),
+        './crypto/build/Release/sshcrypto.node': shim('absent.cjs'),
+    }),
+);
+
+exports.substituteFor = (name, importer) => (NODE_PACKAGES.test(importer) ? SUBSTITUTES.get(name) : undefined);
