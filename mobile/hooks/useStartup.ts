@@ -6,6 +6,7 @@ import { attempt, toast } from '@/components/ui/overlays';
 import type { Outage } from '@/platform/appListeners';
 import { startServices } from '@/platform/startServices';
 import { deliverTerminalOutput } from './terminalOutput';
+import { useLinkUpkeep } from './useLinkUpkeep';
 import { useServers } from './useServers';
 import { useSettings } from './useSettings';
 import { queueTargets } from './useTargets';
@@ -54,6 +55,8 @@ export function useStartup(): { services: Services | null; outage: Outage | null
         });
         return () => subscription.remove();
     }, [services, outage]);
+
+    useLinkUpkeep(outage ? null : services);
 
     return { services, outage };
 }

@@ -1,0 +1,51 @@
+// Declares the foreground service that platform/holdConnections.android.ts starts.
+const { mkdirSync, writeFileSync } = require('node:fs');
+const path = require('node:path');
+const { AndroidConfig, withAndroidManifest, withDangerousMod, withPlugins } = require('expo/config-plugins');
+
+const SERVICE = 'com.asterinet.react.bgactions.RNBackgroundActionsTask';
+// React Native takes a wake lock for as long as a background task runs.
+const PERMISSIONS = ['FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_SPECIAL_USE', 'WAKE_LOCK'];
+
+// A prompt sign. The status bar shows only an icon's outline, so the launcher's would be a blank disc.
+const ICON = `<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="24dp" android:height="24dp" android:viewportWidth="24" android:viewportHeight="24">
+    <path android:pathData="M4,6l6,6l-6,6M13,18h7" android:strokeColor="#FFFFFF" android:strokeWidth="2.5"
+        android:strokeLineCap="round" android:strokeLineJoin="round" />
+</vector>
+`;
+
+const withService = (config) =>
+    withAndroidManifest(config, (mod) => {
+        const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+        const others = (application.service ?? []).filter(({ $ }) => $['android:name'] !== SERVICE);
+        const purpose = {
+            'android:name': 'android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE',
+            'android:value': 'Keeps the SSH sessions that the user opened alive while they use another app.',
+        };
+        // Android 15 ends a dataSync service after six hours, which is less than a day's work.
+        const service = {
+            $: { 'android:name': SERVICE, 'android:exported': 'false', 'android:foregroundServiceType': 'specialUse' },
+            property: [{ $: purpose }],
+        };
+        application.service = [...others, service];
+        return mod;
+    });
+
+const withIcon = (config) =>
+    withDangerousMod(config, [
+        'android',
+        (mod) => {
+            const folder = path.join(mod.modRequest.platformProjectRoot, 'app/src/main/res/drawable');
+            mkdirSync(folder, { recursive: true });
+            writeFileSync(path.join(folder, 'ic_connection.xml'), ICON);
+            return mod;
+        },
+    ]);
+
+module.exports = (config) =>
+    withPlugins(config, [
+        withService,
+        withIcon,
+        [AndroidConfig.Permissions.withPermissions, PERMISSIONS.map((name) => `android.permission.${name}`)],
+    ]);
