@@ -36,15 +36,17 @@ function wordsOf(prompt: Props['prompt']): { message?: string; fields: Field[] }
                 fields: [{ label: 'Passphrase', secureTextEntry: true, autoComplete: 'off', error }],
             };
         }
-        case 'questions':
-            return {
-                message: `The server asks:\n${prompt.instruction}`.trim(),
-                fields: prompt.questions.map(({ text, secret }) => ({
-                    label: text.trim() || 'Answer',
-                    secureTextEntry: secret,
-                    autoComplete: autofillFor(text),
-                })),
-            };
+        case 'questions': {
+            // PAM puts its notices in front of the question, on lines of their own.
+            const notices = [prompt.instruction.trim()];
+            const fields = prompt.questions.map(({ text, secret }) => {
+                const lines = text.trim().split(/\r?\n/);
+                const label = lines.pop() || 'Answer';
+                notices.push(...lines);
+                return { label, secureTextEntry: secret, autoComplete: autofillFor(label) };
+            });
+            return { message: ['The server asks:', ...notices].filter(Boolean).join('\n'), fields };
+        }
     }
 }
 
