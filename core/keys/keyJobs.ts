@@ -2,9 +2,9 @@
 // eslint-disable-next-line @typescript-eslint/triple-slash-reference -- The other workspaces find the types only this way.
 /// <reference path="./formats/libraries.d.ts" />
 import { ed25519 } from '@noble/curves/ed25519.js';
-import { sha256 } from '@noble/hashes/sha2.js';
-import { base64, base64nopad } from '@scure/base';
+import { base64 } from '@scure/base';
 import { Failure } from '../failure';
+import { fingerprintOf } from './fingerprint';
 import { readArmor } from './formats/armor';
 import { publicBlob, readOpenSsh, writeOpenSsh } from './formats/openSsh';
 import { readPem } from './formats/pem';
@@ -31,7 +31,7 @@ function pairOf(key: PrivateKey): KeyPair {
     return {
         type: key.type,
         comment: key.comment,
-        fingerprint: `SHA256:${base64nopad.encode(sha256(blob))}`,
+        fingerprint: fingerprintOf(blob),
         publicKey: `${key.type} ${base64.encode(blob)}`,
         privateKey: writeOpenSsh(key),
     };
