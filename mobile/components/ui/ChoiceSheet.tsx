@@ -36,13 +36,13 @@ export function ChoiceSheet<T>({ title, options, selected, onClose }: Props<T>):
         <Group key={name ?? ''} label={name}>
             {shown
                 .filter(({ group }) => group === name)
-                .map(({ id, label, detail }) => (
+                .map((option) => (
                     <Row
-                        key={label}
-                        label={label}
-                        detail={detail}
-                        checked={id === selected}
-                        onPress={() => onClose(id)}
+                        key={options.indexOf(option)}
+                        label={option.label}
+                        detail={option.detail}
+                        checked={option.id === selected}
+                        onPress={() => onClose(option.id)}
                     />
                 ))}
         </Group>
