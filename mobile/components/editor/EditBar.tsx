@@ -37,11 +37,11 @@ const EditKeys = memo(function EditKeys({ editor }: { editor: EditorHandle }): R
     const editing = (
         <>
             <Key label="Tab" icon="tab" onPress={() => editor.run('tab')} />
+            <HistoryKey label="Undo" editor={editor} />
+            <HistoryKey label="Redo" editor={editor} />
             {ARROWS.map(({ command, label }) => (
                 <Key key={command} repeats label={label} icon={command} onPress={() => editor.run(command)} />
             ))}
-            <HistoryKey label="Undo" editor={editor} />
-            <HistoryKey label="Redo" editor={editor} />
             <Key label="Outdent" icon="outdent" onPress={() => editor.run('outdent')} />
             <Key label="Home" onPress={() => editor.run('lineStart')} />
             <Key label="End" onPress={() => editor.run('lineEnd')} />
