@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTerminalPane } from '@/components/terminal/paneState';
 import { TerminalDock } from '@/components/terminal/TerminalDock';
 import { Icon } from '@/components/ui/Icon';
+import { useServers } from '@/hooks/useServers';
 import { useTargets } from '@/hooks/useTargets';
 import { BLACK_THEME, FixedTheme, useTheme } from '@/hooks/useTheme';
 import { useWorkspace } from '@/hooks/useWorkspace';
@@ -18,6 +19,12 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 const BAR_HEIGHT = 54;
 const ICONS = { Files: 'files', Editor: 'editor', Terminal: 'terminal', Settings: 'settings' } as const;
 
+function tabToStartOn(): keyof TabRoutes {
+    if (useWorkspace.getState().workspace.tabIds.length > 0) return 'Editor';
+    // A reloaded window finds its shells still running.
+    return useServers.getState().terminals.some(({ state }) => state === 'open') ? 'Terminal' : 'Files';
+}
+
 export function TabNavigator(): ReactElement {
     const chosenTheme = useTheme();
     const placement = useTerminalPane((pane) => pane.placement);
@@ -25,12 +32,12 @@ export function TabNavigator(): ReactElement {
     const barTheme = placement === 'full' ? BLACK_THEME : chosenTheme;
     const { colors } = barTheme;
     const barHeight = BAR_HEIGHT + useSafeAreaInsets().bottom;
-    const [hasTabs] = useState(() => useWorkspace.getState().workspace.tabIds.length > 0);
+    const [startTab] = useState(tabToStartOn);
     useTargets();
 
     return (
         <Tabs.Navigator
-            initialRouteName={hasTabs ? 'Editor' : 'Files'}
+            initialRouteName={startTab}
             backBehavior="firstRoute"
             // A detached WebView may be put to sleep.
             detachInactiveScreens={false}
