@@ -2,10 +2,11 @@ import type { ConnectionBook } from '../connections/connectionService';
 import { Failure, messageOf } from '../failure';
 import type { Link, Links, LinkStatus } from './link';
 import type { LoginPool } from './loginPool';
+import type { Prompts } from './prompts';
 import { type Route, routeOf } from './route';
 import { NOT_CONNECTED, type SharedLogin } from './sharedLogin';
 
-export function createLinks(pool: LoginPool, book: ConnectionBook): Links {
+export function createLinks(pool: LoginPool, book: ConnectionBook, prompts: Prompts): Links {
     const removalListeners = new Set<(id: string) => void>();
     book.onRemoved((id) => [...removalListeners].forEach((listener) => listener(id)));
 
@@ -67,6 +68,7 @@ export function createLinks(pool: LoginPool, book: ConnectionBook): Links {
                 }
                 return joined.login.connect(joined.route, true);
             },
+            cancel: () => stop('The login was cancelled.'),
             release() {
                 removalListeners.delete(onRemoved);
                 listeners.length = 0;
@@ -76,5 +78,5 @@ export function createLinks(pool: LoginPool, book: ConnectionBook): Links {
         };
     }
 
-    return { share };
+    return { share, promptTurn: () => prompts.turn };
 }

@@ -50,5 +50,5 @@ export function createLogins(context: LoginContext): { service: LoginService; li
         forgetHost: (host, port) => pins.set({ host, port }, null),
         checkLinks: async () => pool.check(),
     };
-    return { service, links: createLinks(pool, book) };
+    return { service, links: createLinks(pool, book, prompts) };
 }

@@ -14,10 +14,14 @@ export interface Link {
     onStatus(listener: (status: LinkStatus) => void): void;
     /** Resolves at once if the link is up. Otherwise logs in now, asking the user as needed, or rejects with why not. */
     connect(): Promise<RemoteFs>;
+    /** Stops waiting for a login, until the next `connect`. The login ends unless others share it. */
+    cancel(): void;
     release(): void;
 }
 
 export interface Links {
     /** Does not connect. */
     share(connectionId: string): Link;
+    /** Changes whenever a login's question to the user comes or goes. */
+    promptTurn(): number;
 }

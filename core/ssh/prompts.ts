@@ -11,6 +11,8 @@ type OnAnswer = (answer: PromptAnswer | null) => void | Promise<void>;
 
 /** The questions that wait for the user. They live here, so they outlast any screen. */
 export class Prompts {
+    /** Changes whenever a question comes or goes. */
+    turn = 0;
     private readonly waiting = new Map<string, { prompt: LoginPrompt; onAnswer: OnAnswer }>();
 
     constructor(
@@ -54,6 +56,7 @@ export class Prompts {
     }
 
     private announce(): void {
+        this.turn++;
         this.publish({ prompts: [...this.waiting.values()].map(({ prompt }) => prompt) });
     }
 }

@@ -58,6 +58,7 @@ export async function createTerminals({
             connectionId,
             title: titleFor(connectionName(connection)),
             state: 'stopped',
+            starting: !dormant,
             reason: dormant ? 'This shell was left running on the server.' : null,
             folder: dormant ? folder : null,
             atPrompt: false,
@@ -65,6 +66,7 @@ export async function createTerminals({
         const terminal = new Terminal(info, dormant, folder ?? connection.startPath, {
             connection: () => book.get(connectionId),
             link,
+            promptTurn: links.promptTurn,
             randomId: storage.randomId,
             emit: (output) => emit({ type: 'terminalOutput', output }),
             onChange,
@@ -135,6 +137,7 @@ export async function createTerminals({
         send: async (id, input) => entries.get(id)?.terminal.send(input),
         acknowledge: async (id, byteCount) => entries.get(id)?.terminal.acknowledge(byteCount),
         reconnect: async (id) => connect(entryOf(id)),
+        cancel: async (id) => entries.get(id)?.terminal.cancel(),
         close: async (id) => close(id),
     };
 }

@@ -2,6 +2,7 @@ import type { Connection } from '../connections/connection';
 import { isFailure, messageOf } from '../failure';
 import type { RemoteFs, TerminalSize } from '../sources/remoteFs';
 import type { Link } from '../ssh/link';
+import { EarlyKeys } from './earlyKeys';
 import { breakMark, notKept } from './notices';
 import { OutputFlow } from './outputFlow';
 import { ShellRun } from './shellRun';
@@ -11,6 +12,7 @@ import { WireText } from './wireText';
 export interface TerminalHost {
     connection(): Connection;
     link: Link;
+    promptTurn(): number;
     randomId(): string;
     emit(output: TerminalOutput): void;
     onChange(): void;
@@ -19,6 +21,7 @@ export interface TerminalHost {
 /** One terminal, through all the shells and logins that serve it. */
 export class Terminal {
     private readonly flow: OutputFlow;
+    private readonly earlyKeys: EarlyKeys;
     private text: WireText;
     private size: TerminalSize | null = null;
     private shell: ShellRun | null = null;
@@ -37,6 +40,7 @@ export class Terminal {
         private readonly host: TerminalHost,
     ) {
         this.text = new WireText(host.connection().encoding);
+        this.earlyKeys = new EarlyKeys(host.promptTurn);
         this.flow = new OutputFlow({
             emit: (bytes, replay) => host.emit({ id: info.id, bytes, replay }),
             setPaused: (paused) => this.shell?.setPaused(paused),
@@ -57,6 +61,10 @@ export class Terminal {
         );
     }
 
+    cancel(): void {
+        if (this.info.state === 'connecting') this.host.link.cancel();
+    }
+
     attach(size: TerminalSize): void {
         // A full-screen program draws itself afresh when its size changes.
         if (this.flow.replay()) this.shell?.resize({ ...size, rows: size.rows + 1 });
@@ -70,7 +78,11 @@ export class Terminal {
     }
 
     send(input: string | Uint8Array): void {
-        if (this.info.state !== 'open') return;
+        const down = this.info.state !== 'open';
+        if (typeof input === 'string') {
+            if (this.info.starting) return this.earlyKeys.hold(input);
+            if (down || this.earlyKeys.continuesDropped(input)) return this.earlyKeys.drop(input);
+        } else if (down) return;
         const bytes = typeof input === 'string' ? this.text.encode(input) : input;
         this.flow.expectEcho();
         this.shell?.write(bytes);
@@ -133,7 +145,11 @@ export class Terminal {
             session: this.inTmux ? this.info.id : null,
         };
         return new ShellRun(this.plain ? null : launch, size, {
-            onOpen: () => this.change({ state: 'open', reason: null }),
+            onOpen: () => {
+                const typedAhead = this.info.starting ? this.earlyKeys.take() : [];
+                this.change({ state: 'open', reason: null });
+                for (const keys of typedAhead) this.send(keys);
+            },
             onOutput: (bytes) => this.flow.push(text.outputToUtf8(bytes)),
             onHello: (inTmux) => {
                 this.greeted = true;
@@ -163,6 +179,7 @@ export class Terminal {
 
     private change(changes: Partial<TerminalInfo>): void {
         const info = { ...this.info, ...changes };
+        info.starting &&= info.state === 'connecting';
         info.atPrompt &&= info.state === 'open';
         if (this.closed || JSON.stringify(info) === JSON.stringify(this.info)) return;
         this.info = info;

@@ -7,6 +7,8 @@ export interface TerminalInfo {
     title: string;
     /** `retrying` comes back by itself. `stopped` and `ended`, which is the shell's own exit, wait for `reconnect`. */
     state: 'connecting' | 'open' | 'retrying' | 'stopped' | 'ended';
+    /** A new terminal is still on its first try at connecting. What is typed meanwhile waits for the shell. */
+    starting: boolean;
     /** Why it is not open. */
     reason: string | null;
     /** The shell's folder as last reported. */
@@ -27,6 +29,8 @@ export interface TerminalService {
     /** The page has drawn this many more bytes of output. Without it, the server is soon made to wait. */
     acknowledge(id: string, byteCount: number): Promise<void>;
     reconnect(id: string): Promise<void>;
+    /** Gives up a reconnect that is under way, and keeps the terminal. */
+    cancel(id: string): Promise<void>;
     close(id: string): Promise<void>;
 }
 

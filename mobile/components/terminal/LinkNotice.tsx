@@ -20,7 +20,7 @@ export const STATE_WORDS = {
 
 /** Says why a terminal is not open. It sits under the text, so that the last lines stay readable. */
 export function LinkNotice({ terminal }: { terminal: TerminalInfo }): ReactNode {
-    const { id, state, reason } = terminal;
+    const { id, state, starting, reason } = terminal;
     const close = useCloseTerminal(terminal);
     const { colors } = useTheme();
     const { terminals } = useServices();
@@ -40,12 +40,12 @@ export function LinkNotice({ terminal }: { terminal: TerminalInfo }): ReactNode 
                         </Text>
                     ) : null}
                     <Text variant="caption" tone="supporting">
-                        Keys are not being sent.
+                        {starting ? 'What you type waits for the shell.' : 'Keys are not being sent.'}
                     </Text>
                 </ScrollView>
             </View>
             {state === 'connecting' ? (
-                <Button label="Cancel" onPress={close} />
+                <Button label="Cancel" onPress={starting ? close : () => void attempt(() => terminals.cancel(id))} />
             ) : (
                 <Button
                     label="Reconnect"
