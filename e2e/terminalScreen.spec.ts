@@ -172,6 +172,45 @@ test('the keyboard passes between editor and terminal, and shortcuts stay on the
     await hasKeyboard(app);
 });
 
+test('keys typed straight after a switch go to the other side, in order', async ({ app, servers }) => {
+    const server = await servers.openSsh();
+    await logIn(app, server);
+    await run(app, 'stty raw -echo; : > keys; echo ready$((1+1)); cat >> keys');
+    await expect(screen(app)).toContainText('ready2');
+    await editNewFile(app);
+    for (let round = 0; round < 5; round++) {
+        await app.page.keyboard.press('Control+`');
+        await app.page.keyboard.type('shell');
+        await hasKeyboard(app);
+        await app.page.keyboard.press('Control+`');
+        await app.page.keyboard.type('0123456789');
+    }
+    await expect(app.text('notes.txt')).toHaveText('0123456789'.repeat(5));
+    expect(readFileSync(`${server.home}/keys`, 'utf8')).toBe('shell'.repeat(5));
+    await expect(app.button('Undo')).toBeInViewport({ ratio: 1 });
+});
+
+test('a terminal keeps its text through a reload and a cancelled reconnect', async ({ app, servers }) => {
+    const server = await servers.openSsh();
+    const relay = await servers.relay(server.port);
+    await logIn(app, server, relay.port);
+    await run(app, 'echo kept$((1+1))');
+    await expect(screen(app)).toContainText('kept2');
+    await app.page.reload();
+    await expect(screen(app)).toContainText('kept2');
+
+    await run(app, 'exit');
+    await expect(notice(app)).toContainText('Shell ended');
+    relay.goSilent();
+    await app.button('Reconnect').click();
+    await app.button('Cancel').click();
+    await expect(notice(app)).toContainText('Not connected');
+    await expect(screen(app)).toContainText('kept2');
+    await relay.restore();
+    await app.button('Reconnect').click();
+    await expect(notice(app)).toBeHidden();
+});
+
 test('on a tablet the same terminal sits beside a file', async ({ app, servers }, { project }) => {
     test.skip(project.name !== 'tablet');
     const server = await servers.openSsh();

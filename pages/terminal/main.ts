@@ -1,11 +1,16 @@
 import './terminal.css';
 import { connectToApp } from '../shared/appChannel';
 import { historyOf } from './bufferText';
+import { HandOver } from './input/handOver';
 import type { FromTerminal, ToTerminal } from './messages';
 import { TerminalStack } from './terminalStack';
 
 const send = connectToApp<ToTerminal, FromTerminal>(receive);
-const stack = new TerminalStack(send);
+const handOver = new HandOver(send);
+const stack = new TerminalStack((message) => {
+    if (message.type === 'switchToEditor') handOver.active = true;
+    send(message);
+});
 
 function receive(message: ToTerminal): void {
     const { shown, views } = stack;
@@ -34,6 +39,9 @@ function receive(message: ToTerminal): void {
         }
         case 'focus':
             return stack.focus();
+        case 'handedOver':
+            handOver.active = false;
+            return send({ type: 'answer', question: message.question, answer: '' });
         case 'blur':
             return stack.blur();
     }

@@ -1,5 +1,6 @@
 import type { TerminalSize } from '@text-editor/core/sources/remoteFs';
 import type { ITheme } from '@xterm/xterm';
+import type { KeyPress } from '../shared/shortcuts';
 import type { Modifiers, NamedKey } from './keys';
 
 export type TerminalColors = ITheme & Record<'background' | 'foreground' | 'handle' | 'menu', string>;
@@ -35,6 +36,8 @@ export type ToTerminal =
     /** Answered with the text. */
     | { type: 'history'; question: number }
     | { type: 'focus' }
+    /** The editor has the focus. Answered after the last `editorKey`. */
+    | { type: 'handedOver'; question: number }
     | { type: 'blur' };
 
 export type FromTerminal =
@@ -50,6 +53,7 @@ export type FromTerminal =
     | { type: 'pasteClipboard' }
     | { type: 'confirmPaste'; id: string; text: string }
     | { type: 'open'; id: string; target: TapTarget }
+    | { type: 'editorKey'; press: KeyPress; at: number }
     | { type: 'switchToEditor' };
 
 export type Send = (message: FromTerminal) => void;

@@ -60,6 +60,10 @@ export class KeyRelay {
 
     fromPage({ press, at, serial }: HeldKey): void {
         this.serial = serial;
+        this.fromTerminal({ press, at });
+    }
+
+    fromTerminal({ press, at }: Omit<HeldKey, 'serial'>): void {
         this.queue.push({ press, at, unsure: false });
         this.queue.sort((a, b) => a.at - b.at);
         this.wake?.();
@@ -120,7 +124,11 @@ export class KeyRelay {
     start({ id, movesFocus }: Shortcut): void {
         if (id === 'switchToTerminal') useTerminalPane.setState({ keysInTransit: true });
         const done = this.run(id);
-        if (!movesFocus) return;
+        if (movesFocus) this.waitFor(done);
+    }
+
+    /** Holds keys back until something that moves the focus is done. */
+    waitFor(done: Promise<unknown>): void {
         this.editor.keys.hold();
         this.action = done;
         void done.then(() => {

@@ -58,6 +58,10 @@ export function useWindowShortcuts(
         editor.keys.listen((key) => relay.fromPage(key));
         // Text fields stop their key events from bubbling.
         window.addEventListener('keydown', listener, true);
-        return () => window.removeEventListener('keydown', listener, true);
+        useTerminalPane.setState({ relay });
+        return () => {
+            window.removeEventListener('keydown', listener, true);
+            useTerminalPane.setState({ relay: null });
+        };
     }, [editor, navigation]);
 }

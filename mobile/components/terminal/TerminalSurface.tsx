@@ -10,6 +10,7 @@ import { onTerminalOutput } from '@/hooks/terminalOutput';
 import { useServers } from '@/hooks/useServers';
 import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
+import { editorAnswered, useTerminalPane } from './paneState';
 import { TerminalBridge } from './terminalBridge';
 import type { TerminalHandle } from './terminalHandle';
 import { createTerminalHost } from './terminalHost';
@@ -42,12 +43,21 @@ export function TerminalSurface({ ref, terminalId, onSwitchToEditor }: TerminalS
         });
     }, [bridge, terminals, terminalId, fontSize, localEcho]);
 
+    function receive(message: FromTerminal): void {
+        const { relay } = useTerminalPane.getState();
+        if (message.type === 'editorKey') return relay?.fromTerminal(message);
+        if (message.type !== 'switchToEditor') return bridge.receive(message);
+        onSwitchToEditor();
+        if (relay) relay.waitFor(editorAnswered().then(() => bridge.finishHandOver()));
+        else void bridge.finishHandOver();
+    }
+
     return (
         <PageView<ToTerminal, FromTerminal>
             ref={connect}
             html={terminalPage}
             label="Terminal"
-            onMessage={(message) => (message.type === 'switchToEditor' ? onSwitchToEditor() : bridge.receive(message))}
+            onMessage={receive}
             style={styles.page}
         />
     );

@@ -1,6 +1,7 @@
 import type { TerminalInfo } from '@text-editor/core/terminal/terminalService';
 import { create } from 'zustand';
 import { useServers } from '@/hooks/useServers';
+import type { KeyRelay } from '@/components/editor/keyRelay';
 import type { TerminalHandle } from './terminalHandle';
 
 /** How much of the window the terminal has. */
@@ -8,6 +9,8 @@ export type Placement = 'full' | 'beside' | 'hidden';
 
 interface PaneState {
     handle: TerminalHandle | null;
+    /** Takes keys to the editor, in a browser that has one. */
+    relay: KeyRelay | null;
     placement: Placement;
     chosenId: string | null;
     /** The Terminal tab shows the connections, though terminals are open. */
@@ -29,6 +32,7 @@ interface PaneState {
 
 export const useTerminalPane = create<PaneState>(() => ({
     handle: null,
+    relay: null,
     placement: 'hidden',
     chosenId: null,
     listing: false,
@@ -43,6 +47,17 @@ export const useTerminalPane = create<PaneState>(() => ({
 
 export function chooseTerminal(chosenId: string): void {
     useTerminalPane.setState({ chosenId, listing: false, side: 'terminal' });
+}
+
+/** Resolves once the editor, which has just been called, has taken the keyboard. */
+export function editorAnswered(): Promise<void> {
+    return new Promise((resolve) => {
+        const unsubscribe = useTerminalPane.subscribe(({ editorCalled }) => {
+            if (editorCalled) return;
+            unsubscribe();
+            resolve();
+        });
+    });
 }
 
 /** The chosen terminal, or the newest once that one is closed. */

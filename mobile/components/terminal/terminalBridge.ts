@@ -7,6 +7,8 @@ import type { PageHandle } from '@/components/page/pageViewProps';
 import type { useTerminalStatus } from '@/hooks/useTerminalStatus';
 import type { TerminalHandle } from './terminalHandle';
 
+type TerminalMessage = Exclude<FromTerminal, { type: 'switchToEditor' | 'editorKey' }>;
+
 /** What the page needs of the app around it. */
 export interface TerminalHost {
     terminals: TerminalService;
@@ -66,15 +68,20 @@ export class TerminalBridge {
         this.post({ type: 'setup', setup, lastSize: this.lastSize });
     }
 
+    /** Resolves once the page has passed on the last key that was meant for the editor. */
+    async finishHandOver(): Promise<void> {
+        await this.ask((question) => ({ type: 'handedOver', question }));
+    }
+
     output({ id, bytes, replay }: TerminalOutput): void {
         if (this.attached.has(id)) this.post({ type: 'output', id, bytes: this.host.packBytes(bytes), replay });
     }
 
-    receive(message: Exclude<FromTerminal, { type: 'switchToEditor' }>): void {
+    receive(message: TerminalMessage): void {
         this.act(message).catch(this.host.onFailure);
     }
 
-    private async act(message: Exclude<FromTerminal, { type: 'switchToEditor' }>): Promise<unknown> {
+    private async act(message: TerminalMessage): Promise<unknown> {
         const { host } = this;
         switch (message.type) {
             case 'ready':
