@@ -1,5 +1,6 @@
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import type { Channel, ChannelEnd, RemoteFs, TerminalSize } from '../sources/remoteFs';
+import type { Timer } from '../ssh/timing';
 import { type Launch, launchCommand } from './launcher';
 import { PromptWatch } from './promptWatch';
 import { type Report, ReportReader } from './reports';
@@ -26,7 +27,7 @@ export class ShellRun {
     private readonly prompt = new PromptWatch();
     private reader: ReportReader | null;
     /** Null once the output is being shown. */
-    private early: { packets: Uint8Array[]; size: number; timer: unknown } | null = null;
+    private early: { packets: Uint8Array[]; size: number; timer: Timer } | null = null;
 
     /** With no `launch`, the shell starts plainly. */
     constructor(
@@ -47,7 +48,7 @@ export class ShellRun {
     async run(remote: RemoteFs): Promise<ChannelEnd> {
         const { launch } = this;
         if (launch) {
-            this.early = { packets: [], size: 0, timer: null };
+            this.early = { packets: [], size: 0, timer: undefined };
             // Null if the server refuses to run commands.
             const end = await this.follow((size) => remote.exec(launchCommand(launch), size)).catch(() => null);
             if (this.closed) return { lost: true };
