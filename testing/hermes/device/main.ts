@@ -1,0 +1,24 @@
+// The script that the VM runs. The order of the first import matters.
+import './runtime';
+import { createHash, randomUUID } from 'react-native-quick-crypto';
+import { createServices } from '../../../core/createServices';
+import type { Platform } from '../../../core/platform';
+import { network } from '../../../mobile/platform/network/network';
+import { type Outline, outlineOf } from '../calls';
+import { api, host } from './host';
+import { emitNativeEvent } from './reactNative';
+
+api.device = {
+    emit: emitNativeEvent,
+    async start(stores: Outline): Promise<Outline> {
+        const platform: Platform = {
+            ...host.remote<Platform>(stores),
+            network,
+            sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
+            randomId: () => randomUUID(),
+        };
+        const services = await createServices(platform, (event) => void host.call('test', 'emit', event));
+        Object.assign(api, services);
+        return outlineOf({ ...services });
+    },
+};

@@ -1,0 +1,35 @@
+// Steps that tests on the VM share.
+import { readFileSync } from 'node:fs';
+import { expect, vi } from 'vitest';
+import { BLANK_CONNECTION, type ConnectionForm } from '../../core/connections/connection';
+import type { KeyInfo } from '../../core/keys/keyService';
+import { Screen } from '../../core/terminal/testing/startTerminals';
+import type { SshServer } from '../servers';
+import type { Phone } from './startPhone';
+
+/** For `vi.waitFor`. Cryptography in JavaScript, without a JIT, is slow. */
+export const PATIENCE_MS = 60_000;
+
+/** Resolves to the connection's id. */
+export async function saveConnection({ services }: Phone, server: SshServer, changes: Partial<ConnectionForm> = {}) {
+    const { host, port, username, keyFile } = server;
+    const form = { ...BLANK_CONNECTION, host, port, username, ...changes };
+    if (form.authMethod === 'key')
+        form.keyId = ((await services.keys.import(readFileSync(keyFile, 'utf8'))) as KeyInfo).id;
+    return (await services.connections.save({ form })).id;
+}
+
+/** A terminal at its prompt. */
+export async function openShell(phone: Phone, connectionId: string): Promise<Screen> {
+    const { terminals } = phone.services;
+    const id = await terminals.open(connectionId);
+    const screen = new Screen(id, terminals, () => phone.servers.terminals.find((info) => info.id === id)!);
+    screen.shows = (text) => vi.waitFor(() => expect(screen.text()).toMatch(text), PATIENCE_MS);
+    phone.listeners.push(
+        (event) => event.type === 'terminalOutput' && event.output.id === id && screen.draw(event.output),
+    );
+    await terminals.attach(id, { cols: screen.xterm.cols, rows: screen.xterm.rows });
+    await vi.waitFor(() => expect(screen.info().atPrompt || screen.info().reason).toBeTruthy(), PATIENCE_MS);
+    expect(screen.info()).toMatchObject({ state: 'open', reason: null });
+    return screen;
+}

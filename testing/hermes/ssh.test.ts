@@ -1,0 +1,76 @@
+import { appendFileSync, readFileSync } from 'node:fs';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { forThisTest, userOf } from '../../core/ssh/testing/startLogins';
+import { freePort, type OpenSshOptions, runProgram, startOpenSsh, startRelay } from '../servers';
+import { openShell, PATIENCE_MS, saveConnection } from './scenes';
+import { canRunHermes, prepareBundle, startPhone } from './startPhone';
+
+const TEXT = 'héllo 日本語 🙂';
+
+async function start(options: OpenSshOptions = {}) {
+    const server = await forThisTest(startOpenSsh(options));
+    return { server, phone: await startPhone(userOf(server)) };
+}
+
+describe.skipIf(!canRunHermes)('SSH on Hermes (needs an x86-64 machine for the VM)', { timeout: 120_000 }, () => {
+    beforeAll(async () => void (await prepareBundle()), 240_000);
+
+    test.each([
+        ['aes128-gcm@openssh.com', 'password'],
+        ['aes256-ctr', 'key'],
+        ['chacha20-poly1305@openssh.com', 'key'],
+    ] as const)('runs a shell through a rekey with %s and a %s', async (cipher, authMethod) => {
+        const { server, phone } = await start({ config: [`Ciphers ${cipher}`, 'RekeyLimit 64K', 'LogLevel DEBUG'] });
+        const shell = await openShell(phone, await saveConnection(phone, server, { authMethod }));
+        const exchanges = () => server.log().split('SSH2_MSG_NEWKEYS received').length;
+        const before = exchanges();
+
+        await shell.run('seq 15000');
+        await shell.run(`echo "<$(echo ${TEXT})>"`);
+
+        expect(shell.text()).toMatch(/\n14999\n15000\n/);
+        expect(shell.text()).toContain(`<${TEXT}>`);
+        expect(exchanges()).toBeGreaterThan(before);
+        expect(server.log()).toContain(`Accepted ${authMethod === 'key' ? 'publickey' : 'password'}`);
+        expect(server.log().match(/^Accepted (publickey|password)/gm)).toHaveLength(1);
+    });
+
+    test.each([
+        ['ecdsa', 'ecdh-sha2-nistp256', 'ECDSA'],
+        ['rsa', 'diffie-hellman-group14-sha256', 'RSA'],
+    ] as const)('logs in with %s keys on both sides after %s', async (type, exchange, logged) => {
+        const { server, phone } = await start({ hostKeys: [type], config: [`KexAlgorithms ${exchange}`] });
+        const keyFile = `${server.home}/key`;
+        runProgram('ssh-keygen', '-t', type, '-b', type === 'rsa' ? '1024' : '256', '-N', '', '-f', keyFile);
+        appendFileSync(`${server.home}/.ssh/authorized_keys`, readFileSync(`${keyFile}.pub`));
+
+        await openShell(phone, await saveConnection(phone, { ...server, keyFile }, { authMethod: 'key' }));
+
+        expect(server.log()).toMatch(new RegExp(`Accepted publickey .*: ${logged} `));
+        expect((await phone.services.logins.pinnedHosts())[0].keys[0].fingerprint).toBe(server.fingerprint);
+    });
+
+    test('goes through a jump host, and comes back after the link drops', async () => {
+        const { server, phone } = await start();
+        const relay = await forThisTest(startRelay(server.port));
+        const jumpId = await saveConnection(phone, server, { port: relay.port });
+        const shell = await openShell(phone, await saveConnection(phone, server, { jumpId }));
+
+        relay.drop();
+        await vi.waitFor(() => expect(server.log().match(/Accepted password/g)).toHaveLength(4), PATIENCE_MS);
+        await vi.waitFor(() => expect(shell.info()).toMatchObject({ state: 'open', atPrompt: true }), PATIENCE_MS);
+        await shell.run('echo $((6 * 7))');
+
+        expect(shell.text()).toContain('\n42\n');
+    });
+
+    test('says that a connection was refused', async () => {
+        const { server, phone } = await start();
+        await phone.services.terminals.open(await saveConnection(phone, server, { port: await freePort() }));
+
+        await vi.waitFor(
+            () => expect(phone.servers.terminals[0].reason).toMatch(/refused the connection/),
+            PATIENCE_MS,
+        );
+    });
+});
