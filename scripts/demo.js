@@ -2,4 +2,4 @@ import { prepare } from './prepare.js';
 import { run } from './run.js';
 
 await prepare();
-await run('tsx', ['testing/demo/main.ts', ...process.argv.slice(2)]);
+await run(process.execPath, ['--import', 'tsx', 'testing/demo/main.ts', ...process.argv.slice(2)]);

@@ -16,12 +16,11 @@ try {
     const address = await saveConnection(dataDir, server, { name: 'Demo server' });
     console.log(`The demo server's host key is ${server.fingerprint}. Press Trust, then try: cat README.md`);
 
-    // Ctrl+C reaches the app too, and the clearing up below waits for it.
-    process.on('SIGINT', () => {});
     const app = spawn(process.execPath, [HOST_SCRIPT, '--data-dir', dataDir, ...process.argv.slice(2), address], {
         stdio: 'inherit',
     });
-    process.on('SIGTERM', () => app.kill());
+    // The clearing up below waits for the app. It takes a second signal of one kind as an order to end at once.
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => app.killed || app.kill());
     await once(app, 'exit');
 } finally {
     await server.stop();
