@@ -190,6 +190,18 @@ test('keys typed straight after a switch go to the other side, in order', async 
     await expect(app.button('Undo')).toBeInViewport({ ratio: 1 });
 });
 
+test('a command typed straight after the password runs whole', async ({ app, servers }) => {
+    const server = await servers.openSsh();
+    const relay = await servers.relay(server.port);
+    relay.setDelay(100);
+    await app.start(`ssh://${server.username}@${server.host}:${relay.port}`);
+    await app.button('Trust').click();
+    await expect(app.page.getByLabel('Password', { exact: true })).toBeFocused();
+    await app.page.keyboard.type(`${server.password}\necho whole$((1+1))\n`);
+    await expect(screen(app)).toContainText('whole2');
+    await expect(screen(app)).not.toContainText(server.password);
+});
+
 test('a terminal keeps its text through a reload and a cancelled reconnect', async ({ app, servers }) => {
     const server = await servers.openSsh();
     const relay = await servers.relay(server.port);

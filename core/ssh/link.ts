@@ -22,6 +22,6 @@ export interface Link {
 export interface Links {
     /** Does not connect. */
     share(connectionId: string): Link;
-    /** Changes whenever a login's question to the user comes or goes. */
+    /** Changes whenever a login's question to the user is asked or answered. */
     promptTurn(): number;
 }

@@ -11,7 +11,7 @@ type OnAnswer = (answer: PromptAnswer | null) => void | Promise<void>;
 
 /** The questions that wait for the user. They live here, so they outlast any screen. */
 export class Prompts {
-    /** Changes whenever a question comes or goes. */
+    /** Changes whenever a question is asked or answered. */
     turn = 0;
     private readonly waiting = new Map<string, { prompt: LoginPrompt; onAnswer: OnAnswer }>();
 
@@ -22,6 +22,7 @@ export class Prompts {
 
     /** Takes the place of any prompt with the same id. */
     show(prompt: LoginPrompt, onAnswer: OnAnswer): void {
+        this.turn++;
         this.waiting.set(prompt.id, { prompt, onAnswer });
         this.announce();
     }
@@ -51,12 +52,12 @@ export class Prompts {
         if (answer && answer.values.length !== expected) {
             throw new Failure('invalid-input', `Expected ${expected} answers, but got ${answer.values.length}.`);
         }
+        this.turn++;
         await entry.onAnswer(answer);
         this.withdraw(id);
     }
 
     private announce(): void {
-        this.turn++;
         this.publish({ prompts: [...this.waiting.values()].map(({ prompt }) => prompt) });
     }
 }

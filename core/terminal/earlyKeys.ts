@@ -9,7 +9,7 @@ export class EarlyKeys {
     private heldAtTurn = 0;
     private tornUntil = 0;
 
-    /** `promptTurn` changes whenever a login's question comes or goes. */
+    /** `promptTurn` changes whenever a login's question is asked or answered. */
     constructor(private readonly promptTurn: () => number) {}
 
     hold(text: string): void {

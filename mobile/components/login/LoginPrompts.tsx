@@ -1,5 +1,6 @@
 import type { LoginPrompt, PromptAnswer } from '@text-editor/core/ssh/loginService';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { catchFirstKeys } from '@/components/terminal/catchFirstKeys';
 import { attempt, showSheet } from '@/components/ui/overlays';
 import { useServers } from '@/hooks/useServers';
 import { useServices } from '@/hooks/useServices';
@@ -20,7 +21,7 @@ function dialogFor(prompt: LoginPrompt, onAnswer: (answer: PromptAnswer | null) 
 
 /** Shows the oldest waiting prompt over any screen, for as long as its login waits. Mount it once. */
 export function LoginPrompts(): null {
-    const { logins } = useServices();
+    const { logins, terminals } = useServices();
     const prompt = useServers(({ prompts }) => prompts[0]);
     const promptId = prompt?.id;
 
@@ -29,7 +30,10 @@ export function LoginPrompts(): null {
         let dismiss: (() => void) | undefined;
         void showSheet((close) => {
             dismiss = () => close(null);
-            return dialogFor(prompt, (answer) => void attempt(() => logins.answer(prompt.id, answer)));
+            return dialogFor(prompt, (answer) => {
+                void attempt(() => logins.answer(prompt.id, answer));
+                if (answer) catchFirstKeys(terminals, prompt.id);
+            });
         });
         return dismiss;
     });
