@@ -4,12 +4,12 @@ import { RecentOutput } from './recentOutput';
 /** About 5,000 full lines. */
 export const REPLAY_SIZE = 512 * 1024;
 /** The server waits while the page has this much left to draw, which is also drawn before Ctrl-C shows. */
-export const MAX_UNDRAWN = 128 * 1024;
+export const MAX_UNDRAWN = 384 * 1024;
 
 /** In each window the first few packets go at once, and the rest together at its end or when they fill a batch. */
 const WINDOW_MS = 8;
 const PROMPT_PACKETS = 3;
-const BATCH_SIZE = 32 * 1024;
+const BATCH_SIZE = 128 * 1024;
 
 export interface OutputEnds {
     emit(bytes: Uint8Array, replay: boolean): void;

@@ -1,6 +1,7 @@
 import type { Appearance } from '@text-editor/pages/shared/appearance';
 import { createContext, use, useEffect, useMemo } from 'react';
-import { Appearance as SystemAppearance, Platform, useColorScheme } from 'react-native';
+import { Appearance as SystemAppearance, Platform } from 'react-native';
+import { create } from 'zustand';
 import { createTheme, type Theme } from '@/constants/theme';
 import { useSettings } from './useSettings';
 
@@ -12,8 +13,12 @@ export const BLACK_THEME = createTheme('dark', 'ios');
 /** Takes the place of the chosen theme for what is inside it. */
 export const FixedTheme = createContext<Theme | null>(null);
 
+// One listener for the whole app: on the web `useColorScheme` subscribes anew at each render, and can miss a change.
+const useSystemScheme = create(() => ({ dark: SystemAppearance.getColorScheme() === 'dark' }));
+SystemAppearance.addChangeListener(({ colorScheme }) => useSystemScheme.setState({ dark: colorScheme === 'dark' }));
+
 export function useTheme(): Theme {
-    const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+    const system = useSystemScheme(({ dark }) => (dark ? 'dark' : 'light'));
     const chosen = useSettings((settings) => settings.theme);
     return use(FixedTheme) ?? THEMES[chosen === 'system' ? system : chosen];
 }

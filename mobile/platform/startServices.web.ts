@@ -23,7 +23,7 @@ export function startServices({ onOutage, ...screens }: AppListeners): Promise<S
 
     const services = connectToHost(
         {
-            send: (bytes) => socket.send(bytes as Uint8Array<ArrayBuffer>),
+            send: (bytes) => socket.send(bytes),
             onMessage: (listener) =>
                 socket.addEventListener('message', ({ data }) => listener(new Uint8Array(data as ArrayBuffer))),
             onClose: (listener) => socket.addEventListener('close', listener),
