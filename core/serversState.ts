@@ -1,5 +1,6 @@
 import type { Connection } from './connections/connection';
 import type { KeyInfo } from './keys/keyService';
+import type { Transfer } from './sources/fileService';
 import type { LoginPrompt } from './ssh/loginService';
 import type { TerminalInfo } from './terminal/terminalService';
 
@@ -10,10 +11,18 @@ export interface ServersState {
     /** Oldest first. */
     prompts: LoginPrompt[];
     terminals: TerminalInfo[];
+    transfers: Transfer[];
     /** How many servers are logged in to, or being reconnected. */
     openLinks: number;
 }
 
 export type Publish = (changes: Partial<ServersState>) => void;
 
-export const NO_SERVERS: ServersState = { connections: [], keys: [], prompts: [], terminals: [], openLinks: 0 };
+export const NO_SERVERS: ServersState = {
+    connections: [],
+    keys: [],
+    prompts: [],
+    terminals: [],
+    transfers: [],
+    openLinks: 0,
+};

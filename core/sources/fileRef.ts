@@ -7,6 +7,8 @@ export interface FileLocation {
     connectionId?: string;
     /** Absolute within its source, with `/` between names. */
     path: string;
+    /** What takes sudo: only saving, or reading too. It is no part of the file's identity. */
+    sudo?: 'saving' | 'reading';
 }
 
 export interface FileRef extends FileLocation {
@@ -22,6 +24,11 @@ export interface FileEntry extends FileRef {
     /** For a link, the kind of its target. `other` is a device, a pipe or a broken link. */
     kind: 'file' | 'folder' | 'other';
     linkTarget?: string;
+    /** Permission bits, where the source has them. */
+    mode?: number;
+    /** Names, or else numbers. */
+    owner?: string;
+    group?: string;
 }
 
 export function locationId({ source, connectionId = '', path }: FileLocation): string {

@@ -5,8 +5,10 @@ export type OnExisting = 'fail' | 'replace' | 'keep-both';
 
 /** File operations for the screens, the same for every source. */
 export interface FileService {
-    /** The folder in which Local starts. */
-    home(): Promise<FileLocation>;
+    /** The folder in which Local starts, or a connection's start path. */
+    home(connectionId?: string): Promise<FileLocation>;
+    /** Makes a path that is absolute, `~/…` or relative into a location. A relative one starts in `from`. */
+    resolve(from: FileLocation, path: string): Promise<FileLocation>;
     list(folder: FileLocation): Promise<FileEntry[]>;
     stat(location: FileLocation): Promise<FileEntry | null>;
     read(file: FileLocation): Promise<Uint8Array>;
@@ -17,6 +19,18 @@ export interface FileService {
     /** Also duplicates: give the same folder and `keep-both`. */
     copy(from: FileLocation, folder: FileLocation, name: string, onExisting: OnExisting): Promise<FileEntry>;
     remove(location: FileLocation): Promise<void>;
+    setMode(location: FileLocation, mode: number): Promise<void>;
+    /** The copy or move rejects with `cancelled`, and leaves nothing half made. */
+    cancelTransfer(id: string): Promise<void>;
+}
+
+/** A copy or move between two sources that is under way. */
+export interface Transfer {
+    id: string;
+    name: string;
+    doneBytes: number;
+    /** Null while a folder is being measured. */
+    totalBytes: number | null;
 }
 
 export interface LoadedFile {
@@ -43,4 +57,10 @@ export interface DocumentFiles {
     store(file: FileLocation, bytes: Uint8Array, expected: Expectation): Promise<StoreResult>;
     /** Tells of each file or folder that the app has moved or renamed, so that open tabs can follow. */
     onMoved(listener: (from: FileLocation, to: FileLocation) => void): void;
+    /** False if reaching the file would start a login, which work in the background must never do. */
+    isReachable(file: FileLocation): boolean;
+    /** Tells of each login, first or later, once what a cut left behind has been repaired. */
+    onReachable(listener: (connectionId: string) => void): void;
+    /** The connections that have open tabs. Their logins are kept, and come back by themselves. */
+    keepOpen(connectionIds: string[]): void;
 }

@@ -1,9 +1,16 @@
 import type { FileEntry } from './fileRef';
 import type { Expectation } from './fileService';
 
-export interface FileFacts extends Pick<FileEntry, 'kind' | 'size' | 'linkTarget'> {
+export interface FileFacts extends Pick<FileEntry, 'kind' | 'size' | 'linkTarget' | 'mode' | 'owner' | 'group'> {
     /** Milliseconds since 1970. */
     modified: number;
+}
+
+/** A file's content in pieces, so that a transfer of any size takes little memory. */
+export interface Reader {
+    /** Null at the end. */
+    next(): Promise<Uint8Array | null>;
+    close(): void;
 }
 
 export interface SwapRequest {
@@ -12,6 +19,8 @@ export interface SwapRequest {
     /** For the temporary file beside the link's target. If it is left there, the core removes it. */
     temporaryName: string;
     expected: Expectation;
+    /** The version of `bytes`. A file that has it already is as expected too. */
+    saving: string;
     /** Reads the file, and rejects unless it is as expected. It may run beside the upload, but ends before the rename. */
     check(): Promise<void>;
 }
@@ -26,6 +35,11 @@ export interface SaveWays {
      * Resolves to null, with the file unchanged, if that is impossible or would lose something.
      */
     swap?(request: SwapRequest): Promise<FileFacts | null>;
+    /**
+     * Uploads to a private temporary file, verifies it, and has the server copy it over the existing file. The copy
+     * finishes even if the link drops. Resolves to null, with the file unchanged, if that is impossible.
+     */
+    copyOver?(request: SwapRequest): Promise<FileFacts | null>;
     /** Writes over an existing file from its start, then cuts it to length. */
     overwrite(path: string, bytes: Uint8Array): Promise<FileFacts>;
 }
@@ -55,6 +69,13 @@ export interface FileSource {
 
     /** Removes a folder with all it holds, and a link but never its target. */
     remove(path: string): Promise<void>;
+
+    openReader(path: string): Promise<Reader>;
+    /** As `createFile`, from pieces. The file is never more open than `mode`, where the source has modes. */
+    receive(path: string, content: Reader, mode?: number): Promise<void>;
+    /** These two are absent where the source has no such thing. */
+    createLink?(path: string, target: string): Promise<void>;
+    setMode?(path: string, mode: number): Promise<void>;
 
     /** Absent where a file is nothing but its content, so that a new file can take its place. */
     saveWays?: SaveWays;
