@@ -1,0 +1,96 @@
+import type { Cursor } from '../text/textFormat';
+
+/** `from` and `to` are offsets in the line, and take in the line and column that follow the name. */
+export interface FoundPath {
+    from: number;
+    to: number;
+    path: string;
+    cursor?: Cursor;
+}
+
+/** A quoted name, or a run of what names are mostly made of. The limit on a quote keeps the search linear. */
+const NAME = /(?<!\w)(?:"([^"]{1,1024})"|['`]([^'`]{1,1024})'|‘([^‘’]{1,1024})’)(?!\w)|[^\s"'`‘’()[\]{}<>|:;,=]+/g;
+
+const PLACES = [
+    // grep -n, gcc, rustc, nginx, Node and Java
+    /:(\d{1,9})(?::(\d{1,9})(?=[:)\s]|$))?(?!\w)/y,
+    // tsc, and PHP's traces
+    /\((\d{1,9})(?:, ?(\d{1,9}))?\)/y,
+    // Python, bash, sshd, PHP and Perl
+    /(?:[,:]| on| at)? line (\d{1,9})(?:,? col(?:umn)? (\d{1,9}))?/y,
+    // dash
+    /: (\d{1,9})(?=: )/y,
+];
+
+const WEB_ADDRESS = /\/\/\S*/y;
+const FILE_SCHEME = 'file:';
+const HAS_EXTENSION = /(?:^|[^.])\.[a-z][\w-]*$/i;
+
+/** The names of files in a line of a program's output, in order. Whether they exist is for the caller to find out. */
+export function findPaths(line: string): FoundPath[] {
+    const found: FoundPath[] = [];
+    const names = new RegExp(NAME);
+    for (let match = names.exec(line); match; match = names.exec(line)) {
+        const quoted = match[1] ?? match[2] ?? match[3];
+        const from = match.index + (quoted === undefined ? 0 : 1);
+        const isAddress = match[0].startsWith('//') && line[from - 1] === ':';
+        if (isAddress && !line.startsWith(`${FILE_SCHEME}///`, from - FILE_SCHEME.length)) {
+            names.lastIndex = from + matchAt(WEB_ADDRESS, line, from)![0].length;
+            continue;
+        }
+        const written = quoted ?? withoutFullStop(match[0]);
+        const path = isAddress ? decodePath(written.slice(2)) : written;
+        const end = match.index + (quoted === undefined ? written : match[0]).length;
+        const place = placeAt(line, end);
+        // A quote may also hold a sentence, or a name with its line, and is then read word by word.
+        if (quoted !== undefined && (/\s\/|:\d/.test(quoted) || !(place || looksLikePath(path)))) {
+            names.lastIndex = from;
+        } else if (place && (looksLikePath(path) || quoted !== undefined || isGrepName(line, from, path))) {
+            found.push({ from, to: place.to, path, cursor: place.cursor });
+            names.lastIndex = place.to;
+        } else if (looksLikePath(path)) {
+            found.push({ from, to: from + written.length, path });
+        }
+    }
+    return found;
+}
+
+function matchAt(pattern: RegExp, line: string, at: number): RegExpExecArray | null {
+    pattern.lastIndex = at;
+    return pattern.exec(line);
+}
+
+function placeAt(line: string, at: number): { to: number; cursor: Cursor } | null {
+    for (const pattern of PLACES) {
+        const match = matchAt(pattern, line, at);
+        if (!match) continue;
+        const cursor = { line: Math.max(1, Number(match[1])), col: Math.max(1, Number(match[2] ?? 1)) };
+        return { to: at + match[0].length, cursor };
+    }
+    return null;
+}
+
+function withoutFullStop(word: string): string {
+    let end = word.length;
+    while (end > 0 && '.!?'.includes(word[end - 1]!)) end--;
+    return word.slice(0, end);
+}
+
+/** Dates, fractions and version numbers have no letter. */
+function looksLikePath(word: string): boolean {
+    if (!/[a-z\u0080-\uffff]/i.test(word)) return /^(?:~|\.{0,2})\/.*\d/.test(word);
+    return word.includes('/') || HAS_EXTENSION.test(word.slice(-32));
+}
+
+/** `Makefile:12:` has nothing but its place at the start of the line to tell it from a word. */
+function isGrepName(line: string, from: number, word: string): boolean {
+    return from === 0 && /^[a-z_]/i.test(word) && matchAt(/:(?: line | )?\d+:/y, line, word.length) !== null;
+}
+
+function decodePath(encoded: string): string {
+    try {
+        return decodeURIComponent(encoded);
+    } catch {
+        return encoded;
+    }
+}
