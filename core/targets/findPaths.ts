@@ -12,8 +12,8 @@ export interface FoundPath {
 const NAME = /(?<!\w)(?:"([^"]{1,1024})"|['`]([^'`]{1,1024})'|‘([^‘’]{1,1024})’)(?!\w)|[^\s"'`‘’()[\]{}<>|:;,=]+/g;
 
 const PLACES = [
-    // grep -n, gcc, rustc, nginx, Node and Java
-    /:(\d{1,9})(?::(\d{1,9})(?=[:)\s]|$))?(?!\w)/y,
+    // gcc, rustc, nginx, Node, Java and grep -n, where a number that starts the file's text is no column
+    /:(\d{1,9})(?::(\d{1,9})(?![\w.]| \w))?(?!\w)/y,
     // tsc, and PHP's traces
     /\((\d{1,9})(?:, ?(\d{1,9}))?\)/y,
     // Python, bash, sshd, PHP and Perl
