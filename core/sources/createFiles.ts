@@ -6,15 +6,20 @@ import type { DocumentFiles, FileService } from './fileService';
 import type { FileFacts } from './fileSource';
 import { createJournal } from './journal';
 import { copy, createFile, move } from './operations';
-import { baseName, joinPath, tidyPath } from './paths';
+import { baseName, joinPath, resolvePath, tidyPath } from './paths';
 import { createQueue } from '../queue';
 import { repairFiles } from './repair';
 import { existingFacts, MAX_READ_BYTES, saveFile } from './saveFile';
+import type { RunCommand } from './serverCommands';
 import type { Site } from './site';
 import { Conflict, versionOf } from './version';
 
 /** Call once per platform: it first repairs what the last run left unfinished, and every call waits for that. */
-export function createFiles(platform: Platform): { service: FileService; documentFiles: DocumentFiles } {
+export function createFiles(platform: Platform): {
+    service: FileService;
+    documentFiles: DocumentFiles;
+    runCommand: RunCommand;
+} {
     const { localFiles: source, sha256, randomId } = platform;
     const site: Site = { source, sha256, randomId, journal: createJournal(platform.journal) };
     const repaired = repairFiles(site);
@@ -59,6 +64,9 @@ export function createFiles(platform: Platform): { service: FileService; documen
     const service: FileService = {
         stat,
         home: async () => ({ source: 'local', path: await source.home() }),
+        resolve: async (from, path) => ({ ...from, path: await resolvePath(from.path, path, () => source.home()) }),
+        setMode: async (location, mode) => source.setMode?.(await reach(location), mode),
+        cancelTransfer: async () => {},
         async list(folder) {
             const path = await reachSettled(folder);
             return (await source.list(path)).map((entry) => toEntry(joinPath(path, entry.name), entry));
@@ -101,9 +109,16 @@ export function createFiles(platform: Platform): { service: FileService; documen
                 }
             }),
         onMoved: (listener) => void moveListeners.push(listener),
+        isReachable: (file) => file.source === 'local',
+        onReachable() {},
+        keepOpen() {},
     };
 
-    return { service, documentFiles };
+    const runCommand: RunCommand = () => ({
+        result: Promise.reject(new Failure('unreachable', 'This source is not connected.')),
+        cancel() {},
+    });
+    return { service, documentFiles, runCommand };
 }
 
 function toRef(path: string, { size, modified }: FileFacts): FileRef {

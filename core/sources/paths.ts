@@ -31,6 +31,12 @@ export function tidyPath(path: string): string {
     return `/${names.join('/')}`;
 }
 
+/** Takes a path that is absolute, `~/…` or relative to `folder`. */
+export async function resolvePath(folder: string, path: string, home: () => Promise<string>): Promise<string> {
+    if (path === '~' || path.startsWith('~/')) return tidyPath(joinPath(await home(), path.slice(1)));
+    return tidyPath(path.startsWith('/') ? path : joinPath(folder, path));
+}
+
 /** Why a file cannot have this name, in the user's words, or null if it can. */
 export function nameProblem(name: string): string | null {
     if (name === '') return 'Enter a name.';

@@ -22,7 +22,7 @@ export async function saveFile(
     const { source } = site;
     const version = await versionOf(site, bytes);
     const checkedContent = (): Promise<Uint8Array | null> => checkExpectation(site, path, expected, version);
-    const save: Save = { path, bytes, expected, check: async () => void (await checkedContent()) };
+    const save: Save = { path, bytes, expected, saving: version, check: async () => void (await checkedContent()) };
 
     if (!source.saveWays) return { version, facts: await exchange(site, save) };
 

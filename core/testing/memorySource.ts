@@ -1,6 +1,7 @@
 import { assertReadable, fileFailure } from '../sources/fileFailure';
 import type { FileFacts, FileSource } from '../sources/fileSource';
 import { baseName, isWithin, parentPath } from '../sources/paths';
+import { forEachPiece, PIECE_BYTES } from '../sources/readers';
 
 interface Item {
     path: string;
@@ -80,6 +81,21 @@ export function createMemorySource(guard: (access: 'read' | 'write') => void, ig
             const facts = stat(path);
             assertReadable(path, facts, maxBytes);
             return { facts, bytes: find(path)!.bytes!.slice() };
+        },
+        async openReader(path) {
+            guard('read');
+            assertReadable(path, stat(path), Infinity);
+            const bytes = find(path)!.bytes!;
+            let offset = 0;
+            const next = async () => (offset < bytes.length ? bytes.slice(offset, (offset += PIECE_BYTES)) : null);
+            return { next, close() {} };
+        },
+        async receive(path, content) {
+            await create(path, new Uint8Array());
+            const pieces: Uint8Array[] = [];
+            await forEachPiece(content, (piece) => pieces.push(piece));
+            guard('write');
+            put(path, Buffer.concat(pieces));
         },
         createFile: create,
         createFolder: (path) => create(path, null),

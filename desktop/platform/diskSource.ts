@@ -1,5 +1,5 @@
 import { constants } from 'node:fs';
-import { chmod, lstat, mkdir, open, rm, stat } from 'node:fs/promises';
+import { chmod, lstat, mkdir, open, rm, stat, symlink } from 'node:fs/promises';
 import { isRealFolder } from '@text-editor/core/sources/destination';
 import { assertReadable, fileFailure } from '@text-editor/core/sources/fileFailure';
 import type { FileSource } from '@text-editor/core/sources/fileSource';
@@ -7,6 +7,7 @@ import { joinPath, parentPath } from '@text-editor/core/sources/paths';
 import { isScratch } from '@text-editor/core/sources/scratch';
 import { fill, renameToFreeName, syncPath, withFile } from './durable';
 import { describe, describeAll, factsOf, followLinks } from './inspect';
+import { openReader, receive } from './pieces';
 import { toRaw } from './rawPaths';
 import { saveWays } from './saveWays';
 import { concerning, hasCode } from './systemFailure';
@@ -27,6 +28,10 @@ export function createDiskSource(home: string): FileSource {
         copy: (from, to) => concerning(from, () => copy(from, to)),
         rename: (from, to) => concerning(from, () => rename(from, to)),
         remove: (path) => concerning(path, () => remove(path)),
+        openReader: (path) => concerning(path, () => openReader(path)),
+        receive: (path, content, mode) => concerning(path, () => receive(path, content, mode)),
+        createLink: (path, target) => concerning(path, () => symlink(toRaw(target), toRaw(path))),
+        setMode: (path, mode) => concerning(path, () => chmod(toRaw(path), mode)),
     };
 }
 

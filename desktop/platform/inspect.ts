@@ -7,6 +7,7 @@ import { fromRaw, toRaw } from './rawPaths';
 import { unless } from './systemFailure';
 
 export const MISSING = ['ENOENT', 'ENOTDIR'];
+export const PERMISSIONS = 0o7777;
 const AS_BYTES = { encoding: 'buffer' } as const;
 /** Entries looked up at once: enough to keep the disk busy without holding up other work. */
 const BATCH = 500;
@@ -16,7 +17,7 @@ const lstat = promisify(lstatWithCallback);
 
 export function factsOf(stats: Stats): FileFacts {
     const kind = stats.isFile() ? 'file' : stats.isDirectory() ? 'folder' : 'other';
-    return { kind, size: kind === 'file' ? stats.size : 0, modified: stats.mtimeMs };
+    return { kind, size: kind === 'file' ? stats.size : 0, modified: stats.mtimeMs, mode: stats.mode & PERMISSIONS };
 }
 
 export async function describe(path: string): Promise<FileFacts | null> {

@@ -4,14 +4,13 @@ import { fileFailure } from '@text-editor/core/sources/fileFailure';
 import type { FileFacts, SaveWays, SwapRequest } from '@text-editor/core/sources/fileSource';
 import { joinPath, parentPath } from '@text-editor/core/sources/paths';
 import { fill, renameToFreeName, syncPath, withFile } from './durable';
-import { factsOf, followLinks, MISSING } from './inspect';
+import { factsOf, followLinks, MISSING, PERMISSIONS } from './inspect';
 import { toRaw } from './rawPaths';
 import { concerning, unless } from './systemFailure';
 import { runTool } from './tools';
 
 /** The folder is not ours to change, or the file is a mount point. The file itself may still be writable. */
 const CANNOT_SWAP = ['EACCES', 'EPERM', 'EROFS', 'EBUSY', 'EXDEV'];
-const PERMISSIONS = 0o7777;
 const ANY_WRITE = 0o222;
 
 // Naming `xattr` besides `all` makes GNU cp fail if it cannot keep one.

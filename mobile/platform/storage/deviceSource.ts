@@ -3,6 +3,7 @@ import type { FileFacts, FileSource } from '@text-editor/core/sources/fileSource
 import { parentPath } from '@text-editor/core/sources/paths';
 import { Directory, File } from 'expo-file-system';
 import { concerning, writeNew } from './nativeFiles';
+import { openReader, receive } from './pieces';
 import { localUri, nameIn } from './uris';
 
 /** Entries described between two chances for the screen to respond: the module's calls are synchronous. */
@@ -36,6 +37,12 @@ export async function openDeviceSource(): Promise<FileSource> {
                 return true;
             }),
         remove: (path) => concerning(path, () => existing(path).delete()),
+        openReader: (path) =>
+            concerning(path, () => {
+                assertReadable(path, stat(path), Infinity);
+                return openReader(path);
+            }),
+        receive: (path, content) => concerning(path, () => receive(freeUri(path), content)),
     };
 }
 

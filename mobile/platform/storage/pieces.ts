@@ -1,0 +1,28 @@
+import type { Reader } from '@text-editor/core/sources/fileSource';
+import { forEachPiece, PIECE_BYTES } from '@text-editor/core/sources/readers';
+import { File, FileMode } from 'expo-file-system';
+import { concerning, writeNew } from './nativeFiles';
+import { localUri } from './uris';
+
+export function openReader(path: string): Reader {
+    const handle = new File(localUri(path)).open(FileMode.ReadOnly);
+    return {
+        next: () =>
+            concerning(path, () => {
+                const piece = handle.readBytes(PIECE_BYTES);
+                return piece.length > 0 ? piece : null;
+            }),
+        close: () => handle.close(),
+    };
+}
+
+/** Writes a file that does not exist yet. */
+export async function receive(uri: string, content: Reader): Promise<void> {
+    writeNew(uri, new Uint8Array());
+    const handle = new File(uri).open(FileMode.WriteOnly);
+    try {
+        await forEachPiece(content, (piece) => handle.writeBytes(piece));
+    } finally {
+        handle.close();
+    }
+}
