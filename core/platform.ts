@@ -42,4 +42,6 @@ export interface Platform {
     sha256(bytes: Uint8Array): Promise<string>;
     /** Unguessable, and usable in a file name. */
     randomId(): string;
+    /** Fit for keys. */
+    randomBytes(count: number): Uint8Array;
 }

@@ -3,6 +3,7 @@ import type { ConnectionBook } from '../connections/connectionService';
 import type { KeyRing } from '../keys/keyService';
 import type { Platform } from '../platform';
 import type { Publish } from '../serversState';
+import type { AskSudoPassword } from '../sources/serverCommands';
 import { Attempt } from './attempt';
 import { createLinks } from './createLinks';
 import type { Links } from './link';
@@ -22,7 +23,13 @@ export interface LoginContext {
     timing?: Partial<Timing>;
 }
 
-export function createLogins(context: LoginContext): { service: LoginService; links: Links } {
+export interface Logins {
+    service: LoginService;
+    links: Links;
+    askSudoPassword(connectionId: string): AskSudoPassword;
+}
+
+export function createLogins(context: LoginContext): Logins {
     const { platform, book, keyRing, publish, report } = context;
     const randomId = (): string => platform.randomId();
     const pins = new Pins({ store: platform.hostKeys, randomId, report });
@@ -50,5 +57,9 @@ export function createLogins(context: LoginContext): { service: LoginService; li
         forgetHost: (host, port) => pins.set({ host, port }, null),
         checkLinks: async () => pool.check(),
     };
-    return { service, links: createLinks(pool, book, prompts) };
+    return {
+        service,
+        links: createLinks(pool, book, prompts),
+        askSudoPassword: (connectionId) => async (refused) => prompts.askSudoPassword(book.get(connectionId), refused),
+    };
 }

@@ -15,6 +15,8 @@ export type LoginPrompt = { id: string; server: ServerAddress } & (
     | { kind: 'changed-key'; pinned: HostKey[]; offered: HostKey }
     /** `refused`: the last one was wrong. `canRemember`: the connection is saved. */
     | { kind: 'password'; refused: boolean; canRemember: boolean }
+    /** For sudo on a server that is logged in to. It is never stored. */
+    | { kind: 'sudo'; refused: boolean }
     | { kind: 'passphrase'; keyFile: string; refused: boolean }
     /** The server's own questions, such as a one-time code or a new password. All of the text is the server's. */
     | { kind: 'questions'; instruction: string; questions: { text: string; secret: boolean }[] }

@@ -1,3 +1,4 @@
+import type { ServerAddress } from '../connections/connection';
 import { Failure } from '../failure';
 import type { Publish } from '../serversState';
 import type { Attempt } from './attempt';
@@ -45,6 +46,15 @@ export class Prompts {
         }
     }
 
+    askSudoPassword({ host, port, username }: ServerAddress, refused: boolean): Promise<string> {
+        return new Promise((resolve, reject) => {
+            this.show({ kind: 'sudo', id: this.randomId(), server: { host, port, username }, refused }, (answer) => {
+                if (answer) resolve(answer.values.join(''));
+                else reject(new Failure('cancelled', 'Cancelled: sudo needs its password.'));
+            });
+        });
+    }
+
     async answer(id: string, answer: PromptAnswer | null): Promise<void> {
         const entry = this.waiting.get(id);
         if (!entry) return;
@@ -64,5 +74,5 @@ export class Prompts {
 
 function valueCount(prompt: LoginPrompt): number {
     if (prompt.kind === 'questions') return prompt.questions.length;
-    return prompt.kind === 'password' || prompt.kind === 'passphrase' ? 1 : 0;
+    return prompt.kind === 'trust' || prompt.kind === 'changed-key' ? 0 : 1;
 }

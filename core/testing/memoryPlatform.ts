@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import type { BlobStore, Platform, RecordStore } from '../platform';
 import { createMemorySecrets } from '../storage/memorySecrets';
 import { doJob } from '../worker/jobs';
@@ -68,6 +68,7 @@ export function createMemoryPlatform({ ignoreCase = false, keychain = true } = {
         network: { ...loopbackNetwork },
         sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
         randomId: randomUUID,
+        randomBytes,
         putFile: (path, content) => localFiles.put(path, Buffer.from(content)),
         getFile: localFiles.get,
         getText(path) {

@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { mkdir, realpath } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import type { BlobStore, Platform, RecordStore } from '@text-editor/core/platform';
@@ -26,6 +26,7 @@ export async function createPlatform(dataDir: string): Promise<Platform> {
         network,
         sha256: async (bytes) => sha256(bytes),
         randomId: randomUUID,
+        randomBytes,
     };
 }
 

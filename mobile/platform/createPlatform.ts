@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Platform } from '@text-editor/core/platform';
-import { createHash, randomUUID } from 'react-native-quick-crypto';
+import { createHash, randomFillSync, randomUUID } from 'react-native-quick-crypto';
 import { network } from './network/network';
 import { pageWorker } from './pageWorker';
 import { openBlobFolder } from './storage/blobFolder';
@@ -21,5 +21,6 @@ export async function createPlatform(): Promise<Platform> {
         localFiles: await openDeviceSource(),
         sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
         randomId: () => randomUUID(),
+        randomBytes: (count) => randomFillSync(new Uint8Array(count)),
     };
 }

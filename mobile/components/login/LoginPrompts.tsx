@@ -32,7 +32,7 @@ export function LoginPrompts(): null {
             dismiss = () => close(null);
             return dialogFor(prompt, (answer) => {
                 void attempt(() => logins.answer(prompt.id, answer));
-                if (answer) catchFirstKeys(terminals, prompt.id);
+                if (answer && prompt.kind !== 'sudo') catchFirstKeys(terminals, prompt.id);
             });
         });
         return dismiss;

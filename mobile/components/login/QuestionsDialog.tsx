@@ -8,7 +8,7 @@ import { TextField } from '@/components/ui/TextField';
 import type { PromptProps } from './promptProps';
 import { SwitchLine } from './SwitchLine';
 
-type Props = PromptProps<'password' | 'passphrase' | 'questions'>;
+type Props = PromptProps<'password' | 'passphrase' | 'questions' | 'sudo'>;
 
 interface Field {
     label: string;
@@ -28,6 +28,13 @@ function wordsOf(prompt: Props['prompt']): { message?: string; fields: Field[] }
         case 'password': {
             const error = prompt.refused ? 'The server refused that password.' : null;
             return { fields: [{ label: 'Password', secureTextEntry: true, autoComplete: 'current-password', error }] };
+        }
+        case 'sudo': {
+            const error = prompt.refused ? 'sudo refused that password.' : null;
+            return {
+                message: 'sudo asks for your password. It is not stored.',
+                fields: [{ label: 'Password', secureTextEntry: true, autoComplete: 'current-password', error }],
+            };
         }
         case 'passphrase': {
             const error = prompt.refused ? 'Wrong passphrase.' : null;
@@ -50,22 +57,23 @@ function wordsOf(prompt: Props['prompt']): { message?: string; fields: Field[] }
     }
 }
 
-/** Asks for whatever must be typed to log in. */
+/** Asks for whatever must be typed to log in, or to use sudo. */
 export function QuestionsDialog({ prompt, onAnswer }: Props): ReactNode {
     const { message, fields } = wordsOf(prompt);
     const [values, setValues] = useState(() => fields.map(() => ''));
     const [remember, setRemember] = useState(false);
     const inputs = useRef<(TextInput | null)[]>([]);
     const keepsSecrets = useKeepsSecrets();
+    const forSudo = prompt.kind === 'sudo';
     const submit = (): void => onAnswer({ values, remember });
 
     return (
         <Dialog
-            title={`Log in as ${addressLabel(prompt.server)}`}
+            title={`${forSudo ? 'Use sudo' : 'Log in'} as ${addressLabel(prompt.server)}`}
             message={message}
             onClose={() => onAnswer(null)}
             buttons={[
-                <Button label="Connect" variant="filled" onPress={submit} />,
+                <Button label={forSudo ? 'Continue' : 'Connect'} variant="filled" onPress={submit} />,
                 <Button label="Cancel" onPress={() => onAnswer(null)} />,
             ]}
         >
