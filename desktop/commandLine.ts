@@ -1,6 +1,6 @@
 import { stat } from 'node:fs/promises';
 import path from 'node:path';
-import { isSshUrl, parseSshUrl } from '@text-editor/core/connections/address';
+import { isServerUrl, parseServerUrl } from '@text-editor/core/connections/address';
 import { splitCursor, type Target } from '@text-editor/core/targets/target';
 import { Command, InvalidArgumentError } from 'commander';
 import envPaths from 'env-paths';
@@ -20,7 +20,8 @@ export async function readCommandLine(args: string[], cwd: string): Promise<Invo
         .version(version)
         .argument(
             '[TARGET...]',
-            'FILE[:LINE[:COLUMN]] to edit, a folder to show in Files, or ssh://USER@HOST[:PORT] for a terminal',
+            'FILE[:LINE[:COLUMN]] to edit, a folder to show in Files, ssh://USER@HOST[:PORT] for a terminal, ' +
+                'or sftp://USER@HOST[:PORT]/PATH for a file or folder on a server',
         )
         .option('--no-window', 'print the address without opening a window')
         .option('--port <N>', 'the loopback port to listen on; 0 picks a free one', parsePort, 0)
@@ -37,9 +38,10 @@ function parsePort(text: string): number {
 }
 
 async function resolveTarget(argument: string, cwd: string): Promise<Target> {
-    if (isSshUrl(argument)) return { kind: 'terminal', server: parseSshUrl(argument) };
+    if (isServerUrl(argument)) return { kind: 'server', ...parseServerUrl(argument) };
     const scheme = /^([a-z][a-z\d+.-]*):\/\//i.exec(argument)?.[1];
-    if (scheme) throw new Error(`Cannot open ${scheme}:// addresses. Give a file, a folder or an ssh:// address.`);
+    if (scheme)
+        throw new Error(`Cannot open ${scheme}:// addresses. Give a file, a folder, or an ssh:// or sftp:// address.`);
 
     // A file that is really named "notes:12" wins over line 12 of "notes".
     const named = (await kindOf(path.resolve(cwd, argument))) ? { path: argument } : splitCursor(argument);

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { addressLabel, parseSshUrl } from './address';
+import { addressLabel, parseServerUrl } from './address';
 import { readPastedAddress } from './pastedAddress';
 
 test.each([
@@ -12,10 +12,28 @@ test.each([
     ['ssh://deploy;fingerprint=ssh-rsa-c1-b1@example.org', 'deploy@example.org'],
     ['ssh://deploy:s3c@r:et%@example.org', 'deploy@example.org'],
 ])('%s is %s', (url, label) => {
-    expect(addressLabel(parseSshUrl(url))).toBe(label);
+    expect(addressLabel(parseServerUrl(url).server)).toBe(label);
 });
 
 test.each([
+    ['sftp://deploy@example.org', undefined],
+    ['sftp://deploy@example.org/', '/'],
+    ['SFTP://deploy@[::1]:2222/var//www/', '/var/www'],
+    ['sftp://deploy@example.org/a%2520b/q%231%3F.md', '/a%20b/q#1?.md'],
+    ['sftp://deploy@example.org/mail/me@home:1/q#1?.md', '/mail/me@home:1/q#1?.md'],
+    ['sftp://deploy@example.org/r%C3%A9sum%C3%A9.txt', '/résumé.txt'],
+])('%s has the path %s', (url, path) => {
+    expect(parseServerUrl(url)).toEqual({
+        type: 'SFTP',
+        path,
+        server: expect.objectContaining({ username: 'deploy' }),
+    });
+});
+
+test.each([
+    ['sftp://deploy:s3cret@example.org/100%.txt', '%25'],
+    ['sftp://deploy:s3cret@example.org/a%00b', 'null character'],
+    ['ssh://deploy:s3cret@example.org?x', 'not a host name'],
     ['ssh://example.org', 'username'],
     ['ssh://deploy:s3cret@', 'host name'],
     ['ssh://deploy:s3cret', 'port'],
@@ -26,8 +44,8 @@ test.each([
     ['ssh://a%0Ab@example.org', 'hidden character'],
     ['ssh://deploy@example.org%E2%80%AE', 'not a host name'],
 ])('%s is refused without being quoted', (url, cause) => {
-    expect(() => parseSshUrl(url)).toThrow(cause);
-    expect(() => parseSshUrl(url)).not.toThrow('s3cret');
+    expect(() => parseServerUrl(url)).toThrow(cause);
+    expect(() => parseServerUrl(url)).not.toThrow('s3cret');
 });
 
 test.each([

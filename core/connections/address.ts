@@ -1,13 +1,26 @@
 import { Failure, messageOf } from '../failure';
-import { addressSchema, checked, type ServerAddress, SSH_PORT } from './connection';
+import { tidyPath } from '../sources/paths';
+import { addressSchema, checked, type ConnectionType, type ServerAddress, SSH_PORT } from './connection';
 
 /** The parts that an address names. */
 export type PartialAddress = Pick<ServerAddress, 'host'> & Partial<ServerAddress>;
 
-const SSH_SCHEME = /^ssh:\/\//i;
+/** What an `ssh://` or `sftp://` address names. */
+export interface ServerUrl<Address = ServerAddress> {
+    type: ConnectionType;
+    server: Address;
+    /** Absolute and tidy. Only `sftp://` has one. */
+    path?: string;
+}
 
-export function isSshUrl(text: string): boolean {
-    return SSH_SCHEME.test(text);
+const SERVER_URL = /^(ssh|sftp):\/\/([^/]*)(.*)$/is;
+
+export function isServerUrl(text: string): boolean {
+    return SERVER_URL.test(text);
+}
+
+function typeOf(url: string): ConnectionType {
+    return /^sftp/i.test(url) ? 'SFTP' : 'SSH';
 }
 
 /** NaN unless the text is all digits. */
@@ -24,30 +37,40 @@ function splitAuthority(text: string): PartialAddress {
     return { host, ...(username && { username }), ...(port && { port: parsePort(port) }) };
 }
 
-function splitUrl(url: string): PartialAddress {
-    const authority = url.replace(SSH_SCHEME, '').replace(/\/$/, '');
-    if (/[/?#]/.test(authority)) throw new Failure('invalid-input', 'Nothing may follow the host and port.');
-    const { host, username, ...rest } = splitAuthority(authority);
+function unescaped(text: string): string {
     try {
-        // Parameters, such as a fingerprint, may follow the user name after a semicolon.
-        const user = username && { username: decodeURIComponent(username.replace(/;.*/s, '')) };
-        return { ...rest, ...user, host: decodeURIComponent(host) };
+        return decodeURIComponent(text);
     } catch {
         throw new Failure('invalid-input', 'Write a percent sign as %25.');
     }
 }
 
-/** Reads `[user@]host[:port]`, or the same as an `ssh://` address. The parts are not checked. */
+/** The server's parts are not checked. */
+export function splitUrl(url: string): ServerUrl<PartialAddress> {
+    const type = typeOf(url);
+    const [, , authority = '', tail = ''] = SERVER_URL.exec(url) ?? [];
+    if (type === 'SSH' && tail.length > 1) throw new Failure('invalid-input', 'Nothing may follow the host and port.');
+    const { host, username, ...rest } = splitAuthority(authority);
+    // Parameters, such as a fingerprint, may follow the user name after a semicolon.
+    const user = username && { username: unescaped(username.replace(/;.*/s, '')) };
+    const path = type === 'SFTP' && unescaped(tail);
+    if (path && path.includes('\0')) throw new Failure('invalid-input', 'A path cannot contain a null character.');
+    return { type, server: { ...rest, ...user, host: unescaped(host) }, ...(path && { path: tidyPath(path) }) };
+}
+
+/** Reads `[user@]host[:port]`, or the same in an address with a scheme. The parts are not checked. */
 export function splitAddress(text: string): PartialAddress {
-    return isSshUrl(text) ? splitUrl(text) : splitAuthority(text);
+    return isServerUrl(text) ? splitUrl(text).server : splitAuthority(text);
 }
 
 /** Its errors never quote the address, which may hold a password. */
-export function parseSshUrl(url: string): ServerAddress {
+export function parseServerUrl(url: string): ServerUrl {
     try {
-        return checked(addressSchema, { port: SSH_PORT, username: '', ...splitUrl(url) });
+        const { server, ...rest } = splitUrl(url);
+        return { ...rest, server: checked(addressSchema, { port: SSH_PORT, username: '', ...server }) };
     } catch (error) {
-        throw new Failure('invalid-input', `Cannot open this address as ssh://user@host[:port]. ${messageOf(error)}`);
+        const form = typeOf(url) === 'SSH' ? 'ssh://user@host[:port]' : 'sftp://user@host[:port]/path';
+        throw new Failure('invalid-input', `Cannot open this address as ${form}. ${messageOf(error)}`);
     }
 }
 

@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { Failure } from '../failure';
 import { ENCODING_IDS } from '../text/encodings';
 
-export const CONNECTION_TYPES = ['SSH'] as const;
+export const CONNECTION_TYPES = ['SSH', 'SFTP'] as const;
+/** Both give files and terminals over one login. The type says which of them a new connection leads to. */
+export type ConnectionType = (typeof CONNECTION_TYPES)[number];
 export const SSH_PORT = 22;
 
 const PORT_RULE = 'Enter a port from 1 to 65535.';

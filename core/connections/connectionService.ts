@@ -1,4 +1,4 @@
-import type { Connection, ConnectionForm, ServerAddress } from './connection';
+import type { Connection, ConnectionForm, ConnectionType, ServerAddress } from './connection';
 import type { ImportChoices } from './importedForm';
 import type { ConfigHost } from './sshConfig';
 
@@ -16,8 +16,8 @@ export interface ConnectionService {
     /** Copies the password too. */
     duplicate(id: string): Promise<Connection>;
     hasPassword(id: string): Promise<boolean>;
-    /** The saved connection to this server, or else a new one that asks for its password. */
-    forAddress(address: ServerAddress): Promise<Connection>;
+    /** The saved connection to this server, of any type, or else a new one of this type that asks for its password. */
+    forAddress(address: ServerAddress, type?: ConnectionType): Promise<Connection>;
     /** Adds those of the hosts and their jump hosts that are not saved yet, and resolves to how many that was. */
     importHosts(hosts: ConfigHost[], choices: ImportChoices): Promise<number>;
     /** False where there is no keychain, so that secrets last only until the app exits. */

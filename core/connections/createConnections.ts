@@ -119,11 +119,11 @@ export async function createConnections(
             remove: (id) => changes.run(() => remove(id)),
             duplicate: (id) => changes.run(() => duplicate(id)),
             hasPassword: async (id) => (await passwordOf(id)) !== null,
-            forAddress: (address) =>
+            forAddress: (address, type = 'SSH') =>
                 changes.run(async () => {
                     const matches = connections.filter((each) => sameServer(each, address));
                     const known = matches.find(({ jumpId }) => jumpId === null) ?? matches[0];
-                    return known ?? save({ form: { ...BLANK_CONNECTION, ...address } });
+                    return known ?? save({ form: { ...BLANK_CONNECTION, ...address, type } });
                 }),
             importHosts: (hosts, choices) =>
                 changes.run(async () => {

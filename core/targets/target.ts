@@ -1,4 +1,4 @@
-import type { ServerAddress } from '../connections/connection';
+import type { ServerUrl } from '../connections/address';
 import type { FileLocation } from '../sources/fileRef';
 import type { Cursor } from '../text/textFormat';
 
@@ -7,7 +7,7 @@ export type Target =
     | { kind: 'file'; file: FileLocation; cursor?: Cursor }
     | { kind: 'folder'; folder: FileLocation }
     /** `unconfirmed`: it came as a link, which any page or message can hold. */
-    | { kind: 'terminal'; server: ServerAddress; unconfirmed?: boolean };
+    | ({ kind: 'server'; unconfirmed?: boolean } & ServerUrl);
 
 /** Splits `FILE[:LINE[:COLUMN]]`. A last colon, as `grep -n` and compilers print, is allowed. */
 export function splitCursor(text: string): { path: string; cursor?: Cursor } {

@@ -49,11 +49,26 @@ export const test = base.extend<{ servers: Servers }>({
     },
 });
 
-/** Starts the app on a terminal for the server, reached at its own port or a relay's, and waits for the prompt. */
-export async function logIn(app: App, server: SshServer, port = server.port) {
-    await app.start(`ssh://${server.username}@${server.host}:${port}`);
+/** Answers the questions of a first login. */
+export async function answerLogin(app: App, server: SshServer) {
     await app.button('Trust').click();
     await app.page.getByLabel('Password', { exact: true }).fill(server.password);
     await app.button('Connect').click();
+}
+
+/** Starts the app on a terminal for the server, reached at its own port or a relay's, and waits for the prompt. */
+export async function logIn(app: App, server: SshServer, port = server.port) {
+    await app.start(`ssh://${server.username}@${server.host}:${port}`);
+    await answerLogin(app, server);
     await expect(app.page.frameLocator('iframe[title="Terminal"]').locator('body')).toContainText(PROMPT);
+}
+
+export function sftpUrl(server: SshServer, path: string, port = server.port) {
+    return `sftp://${server.username}@${server.host}:${port}${path.split('/').map(encodeURIComponent).join('/')}`;
+}
+
+/** Starts the app on an absolute path of the server, and logs in. The caller waits for the tab or the folder. */
+export async function openRemote(app: App, server: SshServer, path: string, port = server.port) {
+    await app.start(sftpUrl(server, path, port));
+    await answerLogin(app, server);
 }

@@ -12,15 +12,15 @@ jest.mock('./useOpenTerminal', () => ({ useOpenTerminal: () => mockOpenTerminal 
 jest.mock('./useServices', () => ({ useServices: () => ({ connections: { forAddress: mockForAddress } }) }));
 
 test('a link saves and opens nothing until the user agrees', async () => {
-    jest.spyOn(Linking, 'getInitialURL').mockResolvedValue('ssh://deploy:s3cret@example.org');
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValue('sftp://deploy:s3cret@example.org/etc/a%20b');
     const listen = jest.spyOn(Linking, 'addEventListener').mockReturnValue({ remove() {} });
     ask.mockResolvedValueOnce(null).mockResolvedValueOnce('Connect');
 
     renderHook(useTargets);
     await waitFor(() => expect(ask).toHaveBeenCalled());
-    expect(ask.mock.calls[0][0].message).toContain('as deploy@example.org.');
+    expect(ask.mock.calls[0][0].message).toContain('as deploy@example.org and open /etc/a b.');
 
     await act(async () => listen.mock.calls[0][1]({ url: 'ssh://admin@example.net:2222' }));
     await waitFor(() => expect(mockOpenTerminal.mock.calls).toEqual([['web']]));
-    expect(mockForAddress.mock.calls).toEqual([[{ username: 'admin', host: 'example.net', port: 2222 }]]);
+    expect(mockForAddress.mock.calls).toEqual([[{ username: 'admin', host: 'example.net', port: 2222 }, 'SSH']]);
 });

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { addressLabel, isSshUrl, parseSshUrl } from '@text-editor/core/connections/address';
+import { addressLabel, isServerUrl, parseServerUrl } from '@text-editor/core/connections/address';
+import { Failure, isFailure } from '@text-editor/core/failure';
+import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import type { Target } from '@text-editor/core/targets/target';
 import { useEffect, useEffectEvent } from 'react';
 import { Linking } from 'react-native';
 import { create } from 'zustand';
+import { parentOf, serverAt } from '@/components/files/folderTrail';
 import { ask, attempt } from '@/components/ui/overlays';
 import { useOpenFile } from './useOpenFile';
 import { useOpenTerminal } from './useOpenTerminal';
@@ -20,7 +23,7 @@ export function queueTargets(targets: Target[]): void {
 function followLinks(): () => void {
     async function queueLink(link: string | Promise<string | null>): Promise<void> {
         const url = await link;
-        if (url && isSshUrl(url)) queueTargets([{ kind: 'terminal', server: parseSshUrl(url), unconfirmed: true }]);
+        if (url && isServerUrl(url)) queueTargets([{ kind: 'server', ...parseServerUrl(url), unconfirmed: true }]);
     }
     void attempt(() => queueLink(Linking.getInitialURL()));
     const subscription = Linking.addEventListener('url', ({ url }) => void attempt(() => queueLink(url)));
@@ -32,13 +35,36 @@ export function useTargets(): void {
     const navigation = useNavigation();
     const openFile = useOpenFile();
     const openTerminal = useOpenTerminal();
-    const { connections } = useServices();
+    const { connections, files } = useServices();
     const next = useWaitingTargets(({ targets }) => targets[0]);
 
-    async function connect({ server, unconfirmed }: Extract<Target, { kind: 'terminal' }>): Promise<void> {
-        const message = `A link asks to open a terminal as ${addressLabel(server)}.`;
+    function showFolder(folder: FileLocation): void {
+        navigation.navigate('Tabs', { screen: 'Files', params: { folder } }, { pop: true });
+    }
+
+    /** What is missing or out of sight counts as a file, which the editor can create, or open with sudo. */
+    async function isFolder(location: FileLocation): Promise<boolean> {
+        try {
+            const found = await files.stat(location);
+            if (found) return found.kind === 'folder';
+            const parent = parentOf(location);
+            if (!(await files.stat(parent))) throw new Failure('not-found', `There is no folder ${parent.path}.`);
+        } catch (error) {
+            if (!isFailure(error, 'permission-denied')) throw error;
+        }
+        return false;
+    }
+
+    async function connect({ type, server, path, unconfirmed }: Extract<Target, { kind: 'server' }>): Promise<void> {
+        const wanted = type === 'SSH' ? 'a terminal' : (path ?? 'the files');
+        const message = `A link asks to log in as ${addressLabel(server)} and open ${wanted}.`;
         if (unconfirmed && !(await ask({ title: 'Connect to this server?', message, actions: ['Connect'] }))) return;
-        await openTerminal((await connections.forAddress(server)).id);
+        const { id } = await connections.forAddress(server, type);
+        if (type === 'SSH') return openTerminal(id);
+        if (path === undefined) return showFolder(await files.home(id));
+        const location = serverAt(id, path);
+        if (await isFolder(location)) showFolder(location);
+        else await openFile(location, { create: true });
     }
 
     const show = useEffectEvent(async (target: Target) => {
@@ -47,9 +73,9 @@ export function useTargets(): void {
                 await openFile(target.file, { goTo: target.cursor, create: true });
                 break;
             case 'folder':
-                navigation.navigate('Tabs', { screen: 'Files', params: { folder: target.folder } }, { pop: true });
+                showFolder(target.folder);
                 break;
-            case 'terminal':
+            case 'server':
                 await attempt(() => connect(target));
         }
         useWaitingTargets.setState(({ targets }) => ({ targets: targets.slice(1) }));
