@@ -16,7 +16,8 @@ export function PageView<ToPage, FromPage>({
         ref,
         () => ({
             post: (message) => port.current?.postMessage(message),
-            focus: () => frame.current?.contentWindow?.focus(),
+            // Chromium can lose a focus given while the page loads, and then ignores every later one.
+            focus: () => void (port.current && frame.current?.contentWindow?.focus()),
         }),
         [],
     );
