@@ -35,7 +35,14 @@ export async function createServices(platform: Platform, emit: Emit): Promise<Se
     const logins = createLogins({ platform, book: connections.book, keyRing: keys.ring, publish, report });
     const terminals = await createTerminals({ storage, book: connections.book, links: logins.links, publish, emit });
     const { service: files, documentFiles } = createFiles(platform);
-    const documents = await createDocuments(MAIN_WINDOW, { platform, storage, files: documentFiles, settings, emit });
+    const documents = await createDocuments(MAIN_WINDOW, {
+        platform,
+        storage,
+        files: documentFiles,
+        book: connections.book,
+        settings,
+        emit,
+    });
 
     const state: typeof documents.state = () => {
         const messages = waiting;

@@ -1,17 +1,22 @@
+import type { ConnectionBook } from '../connections/connectionService';
 import { Failure } from '../failure';
 import type { Platform } from '../platform';
 import type { Emit } from '../services';
 import type { SettingsService } from '../settings/settings';
 import type { FileLocation } from '../sources/fileRef';
 import type { DocumentFiles } from '../sources/fileService';
+import { sealed } from '../storage/sealed';
 import type { Storage } from '../storage/storedRecord';
-import { looksBinary } from '../text/decodeFile';
+import { DocumentOpener } from './documentOpener';
+import type { DocumentParts } from './documentParts';
 import { DocumentReader } from './documentReader';
 import { DocumentSaver } from './documentSaver';
-import type { DocumentService, OpenResult, WorkspaceState } from './documentService';
+import type { DocumentService, SaveOptions, SaveResult, WorkspaceState } from './documentService';
 import { FileHistory } from './fileHistory';
-import { OpenDocument } from './openDocument';
+import type { OpenDocument } from './openDocument';
+import { Origins } from './origins';
 import { Recovery } from './recovery';
+import { refresh, resume } from './refreshing';
 import { conversionSchema, positionSchema, tabSchema } from './storedShapes';
 import { arrange, moveTab, showTab } from './workspace';
 
@@ -19,19 +24,23 @@ export interface DocumentsContext {
     platform: Platform;
     storage: Storage;
     files: DocumentFiles;
+    book: Pick<ConnectionBook, 'get'>;
     settings: SettingsService;
     emit: Emit;
 }
 
 export async function createDocuments(windowId: string, context: DocumentsContext): Promise<DocumentService> {
-    const { platform, storage, files, settings, emit } = context;
+    const { platform, storage, files, book, settings, emit } = context;
     const history = await FileHistory.load(storage);
-    const recovery = await Recovery.restore(windowId, storage, platform.drafts, history);
+    const blobs = { plain: platform.drafts, sealed: sealed(platform.drafts, platform.secrets, platform.randomBytes) };
+    const recovery = await Recovery.restore(windowId, storage, blobs, history);
     const { tabs } = recovery;
-    const reader = new DocumentReader(files, settings, history);
+    const origins = new Origins(book);
+    const reader = new DocumentReader(files, settings, history, origins);
     const saver = new DocumentSaver({
         files,
         history,
+        origins,
         sha256: (bytes) => platform.sha256(bytes),
         checkpoint: () => recovery.writeOrReport(),
     });
@@ -43,17 +52,26 @@ export async function createDocuments(windowId: string, context: DocumentsContex
     });
     let published = JSON.stringify(state());
 
-    /** Follows every change: the screens hear of it if it shows, and recovery gets it. */
+    const parts: DocumentParts = { tabs, reader, saver, history, origins, storage, changed, inTurn };
+    const opener = new DocumentOpener(parts);
+    let kept = '';
+
+    function keepLogins(): void {
+        const ids = [...new Set(tabs.all().flatMap(({ fileRef }) => fileRef.connectionId ?? []))].sort();
+        if (ids.join() !== kept) files.keepOpen(ids);
+        kept = ids.join();
+    }
+
     function changed(): void {
         recovery.writeSoon();
         const current = state();
         const text = JSON.stringify(current);
         if (text === published) return;
         published = text;
+        keepLogins();
         emit({ type: 'workspace', state: current });
     }
 
-    /** Waits its turn among the document's loads and saves. */
     function inTurn<T>(document: OpenDocument, task: () => Promise<T>): Promise<T> {
         return document.fileTasks.run(() => task().finally(changed));
     }
@@ -61,16 +79,8 @@ export async function createDocuments(windowId: string, context: DocumentsContex
     /** Calls `use` at once if the document is loaded, which keeps calls in their order. */
     async function withLoaded<T>(id: string, use: (document: OpenDocument) => T | Promise<T>): Promise<T> {
         const document = tabs.get(id);
-        if (!document.loaded)
-            await inTurn(document, async () => (document.loaded ? undefined : reader.reload(document)));
+        if (!document.loaded) await opener.load(document);
         return use(document);
-    }
-
-    function reveal(document: OpenDocument): OpenResult {
-        tabs.workspace = showTab(tabs.workspace, document.id);
-        if (!document.stored().isNew) history.addRecent(document.fileRef);
-        changed();
-        return { outcome: 'opened', id: document.id };
     }
 
     function refuseToReplaceEdits(document: OpenDocument, file: FileLocation): void {
@@ -79,48 +89,48 @@ export async function createDocuments(windowId: string, context: DocumentsContex
         throw new Failure('other', `${other.fileRef.name} has unsaved changes in another tab. Save or close it first.`);
     }
 
-    /** A file that cannot be read just now is left as it is: the next save will name the cause. */
-    async function refresh(document: OpenDocument): Promise<void> {
-        await inTurn(document, async () => {
-            if (!document.loaded) return;
-            if (document.buffer.unconfirmed.length > 0) await saver.confirm(document);
-            else if (!document.dirty) await reader.refresh(document);
-        }).catch(() => undefined);
+    async function save(document: OpenDocument, options: SaveOptions): Promise<SaveResult> {
+        const uploads = (options.as ?? document.fileRef).connectionId === undefined ? 0 : 1;
+        document.uploads += uploads;
+        changed();
+        const result = await inTurn(document, async () => {
+            try {
+                document.linkReturned = false;
+                if (options.as) refuseToReplaceEdits(document, options.as);
+                const saved = await saver.save(document, options);
+                if (saved.outcome === 'saved') tabs.closeCleanTwins(document);
+                return saved;
+            } finally {
+                document.uploads -= uploads;
+            }
+        });
+        await recovery.writeOrReport();
+        return result;
     }
 
     files.onMoved((from, to) => {
-        tabs.follow(from, to);
+        tabs.follow(from, to, origins);
         history.follow(from, to);
         changed();
         void recovery.writeOrReport();
     });
+    files.onReachable((connectionId) => void resume(parts, connectionId));
+    keepLogins();
     // The last run may have ended between a save and the removal of its draft.
-    for (const document of tabs.all()) if (document.dirty) void refresh(document);
+    for (const document of tabs.all()) if (document.dirty) void refresh(parts, document);
 
     return {
         state: async () => state(),
 
-        async open(file, { allowBinary = false, create = false } = {}) {
-            const [present] = tabs.showing(file);
-            if (present) return reveal(present);
-            const content = await reader.read(file, create);
-            if (!allowBinary && !history.encodingOf(content.fileRef) && looksBinary(content.bytes))
-                return { outcome: 'binary' };
-            const buffer = await reader.decode(content);
-            // Another call may have opened the file while this one was reading it.
-            const [document = OpenDocument.of(platform.randomId(), content.fileRef, buffer)] = tabs.showing(
-                content.fileRef,
-            );
-            tabs.add(document);
-            return reveal(document);
-        },
+        open: (file, options) => opener.open(file, options),
         async close(id) {
             tabs.close(id);
             changed();
             await recovery.writeOrReport();
         },
         async show(id, pane) {
-            tabs.workspace = showTab(tabs.workspace, tabs.get(id).id, pane);
+            opener.want(tabs.get(id));
+            tabs.workspace = showTab(tabs.workspace, id, pane);
             changed();
         },
         async moveTab(id, index) {
@@ -152,24 +162,14 @@ export async function createDocuments(windowId: string, context: DocumentsContex
             recovery.writeSoon();
         },
 
-        save: (id, { overwrite = false, as } = {}) =>
-            withLoaded(id, async (document) => {
-                const result = await inTurn(document, async () => {
-                    if (as) refuseToReplaceEdits(document, as);
-                    const saved = await saver.save(document, overwrite, as);
-                    if (saved.outcome === 'saved') tabs.closeCleanTwins(document);
-                    return saved;
-                });
-                await recovery.writeOrReport();
-                return result;
-            }),
+        save: (id, options = {}) => withLoaded(id, (document) => save(document, options)),
         async reopen(id, encoding) {
             const document = tabs.get(id);
             await inTurn(document, () => reader.reload(document, encoding));
             await recovery.writeOrReport();
         },
         async refresh() {
-            await Promise.all(tabs.all().map(refresh));
+            await Promise.all(tabs.all().map((document) => refresh(parts, document)));
         },
         convert: (id, conversion) =>
             withLoaded(id, ({ buffer }) => {

@@ -1,12 +1,13 @@
 import { isFailure } from '../failure';
 import type { SettingsService } from '../settings/settings';
-import type { FileLocation } from '../sources/fileRef';
+import type { FileLocation, FileRef } from '../sources/fileRef';
 import type { DocumentFiles, LoadedFile } from '../sources/fileService';
 import { decodeFile } from '../text/decodeFile';
 import type { Encoding } from '../text/encodings';
 import type { FileHistory } from './fileHistory';
 import { fileRefAt } from './movedFile';
 import type { OpenDocument } from './openDocument';
+import type { Origins } from './origins';
 import { TextBuffer } from './textBuffer';
 
 export const MAX_FILE_BYTES = 50 * 1024 * 1024;
@@ -20,11 +21,23 @@ export class DocumentReader {
         private readonly files: DocumentFiles,
         private readonly settings: SettingsService,
         private readonly history: FileHistory,
+        private readonly origins: Origins,
     ) {}
+
+    /** Whether its file can be read with no login and no question to the user. */
+    readsQuietly(document: OpenDocument): boolean {
+        const { fileRef } = document;
+        return fileRef.sudo !== 'reading' && !this.origins.isStranded(document) && this.files.isReachable(fileRef);
+    }
+
+    async load(file: FileLocation): Promise<LoadedFile> {
+        const { fileRef, ...content } = await this.files.load(file, MAX_FILE_BYTES);
+        return { ...content, fileRef: fileRefAt({ ...fileRef, sudo: file.sudo }, fileRef) };
+    }
 
     async read(file: FileLocation, mayBeNew = false): Promise<FileContent> {
         try {
-            return await this.files.load(file, MAX_FILE_BYTES);
+            return await this.load(file);
         } catch (error) {
             if (!mayBeNew || !isFailure(error, 'not-found')) throw error;
             const fileRef = fileRefAt(file, { size: 0, modifiedAt: new Date().toISOString() });
@@ -35,11 +48,16 @@ export class DocumentReader {
     async decode({ fileRef, bytes, version }: FileContent, encoding?: Encoding): Promise<TextBuffer> {
         const { defaultEncoding, defaultLineEnding } = await this.settings.get();
         const chosen = encoding ?? this.history.encodingOf(fileRef);
-        return new TextBuffer(decodeFile(bytes, { chosen, defaultEncoding, defaultLineEnding }), version);
+        const connectionEncoding = this.origins.encodingOf(fileRef);
+        return new TextBuffer(
+            decodeFile(bytes, { chosen, connectionEncoding, defaultEncoding, defaultLineEnding }),
+            version,
+        );
     }
 
     /** Replaces the document's content with its file's. */
     async reload(document: OpenDocument, encoding?: Encoding): Promise<void> {
+        this.origins.refuseIfStranded(document);
         const { fileRef, isNew } = document.stored();
         const content = await this.read(fileRef, isNew);
         const buffer = await this.decode(content, encoding);
@@ -48,14 +66,17 @@ export class DocumentReader {
         if (encoding) this.history.setEncoding(document.fileRef, encoding);
     }
 
-    /** Reloads a clean document if its file has changed. A file that has gone leaves the text as it is. */
-    async refresh(document: OpenDocument): Promise<void> {
-        const { fileRef, buffer } = document;
+    /** A file that has gone has not changed: its text stays as it is. */
+    async looksChanged(fileRef: FileRef): Promise<boolean> {
         const entry = await this.files.stat(fileRef);
-        if (!entry || (entry.size === fileRef.size && entry.modifiedAt === fileRef.modifiedAt)) return;
-        const content = await this.read(fileRef);
-        const fresh = content.version === buffer.version ? null : await this.decode(content);
-        if (document.dirty || document.fileRef !== fileRef) return;
+        return entry !== null && (entry.size !== fileRef.size || entry.modifiedAt !== fileRef.modifiedAt);
+    }
+
+    /** Gives a clean document what its file was found to hold. The same content keeps the editor's undo history. */
+    async update(document: OpenDocument, content: FileContent): Promise<void> {
+        const same = document.loaded && content.version === document.buffer.version;
+        const fresh = same ? null : await this.decode(content);
+        if (document.dirty || document.fileRef.id !== content.fileRef.id) return;
         if (fresh) document.fill(content.fileRef, fresh);
         else document.setFile(content.fileRef);
     }

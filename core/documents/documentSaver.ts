@@ -1,19 +1,21 @@
 import { Failure, type FailureCode } from '../failure';
-import { type FileLocation, type FileRef, locationId } from '../sources/fileRef';
+import { type FileLocation, locationId } from '../sources/fileRef';
 import type { DocumentFiles, Expectation, LoadedFile, StoreResult } from '../sources/fileService';
 import { MAX_FILE_BYTES } from './documentReader';
-import type { SaveResult } from './documentService';
+import type { SaveOptions, SaveResult } from './documentService';
 import type { FileHistory } from './fileHistory';
-import { fileRefAt } from './movedFile';
+import { fileRefAt, withSudo } from './movedFile';
 import type { OpenDocument } from './openDocument';
+import type { Origins } from './origins';
 import type { Snapshot } from './textBuffer';
 
 /** After any other failure, the write may have gone through. */
-const REFUSALS: FailureCode[] = ['permission-denied', 'read-only', 'disk-full', 'not-found', 'not-a-file'];
+const REFUSALS: FailureCode[] = ['permission-denied', 'read-only', 'disk-full', 'not-found', 'not-a-file', 'cancelled'];
 
 export interface SaverContext {
     files: DocumentFiles;
     history: FileHistory;
+    origins: Origins;
     sha256(bytes: Uint8Array): Promise<string>;
     /** Puts the document in recovery as it is now. A failure there must not stop a save. */
     checkpoint(): Promise<void>;
@@ -23,28 +25,36 @@ export interface SaverContext {
 export class DocumentSaver {
     constructor(private readonly context: SaverContext) {}
 
-    save(document: OpenDocument, overwrite: boolean, as?: FileLocation): Promise<SaveResult> {
+    save(document: OpenDocument, options: SaveOptions): Promise<SaveResult> {
+        const { origins } = this.context;
+        const { as } = options;
         return document.buffer.withSnapshot(async (snapshot) => {
             const { encoded } = snapshot;
             if (!('bytes' in encoded)) {
                 return { outcome: 'unencodable', characters: encoded.unencodable, total: encoded.total };
             }
-            const elsewhere = as && locationId(as) !== document.fileRef.id;
+            const elsewhere = as && (locationId(as) !== document.fileRef.id || origins.isStranded(document));
+            if (!elsewhere) origins.refuseIfStranded(document);
+            // Text that only root could read stays sealed when root writes it elsewhere.
+            const sudo = options.sudo ? (document.fileRef.sudo ?? 'saving') : undefined;
+            const target = withSudo(elsewhere ? as : document.fileRef, sudo);
+            const origin = origins.of(target);
             const result = elsewhere
-                ? await this.storeElsewhere(as, encoded.bytes, overwrite)
-                : await this.replace(document, encoded.bytes, overwrite);
+                ? await this.storeElsewhere(target, encoded.bytes, options)
+                : await this.replace(document, target, encoded.bytes, options);
             if (result.outcome !== 'stored') return result;
 
             // Unless it is saved elsewhere, the tab stays where it is: its file may have been renamed meanwhile.
-            const fileRef = elsewhere ? result.fileRef : fileRefAt(document.fileRef, result.fileRef);
+            const place = elsewhere ? { ...result.fileRef, sudo: target.sudo } : withSudo(document.fileRef, sudo);
+            const fileRef = fileRefAt(place, result.fileRef);
             this.markSaved(document, snapshot, { fileRef, bytes: encoded.bytes, version: result.version });
+            if (elsewhere) document.setFile(fileRef, origin);
             return { outcome: 'saved' };
         });
     }
 
     /** Counts an unanswered save as done, if the file turns out to hold exactly what a save would write now. */
-    async confirm(document: OpenDocument): Promise<void> {
-        const file = await this.context.files.load(document.fileRef, MAX_FILE_BYTES);
+    async confirm(document: OpenDocument, file: LoadedFile): Promise<void> {
         const hash = await this.context.sha256(file.bytes);
         if (!document.buffer.unconfirmed.includes(hash)) return;
         await document.buffer.withSnapshot(async (snapshot) => {
@@ -53,22 +63,37 @@ export class DocumentSaver {
         });
     }
 
-    private async storeElsewhere(file: FileLocation, bytes: Uint8Array, overwrite: boolean): Promise<StoreResult> {
-        await this.context.checkpoint();
-        return this.context.files.store(file, bytes, overwrite ? 'any' : 'absent');
+    private storeElsewhere(file: FileLocation, bytes: Uint8Array, options: SaveOptions): Promise<StoreResult> {
+        return this.withCheckpoint(file, () => {
+            this.refuseIfOffline(file, options);
+            return this.context.files.store(file, bytes, options.overwrite ? 'any' : 'absent');
+        });
     }
 
     /** Notes what is about to be written, so that after a crash or a lost reply our own save is no conflict. */
-    private async replace(document: OpenDocument, bytes: Uint8Array, overwrite: boolean): Promise<StoreResult> {
+    private async replace(
+        document: OpenDocument,
+        file: FileLocation,
+        bytes: Uint8Array,
+        options: SaveOptions,
+    ): Promise<StoreResult> {
         const { buffer } = document;
         const earlier = buffer.unconfirmed;
-        if (bytes !== buffer.base.bytes || buffer.dirty) {
-            buffer.unconfirmed = [...new Set([...earlier, await this.context.sha256(bytes)])];
-            await this.context.checkpoint();
-        }
+        const write = async (): Promise<StoreResult> => {
+            this.refuseIfOffline(file, options);
+            const expected = buffer.version === null ? 'absent' : { version: buffer.version };
+            // The file may have been renamed since the save began.
+            return this.store(
+                withSudo(document.fileRef, file.sudo),
+                bytes,
+                options.overwrite ? 'any' : expected,
+                earlier,
+            );
+        };
+        const changes = bytes !== buffer.base.bytes || buffer.dirty;
+        if (changes) buffer.unconfirmed = [...new Set([...earlier, await this.context.sha256(bytes)])];
         try {
-            const expected = overwrite ? 'any' : buffer.version === null ? 'absent' : { version: buffer.version };
-            const result = await this.store(document.fileRef, bytes, expected, earlier);
+            const result = await (changes ? this.withCheckpoint(file, write) : write());
             if (result.outcome !== 'stored') buffer.unconfirmed = earlier;
             return result;
         } catch (error) {
@@ -77,7 +102,29 @@ export class DocumentSaver {
         }
     }
 
-    private async store(file: FileRef, bytes: Uint8Array, expected: Expectation, ours: string[]): Promise<StoreResult> {
+    /** A save to a server does not wait for the checkpoint, but its failure is not told before the text is safe. */
+    private async withCheckpoint(file: FileLocation, write: () => Promise<StoreResult>): Promise<StoreResult> {
+        const checkpoint = this.context.checkpoint();
+        if (file.connectionId === undefined) await checkpoint;
+        try {
+            return await write();
+        } catch (error) {
+            await checkpoint;
+            throw error;
+        }
+    }
+
+    private refuseIfOffline(file: FileLocation, { offline }: SaveOptions): void {
+        if (offline && this.context.origins.needsNetwork(file))
+            throw new Failure('unreachable', 'This device is offline.');
+    }
+
+    private async store(
+        file: FileLocation,
+        bytes: Uint8Array,
+        expected: Expectation,
+        ours: string[],
+    ): Promise<StoreResult> {
         const { files } = this.context;
         const result = await files.store(file, bytes, expected);
         if (result.outcome === 'stored' || result.outcome === 'deleted') return result;

@@ -7,6 +7,10 @@ import type { Conversion, Cursor, EncodingNotice, TextFormat, Unencodable } from
 export interface DocumentInfo extends TextFormat {
     id: string;
     fileRef: FileRef;
+    /** For a remote file, the server that the text came from, as `user@host`. */
+    origin: string | null;
+    /** How a save to a server stands: under way, unfinished, or unfinished with the link back. */
+    upload: 'saving' | 'unfinished' | 'offered' | null;
     language: Language;
     /** False for a file too large to highlight. */
     highlight: boolean;
@@ -64,6 +68,15 @@ export interface Edit {
 
 export type OpenResult = { outcome: 'opened'; id: string } | { outcome: 'binary' };
 
+export interface SaveOptions {
+    overwrite?: boolean;
+    as?: FileLocation;
+    /** Once a save with sudo has worked, the tab keeps to it. */
+    sudo?: boolean;
+    /** The device reports no network, so a distant server is not waited for. */
+    offline?: boolean;
+}
+
 export type SaveResult =
     | { outcome: 'saved' }
     /** Nothing was written. The file changed or vanished since it was read, or Save as found the name taken. */
@@ -79,13 +92,13 @@ export interface DocumentService {
     open(file: FileLocation, options?: { allowBinary?: boolean; create?: boolean }): Promise<OpenResult>;
     /** Drops the tab, its unsaved edits and its draft. */
     close(id: string): Promise<void>;
-    /** Shows a tab in a pane, the focused one by default, and focuses that pane. */
+    /** Shows a tab in a pane, the focused one by default, and focuses that pane. Reading it may now start a login. */
     show(id: string, pane?: Pane): Promise<void>;
     moveTab(id: string, index: number): Promise<void>;
     arrange(layout: Partial<Pick<Workspace, 'split' | 'focusedPane' | 'splitRatio' | 'stacked'>>): Promise<void>;
     clearRecentFiles(): Promise<void>;
 
-    /** Loads a restored tab on first use, and rejects if its file cannot be read. */
+    /** Loads a restored tab on first use, and rejects if its file cannot be read, or not without an unasked login. */
     head(id: string): Promise<TextHead>;
     /** Text from `from` to about `to`: a slice never ends inside a surrogate pair. */
     slice(id: string, from: number, to: number): Promise<string>;
@@ -94,10 +107,10 @@ export interface DocumentService {
     rememberPosition(id: string, position: ViewPosition): Promise<void>;
 
     /** Saves all edits made before this call. Rejects with the cause if the write fails. */
-    save(id: string, options?: { overwrite?: boolean; as?: FileLocation }): Promise<SaveResult>;
+    save(id: string, options?: SaveOptions): Promise<SaveResult>;
     /** Reads the file again, dropping unsaved edits. A given encoding is remembered for the file. */
     reopen(id: string, encoding?: Encoding): Promise<void>;
-    /** Reads again each clean document whose file has changed. */
+    /** Reads again each clean document whose file has changed. Never starts a login. */
     refresh(): Promise<void>;
     /** Takes effect at the next save. */
     convert(id: string, conversion: Conversion): Promise<void>;

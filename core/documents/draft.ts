@@ -65,18 +65,18 @@ export class Draft {
         const { base, log, text, version, unconfirmed, conversion } = document.buffer;
         const tab = document.stored();
         const editCount = log.count;
-        const sealed = this.parts?.log === log ? this.parts : { segmentKeys: [], editCount: 0 };
-        let tail = log.replacementsSince(sealed.editCount, text);
+        const settled = this.parts?.log === log ? this.parts : { segmentKeys: [], editCount: 0 };
+        let tail = log.replacementsSince(settled.editCount, text);
 
         let baseKey = this.parts?.bytes === base.bytes ? this.parts.baseKey : null;
         if (baseKey === null) await this.blobs.write((baseKey = this.newPartKey()), base.bytes);
-        this.parts = { ...sealed, bytes: base.bytes, baseKey, log };
+        this.parts = { ...settled, bytes: base.bytes, baseKey, log };
 
         const segment = serialize(tail);
-        if (segment.length > MAX_TAIL_CHARACTERS || editCount - sealed.editCount > MAX_TAIL_EDITS) {
+        if (segment.length > MAX_TAIL_CHARACTERS || editCount - settled.editCount > MAX_TAIL_EDITS) {
             const key = this.newPartKey();
             await this.storage.store.set(key, segment);
-            this.parts = { ...this.parts, segmentKeys: [...sealed.segmentKeys, key], editCount };
+            this.parts = { ...this.parts, segmentKeys: [...settled.segmentKeys, key], editCount };
             tail = [];
         }
 

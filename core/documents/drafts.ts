@@ -1,58 +1,106 @@
+import { messageOf } from '../failure';
 import type { BlobStore } from '../platform';
+import { quotedName } from '../sources/fileFailure';
+import { BrokenSeal } from '../storage/sealed';
 import { SET_ASIDE, type Storage } from '../storage/storedRecord';
 import { textBlobs } from '../storage/textBlobs';
 import { Draft, DRAFT_SUFFIX } from './draft';
 import type { OpenDocument } from './openDocument';
+import type { StoredTab } from './storedShapes';
+
+/** Follows the document's id in the name of a draft that is encrypted. */
+const SEALED = '.sealed';
+const PART_ENDING = /\.[^.]+\.part$/;
+
+/** Two views of one store. */
+export interface DraftBlobs {
+    plain: BlobStore;
+    sealed: BlobStore;
+}
+
+const documentIdOf = (name: string): string => name.replace(SEALED, '');
 
 /** The drafts of one window. Wait for one call to end before making the next. */
 export class Drafts {
     private readonly drafts = new Map<string, Draft>();
-    private readonly storage: Storage;
 
     constructor(
         private readonly windowId: string,
-        private readonly blobs: BlobStore,
-        storage: Storage,
-    ) {
-        this.storage = { ...storage, store: textBlobs(blobs) };
-    }
+        private readonly blobs: DraftBlobs,
+        private readonly storage: Storage,
+    ) {}
 
     /** Takes over every draft, whichever window wrote it, and clears away what a crash left unfinished. */
-    async adoptAll(): Promise<OpenDocument[]> {
+    async adoptAll(tabs: StoredTab[]): Promise<OpenDocument[]> {
+        const { plain } = this.blobs;
         const documents: OpenDocument[] = [];
-        for (const key of await this.blobs.keys()) {
+        for (const key of await plain.keys()) {
             if (!key.endsWith(DRAFT_SUFFIX)) continue;
-            const document = await this.draftOf(key.slice(0, -DRAFT_SUFFIX.length)).restore();
-            if (document) documents.push(document);
+            const name = key.slice(0, -DRAFT_SUFFIX.length);
+            try {
+                const document = await this.draftOf(name).restore();
+                if (document) documents.push(document);
+            } catch (error) {
+                if (!name.endsWith(SEALED)) throw error;
+                await this.giveUp(
+                    name,
+                    error,
+                    tabs.find(({ id }) => id === documentIdOf(name)),
+                );
+            }
         }
 
-        const keys = await this.blobs.keys();
-        for (const key of keys.filter((candidate) => candidate.endsWith('.part'))) {
-            const id = key.slice(0, key.indexOf('.'));
-            const setAside = keys.some((other) => other.startsWith(id + DRAFT_SUFFIX + SET_ASIDE));
-            if (!setAside && !this.drafts.get(id)?.owns(key)) await this.blobs.remove(key);
+        const keys = await plain.keys();
+        for (const key of keys.filter((candidate) => PART_ENDING.test(candidate))) {
+            const name = key.replace(PART_ENDING, '');
+            const setAside = keys.some((other) => other.startsWith(name + DRAFT_SUFFIX + SET_ASIDE));
+            const inUse = this.drafts.get(name)?.owns(key) ?? keys.includes(name + DRAFT_SUFFIX);
+            if (!setAside && !inUse) await plain.remove(key);
         }
         return documents;
     }
 
-    write(document: OpenDocument): Promise<void> {
-        return this.draftOf(document.id).write(this.windowId, document);
+    async write(document: OpenDocument): Promise<void> {
+        const { id, fileRef } = document;
+        const name = fileRef.sudo === 'reading' ? id + SEALED : id;
+        await this.draftOf(name).write(this.windowId, document);
+        await this.removeWhere((other) => other !== name && documentIdOf(other) === id);
     }
 
-    async removeAllBut(ids: string[]): Promise<void> {
-        for (const [id, draft] of [...this.drafts]) {
-            if (ids.includes(id)) continue;
+    removeAllBut(ids: string[]): Promise<void> {
+        return this.removeWhere((name) => !ids.includes(documentIdOf(name)));
+    }
+
+    private async removeWhere(matches: (name: string) => boolean): Promise<void> {
+        for (const [name, draft] of [...this.drafts]) {
+            if (!matches(name)) continue;
             try {
                 await draft.remove();
             } finally {
-                this.drafts.delete(id);
+                this.drafts.delete(name);
             }
         }
     }
 
-    private draftOf(id: string): Draft {
-        const draft = this.drafts.get(id) ?? new Draft(id, this.blobs, this.storage);
-        this.drafts.set(id, draft);
+    /** A sealed draft whose key is gone is set aside. One that a locked keychain withholds waits for the next start. */
+    private async giveUp(name: string, error: unknown, tab: StoredTab | undefined): Promise<void> {
+        const { plain } = this.blobs;
+        const gone = error instanceof BrokenSeal;
+        const file = tab ? quotedName(tab.fileRef.path) : 'a file';
+        const cause = gone ? 'It was opened with sudo, so they were encrypted, and the key is gone.' : messageOf(error);
+        this.drafts.delete(name);
+        this.storage.report(`Could not restore the unsaved changes to ${file}. ${cause}`);
+        const key = name + DRAFT_SUFFIX;
+        const bytes = gone && (await plain.read(key));
+        if (!bytes) return;
+        await plain.write(key + SET_ASIDE + this.storage.randomId(), bytes);
+        await plain.remove(key);
+    }
+
+    private draftOf(name: string): Draft {
+        const blobs = name.endsWith(SEALED) ? this.blobs.sealed : this.blobs.plain;
+        const draft = this.drafts.get(name) ?? new Draft(name, blobs, { ...this.storage, store: textBlobs(blobs) });
+        this.drafts.set(name, draft);
         return draft;
     }
 }

@@ -1,7 +1,7 @@
 import { type FileLocation, type FileRef, locationId } from '../sources/fileRef';
 import { type Storage, StoredRecord } from '../storage/storedRecord';
 import type { Encoding } from '../text/encodings';
-import { movedFile, movedId } from './movedFile';
+import { fileRefAt, movedFile, movedId } from './movedFile';
 import { historySchema, type StoredHistory } from './storedShapes';
 
 const MAX_RECENT_FILES = 20;
@@ -24,7 +24,8 @@ export class FileHistory {
     }
 
     addRecent(fileRef: FileRef): void {
-        this.history.recentFiles = newest([fileRef, ...this.recentFiles], ({ id }) => id, MAX_RECENT_FILES);
+        const plain = fileRefAt({ ...fileRef, sudo: undefined }, fileRef);
+        this.history.recentFiles = newest([plain, ...this.recentFiles], ({ id }) => id, MAX_RECENT_FILES);
     }
 
     clearRecent(): void {

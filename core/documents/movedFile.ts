@@ -2,11 +2,16 @@ import { type FileLocation, type FileRef, locationId } from '../sources/fileRef'
 import { baseName } from '../sources/paths';
 
 export function fileRefAt(
-    { source, connectionId, path }: FileLocation,
+    { source, connectionId, path, sudo }: FileLocation,
     { size, modifiedAt }: Pick<FileRef, 'size' | 'modifiedAt'>,
 ): FileRef {
-    const location = { source, ...(connectionId !== undefined && { connectionId }), path };
+    const location = { source, ...(connectionId !== undefined && { connectionId }), path, ...(sudo && { sudo }) };
     return { ...location, id: locationId(location), name: baseName(path), size, modifiedAt };
+}
+
+/** Never less than the file takes already. */
+export function withSudo<File extends FileLocation>(file: File, sudo: FileLocation['sudo']): File {
+    return sudo && file.sudo !== 'reading' ? { ...file, sudo } : file;
 }
 
 /** A file's id once it, or a folder above it, has moved. Null if the move did not touch it. */
@@ -18,5 +23,6 @@ export function movedId(fileId: string, from: FileLocation, to: FileLocation): s
 /** The same, for a whole reference. */
 export function movedFile(fileRef: FileRef, from: FileLocation, to: FileLocation): FileRef | null {
     if (movedId(fileRef.id, from, to) === null) return null;
-    return fileRefAt({ ...to, path: to.path + fileRef.path.slice(from.path.length) }, fileRef);
+    const sudo = to.connectionId === fileRef.connectionId ? fileRef.sudo : undefined;
+    return fileRefAt({ ...to, sudo, path: to.path + fileRef.path.slice(from.path.length) }, fileRef);
 }

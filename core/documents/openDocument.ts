@@ -16,6 +16,15 @@ export class OpenDocument {
     /** Loads and saves, which must not overlap. */
     readonly fileTasks = createQueue();
 
+    /** The editor was refused the text, and does not ask again by itself. */
+    unreadable = false;
+    /** When the user last opened it, in milliseconds since 1970. */
+    openedAt = 0;
+    /** How many saves to a server are under way or waiting. */
+    uploads = 0;
+    /** There has been a login since the last save began. */
+    linkReturned = false;
+
     private generation = 1;
     private revision = 0;
 
@@ -27,11 +36,11 @@ export class OpenDocument {
         this.detectLanguage();
     }
 
-    static of(id: string, fileRef: FileRef, buffer: TextBuffer): OpenDocument {
+    static of(id: string, fileRef: FileRef, origin: string | null, buffer: TextBuffer): OpenDocument {
         const position = { cursor: { line: 1, col: 1 }, scrollAnchor: 0 };
         const { format } = buffer;
         return new OpenDocument(
-            { id, fileRef, format, language: 'plain', languageChosen: false, isNew: false, position },
+            { id, fileRef, origin, format, language: 'plain', languageChosen: false, isNew: false, position },
             buffer,
         );
     }
@@ -42,6 +51,14 @@ export class OpenDocument {
 
     get fileRef(): FileRef {
         return this.tab.fileRef;
+    }
+
+    get origin(): string | null {
+        return this.tab.origin;
+    }
+
+    get remote(): boolean {
+        return this.fileRef.connectionId !== undefined;
     }
 
     get loaded(): boolean {
@@ -63,11 +80,13 @@ export class OpenDocument {
     }
 
     info(): DocumentInfo {
-        const { id, fileRef, language, format } = this.tab;
+        const { id, fileRef, origin, language, format } = this.tab;
         return {
             ...(this.content?.format ?? format),
             id,
             fileRef,
+            origin,
+            upload: this.upload(),
             language,
             highlight: fileRef.size <= MAX_HIGHLIGHTED_BYTES,
             dirty: this.dirty,
@@ -110,8 +129,14 @@ export class OpenDocument {
         this.setFile(fileRef);
     }
 
-    setFile(fileRef: FileRef): void {
-        this.tab = { ...this.tab, fileRef };
+    /** Has the editor ask again for text that it was refused. */
+    offerAgain(): void {
+        if (this.unreadable) this.generation++;
+        this.unreadable = false;
+    }
+
+    setFile(fileRef: FileRef, origin = this.origin): void {
+        this.tab = { ...this.tab, fileRef, origin };
         this.detectLanguage();
     }
 
@@ -121,6 +146,12 @@ export class OpenDocument {
 
     setPosition(position: ViewPosition): void {
         this.tab = { ...this.tab, position };
+    }
+
+    private upload(): DocumentInfo['upload'] {
+        if (this.uploads > 0) return 'saving';
+        if (!this.remote || !this.content?.unconfirmed.length) return null;
+        return this.linkReturned ? 'offered' : 'unfinished';
     }
 
     private detectLanguage(): void {

@@ -1,8 +1,7 @@
 import { Failure, messageOf } from '../failure';
-import type { BlobStore } from '../platform';
 import { type Storage, StoredRecord } from '../storage/storedRecord';
 import { createQueue } from '../queue';
-import { Drafts } from './drafts';
+import { type DraftBlobs, Drafts } from './drafts';
 import type { FileHistory } from './fileHistory';
 import { type StoredWorkspace, workspaceSchema } from './storedShapes';
 import { Tabs } from './tabs';
@@ -27,12 +26,13 @@ export class Recovery {
     static async restore(
         windowId: string,
         storage: Storage,
-        blobs: BlobStore,
+        blobs: DraftBlobs,
         history: FileHistory,
     ): Promise<Recovery> {
         const record = new StoredRecord(storage, `workspace.${windowId}`, workspaceSchema, 'your open tabs');
         const drafts = new Drafts(windowId, blobs, storage);
-        const tabs = new Tabs(await record.load(), await drafts.adoptAll());
+        const stored = await record.load();
+        const tabs = new Tabs(stored, await drafts.adoptAll(stored?.tabs ?? []));
         return new Recovery(tabs, record, drafts, history, storage);
     }
 

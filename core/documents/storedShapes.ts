@@ -15,6 +15,7 @@ const fileRef = z.object({
     source: z.enum(SOURCE_KINDS),
     connectionId: z.string().optional(),
     path: z.string(),
+    sudo: z.enum(['saving', 'reading']).optional(),
     name: z.string(),
     size: z.number(),
     modifiedAt: z.string(),
@@ -36,6 +37,8 @@ export const conversionSchema = z.object({
 export const tabSchema = z.object({
     id: z.string(),
     fileRef,
+    /** The server that the text came from. */
+    origin: z.string().nullable().default(null),
     format,
     language: z.enum(LANGUAGES),
     languageChosen: z.boolean(),

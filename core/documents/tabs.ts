@@ -3,6 +3,7 @@ import { type FileLocation, locationId } from '../sources/fileRef';
 import type { Workspace } from './documentService';
 import { movedFile } from './movedFile';
 import { OpenDocument } from './openDocument';
+import type { Origins } from './origins';
 import type { StoredWorkspace } from './storedShapes';
 import { addTab, arrange, closeTab, EMPTY_WORKSPACE, replaceTab, showTab } from './workspace';
 
@@ -66,11 +67,11 @@ export class Tabs {
         }
     }
 
-    follow(from: FileLocation, to: FileLocation): void {
+    follow(from: FileLocation, to: FileLocation, origins: Origins): void {
         for (const document of this.all()) {
             const fileRef = movedFile(document.fileRef, from, to);
-            if (!fileRef) continue;
-            document.setFile(fileRef);
+            if (!fileRef || origins.isStranded(document)) continue;
+            document.setFile(fileRef, origins.of(to));
             this.closeCleanTwins(document);
         }
     }

@@ -1,0 +1,95 @@
+import { Failure, isFailure, messageOf } from '../failure';
+import { quotedName } from '../sources/fileFailure';
+import type { FileLocation } from '../sources/fileRef';
+import { looksBinary } from '../text/decodeFile';
+import type { DocumentParts } from './documentParts';
+import type { OpenResult } from './documentService';
+import { withSudo } from './movedFile';
+import { OpenDocument } from './openDocument';
+import { showTab } from './workspace';
+
+/** Gives files their tabs, and restored tabs their text. */
+export class DocumentOpener {
+    /** Restored tabs that the user has asked for, so that reading them may start a login. */
+    private readonly wanted = new WeakSet<OpenDocument>();
+
+    constructor(private readonly parts: DocumentParts) {}
+
+    async open(file: FileLocation, { allowBinary = false, create = false } = {}): Promise<OpenResult> {
+        const { tabs, reader, history, origins, storage } = this.parts;
+        const present = this.tabOf(file);
+        if (present) {
+            if (present.remote) await this.catchUp(present, file);
+            return this.reveal(present);
+        }
+        const origin = origins.of(file);
+        const content = await reader.read(file, create);
+        const { fileRef } = content;
+        if (!allowBinary && !history.encodingOf(fileRef) && looksBinary(content.bytes)) return { outcome: 'binary' };
+        const buffer = await reader.decode(content);
+        // Another call may have opened the file while this one was reading it.
+        const document = this.tabOf(fileRef) ?? OpenDocument.of(storage.randomId(), fileRef, origin, buffer);
+        tabs.add(document);
+        tabs.closeCleanTwins(document);
+        return this.reveal(document);
+    }
+
+    want(document: OpenDocument): void {
+        if (!document.remote || document.loaded) return;
+        this.wanted.add(document);
+        document.offerAgain();
+    }
+
+    /** Reads a restored tab's file. Merely being on show at start-up asks the user for nothing. */
+    load(document: OpenDocument): Promise<void> {
+        const { reader, origins, inTurn } = this.parts;
+        return inTurn(document, async () => {
+            if (document.loaded) return;
+            try {
+                origins.refuseIfStranded(document);
+                if (!this.wanted.delete(document) && !reader.readsQuietly(document)) {
+                    const need = document.fileRef.sudo === 'reading' ? 'sudo on' : 'a login to';
+                    throw new Failure('unreachable', `Reading it takes ${need} ${document.origin}.`);
+                }
+                await reader.reload(document);
+            } catch (error) {
+                document.unreadable = true;
+                throw error;
+            }
+        });
+    }
+
+    private tabOf(file: FileLocation): OpenDocument | undefined {
+        return this.parts.tabs.showing(file).find((document) => !this.parts.origins.isStranded(document));
+    }
+
+    /** Whoever opens a file again expects what the server has now, unless that would cost them their edits. */
+    private async catchUp(document: OpenDocument, { sudo }: FileLocation): Promise<void> {
+        const { reader, inTurn, storage } = this.parts;
+        if (document.dirty) {
+            if (sudo) document.setFile(withSudo(document.fileRef, sudo));
+            return;
+        }
+        try {
+            await inTurn(document, async () => {
+                const content = await reader.read(withSudo(document.fileRef, sudo), document.stored().isNew);
+                await reader.update(document, content);
+                document.offerAgain();
+            });
+        } catch (error) {
+            if (!document.loaded || isFailure(error, 'permission-denied') || isFailure(error, 'cancelled')) throw error;
+            storage.report(`${quotedName(document.fileRef.path)} is shown as it was last read. ${messageOf(error)}`);
+        }
+    }
+
+    private reveal(document: OpenDocument): OpenResult {
+        const { tabs, history, changed } = this.parts;
+        // The tab may have been closed while its file was being read.
+        tabs.add(document);
+        tabs.workspace = showTab(tabs.workspace, document.id);
+        if (!document.stored().isNew) history.addRecent(document.fileRef);
+        document.openedAt = Date.now();
+        changed();
+        return { outcome: 'opened', id: document.id };
+    }
+}

@@ -1,0 +1,21 @@
+import type { Storage } from '../storage/storedRecord';
+import type { DocumentReader } from './documentReader';
+import type { DocumentSaver } from './documentSaver';
+import type { FileHistory } from './fileHistory';
+import type { OpenDocument } from './openDocument';
+import type { Origins } from './origins';
+import type { Tabs } from './tabs';
+
+/** What the pieces of one window's document service share. */
+export interface DocumentParts {
+    tabs: Tabs;
+    reader: DocumentReader;
+    saver: DocumentSaver;
+    history: FileHistory;
+    origins: Origins;
+    storage: Storage;
+    /** Follows every change: the screens hear of it if it shows, and recovery gets it. */
+    changed: () => void;
+    /** Waits its turn among the document's loads and saves. */
+    inTurn: <T>(document: OpenDocument, task: () => Promise<T>) => Promise<T>;
+}
