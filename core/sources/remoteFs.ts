@@ -26,4 +26,6 @@ export interface RemoteFs {
     shell(size: TerminalSize): Promise<Channel>;
     /** Runs a command line in the user's shell, on a terminal if a size is given. */
     exec(command: string, terminal?: TerminalSize): Promise<Channel>;
+    /** The server's SFTP subsystem, as bytes. */
+    sftp(): Promise<Channel>;
 }

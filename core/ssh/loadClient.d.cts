@@ -53,6 +53,7 @@ export interface Protocol {
     pty(id: number, rows: number, cols: number, height: 0, width: 0, term: string, modes: number[]): void;
     shell(id: number, wantsReply: boolean): void;
     exec(id: number, command: string, wantsReply: boolean): void;
+    subsystem(id: number, name: string, wantsReply: boolean): void;
     windowChange(id: number, rows: number, cols: number, height: 0, width: 0): void;
     channelWindowAdjust(id: number, byteCount: number): void;
     channelData: (id: number, bytes: Uint8Array) => void;

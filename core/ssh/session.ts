@@ -1,7 +1,7 @@
 import { Failure } from '../failure';
 import type { Dialling, Network, Socket } from '../network';
 import type { Channel, RemoteFs, TerminalSize } from '../sources/remoteFs';
-import type { Opened, SessionStream } from './loadClient.cjs';
+import type { Opened, Protocol, SessionStream } from './loadClient.cjs';
 import { SessionChannel } from './sessionChannel';
 import type { Transport } from './transport';
 import { watchLink } from './watchLink';
@@ -9,10 +9,20 @@ import { watchLink } from './watchLink';
 /** All that is in flight must be drawn before Ctrl-C shows any effect. */
 const TERMINAL_WINDOW = 128 * 1024;
 const COMMAND_WINDOW = 1024 * 1024;
+/** More than a transfer reads ahead, so that the window never holds it up. */
+const SFTP_WINDOW = 8 * 1024 * 1024;
 const PACKET_SIZE = 32 * 1024;
 /** IUTF8 on (RFC 8160), so that Backspace erases a whole character. */
 const TERMINAL_MODES = [42, 0, 0, 0, 1, 0];
 const ADMINISTRATIVELY_PROHIBITED = 1;
+
+interface Program {
+    /** Ends the sentence “The server refused…”. */
+    purpose: string;
+    request: (protocol: Protocol, id: number) => void;
+    terminal?: TerminalSize;
+    window?: number;
+}
 
 /** A server that we are logged in to. As a `Network` it dials from there, which makes it a jump host. */
 export class Session implements RemoteFs, Network {
@@ -29,11 +39,27 @@ export class Session implements RemoteFs, Network {
     }
 
     shell(size: TerminalSize): Promise<Channel> {
-        return this.start(null, size);
+        return this.start({
+            purpose: 'to start a shell',
+            request: (protocol, id) => protocol.shell(id, true),
+            terminal: size,
+        });
     }
 
     exec(command: string, terminal?: TerminalSize): Promise<Channel> {
-        return this.start(command, terminal);
+        return this.start({
+            purpose: 'to run a command',
+            request: (protocol, id) => protocol.exec(id, command, true),
+            terminal,
+        });
+    }
+
+    sftp(): Promise<Channel> {
+        return this.start({
+            purpose: 'to start SFTP',
+            request: (protocol, id) => protocol.subsystem(id, 'sftp', true),
+            window: SFTP_WINDOW,
+        });
     }
 
     dial(host: string, port: number): Dialling {
@@ -52,10 +78,14 @@ export class Session implements RemoteFs, Network {
         return { socket, cancel };
     }
 
-    private start(command: string | null, terminal?: TerminalSize): Promise<Channel> {
+    private start({
+        purpose,
+        request,
+        terminal,
+        window = terminal ? TERMINAL_WINDOW : COMMAND_WINDOW,
+    }: Program): Promise<Channel> {
         const { transport } = this;
         const protocol = transport.client._protocol;
-        const window = terminal ? TERMINAL_WINDOW : COMMAND_WINDOW;
 
         const started = transport.request<Channel>((resolve, reject) => {
             const refuse = (what: string): void => reject(new Failure('other', `${this.place} refused ${what}.`));
@@ -75,9 +105,8 @@ export class Session implements RemoteFs, Network {
                     protocol.pty(id, terminal.rows, terminal.cols, 0, 0, 'xterm-256color', TERMINAL_MODES);
                     protocol.env(id, 'COLORTERM', 'truecolor', false);
                 }
-                expectReply(command === null ? 'to start a shell' : 'to run a command', () => resolve(channel));
-                if (command === null) protocol.shell(id, true);
-                else protocol.exec(id, command, true);
+                expectReply(purpose, () => resolve(channel));
+                request(protocol, id);
             };
             const localId = transport.client._chanMgr.add(Object.assign(opened, { type: 'session' as const }));
             protocol.session(localId, window, PACKET_SIZE);

@@ -1,0 +1,44 @@
+import type { Attributes, Handle } from './loadSftp.cjs';
+import { inFlight, unlessRefused } from './refusals';
+import type { Wire } from './wire';
+
+export const OPEN = { read: 0x01, write: 0x02, create: 0x08 | 0x20 };
+
+export interface Opening {
+    path: string;
+    flags: number;
+    attributes?: Attributes;
+}
+
+/**
+ * OpenSSH gives the handle that was closed last to the next file. So a spare one, fetched while we look at a file,
+ * tells us the file's handle a round trip early. Null on other servers.
+ */
+export function spareHandle(wire: Wire): Promise<Handle | null> {
+    return wire.sftp._isOpenSSH ? unlessRefused(wire.ask('opendir', '/')) : Promise.resolve(null);
+}
+
+/**
+ * Opens a file, and makes the requests of `start` right behind the opening where there is a spare handle. They must
+ * all be made at once: then the guess names this file or nothing. If it was wrong, `start` is run again.
+ */
+export async function openAndStart<T>(
+    wire: Wire,
+    spare: Handle | null,
+    { path, flags, attributes = {} }: Opening,
+    start: (handle: Handle) => T,
+): Promise<{ handle: Handle; started: T }> {
+    wire.release(spare);
+    const opening = inFlight(wire.ask('open', path, flags, attributes));
+    const early = spare && { handle: spare, started: start(spare) };
+    const handle = await opening;
+    return early && early.handle.join() === handle.join() ? early : { handle, started: start(handle) };
+}
+
+/** The same memory as a Buffer. The core has no Buffer class of its own, so it borrows the handle's. */
+export function asBuffer(handle: Handle, { buffer, byteOffset, length }: Uint8Array): Uint8Array {
+    const bufferClass = handle.constructor as unknown as {
+        from(memory: ArrayBufferLike, start: number, length: number): Uint8Array;
+    };
+    return bufferClass.from(buffer, byteOffset, length);
+}

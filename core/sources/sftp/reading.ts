@@ -1,0 +1,113 @@
+import { joinBytes } from '../../text/bytes';
+import { assertReadable } from '../fileFailure';
+import type { FileFacts, Reader } from '../fileSource';
+import { factsOf } from './facts';
+import { asBuffer, OPEN, openAndStart, spareHandle } from './handles';
+import type { Handle } from './loadSftp.cjs';
+import { about, inFlight, unlessRefused } from './refusals';
+import type { Wire } from './wire';
+
+const READ_AHEAD = 4 * 2 ** 20;
+const MAX_PIECE = 128 * 1024;
+/** The least that is asked for where the file should have ended. */
+const PROBE = 16 * 1024;
+
+interface Piece {
+    length: number;
+    bytes: Promise<Uint8Array>;
+}
+
+/** Reads ahead up to the size that the file claims, and on from there until the server says that it has ended. */
+class Download {
+    private readonly pieces: Piece[] = [];
+    private asked = 0;
+    private taken = 0;
+
+    constructor(
+        private readonly wire: Wire,
+        private readonly handle: Handle,
+        private size: number,
+    ) {
+        this.askAhead();
+    }
+
+    async next(): Promise<Uint8Array | null> {
+        const piece = this.pieces.shift();
+        const bytes = await piece?.bytes;
+        if (!piece || !bytes?.length) {
+            this.pieces.length = 0;
+            return null;
+        }
+        this.taken += bytes.length;
+        // A short read is not the end.
+        if (bytes.length < piece.length) this.pieces.unshift(this.ask(this.taken, piece.length - bytes.length));
+        this.size = Math.max(this.size, this.taken);
+        this.askAhead();
+        return bytes;
+    }
+
+    private askAhead(): void {
+        while (this.asked <= this.size && this.asked - this.taken < READ_AHEAD) {
+            const wanted = this.size - this.asked || Math.max(PROBE, this.taken);
+            const length = Math.min(wanted, MAX_PIECE, this.wire.sftp._maxReadLen);
+            this.pieces.push(this.ask(this.asked, length));
+            this.asked += length;
+        }
+    }
+
+    private ask(position: number, length: number): Piece {
+        const bytes = new Uint8Array(length);
+        const reply = this.wire.ask('read', this.handle, asBuffer(this.handle, bytes), 0, length, position);
+        return { length, bytes: inFlight(reply.then((count) => bytes.subarray(0, count))) };
+    }
+}
+
+/** Looks before it opens, since opening a pipe would hang the server. */
+export async function openReader(
+    wire: Wire,
+    path: string,
+    maxBytes = Infinity,
+): Promise<Reader & { facts: FileFacts }> {
+    const looking = inFlight(Promise.all([wire.ask('stat', path), unlessRefused(wire.ask('readlink', path))]));
+    const spare = await spareHandle(wire);
+    let facts: FileFacts;
+    try {
+        facts = factsOf(wire, ...(await looking));
+        assertReadable(path, facts, maxBytes);
+    } catch (error) {
+        wire.release(spare);
+        throw error;
+    }
+    const start = (handle: Handle): Download => new Download(wire, handle, facts.size);
+    const { handle, started } = await openAndStart(wire, spare, { path, flags: OPEN.read }, start);
+    let isOpen = true;
+    return {
+        facts,
+        // The server may have given a closed handle to another file.
+        next: () => (isOpen ? about(path, started.next()) : Promise.resolve(null)),
+        close() {
+            if (isOpen) wire.release(handle);
+            isOpen = false;
+        },
+    };
+}
+
+export async function read(
+    wire: Wire,
+    path: string,
+    maxBytes: number,
+): Promise<{ facts: FileFacts; bytes: Uint8Array }> {
+    const reader = await openReader(wire, path, maxBytes);
+    const facts = { ...reader.facts, size: 0 };
+    const pieces: Uint8Array[] = [];
+    try {
+        for (let piece = await reader.next(); piece; piece = await reader.next()) {
+            pieces.push(piece);
+            facts.size += piece.length;
+            assertReadable(path, facts, maxBytes);
+        }
+    } finally {
+        reader.close();
+    }
+    return { facts, bytes: joinBytes(pieces) };
+}

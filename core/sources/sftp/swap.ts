@@ -1,0 +1,73 @@
+import type { FileFacts, SwapRequest } from '../fileSource';
+import { baseName, joinPath, parentPath } from '../paths';
+import { copyFromStaged } from './copyOver';
+import { detailsOf, factsOf, namesIn, PERMISSION_BITS } from './facts';
+import type { Attributes, Handle, Name } from './loadSftp.cjs';
+import { creating, inFlight, storing, unlessRefused } from './refusals';
+import { openTarget, type Save, stage, startSave } from './staging';
+import type { Wire } from './wire';
+import { finish, flush } from './writing';
+
+/** SFTP does not show ACLs, so where the server can copy into the existing file, that takes the rename's place. */
+export function swap(wire: Wire, request: SwapRequest): Promise<FileFacts | null> {
+    const canCopy = wire.offers('copy-data');
+    const listing = canCopy ? null : listAround(wire, request.path);
+    return startSave(wire, request, async (save) => {
+        const { target, old } = save;
+        if (!old) return createByRename(save);
+        if (canCopy) return copyFromStaged(save, old, [parentPath(target)]);
+        if (!wire.offers('posix-rename@openssh.com')) return null;
+        return replaceByRename(save, old, (target === request.path && listing) || listAround(wire, target));
+    });
+}
+
+function listAround(wire: Wire, path: string): Promise<Name[] | null> {
+    return inFlight(unlessRefused(namesIn(wire, parentPath(path))));
+}
+
+function stagedPath({ target, temporaryName }: Save): string {
+    return joinPath(parentPath(target), temporaryName);
+}
+
+async function createByRename(save: Save): Promise<FileFacts | null> {
+    const { wire, target } = save;
+    const path = stagedPath(save);
+    const staged = await stage(save, { path, after: (handle) => flush(wire, handle) });
+    if (!staged) return null;
+    const attributes = staged.result;
+    await Promise.all([storing(save.path, wire.ask('close', staged.handle)), save.checked]);
+    await creating(wire, target, wire.ask('rename', path, target));
+    return factsOf(wire, attributes);
+}
+
+async function replaceByRename(
+    save: Save,
+    old: Attributes,
+    listing: Promise<Name[] | null>,
+): Promise<FileFacts | null> {
+    const { wire, target } = save;
+    const { uid, gid } = old;
+    const mode = (old.mode ?? 0) & PERMISSION_BITS;
+    const path = stagedPath(save);
+    const writable = inFlight(openTarget(save).then((handle) => wire.release(handle)));
+    const change = (handle: Handle, attributes: Attributes): Promise<unknown> =>
+        unlessRefused(wire.ask('fsetstat', handle, attributes));
+
+    const staged = await stage(save, { path, mode: mode & 0o600, after: (handle) => change(handle, { uid, gid }) });
+    if (!staged) return writable.then(() => null);
+    // The mode waits for the group, or the wrong group could read the file.
+    const owned = staged.result !== null;
+    const [, attributes, names] = await Promise.all([
+        owned && change(staged.handle, { mode }),
+        storing(save.path, finish(wire, staged.handle)),
+        listing,
+        writable,
+        save.checked,
+    ]);
+    const name = names?.find(({ filename }) => filename === baseName(target));
+    const details = name && detailsOf(name);
+    const isAlike = attributes.uid === uid && attributes.gid === gid && attributes.mode === old.mode;
+    if (!isAlike || details?.links !== 1 || details.hasAcl) return null;
+    await wire.ask('ext_openssh_rename', path, target);
+    return factsOf(wire, attributes);
+}

@@ -1,0 +1,131 @@
+import { Failure } from '../../failure';
+import { joinBytes } from '../../text/bytes';
+import type { Channel } from '../remoteFs';
+import { type Handle, loadSftp, type Requests, type Sftp } from './loadSftp.cjs';
+
+/** Counted in ticks, so that time spent suspended is not silence. */
+const STALLED_AT = 15;
+const TICK_MS = 1000;
+const GARBLED =
+    'The server sent something other than SFTP. A start-up file such as .bashrc may be printing text at login.';
+
+export const STATUS = { end: 1, notFound: 2, denied: 3, failure: 4 };
+
+/** The server's “no” to one request. */
+export class Refusal extends Error {
+    constructor(
+        readonly status: number,
+        message: string,
+    ) {
+        super(message);
+    }
+}
+
+/** ssh2's SFTP client on one channel, with promises. Requests go out at once, in the order of the calls. */
+export class Wire {
+    /** Why it closed. */
+    failure: Failure | null = null;
+    /** Resolves on the server's greeting, without waiting for its limits. */
+    readonly ready: Promise<void>;
+    readonly sftp: Sftp;
+    /** Names by id, as seen in listings. */
+    readonly owners = new Map<number | undefined, string>();
+    readonly groups = new Map<number | undefined, string>();
+    private readonly waiting = new Set<(failure: Failure) => void>();
+    private batch: Uint8Array[] | null = null;
+    private silence = 0;
+    private timer: unknown = null;
+
+    constructor(private readonly channel: Channel) {
+        const channelData = (_id: unknown, bytes: Uint8Array): void =>
+            this.batch ? void this.batch.push(bytes) : channel.write(bytes);
+        // The channel does the flow control.
+        this.sftp = new (loadSftp())(
+            { _protocol: { channelData, channelClose: () => {} } },
+            { incoming: { state: 'open' }, outgoing: { state: 'open', window: Infinity, packetSize: Infinity } },
+        );
+        this.sftp.on('error', () => this.close(new Failure('other', GARBLED)));
+        this.ready = this.expect((greeted) => {
+            channel.onOutput((bytes, stream) => {
+                if (stream === 'stderr') return;
+                this.receive(bytes);
+                if (this.sftp._version !== -1) greeted();
+            });
+            this.sftp._init();
+        }).then(() => void (this.sftp._isOpenSSH = this.offers('posix-rename@openssh.com')));
+        void channel.ended.then(({ lost }) => {
+            if (lost) this.close(new Failure('unreachable', 'The connection to the server was lost.'));
+            else if (this.sftp._version !== -1) this.close(new Failure('unreachable', 'The server ended SFTP.'));
+            else this.close(new Failure('other', 'SFTP did not start on the server. It may not be installed.'));
+        });
+    }
+
+    offers(extension: string): boolean {
+        return extension in this.sftp._extensions;
+    }
+
+    /** Rejects with a `Refusal`, or with a `Failure` once the channel is gone. */
+    ask<Name extends keyof Requests>(
+        name: Name,
+        ...args: Parameters<Requests[Name]>
+    ): Promise<ReturnType<Requests[Name]>> {
+        return this.expect((resolve, reject) => {
+            this.sftp[name](...args, (error: (Error & { code?: number }) | undefined, reply: never) => {
+                if (error) reject(new Refusal(error.code ?? STATUS.failure, error.message));
+                else resolve(reply);
+            });
+        });
+    }
+
+    /** Sends the requests that `send` makes in one write, so that the server gets them in one packet. */
+    together<T>(send: () => T): T {
+        const batch: Uint8Array[] = (this.batch = []);
+        try {
+            return send();
+        } finally {
+            this.batch = null;
+            this.channel.write(joinBytes(batch));
+        }
+    }
+
+    /** Closes a handle whose closing cannot lose anything, without waiting. */
+    release(handle: Handle | null): void {
+        if (handle) this.ask('close', handle).catch(() => {});
+    }
+
+    close(failure = new Failure('unreachable', 'The connection was closed.')): void {
+        if (this.failure) return;
+        this.failure = failure;
+        clearTimeout(this.timer);
+        this.channel.close();
+        for (const reject of this.waiting) reject(failure);
+    }
+
+    private receive(bytes: Uint8Array): void {
+        this.silence = 0;
+        try {
+            this.sftp.push(bytes);
+        } catch {
+            // ssh2 throws on a length that it reads as negative.
+            this.close(new Failure('other', GARBLED));
+        }
+    }
+
+    private expect<T = void>(send: (resolve: (reply: T) => void, reject: (error: Error) => void) => void): Promise<T> {
+        if (this.failure) return Promise.reject(this.failure);
+        if (this.waiting.size === 0) this.silence = 0;
+        this.timer ??= setTimeout(() => this.tick(), TICK_MS);
+        let fail: (failure: Failure) => void;
+        return new Promise<T>((resolve, reject) => {
+            this.waiting.add((fail = reject));
+            send(resolve, reject);
+        }).finally(() => this.waiting.delete(fail));
+    }
+
+    private tick(): void {
+        this.timer = null;
+        if (this.waiting.size === 0) return;
+        if (++this.silence >= STALLED_AT) this.close(new Failure('unreachable', 'The server stopped answering.'));
+        else this.timer = setTimeout(() => this.tick(), TICK_MS);
+    }
+}

@@ -1,0 +1,98 @@
+import { fileFailure } from '../fileFailure';
+import type { FileFacts, Reader } from '../fileSource';
+import { factsOf, PERMISSION_BITS, typeOf } from './facts';
+import { asBuffer, OPEN } from './handles';
+import type { Attributes, Handle } from './loadSftp.cjs';
+import { changing, creating, inFlight, storing, unlessRefused } from './refusals';
+import type { Wire } from './wire';
+
+/** Each reply counts as progress, so a piece must be small enough for a slow link. */
+const MAX_PIECE = 32 * 1024;
+/** Twice OpenSSH's window. */
+export const WRITE_AHEAD = 4 * 2 ** 20;
+const SET_ID_BITS = 0o6000;
+
+/** Sends all of `bytes` at once. */
+export function writeAt(wire: Wire, handle: Handle, bytes: Uint8Array, position: number): Promise<unknown> {
+    const pieceSize = Math.min(MAX_PIECE, wire.sftp._maxWriteLen);
+    const replies: Promise<void>[] = [];
+    for (let start = 0; start < bytes.length; start += pieceSize) {
+        const piece = asBuffer(handle, bytes.subarray(start, start + pieceSize));
+        replies.push(wire.ask('write', handle, piece, 0, piece.length, position + start));
+    }
+    return inFlight(Promise.all(replies));
+}
+
+/** Keeps a bounded amount under way. */
+async function upload(wire: Wire, handle: Handle, content: Pick<Reader, 'next'>, position = 0): Promise<void> {
+    const sent: { position: number; stored: Promise<unknown> }[] = [];
+    for (let bytes = await content.next(); bytes; bytes = await content.next()) {
+        for (let start = 0; start < bytes.length; start += 8 * MAX_PIECE) {
+            const part = bytes.subarray(start, start + 8 * MAX_PIECE);
+            sent.push({ position, stored: writeAt(wire, handle, part, position) });
+            position += part.length;
+            while (sent[0] && position - sent[0].position > WRITE_AHEAD) await sent.shift()?.stored;
+        }
+    }
+    await Promise.all(sent.map(({ stored }) => stored));
+}
+
+export function contentOf(bytes: Uint8Array): Pick<Reader, 'next'> {
+    const pieces = [bytes];
+    return { next: () => Promise.resolve(pieces.pop() ?? null) };
+}
+
+export function uploadAt(wire: Wire, handle: Handle, bytes: Uint8Array, position: number): Promise<void> {
+    return upload(wire, handle, contentOf(bytes), position);
+}
+
+/** Puts a written file on the disk. Resolves to its attributes. */
+export async function flush(wire: Wire, handle: Handle): Promise<Attributes> {
+    const flushed = wire.offers('fsync@openssh.com') && wire.ask('ext_openssh_fsync', handle);
+    const [attributes] = await Promise.all([wire.ask('fstat', handle), flushed]);
+    return attributes;
+}
+
+export async function finish(wire: Wire, handle: Handle): Promise<Attributes> {
+    const [attributes] = await Promise.all([flush(wire, handle), wire.ask('close', handle)]);
+    return attributes;
+}
+
+/** A write clears the set-user and set-group bits, which only the owner may put back. */
+export function restoreSetId(wire: Wire, handle: Handle, { mode = 0 }: Attributes): Promise<unknown> | null {
+    return mode & SET_ID_BITS ? unlessRefused(wire.ask('fsetstat', handle, { mode: mode & PERMISSION_BITS })) : null;
+}
+
+/** Runs `work` on a handle, and closes that if it fails. */
+export async function orRelease<T>(wire: Wire, handle: Handle, work: Promise<T>): Promise<T> {
+    try {
+        return await work;
+    } catch (error) {
+        wire.release(handle);
+        throw error;
+    }
+}
+
+export function createEmpty(wire: Wire, path: string, mode?: number): Promise<Handle> {
+    return creating(wire, path, wire.ask('open', path, OPEN.write | OPEN.create, { mode }));
+}
+
+export async function receive(wire: Wire, path: string, content: Pick<Reader, 'next'>, mode?: number): Promise<void> {
+    const handle = await createEmpty(wire, path, mode === undefined ? mode : mode & 0o777);
+    await orRelease(wire, handle, storing(path, upload(wire, handle, content)));
+    await storing(path, wire.ask('close', handle));
+}
+
+export async function overwrite(wire: Wire, path: string, bytes: Uint8Array): Promise<FileFacts> {
+    const old = await wire.ask('stat', path);
+    if (typeOf(old) !== 'file') throw fileFailure('not-a-file', path);
+    const handle = await changing(wire, path, wire.ask('open', path, OPEN.write, {}));
+    await orRelease(wire, handle, storing(path, uploadAt(wire, handle, bytes, 0)));
+    const cut = wire.ask('fsetstat', handle, { size: bytes.length });
+    const [, , attributes] = await Promise.all([
+        cut,
+        restoreSetId(wire, handle, old),
+        storing(path, finish(wire, handle)),
+    ]);
+    return factsOf(wire, attributes);
+}
