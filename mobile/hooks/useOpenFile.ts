@@ -1,12 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
+import type { DocumentService } from '@text-editor/core/documents/documentService';
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import { baseName } from '@text-editor/core/sources/paths';
 import type { Cursor } from '@text-editor/core/text/textFormat';
 import { useCallback } from 'react';
+import { offerSudo, sudoMayHelp } from '@/components/editor/flows/sudo';
 import { ask, attempt } from '@/components/ui/overlays';
 import { useServices } from './useServices';
 
 export type OpenFile = (file: FileLocation, options?: { goTo?: Cursor; create?: boolean }) => Promise<boolean>;
+
+type OpenOptions = Parameters<DocumentService['open']>[1];
+
+async function openAsking(documents: DocumentService, file: FileLocation, options: OpenOptions): Promise<boolean> {
+    try {
+        if ((await documents.open(file, options)).outcome === 'opened') return true;
+    } catch (error) {
+        if (!sudoMayHelp(error, file) || file.sudo === 'reading') throw error;
+        return (await offerSudo('Open', file)) && openAsking(documents, { ...file, sudo: 'reading' }, options);
+    }
+    const answer = await ask({
+        title: `“${baseName(file.path)}” is not a text file`,
+        message: 'It may be unreadable here, and editing it could damage it.',
+        actions: ['Open anyway'],
+    });
+    return answer !== null && openAsking(documents, file, { allowBinary: true });
+}
 
 /** Shows a file in the editor, and resolves to whether it did. The user has been told of any refusal. */
 export function useOpenFile(): OpenFile {
@@ -15,16 +34,7 @@ export function useOpenFile(): OpenFile {
 
     return useCallback(
         async (file, { goTo, create } = {}) => {
-            const opened = await attempt(async () => {
-                if ((await documents.open(file, { create })).outcome === 'opened') return true;
-                const answer = await ask({
-                    title: `“${baseName(file.path)}” is not a text file`,
-                    message: 'It may be unreadable here, and editing it could damage it.',
-                    actions: ['Open anyway'],
-                });
-                if (answer) await documents.open(file, { allowBinary: true });
-                return answer !== null;
-            });
+            const opened = await attempt(() => openAsking(documents, file, { create }));
             if (opened) navigation.navigate('Tabs', { screen: 'Editor', params: goTo && { goTo } }, { pop: true });
             return opened === true;
         },

@@ -8,6 +8,7 @@ import type { EditorHandle } from '@/components/editor/editorHandle';
 import { EncodingNoticeBar } from '@/components/editor/EncodingNoticeBar';
 import { FindPanel } from '@/components/editor/find/FindPanel';
 import { useFindPanel } from '@/components/editor/find/findPanelState';
+import { RemoteNotices } from '@/components/editor/remote/RemoteNotices';
 import { Panes } from '@/components/editor/split/Panes';
 import { StatusBar } from '@/components/editor/StatusBar';
 import { TabStrip } from '@/components/editor/tabs/TabStrip';
@@ -72,6 +73,7 @@ export function EditorScreen(): ReactNode {
                 >
                     {editing && roomy && <TabStrip actions={actions} />}
                     {editing && roomy && <EncodingNoticeBar actions={actions} />}
+                    {editing && roomy && <RemoteNotices actions={actions} />}
                     <Panes editorRef={setEditor} onShortcut={(id) => void onShortcut(id)} />
                     {editing && finding && <FindPanel editor={editor} />}
                     {editing && (roomy || !finding) && <StatusBar actions={actions} />}

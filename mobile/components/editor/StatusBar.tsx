@@ -14,6 +14,7 @@ import type { EditorActions } from './editorActions';
 import { EditorMenu, encodingItems } from './EditorMenu';
 import { useFindPanel } from './find/findPanelState';
 import { formatLabel } from './formatLabel';
+import { ServerLine } from './remote/ServerLine';
 
 function Value({ children }: { children: string }): ReactNode {
     return (
@@ -63,29 +64,32 @@ export function StatusBar({ actions }: { actions: EditorActions }): ReactNode {
     const { dirty, language, highlight, lineEnding, mixedLineEndings } = document;
     const encoding = formatLabel(document);
     return (
-        <View role="toolbar" aria-label="Status bar" {...keepFocus} style={styles.bar}>
-            {dirty && <DirtyMark />}
-            <View style={styles.facts}>
-                <CursorPosition onPress={actions.goToLine} />
-                <View style={styles.encoding}>
-                    <Menu label={`Encoding: ${encoding}`} items={encodingItems(actions)}>
-                        <Value>{encoding}</Value>
-                    </Menu>
+        <View role="toolbar" aria-label="Status bar" {...keepFocus}>
+            {document.origin && <ServerLine document={document} />}
+            <View style={styles.bar}>
+                {dirty && <DirtyMark />}
+                <View style={styles.facts}>
+                    <CursorPosition onPress={actions.goToLine} />
+                    <View style={styles.encoding}>
+                        <Menu label={`Encoding: ${encoding}`} items={encodingItems(actions)}>
+                            <Value>{encoding}</Value>
+                        </Menu>
+                    </View>
+                    <Fact
+                        name="Line ending"
+                        value={mixedLineEndings ? `${lineEnding}, mixed` : lineEnding}
+                        onPress={actions.convertLineEnding}
+                    />
+                    <Fact
+                        name="Language"
+                        value={highlight ? LANGUAGE_LABELS[language] : `${LANGUAGE_LABELS[language]}, highlighting off`}
+                        onPress={actions.chooseLanguage}
+                    />
                 </View>
-                <Fact
-                    name="Line ending"
-                    value={mixedLineEndings ? `${lineEnding}, mixed` : lineEnding}
-                    onPress={actions.convertLineEnding}
-                />
-                <Fact
-                    name="Language"
-                    value={highlight ? LANGUAGE_LABELS[language] : `${LANGUAGE_LABELS[language]}, highlighting off`}
-                    onPress={actions.chooseLanguage}
-                />
+                {!finding && <IconButton icon="find" label="Search in file" onPress={actions.find} />}
+                <IconButton icon="save" label="Save" variant={dirty ? 'filled' : 'plain'} onPress={actions.save} />
+                <EditorMenu actions={actions} />
             </View>
-            {!finding && <IconButton icon="find" label="Search in file" onPress={actions.find} />}
-            <IconButton icon="save" label="Save" variant={dirty ? 'filled' : 'plain'} onPress={actions.save} />
-            <EditorMenu actions={actions} />
         </View>
     );
 }

@@ -103,7 +103,7 @@ export class EditorBridge {
             case 'more':
                 return void this.feed.sendSlice(message.reading);
             case 'retry':
-                return this.feed.readAgain(message.id);
+                return this.retry(message.id);
             case 'edit':
                 return this.feed.edit(message.reading, message.edit);
             case 'position':
@@ -124,6 +124,12 @@ export class EditorBridge {
             case 'answer':
                 return this.questions.answer(message.question, message.text);
         }
+    }
+
+    /** A remote file is read again once the service knows that the user asked, since that may take a login. */
+    private retry(id: string): void {
+        if (!this.state?.documents[id]?.origin) return this.feed.readAgain(id);
+        void this.documents.show(id, this.state.workspace.activeTabId === id ? 'left' : 'right');
     }
 
     private start(): void {

@@ -1,15 +1,19 @@
-import type { DocumentInfo, DocumentService, SaveResult } from '@text-editor/core/documents/documentService';
-import { Failure, messageOf } from '@text-editor/core/failure';
+import type { DocumentInfo, SaveOptions, SaveResult } from '@text-editor/core/documents/documentService';
+import { Failure, isFailure, messageOf } from '@text-editor/core/failure';
 import { quotedName } from '@text-editor/core/sources/fileFailure';
+import type { FileLocation } from '@text-editor/core/sources/fileRef';
+import { getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import { AccessibilityInfo } from 'react-native';
 import { parentOf } from '@/components/files/folderTrail';
 import { pickSaveTarget } from '@/components/files/pickLocation';
 import { ask, showSheet } from '@/components/ui/overlays';
+import { useServers } from '@/hooks/useServers';
+import { connectionOf } from '../remote/serverOf';
 import { type UnencodableAnswer, UnencodableSheet } from '../UnencodableSheet';
 import { type FlowTools, onePerDocument, settled } from './flowTools';
+import { offerSudo, sudoMayHelp } from './sudo';
 
-type SaveOptions = NonNullable<Parameters<DocumentService['save']>[1]>;
-type Refusal = Exclude<SaveResult, { outcome: 'saved' }>;
+type Refusal = Exclude<SaveResult, { outcome: 'saved' }> | { outcome: 'denied' };
 
 const oneQuestion = onePerDocument();
 
@@ -17,11 +21,33 @@ function notSaved(error: unknown): never {
     throw new Failure(error instanceof Failure ? error.code : 'other', `Not saved: ${messageOf(error)}`);
 }
 
+async function isOffline(): Promise<boolean> {
+    const state = await getNetworkStateAsync().catch(() => null);
+    return state?.type === NetworkStateType.NONE;
+}
+
+async function trySave(
+    { documents }: FlowTools,
+    document: DocumentInfo,
+    options: SaveOptions,
+): Promise<SaveResult | Refusal> {
+    const file: FileLocation = options.as ?? document.fileRef;
+    const remote = file.connectionId !== undefined;
+    try {
+        return await documents.save(document.id, remote ? { ...options, offline: await isOffline() } : options);
+    } catch (error) {
+        if (sudoMayHelp(error, file) && !file.sudo && !options.sudo) return { outcome: 'denied' };
+        return notSaved(
+            remote && isFailure(error, 'unreachable') ? new Failure('unreachable', 'server unreachable') : error,
+        );
+    }
+}
+
 /** Saves, asking about whatever stands in the way. Resolves to whether the file was written. */
 export async function save(tools: FlowTools, id: string, options: SaveOptions = {}): Promise<boolean> {
     const document = await settled(tools, id).catch(notSaved);
     if (!document) return false;
-    const result = await tools.documents.save(id, options).catch(notSaved);
+    const result = await trySave(tools, document, options);
     if (result.outcome === 'saved') {
         AccessibilityInfo.announceForAccessibility('Saved');
         return true;
@@ -35,8 +61,10 @@ export async function saveAs(tools: FlowTools, document: DocumentInfo): Promise<
     return options !== null && save(tools, document.id, options);
 }
 
-async function askTarget({ fileRef }: DocumentInfo): Promise<SaveOptions | null> {
-    const target = await pickSaveTarget({ start: parentOf(fileRef), name: fileRef.name });
+async function askTarget(document: DocumentInfo): Promise<SaveOptions | null> {
+    const { fileRef, origin } = document;
+    const stranded = origin && !connectionOf(document, useServers.getState().connections);
+    const target = await pickSaveTarget({ start: stranded ? undefined : parentOf(fileRef), name: fileRef.name });
     return target && { as: target };
 }
 
@@ -50,6 +78,8 @@ async function askWayOut(
     const { id, fileRef } = document;
     const overwriting = { ...options, overwrite: true };
     switch (refusal.outcome) {
+        case 'denied':
+            return (await offerSudo('Save', options.as ?? fileRef)) ? { ...options, sudo: true } : null;
         case 'changed': {
             const answer = await ask({
                 title: `${quotedName(fileRef.path)} has changed`,

@@ -6,11 +6,14 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/useTheme';
 import { DirtyMark, UNSAVED } from '../DirtyMark';
+import { SudoMark } from '../remote/SudoMark';
 
 interface Props {
     name: string;
     /** Tells it from tabs of the same name. */
     folder: string | null;
+    server: string | null;
+    sudo: boolean;
     dirty: boolean;
     selected: boolean;
     lifted: boolean;
@@ -26,9 +29,11 @@ const MOVES = [
     { name: 'later', label: 'Move right' },
 ];
 
-export function TabFace({ name, folder, dirty, selected, lifted, drag, onSelect, onClose, onMove }: Props): ReactNode {
+export function TabFace(props: Props): ReactNode {
+    const { name, folder, server, sudo, dirty, selected, lifted, drag, onSelect, onClose, onMove } = props;
     const { dark, colors } = useTheme();
     const raised = { backgroundColor: dark ? colors.control : colors.card };
+    const hints = [dirty && UNSAVED, folder && `In ${folder}`, server && `On ${server}`, sudo && 'With sudo'];
     return (
         <View style={styles.tab}>
             {(selected || lifted) && <View style={[styles.pill, raised, lifted && styles.lifted]} />}
@@ -37,7 +42,7 @@ export function TabFace({ name, folder, dirty, selected, lifted, drag, onSelect,
                     role="tab"
                     aria-label={name}
                     aria-selected={selected}
-                    accessibilityHint={[dirty && UNSAVED, folder && `In ${folder}`].filter(Boolean).join('. ')}
+                    accessibilityHint={hints.filter(Boolean).join('. ')}
                     accessibilityActions={MOVES}
                     onAccessibilityAction={({ nativeEvent }) => onMove(nativeEvent.actionName === 'later' ? 1 : -1)}
                     onPress={onSelect}
@@ -47,11 +52,21 @@ export function TabFace({ name, folder, dirty, selected, lifted, drag, onSelect,
                     <Text {...ONE_LINE} variant="small" tone={selected ? 'text' : 'supporting'} style={styles.name}>
                         {name}
                     </Text>
-                    {folder !== null && (
-                        <Text {...ONE_LINE} variant="caption" tone="supporting" style={styles.folder}>
-                            {folder}
-                        </Text>
+                    {[server, folder].map(
+                        (place, index) =>
+                            place !== null && (
+                                <Text
+                                    key={index}
+                                    {...ONE_LINE}
+                                    variant="caption"
+                                    tone="supporting"
+                                    style={styles.place}
+                                >
+                                    {place}
+                                </Text>
+                            ),
                     )}
+                    {sudo && <SudoMark />}
                 </Touchable>
             </GestureDetector>
             <Touchable aria-label={`Close ${name}`} onPress={onClose} style={styles.close}>
@@ -69,6 +84,6 @@ const styles = StyleSheet.create({
     lifted: { boxShadow: '0 1px 4px #0004' },
     names: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: 19 },
     name: { maxWidth: 170, fontWeight: '500' },
-    folder: { maxWidth: 90 },
+    place: { maxWidth: 90 },
     close: { alignItems: 'center', paddingRight: 4 },
 });

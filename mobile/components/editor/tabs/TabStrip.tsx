@@ -5,10 +5,12 @@ import { useSharedValue } from 'react-native-reanimated';
 import { keepFocus } from '@/components/keys/keepFocus';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { attempt } from '@/components/ui/overlays';
+import { useServers } from '@/hooks/useServers';
 import { useServices } from '@/hooks/useServices';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { EditorActions } from '../editorActions';
 import { shortcutItem } from '../EditorMenu';
+import { serverOf } from '../remote/serverOf';
 import { DraggableTab, type StripMotion, type TabDrag } from './DraggableTab';
 import { useScrollLock } from './dragPointer';
 import { folderHint } from './folderHint';
@@ -22,6 +24,7 @@ const EDGE_SCROLL = { step: 6, everyMs: 16 };
 export function TabStrip({ actions }: { actions: EditorActions }): ReactNode {
     const services = useServices();
     const { workspace, documents } = useWorkspace();
+    const connections = useServers((state) => state.connections);
     const strip = useRef<ScrollView>(null);
     const [stripWidth, setStripWidth] = useState(0);
     const [widthById, setWidthById] = useState<Record<string, number>>({});
@@ -31,6 +34,7 @@ export function TabStrip({ actions }: { actions: EditorActions }): ReactNode {
 
     const tabs = workspace.tabIds.flatMap((id) => documents[id] ?? []);
     const files = tabs.map(({ fileRef }) => fileRef);
+    const servers = tabs.map((document) => serverOf(document, connections));
     const widths = tabs.map(({ id }) => widthById[id] ?? 0);
     const selected = tabs.findIndex(({ id }) => id === focusedTabId(workspace));
     const start = widths.slice(0, selected).reduce((sum, width) => sum + width, INSET);
@@ -92,6 +96,8 @@ export function TabStrip({ actions }: { actions: EditorActions }): ReactNode {
                             <TabFace
                                 name={fileRef.name}
                                 folder={folderHint(fileRef, files)}
+                                server={servers[index] ?? null}
+                                sudo={fileRef.sudo !== undefined}
                                 dirty={dirty}
                                 selected={index === selected}
                                 lifted={id === liftedId}

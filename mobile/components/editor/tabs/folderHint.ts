@@ -2,9 +2,13 @@ import type { FileRef } from '@text-editor/core/sources/fileRef';
 
 const foldersOf = ({ source, path }: FileRef): string[] => [source, ...path.split('/').slice(1, -1)];
 
-/** The fewest trailing folders that tell a file from the others of its name, or null if it has no namesake. */
+/** The fewest trailing folders that tell a file from the others of its name on its server, or null if it has no namesake. */
 export function folderHint(file: FileRef, all: readonly FileRef[]): string | null {
-    const namesakes = all.filter(({ id, name }) => name === file.name && id !== file.id).map(foldersOf);
+    const namesakes = all
+        .filter(
+            ({ id, name, connectionId }) => name === file.name && connectionId === file.connectionId && id !== file.id,
+        )
+        .map(foldersOf);
     if (namesakes.length === 0) return null;
     const folders = foldersOf(file);
     const tail = (names: string[], count: number): string => names.slice(-count).join('/');

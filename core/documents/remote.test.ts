@@ -1,0 +1,172 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { createMemorySecrets } from '../storage/memorySecrets';
+import { onServer, withServer } from './testing/remoteRun';
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+const settle = () => vi.advanceTimersByTimeAsync(2000);
+
+async function edited(path = '/a', sudo = undefined, form = {}) {
+    const install = withServer({ [path]: 'secret', '/b': 'other' }, form);
+    const run = await install.start();
+    const id = await run.open(onServer(path, sudo));
+    await run.append(id, ' typed');
+    return { ...install, run, id, documents: run.documents };
+}
+
+test('an open and a save are one request each, and the login is kept while the tab is', async () => {
+    const { server, start } = withServer({ '/a': 'caf\xe9' }, { encoding: 'iso-8859-1' });
+    const { documents, open, append, info } = await start();
+    const id = await open(onServer('/a'));
+    await documents.refresh();
+    await append(id, 's');
+    const saving = documents.save(id);
+    expect((await info(id)).upload).toBe('saving');
+    server.comeBack();
+    await saving;
+    expect(server.requests).toEqual(['load /a', 'store /a']);
+    expect(server.content['/a']).toBe('caf\xe9s');
+    expect(await info(id)).toMatchObject({ upload: null, origin: 'me@example.org', encoding: 'iso-8859-1' });
+    expect(server.kept).toEqual(['web']);
+    await documents.close(id);
+    expect(server.kept).toEqual([]);
+});
+
+test('a save waits neither for a refresh nor for its draft', async () => {
+    const { server, start, disk } = withServer({ '/a': 'one' });
+    const { documents, open, append } = await start();
+    const id = await open(onServer('/a'));
+    await settle();
+    server.stall = new Promise(() => {});
+    void documents.refresh();
+    await settle();
+    server.stall = null;
+    disk.drafts.write = () => new Promise(() => {});
+    await append(id, '!');
+    void documents.save(id);
+    await settle();
+    expect(server.requests).toEqual(['load /a', 'stat /a', 'store /a']);
+    expect((await documents.state()).documents[id].dirty).toBe(false);
+});
+
+test('opening again shows what the server has, unless there are edits or no link', async () => {
+    const { server, start } = withServer({ '/a': 'one' });
+    const { open, text, append, problems } = await start();
+    const id = await open(onServer('/a'));
+    server.content['/a'] = 'two';
+    expect(await text(await open(onServer('/a')))).toBe('two');
+    server.link = 'down';
+    expect(await open(onServer('/a'))).toBe(id);
+    expect(problems).toEqual(['“a” is shown as it was last read. Down.']);
+    server.link = 'up';
+    await append(id, '!');
+    server.content['/a'] = 'six';
+    expect(await text(await open(onServer('/a')))).toBe('two!');
+});
+
+test('a restart asks the server nothing, and its return offers the save without making it', async () => {
+    const { server, start, run, id, documents } = await edited();
+    const clean = await run.open(onServer('/b'));
+    server.link = 'down';
+    await expect(documents.save(id)).rejects.toMatchObject({ code: 'unreachable' });
+    server.requests.length = 0;
+
+    const next = await start();
+    await next.documents.refresh();
+    await next.append(id, ' more');
+    await expect(next.text(clean)).rejects.toThrow('Reading it takes a login to me@example.org.');
+    expect(await next.info(id)).toMatchObject({ dirty: true, upload: 'unfinished' });
+    expect(server.requests).toEqual([]);
+
+    await next.documents.show(clean);
+    await expect(next.text(clean)).rejects.toThrow('Down.');
+    const { generation } = await next.info(clean);
+    server.comeBack();
+    await settle();
+    expect((await next.info(clean)).generation).toBe(generation + 1);
+    expect(await next.text(clean)).toBe('other');
+    expect((await next.info(id)).upload).toBe('offered');
+    expect(server.content['/a']).toBe('secret');
+    await next.documents.save(id);
+    expect(server.content['/a']).toBe('secret typed more');
+});
+
+test.each(['', '!'])('a lost reply is no conflict, with "%s" typed since', async (since) => {
+    const { server, run, id, documents } = await edited();
+    server.link = 'loses the reply';
+    await expect(documents.save(id)).rejects.toThrow('Lost.');
+    await run.append(id, since);
+    server.comeBack();
+    await settle();
+    expect((await run.info(id)).dirty).toBe(since !== '');
+    expect(await documents.save(id)).toEqual({ outcome: 'saved' });
+    expect(server.content['/a']).toBe(`secret typed${since}`);
+});
+
+test.each([
+    ...['127.0.0.1', '::1', 'nas', 'nas.local', '192.168.43.7', '172.20.10.2', 'fe80::1'].map((host) => [host, true]),
+    ...['example.org', '172.32.0.1', '10.example.org', '2001:db8::1'].map((host) => [host, false]),
+])('with no network, a save to %s is tried: %s', async (host, tried) => {
+    const { server, id, documents } = await edited('/a', undefined, { host });
+    const result = await documents.save(id, { offline: true }).catch((error) => ({ outcome: error.code }));
+    expect(result.outcome).toBe(tried ? 'saved' : 'unreachable');
+    expect(server.requests.includes('store /a')).toBe(tried);
+});
+
+test('text goes to another host only through Save as, which asks before replacing', async () => {
+    const { server, connection, start, id, documents } = await edited();
+    await documents.flush();
+    connection.host = 'example.net';
+    const next = await start();
+    await expect(next.documents.save(id)).rejects.toThrow(/from me@example.org.*now leads to me@example.net/);
+    await expect(next.documents.reopen(id)).rejects.toThrow('Use Save as');
+    expect(await next.open(onServer('/a'))).not.toBe(id);
+    expect(await next.documents.save(id, { as: onServer('/a') })).toEqual({ outcome: 'exists' });
+    expect(server.content['/a']).toBe('secret');
+    await next.documents.save(id, { as: onServer('/a'), overwrite: true });
+    expect(server.content['/a']).toBe('secret typed');
+    expect(Object.values((await next.documents.state()).documents)).toMatchObject([{ id, origin: 'me@example.net' }]);
+});
+
+test('a tab keeps the sudo that a save needed, and passes it to nothing else', async () => {
+    const { server, start, id, documents } = await edited();
+    await documents.save(id, { sudo: true });
+    const next = await start();
+    await next.open(onServer('/a'));
+    await next.documents.save(id);
+    await next.documents.save(id, { as: onServer('/c') });
+    expect(server.requests).toEqual(['load /a', 'store /a saving', 'load /a saving', 'store /a saving', 'store /c']);
+    expect(JSON.stringify(await next.documents.state())).not.toContain('sudo');
+});
+
+test('every part of a draft read with sudo is sealed, and needs no request to come back', async () => {
+    const { server, disk, start, run, id, documents } = await edited('/root/a', 'reading');
+    await run.append(id, ' typed'.repeat(4000));
+    await documents.flush();
+    await run.append(id, ' typed');
+    await documents.flush();
+    const blobs = await Promise.all((await disk.drafts.keys()).map(disk.drafts.read));
+    expect(blobs).toHaveLength(3);
+    expect(Buffer.concat(blobs).toString('latin1')).not.toMatch(/secret|typed/);
+
+    const next = await start({ ...disk.secrets });
+    expect(await next.text(id)).toBe(`secret${' typed'.repeat(4002)}`);
+    await next.documents.save(id);
+    await settle();
+    await next.documents.refresh();
+    expect(server.requests).toEqual(['load /root/a reading', 'store /root/a reading']);
+    expect(await disk.drafts.keys()).toEqual([]);
+});
+
+test('a sealed draft outlasts a locked keychain, and a lost key is reported once', async () => {
+    const { disk, start, id, documents } = await edited('/root/a', 'reading');
+    await documents.flush();
+    const locked = await start({ ...disk.secrets, get: () => Promise.reject(new Error('Locked.')) });
+    expect(locked.problems).toEqual(['Could not restore the unsaved changes to “a”. Locked.']);
+    await locked.documents.flush();
+    expect(await (await start()).text(id)).toBe('secret typed');
+
+    expect((await start(createMemorySecrets())).problems).toEqual([expect.stringMatching(/“a”.*key is gone/)]);
+    expect((await start(createMemorySecrets())).problems).toEqual([]);
+});

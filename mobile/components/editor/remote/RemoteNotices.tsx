@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useKeepsSecrets } from '@/components/connections/useKeepsSecrets';
+import { useServers } from '@/hooks/useServers';
+import { focusedDocument, useWorkspace } from '@/hooks/useWorkspace';
+import { Chip } from '../Chip';
+import type { EditorActions } from '../editorActions';
+import { NoticeBar } from './NoticeBar';
+import { connectionOf, serverOf } from './serverOf';
+
+/** Apart, so that the keychain is not opened for any other tab. */
+function FleetingDraftNotice(): ReactNode {
+    const message = 'With no keychain here, unsaved text in this sudo tab lasts only until the app exits.';
+    return useKeepsSecrets() ? null : <NoticeBar label="Draft notice" message={message} />;
+}
+
+/** What stands between the focused file's text and its server. */
+export function RemoteNotices({ actions }: { actions: EditorActions }): ReactNode {
+    const document = useWorkspace(focusedDocument);
+    const connections = useServers((servers) => servers.connections);
+    if (!document?.origin) return null;
+
+    const { origin, upload, fileRef } = document;
+    const server = serverOf(document, connections);
+    const sealed = fileRef.sudo === 'reading';
+    const unfinished = `The last save to ${server} did not finish.${sealed ? '' : ' Your text is kept on this device.'}`;
+    return (
+        <>
+            {!connectionOf(document, connections) ? (
+                <NoticeBar label="Connection notice" message={`The connection to ${origin} was changed or deleted.`}>
+                    <Chip label="Save as" onPress={actions.saveAs} />
+                </NoticeBar>
+            ) : upload === 'offered' ? (
+                <NoticeBar label="Save notice" message={`${server} is back, and your changes are waiting.`}>
+                    <Chip label="Save now" onPress={actions.save} />
+                </NoticeBar>
+            ) : upload === 'unfinished' ? (
+                <NoticeBar label="Save notice" message={unfinished}>
+                    <Chip label="Try again" onPress={actions.save} />
+                </NoticeBar>
+            ) : null}
+            {sealed && <FleetingDraftNotice />}
+        </>
+    );
+}
