@@ -5,11 +5,13 @@ import { libraryFolder, locate, runProgram } from './programs';
 
 export interface AccountOptions {
     /** The login shell; bash unless given. */
-    shell?: 'bash' | 'zsh' | 'sh';
+    shell?: 'bash' | 'zsh' | 'sh' | 'tcsh';
     /** Needs root. */
     sudo?: 'withPassword' | 'withoutPassword';
     /** The password must be changed at login. Needs root. */
     expiredPassword?: boolean;
+    /** Lines of `sh` that root runs in the account's home as the machine boots, say to mount a small disk. Needs root. */
+    setUp?: string[];
 }
 
 export interface Account {

@@ -1,4 +1,5 @@
 export { PROMPT } from './account';
+export { useBusyBox } from './busyBox';
 export { type DropbearOptions, startDropbear } from './dropbear';
 export { canSwitchUsers } from './machine';
 export { type OpenSsh, type OpenSshOptions, startOpenSsh } from './openSsh';

@@ -17,5 +17,6 @@ overlay /etc "$folder/etc:$programs/etc:/etc"
 overlay /var/lib /var/lib
 mkdir -p /run/sshd /var/log/nginx /var/lib/nginx
 chmod u+s /usr/bin/sudo
+(cd "$folder/home" && sh -e "$folder/setUp.sh")
 
 exec "$@"

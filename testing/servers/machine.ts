@@ -7,6 +7,7 @@ import {
     type Account,
     type AccountOptions,
     createAccount,
+    writeLines,
     writeShellProfiles,
     writeSingleUser,
     writeSystemUsers,
@@ -36,8 +37,8 @@ export class Machine {
     private output = '';
 
     constructor(options: AccountOptions) {
-        if ((options.sudo || options.expiredPassword) && !canSwitchUsers)
-            throw new Error('sudo and expired passwords need root: skip this test unless canSwitchUsers.');
+        if ((options.sudo || options.expiredPassword || options.setUp) && !canSwitchUsers)
+            throw new Error('sudo, setUp and expired passwords need root: skip this test unless canSwitchUsers.');
         const { uid, gid } = isRoot ? { uid: THROWAWAY_ID, gid: THROWAWAY_ID } : userInfo();
         this.account = createAccount(this.folder, uid, gid);
         this.sessionEnv = {
@@ -47,6 +48,7 @@ export class Machine {
         };
         chmodSync(this.folder, 0o755);
         mkdirSync(this.path('tmux'));
+        writeLines(this.path('setUp.sh'), options.setUp ?? []);
         writeShellProfiles(this.account, this.sessionEnv);
         if (canSwitchUsers) writeSystemUsers(this.folder, this.account, options);
         else writeSingleUser(this.folder, this.account, locate(`/bin/${options.shell ?? 'bash'}`));

@@ -6,7 +6,7 @@ import path from 'node:path';
 
 const PACKAGES = [
     ...['openssh-server', 'openssh-client', 'dropbear-bin', 'libpam-google-authenticator', 'libnss-wrapper'],
-    ...['tmux', 'vim', 'nano', 'less', 'htop', 'zsh', 'sudo', 'nginx', 'acl', 'procps'],
+    ...['tmux', 'vim', 'nano', 'less', 'htop', 'zsh', 'sudo', 'nginx', 'acl', 'attr', 'procps', 'busybox', 'tcsh'],
 ];
 
 const CACHE = `/var/tmp/text-editor-programs-${userInfo().uid}`;
