@@ -22,7 +22,7 @@ class FakeServer implements DocumentFiles {
     link: 'up' | 'down' | 'loses the reply' = 'up';
     /** Requests wait for it. */
     stall: Promise<void> | null = null;
-    private listener = (_: string): void => {};
+    private listener: (connectionId: string) => void = () => {};
 
     constructor(readonly content: Record<string, string>) {}
 
