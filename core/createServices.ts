@@ -33,8 +33,26 @@ export async function createServices(platform: Platform, emit: Emit): Promise<Se
     const connections = await createConnections(storage, platform.secrets, publish);
     const keys = await createKeys(platform, storage, publish);
     const logins = createLogins({ platform, book: connections.book, keyRing: keys.ring, publish, report });
-    const terminals = await createTerminals({ storage, book: connections.book, links: logins.links, publish, emit });
-    const { service: files, documentFiles } = createFiles(platform);
+    const {
+        service: files,
+        documentFiles,
+        terminalLinks,
+        followTerminals,
+    } = createFiles(platform, {
+        ...logins,
+        book: connections.book,
+        publish,
+    });
+    const terminals = await createTerminals({
+        storage,
+        book: connections.book,
+        links: terminalLinks,
+        publish(changes) {
+            publish(changes);
+            followTerminals(servers.terminals);
+        },
+        emit,
+    });
     const documents = await createDocuments(MAIN_WINDOW, {
         platform,
         storage,

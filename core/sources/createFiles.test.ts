@@ -4,7 +4,6 @@ import { CHANGES } from '../testing/interruptions';
 import { createMemoryPlatform } from '../testing/memoryPlatform';
 import { platformContract } from '../testing/platformContract';
 import { bytesOf, startFiles } from '../testing/startFiles';
-import { createJournal } from './journal';
 
 /** Gives the source one way to save: in place, stopping with an error after `room.bytes` bytes. */
 function inPlaceOnly(platform = createMemoryPlatform(), room = { bytes: Infinity }) {
@@ -107,8 +106,9 @@ describe('writing in place', () => {
 
 it('keeps notes that it cannot act on yet, and drops the orphans of a note never finished', async () => {
     const platform = createMemoryPlatform();
-    await createJournal(platform.journal).add('unplugged', 'scratch', '/usb/a');
-    await platform.journal.write('later.json', bytesOf('{"format":2}'));
+    const firstFormat = { format: 1, kind: 'scratch', path: '/usb/a', written: Date.now() };
+    await platform.journal.write('unplugged.json', bytesOf(JSON.stringify(firstFormat)));
+    await platform.journal.write('later.json', bytesOf('{"format":3}'));
     await platform.journal.write('orphan.before', bytesOf('text'));
     await (await startFiles(platform)).tree();
     expect(await platform.journal.keys()).toEqual(['unplugged.json', 'later.json']);

@@ -2,16 +2,18 @@ import { Failure, messageOf } from '../failure';
 import { assertApart, chooseDestination, entryPath, isRealFolder, listedPath, type Destination } from './destination';
 import { quotedName } from './fileFailure';
 import type { OnExisting } from './fileService';
+import type { FileSource } from './fileSource';
 import { baseName } from './paths';
-import { existingFacts, saveFile } from './saveFile';
+import { existingFacts } from './saveFile';
 import { putInPlace, withScratch } from './scratch';
 import type { Site } from './site';
+import { storeFile } from './storeFile';
 
 // Each operation resolves to the name that its result was given.
 
 export async function createFile(site: Site, to: string, bytes: Uint8Array, onExisting: OnExisting): Promise<string> {
     const destination = await chooseDestination(site.source, to, false, onExisting);
-    if (destination.occupant?.kind === 'file') await saveFile(site, to, bytes, 'any');
+    if (destination.occupant?.kind === 'file') await storeFile(site, to, bytes, 'any');
     else await build(site, destination, (staged) => site.source.createFile(staged, bytes));
     return baseName(destination.path);
 }
@@ -39,12 +41,17 @@ export async function move(site: Site, from: string, to: string, onExisting: OnE
     const destination = await plan(site, origin, wanted, onExisting);
     if (!(await rename(site, origin, destination))) {
         await build(site, destination, (staged) => source.copy(origin, staged));
-        await source.remove(origin).catch((error: unknown) => {
-            const summary = `${quotedName(origin)} was copied, but the original could not be removed.`;
-            throw new Failure('other', `${summary} ${messageOf(error)}`);
-        });
+        await removeOrigin(source, origin);
     }
     return baseName(destination.path);
+}
+
+/** The last step of a move that had to copy. */
+export async function removeOrigin(source: FileSource, origin: string): Promise<void> {
+    await source.remove(origin).catch((error: unknown) => {
+        const summary = `${quotedName(origin)} was copied, but the original could not be removed.`;
+        throw new Failure('other', `${summary} ${messageOf(error)}`);
+    });
 }
 
 function entryPaths({ source }: Site, from: string, to: string): Promise<[string, string]> {
@@ -59,7 +66,11 @@ async function plan({ source }: Site, origin: string, wanted: string, onExisting
 }
 
 /** Makes something under a temporary name, so that it appears whole or not at all. */
-function build(site: Site, { path, occupant }: Destination, make: (staged: string) => Promise<void>): Promise<void> {
+export function build(
+    site: Site,
+    { path, occupant }: Destination,
+    make: (staged: string) => Promise<void>,
+): Promise<void> {
     return withScratch(site, path, async (scratch) => {
         await make(scratch.staged);
         await putInPlace(site.source, path, scratch, occupant !== null);

@@ -37,6 +37,11 @@ export async function resolvePath(folder: string, path: string, home: () => Prom
     return tidyPath(path.startsWith('/') ? path : joinPath(folder, path));
 }
 
+/** False for what would lead out of the folder that lists it. */
+export function isPlainName(name: string): boolean {
+    return name !== '' && name !== '.' && name !== '..' && !name.includes('/') && !name.includes('\0');
+}
+
 /** Why a file cannot have this name, in the user's words, or null if it can. */
 export function nameProblem(name: string): string | null {
     if (name === '') return 'Enter a name.';

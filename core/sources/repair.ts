@@ -1,19 +1,17 @@
-import type { Note } from './journal';
+import { isOverdue, type Note } from './journal';
 import { parentPath } from './paths';
 import { clearSwap } from './saveFile';
 import { clearNoted, clearScratch, scratchFor } from './scratch';
 import type { Site } from './site';
 import { repairInPlace } from './writeInPlace';
 
-/** How long a note waits for a folder that is missing, as one on an unplugged disk is. */
-const PATIENCE_MS = 30 * 24 * 60 * 60 * 1000;
-
-/** Makes whole every file that a crash caught in the middle of a change, and removes what it left. Never rejects. */
+/** Makes whole every file that a crash or a cut caught in the middle of a change, and removes what it left. Never rejects. */
 export async function repairFiles(site: Site): Promise<void> {
-    for (const note of await site.journal.leftovers().catch(() => [])) {
+    for (const note of await site.journal.notes()) {
+        if (note.kind === 'unconfirmed') continue;
         const isReachable = await site.source.stat(parentPath(note.path)).catch(() => null);
         if (isReachable) await clearNoted(site, note.id, () => repair(site, note));
-        else if (Date.now() - note.written > PATIENCE_MS) await site.journal.drop(note.id);
+        else if (isOverdue(note)) await site.journal.drop(note.id);
     }
 }
 

@@ -1,10 +1,10 @@
 import { fileFailure } from './fileFailure';
 import type { Expectation } from './fileService';
-import type { FileFacts, FileSource, SaveWays, SwapRequest } from './fileSource';
+import type { FileFacts, FileSource, SwapRequest } from './fileSource';
 import { baseName } from './paths';
 import { clearNoted, clearScratch, putInPlace, scratchFor, withScratch } from './scratch';
 import type { Site } from './site';
-import { checkExpectation, versionOf } from './version';
+import { checkExpectation } from './version';
 import { writeInPlace } from './writeInPlace';
 
 /** The most that is ever held in memory for one file. */
@@ -12,22 +12,27 @@ export const MAX_READ_BYTES = 256 * 2 ** 20;
 
 type Save = Omit<SwapRequest, 'temporaryName'>;
 
+export interface Saved {
+    facts: FileFacts;
+    version: string;
+}
+
 /** Takes the first way that keeps the file's mode, owner, ACL and links. Rejects with a `Conflict` or a `Failure`. */
 export async function saveFile(
     site: Site,
     path: string,
     bytes: Uint8Array,
     expected: Expectation,
-): Promise<{ facts: FileFacts; version: string }> {
+    version: string,
+): Promise<Saved> {
     const { source } = site;
-    const version = await versionOf(site, bytes);
     const checkedContent = (): Promise<Uint8Array | null> => checkExpectation(site, path, expected, version);
     const save: Save = { path, bytes, expected, saving: version, check: async () => void (await checkedContent()) };
 
     if (!source.saveWays) return { version, facts: await exchange(site, save) };
 
-    const swapped = await swap(site, source.saveWays, save);
-    if (swapped) return { version, facts: swapped };
+    const facts = (await viaTemporaryFile(site, 'swap', save)) ?? (await viaTemporaryFile(site, 'copyOver', save));
+    if (facts) return { version, facts };
 
     const before = await checkedContent();
     if (!before && !(await source.stat(path))) return { version, facts: await exchange(site, save) };
@@ -35,18 +40,22 @@ export async function saveFile(
     return { version, facts: await writeInPlace(site, path, versions) };
 }
 
-async function swap(site: Site, ways: SaveWays, save: Save): Promise<FileFacts | null> {
-    if (!ways.swap) return null;
+async function viaTemporaryFile(site: Site, way: 'swap' | 'copyOver', save: Save): Promise<FileFacts | null> {
+    const ways = site.source.saveWays;
+    if (!ways?.[way]) return null;
     const id = site.randomId();
     // The note only serves to clear up, so a full data folder does not stop a save to another disk.
-    await site.journal.add(id, 'swap', save.path).catch(() => {});
+    await site.journal.add(id, { kind: 'swap', path: save.path }).catch(() => {});
     let facts: FileFacts | null = null;
     try {
-        facts = await ways.swap({ ...save, temporaryName: baseName(scratchFor(save.path, id).staged) });
+        facts = await ways[way]({ ...save, temporaryName: baseName(scratchFor(save.path, id).staged) });
         return facts;
     } finally {
-        if (facts) await site.journal.drop(id);
-        else await clearNoted(site, id, () => clearSwap(site.source, save.path, id));
+        const cleared = facts
+            ? site.journal.drop(id)
+            : clearNoted(site, id, () => clearSwap(site.source, save.path, id));
+        // On a server, clearing up takes round trips that the save need not wait for.
+        if (!site.isRemote) await cleared;
     }
 }
 

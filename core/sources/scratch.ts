@@ -34,7 +34,7 @@ export async function noteFirst(
     versions?: Versions,
 ): Promise<void> {
     try {
-        await journal.add(id, kind, path, versions);
+        await journal.add(id, { kind, path }, versions);
     } catch (error) {
         if (!(error instanceof Failure)) throw error;
         if (error.code === 'disk-full') throw fileFailure('disk-full', path);

@@ -1,4 +1,5 @@
 import type { Platform } from '../platform';
+import type { Queue } from '../queue';
 import type { FileSource } from './fileSource';
 import type { Journal } from './journal';
 
@@ -6,4 +7,14 @@ import type { Journal } from './journal';
 export interface Site extends Pick<Platform, 'sha256' | 'randomId'> {
     source: FileSource;
     journal: Journal;
+    /** Calls cost round trips and replies can be lost. */
+    isRemote: boolean;
+    /** One at a time, so that of two saves of a file the second sees the first. */
+    saves: Queue;
+}
+
+/** Local, or one connection. */
+export interface Place {
+    /** Starts `work` once the place is reached and repaired. The site belongs to one login, and fails with it. */
+    use<T>(sudo: boolean, work: (site: Site) => Promise<T>): Promise<T>;
 }

@@ -21,7 +21,8 @@ export async function writeInPlace(site: Site, path: string, versions: Versions)
                 await overwrite(source, path, versions.before);
             }
         } catch {
-            const warning = `${quotedName(path)} may be partly written, and will be repaired when the app next starts.`;
+            const when = site.isRemote ? 'on reconnecting' : 'when the app next starts';
+            const warning = `${quotedName(path)} may be partly written, and will be repaired ${when}.`;
             throw new Failure(error instanceof Failure ? error.code : 'other', `${messageOf(error)} ${warning}`);
         }
         await journal.drop(id);

@@ -89,7 +89,7 @@ export function operationsContract(test: FilesTest, expect: Runner['expect']) {
             await fails(move(at('a'), at(''), name, 'replace'), 'invalid-input');
         }
         await fails(remove({ source: 'local', path: 'a' }), 'invalid-input');
-        await fails(remove({ ...at('a'), source: 'sftp' }), 'unreachable');
+        await fails(remove({ ...at('a'), source: 'smb' }), 'unreachable');
         expect(await tree()).toEqual({ a: 'A' });
     });
 

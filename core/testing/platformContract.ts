@@ -1,6 +1,7 @@
 import type * as Vitest from 'vitest';
 import type { Platform } from '../platform';
 import { operationsContract } from './operationsContract';
+import { piecesContract } from './piecesContract';
 import { savingContract } from './savingContract';
 import { bytesOf, startFiles, type StartedFiles } from './startFiles';
 
@@ -19,6 +20,7 @@ export function platformContract({ describe, it, expect }: Runner, open: () => P
 
     describe('saving', () => savingContract(test, expect));
     describe('file operations', () => operationsContract(test, expect));
+    describe('pieces', () => piecesContract(test, expect));
 
     describe('private storage', () => {
         test('keeps records under any key', async ({ platform: { records } }) => {

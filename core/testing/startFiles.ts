@@ -1,14 +1,35 @@
 import type { Platform } from '../platform';
-import { createFiles } from '../sources/createFiles';
+import { createFiles, type Files } from '../sources/createFiles';
 import type { FileLocation } from '../sources/fileRef';
+import type { FileSource } from '../sources/fileSource';
 import { joinPath } from '../sources/paths';
 
 export const bytesOf = (text: string) => new Uint8Array(Buffer.from(text));
 
+const noServers = (): never => {
+    throw new Error('This test has no servers.');
+};
+
+export const NO_ACCESS = {
+    links: { share: noServers, promptTurn: noServers },
+    book: { get: noServers },
+    askSudoPassword: noServers,
+    publish() {},
+};
+
 /** Starts the file services on a platform, with short ways to fill and read its home. Paths are relative to that. */
 export async function startFiles(platform: Platform) {
-    const { service, documentFiles } = createFiles(platform);
-    const home = await service.home();
+    const files = createFiles(platform, NO_ACCESS);
+    return withShortcuts(files, platform, await files.service.home(), platform.localFiles);
+}
+
+/** `source` reaches the same files as `home`, without the services. */
+export function withShortcuts(
+    { service, documentFiles }: Files,
+    platform: Platform,
+    home: FileLocation,
+    source: FileSource,
+) {
     const at = (path: string): FileLocation => ({ ...home, path: path ? joinPath(home.path, path) : home.path });
 
     /** Every file's text by its path, with null for a folder. */
@@ -24,7 +45,6 @@ export async function startFiles(platform: Platform) {
 
     /** Writes a tree behind the services' back, as another program would. */
     async function given(files: Record<string, string | null>) {
-        const source = platform.localFiles;
         for (const [name, text] of Object.entries(files)) {
             const { path } = at(name);
             if (await source.stat(path)) await source.remove(path);

@@ -118,6 +118,24 @@ class FileSystemFile extends Item {
         if (!write(this.path, bytes) && isIos) throw new Error('Das Volume ist voll.');
     }
 
+    open(mode: string) {
+        if (!this.exists) throw new Error('No such file');
+        const content = () => device.items.get(this.path)!;
+        let offset = 0;
+        return {
+            readBytes(length: number) {
+                if (mode === 'w') throw new Error('File opened write-only');
+                return content().slice(offset, (offset += length));
+            },
+            writeBytes: (bytes: Uint8Array) => {
+                if (mode === 'r') throw new Error('File opened read-only');
+                if (bytes.length > freeBytes()) throw new Error('No space left on device');
+                step(() => device.items.set(this.path, new Uint8Array(Buffer.concat([content(), bytes]))));
+            },
+            close() {},
+        };
+    }
+
     async bytes() {
         if (!this.exists) throw new Error('No such file');
         return device.items.get(this.path)!.slice();

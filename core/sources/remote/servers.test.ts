@@ -1,0 +1,77 @@
+import { chmodSync, chownSync, linkSync, readlinkSync, statSync, symlinkSync, utimesSync } from 'node:fs';
+import { describe, expect, it } from 'vitest';
+import { canSwitchUsers } from '../../../testing/servers';
+import { operationsContract } from '../../testing/operationsContract';
+import type { FilesTest } from '../../testing/platformContract';
+import { savingContract } from '../../testing/savingContract';
+import { bytesOf } from '../../testing/startFiles';
+import { SERVERS, sharedServer, startRemoteFiles } from './testing/startRemoteFiles';
+
+describe.each(Object.entries(SERVERS))('%s', (_, start) => {
+    const server = sharedServer(start);
+    const test: FilesTest = (name, run) =>
+        it(name, async () => {
+            const files = await startRemoteFiles(server());
+            await run(files);
+            await files.settle();
+            expect(files.relay.connections).toBe(1);
+        });
+    savingContract(test, expect);
+    operationsContract(test, expect);
+
+    it('keeps modes and links, also in a folder that is not writable', async () => {
+        const { given, edit, path, own, text, names, settle, setMode, stat, at } = await startRemoteFiles(server());
+        const old = { 'deploy.sh': 'old', 'app.env': 'old', b: 'old', 'locked/a': 'old', 'all/a.conf': 'old' };
+        await given({ all: null, on: null, locked: null, ...old });
+        await setMode(at('deploy.sh'), 0o750);
+        await setMode(at('app.env'), 0o600);
+        symlinkSync('../all/a.conf', path('on/a.conf'));
+        linkSync(path('b'), path('c'));
+        chmodSync(path('locked'), 0o555);
+        own();
+        for (const name of ['deploy.sh', 'app.env', 'on/a.conf', 'b', 'locked/a']) await edit(name, 'new');
+
+        for (const name of [...Object.keys(old), 'c']) expect(text(name), name).toBe('new');
+        expect([(await stat(at('deploy.sh')))?.mode, statSync(path('app.env')).mode & 0o777]).toEqual([0o750, 0o600]);
+        expect(readlinkSync(path('on/a.conf'))).toBe('../all/a.conf');
+        await settle();
+        expect([names(), names('all')]).toEqual([
+            ['all', 'app.env', 'b', 'c', 'deploy.sh', 'locked', 'on'],
+            ['a.conf'],
+        ]);
+    });
+
+    it.skipIf(!canSwitchUsers)('keeps another’s ownership, and is refused what is not open to it', async () => {
+        const { given, edit, load, path, text, at } = await startRemoteFiles(server());
+        await given({ shared: 'old', theirs: 'old', secret: 'old' });
+        for (const [name, mode] of Object.entries({ shared: 0o664, theirs: 0o644, secret: 0o600 })) {
+            chownSync(path(name), 33, server().gid);
+            chmodSync(path(name), mode);
+        }
+        await edit('shared', 'new');
+        expect(statSync(path('shared'))).toMatchObject({ uid: 33, gid: server().gid, mode: 0o100664 });
+        await expect(edit('theirs', 'new')).rejects.toMatchObject({ code: 'permission-denied' });
+        await expect(load(at('secret'), 100)).rejects.toMatchObject({ code: 'permission-denied' });
+        expect([text('shared'), text('theirs')]).toEqual(['new', 'old']);
+    });
+
+    it('goes by content, not by time', async () => {
+        const { given, load, store, path, at } = await startRemoteFiles(server());
+        const saveAfter = async (theirs: string, time: number) => {
+            await given({ a: 'one' });
+            utimesSync(path('a'), 1e9, 1e9);
+            const { version } = await load(at('a'), 100);
+            await given({ a: theirs });
+            utimesSync(path('a'), time, time);
+            return (await store(at('a'), bytesOf('mine'), { version })).outcome;
+        };
+        expect([await saveAfter('two', 1e9), await saveAfter('one', 1.5e9)]).toEqual(['changed', 'stored']);
+    });
+
+    it('resolves the start path, the home folder and relative paths', async () => {
+        const { home, resolve, connectionId, at } = await startRemoteFiles(server());
+        expect(await home(connectionId)).toEqual(at(''));
+        expect(await resolve(at('a/b'), '../~c')).toEqual(at('a/~c'));
+        expect((await resolve(at(''), '~/x')).path).toBe(`${server().home}/x`);
+    });
+});

@@ -1,0 +1,108 @@
+import { Failure, isFailure } from '../failure';
+import { chooseDestination, isRealFolder } from './destination';
+import { quotedName } from './fileFailure';
+import type { OnExisting } from './fileService';
+import type { FileSource, Reader } from './fileSource';
+import { build, removeOrigin } from './operations';
+import { baseName, joinPath, parentPath } from './paths';
+import type { Site } from './site';
+import { type Item, severalAtOnce, summaryOf, survey } from './survey';
+import type { Progress } from './transfers';
+
+/** A file's set-user and set-group bits stay behind, since the copy has another owner. */
+const FILE_BITS = 0o777;
+const OWNER_BITS = 0o700;
+
+export interface TransferRequest {
+    origin: FileSource;
+    path: string;
+    site: Site;
+    to: string;
+    onExisting: OnExisting;
+    isMove: boolean;
+    progress: Progress;
+}
+
+/** Copies or moves from one source to another. Resolves to the name that the result was given. */
+export async function transfer(request: TransferRequest): Promise<string> {
+    const { origin, path, site, to, onExisting, isMove, progress } = request;
+    const levels = await survey(origin, path, progress);
+    const items = levels.flat();
+    const ways = items.map((item) => wayOf(request, item));
+    const files = items.filter((_, index) => ways[index] === 'file');
+    const links = items.filter((_, index) => ways[index] === 'link');
+    const folders = levels.map((level) => level.filter(isRealFolder));
+    const destination = await chooseDestination(site.source, to, ways[0] === 'folder', onExisting);
+    progress.setTotal(files.reduce((sum, { size }) => sum + size, 0));
+
+    const each = (some: Item[], work: (item: Item) => Promise<void>): Promise<void> =>
+        severalAtOnce(some, (item) => progress.unlessCancelled(async () => {}).then(() => work(item)));
+
+    await build(site, destination, async (staged) => {
+        const { source } = site;
+        for (const level of folders) {
+            await each(level, async ({ below, mode }) => {
+                await source.createFolder(staged + below);
+                await keepMode(source, staged + below, mode === undefined ? mode : mode | OWNER_BITS);
+            });
+        }
+        await each(files, (file) => sendFile(request, file, staged + file.below));
+        // After the files, so that nothing is ever written through a link.
+        await each(links, async ({ below, linkTarget = '' }) => source.createLink?.(staged + below, linkTarget));
+        for (const level of [...folders].reverse()) {
+            const locked = level.filter(({ mode = OWNER_BITS }) => (mode & OWNER_BITS) !== OWNER_BITS);
+            await each(locked, ({ below, mode }) => keepMode(source, staged + below, mode));
+        }
+        await progress.unlessCancelled(async () => {
+            if (isMove) await assertRemovable(request, levels, staged, destination.path);
+        });
+    });
+    if (isMove) await removeOrigin(origin, path);
+    return baseName(destination.path);
+}
+
+function wayOf({ site, path }: TransferRequest, { kind, linkTarget, below }: Item): 'file' | 'folder' | 'link' {
+    if (linkTarget !== undefined && site.source.createLink) return 'link';
+    if (kind === 'file' || (kind === 'folder' && linkTarget === undefined)) return kind;
+    const what = linkTarget === undefined ? 'is not a regular file' : 'is a link, which the destination cannot hold';
+    throw new Failure('not-a-file', `${quotedName(path + below)} ${what}, so nothing was copied.`);
+}
+
+async function sendFile({ origin, path, site, progress }: TransferRequest, file: Item, to: string): Promise<void> {
+    const mode = file.mode === undefined ? undefined : file.mode & FILE_BITS;
+    const reader = await origin.openReader(path + file.below);
+    const counted: Reader = {
+        async next() {
+            const piece = await progress.unlessCancelled(() => reader.next());
+            if (piece) progress.advance(piece.length);
+            return piece;
+        },
+        close() {},
+    };
+    try {
+        await site.source.receive(to, counted, mode);
+    } finally {
+        reader.close();
+    }
+    await keepMode(site.source, to, mode);
+}
+
+/** Some disks have no modes, and refuse them. */
+async function keepMode(source: FileSource, path: string, mode: number | undefined): Promise<void> {
+    if (mode === undefined) return;
+    await source.setMode?.(path, mode).catch((error: unknown) => {
+        if (isFailure(error, 'unreachable')) throw error;
+    });
+}
+
+/** Two sources may be one disk. The origin then sees the copy inside itself, or beside itself and about to replace it. */
+async function assertRemovable(request: TransferRequest, copied: Item[][], staged: string, to: string): Promise<void> {
+    const { origin, path, progress } = request;
+    const isSameName = baseName(to).toLowerCase() === baseName(path).toLowerCase();
+    if (isSameName && (await origin.stat(joinPath(parentPath(path), baseName(staged))))) {
+        throw new Failure('invalid-input', `${quotedName(path)} cannot replace itself.`);
+    }
+    if (summaryOf(await survey(origin, path, progress)) !== summaryOf(copied)) {
+        throw new Failure('other', `${quotedName(path)} changed while it was being moved, so it was left where it is.`);
+    }
+}

@@ -1,0 +1,70 @@
+import { Failure } from '../failure';
+import type { Publish } from '../serversState';
+import type { Transfer } from './fileService';
+
+const PUBLISH_EVERY_MS = 150;
+
+export interface Progress {
+    setTotal(bytes: number): void;
+    advance(bytes: number): void;
+    /** Does not start `work` after a cancel, and stops waiting for it at one. */
+    unlessCancelled<T>(work: () => Promise<T>): Promise<T>;
+}
+
+export interface Transfers {
+    run<T>(name: string, work: (progress: Progress) => Promise<T>): Promise<T>;
+    cancel(id: string): void;
+}
+
+/** The list of transfers under way. */
+export function createTransfers(publish: Publish, randomId: () => string): Transfers {
+    const running = new Map<string, { shown: Transfer; cancel(): void }>();
+    let timer: unknown;
+
+    function show(): void {
+        clearTimeout(timer);
+        timer = undefined;
+        publish({ transfers: [...running.values()].map(({ shown }) => ({ ...shown })) });
+    }
+
+    return {
+        cancel: (id) => running.get(id)?.cancel(),
+        async run(name, work) {
+            const shown: Transfer = { id: randomId(), name, doneBytes: 0, totalBytes: null };
+            const waiting = new Set<(reason: Failure) => void>();
+            let cancelled: Failure | null = null;
+            function cancel(): void {
+                cancelled = new Failure('cancelled', `The transfer of “${name}” was cancelled.`);
+                for (const reject of waiting) reject(cancelled);
+            }
+            running.set(shown.id, { shown, cancel });
+            show();
+            try {
+                return await work({
+                    setTotal(bytes) {
+                        shown.totalBytes = bytes;
+                        show();
+                    },
+                    advance(bytes) {
+                        shown.doneBytes += bytes;
+                        timer ??= setTimeout(show, PUBLISH_EVERY_MS);
+                    },
+                    // Not a race with one lasting promise, which would keep every piece of the file in memory.
+                    unlessCancelled: (step) =>
+                        new Promise((resolve, reject) => {
+                            if (cancelled) return reject(cancelled);
+                            waiting.add(reject);
+                            void step()
+                                .then(resolve, reject)
+                                .finally(() => waiting.delete(reject));
+                        }),
+                });
+            } catch (error) {
+                throw cancelled ?? error;
+            } finally {
+                running.delete(shown.id);
+                show();
+            }
+        },
+    };
+}
