@@ -7,7 +7,7 @@ import type { Attributes, Handle, Volume } from './loadSftp.cjs';
 import { inFlight, isRefusal, unlessRefused, volumeOf } from './refusals';
 import { openTarget, type Save, stage, startSave } from './staging';
 import type { Wire } from './wire';
-import { finish, restoreSetId, writeAt } from './writing';
+import { finish, orRelease, restoreSetId, writeAt } from './writing';
 
 const BLOCK = 4096;
 /** Relative paths start at the user's home. */
@@ -53,7 +53,7 @@ async function stageIn(save: Save, old: Attributes, path: string): Promise<Handl
     const staged = await staging;
     if (!staged) return null;
 
-    const [{ size }, volume] = staged.result;
+    const [{ size }, volume] = await orRelease(wire, staged.handle, staged.filled);
     // Some systems keep the name of an open file.
     if ((await unlinked) === null) void inFlight(wire.ask('unlink', path));
     if (size === bytes.length && (!volume || hasRoom(volume, old.size ?? 0, bytes.length))) return staged.handle;
@@ -65,7 +65,7 @@ function hasRoom({ f_frsize: block, f_blocks: total, f_bavail: free }: Volume, f
     return total === 0 || Math.ceil(to / block) - Math.ceil(from / block) <= free;
 }
 
-/** One packet holds the copy and the cut to length, so the server gets both or neither. Closes the target. */
+/** One packet holds the copy and the cut to length, so the link delivers both or neither. Closes the target. */
 async function commit(
     { wire, bytes, path }: Save,
     old: Attributes,

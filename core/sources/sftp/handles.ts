@@ -4,7 +4,9 @@ import type { Wire } from './wire';
 
 export const OPEN = { read: 0x01, write: 0x02, create: 0x08 | 0x20 };
 
-export interface Opening {
+const OPENSSH_HANDLE_BYTES = 4;
+
+interface Opening {
     path: string;
     flags: number;
     attributes?: Attributes;
@@ -14,8 +16,11 @@ export interface Opening {
  * OpenSSH gives the handle that was closed last to the next file. So a spare one, fetched while we look at a file,
  * tells us the file's handle a round trip early. Null on other servers.
  */
-export function spareHandle(wire: Wire): Promise<Handle | null> {
-    return wire.sftp._isOpenSSH ? unlessRefused(wire.ask('opendir', '/')) : Promise.resolve(null);
+export async function spareHandle(wire: Wire): Promise<Handle | null> {
+    const handle = wire.sftp._isOpenSSH ? await unlessRefused(wire.ask('opendir', '/')) : null;
+    if (handle?.length === OPENSSH_HANDLE_BYTES) return handle;
+    wire.release(handle);
+    return null;
 }
 
 /**

@@ -5,7 +5,7 @@ import { OPEN, openAndStart, spareHandle } from './handles';
 import type { Attributes, Handle } from './loadSftp.cjs';
 import { changing, inFlight, storing, unlessRefused } from './refusals';
 import { STATUS, type Wire } from './wire';
-import { orRelease, uploadAt, WRITE_AHEAD, writeAt } from './writing';
+import { contentOf, upload, WRITE_AHEAD, writeAt } from './writing';
 
 /** A save after its first round trip. */
 export interface Save extends SwapRequest {
@@ -49,36 +49,31 @@ interface Staging<T> {
     path: string;
     /** Absent for the server's usual mode. */
     mode?: number;
-    /** Makes requests that follow the content. */
+    /** Makes the requests that follow the content, even if that failed. */
     after: (handle: Handle) => Promise<T>;
 }
 
-/** Uploads to a new temporary file, which is left open. Null if its folder does not allow one. */
+/** Starts an upload to a new temporary file, which the caller closes. Null if its folder does not allow one. */
 export async function stage<T>(
     save: Save,
     { path, mode, after }: Staging<T>,
-): Promise<{ handle: Handle; result: T } | null> {
+): Promise<{ handle: Handle; filled: Promise<T> } | null> {
     const { wire, bytes, spare } = save;
-    save.spare = null;
+    // A large upload does not go out all at once, so it must wait for the real handle.
     const isSmall = bytes.length <= WRITE_AHEAD;
-    const start = (handle: Handle): Promise<[unknown, T | null]> =>
-        inFlight(
-            Promise.all([writeAt(wire, handle, bytes.subarray(0, WRITE_AHEAD), 0), isSmall ? after(handle) : null]),
-        );
-    const opening = openAndStart(
-        wire,
-        spare,
-        { path, flags: OPEN.read | OPEN.write | OPEN.create, attributes: { mode } },
-        start,
+    if (isSmall) save.spare = null;
+
+    async function fill(handle: Handle): Promise<T> {
+        const written = isSmall ? writeAt(wire, handle, bytes, 0) : upload(wire, handle, contentOf(bytes));
+        if (!isSmall) await Promise.allSettled([written]);
+        const [, result] = await Promise.all([written, after(handle)]);
+        return result;
+    }
+
+    const file = { path, flags: OPEN.read | OPEN.write | OPEN.create, attributes: { mode } };
+    const opening = openAndStart(wire, isSmall ? spare : null, file, (handle) =>
+        inFlight(storing(save.path, fill(handle))),
     );
     const opened = await unlessRefused(changing(wire, save.target, opening));
-    if (!opened) return null;
-
-    const { handle, started } = opened;
-    const fill = async (): Promise<T> => {
-        if (isSmall) return (await started)[1] as T;
-        await Promise.all([started, uploadAt(wire, handle, bytes.subarray(WRITE_AHEAD), WRITE_AHEAD)]);
-        return after(handle);
-    };
-    return { handle, result: await orRelease(wire, handle, storing(save.path, fill())) };
+    return opened && { handle: opened.handle, filled: opened.started };
 }

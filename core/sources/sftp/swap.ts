@@ -3,10 +3,10 @@ import { baseName, joinPath, parentPath } from '../paths';
 import { copyFromStaged } from './copyOver';
 import { detailsOf, factsOf, namesIn, PERMISSION_BITS } from './facts';
 import type { Attributes, Handle, Name } from './loadSftp.cjs';
-import { creating, inFlight, storing, unlessRefused } from './refusals';
+import { creating, inFlight, unlessRefused } from './refusals';
 import { openTarget, type Save, stage, startSave } from './staging';
 import type { Wire } from './wire';
-import { finish, flush } from './writing';
+import { finish, SET_ID_BITS } from './writing';
 
 /** SFTP does not show ACLs, so where the server can copy into the existing file, that takes the rename's place. */
 export function swap(wire: Wire, request: SwapRequest): Promise<FileFacts | null> {
@@ -32,10 +32,9 @@ function stagedPath({ target, temporaryName }: Save): string {
 async function createByRename(save: Save): Promise<FileFacts | null> {
     const { wire, target } = save;
     const path = stagedPath(save);
-    const staged = await stage(save, { path, after: (handle) => flush(wire, handle) });
+    const staged = await stage(save, { path, after: (handle) => finish(wire, handle) });
     if (!staged) return null;
-    const attributes = staged.result;
-    await Promise.all([storing(save.path, wire.ask('close', staged.handle)), save.checked]);
+    const [attributes] = await Promise.all([staged.filled, save.checked]);
     await creating(wire, target, wire.ask('rename', path, target));
     return factsOf(wire, attributes);
 }
@@ -50,24 +49,27 @@ async function replaceByRename(
     const mode = (old.mode ?? 0) & PERMISSION_BITS;
     const path = stagedPath(save);
     const writable = inFlight(openTarget(save).then((handle) => wire.release(handle)));
-    const change = (handle: Handle, attributes: Attributes): Promise<unknown> =>
-        unlessRefused(wire.ask('fsetstat', handle, attributes));
+    // Until we know that the file has its owner and group, it must grant nothing through them.
+    const isPlain = ((mode >> 3) & 0o7) === (mode & 0o7) && !(mode & SET_ID_BITS);
+    const earlyMode = isPlain ? mode : mode & 0o700;
+    const after = async (handle: Handle): Promise<Attributes> => {
+        const changes = [{ uid, gid }, { mode: earlyMode }].map((change) =>
+            unlessRefused(wire.ask('fsetstat', handle, change)),
+        );
+        const [attributes] = await Promise.all([finish(wire, handle), ...changes]);
+        return attributes;
+    };
 
-    const staged = await stage(save, { path, mode: mode & 0o600, after: (handle) => change(handle, { uid, gid }) });
-    if (!staged) return writable.then(() => null);
-    // The mode waits for the group, or the wrong group could read the file.
-    const owned = staged.result !== null;
-    const [, attributes, names] = await Promise.all([
-        owned && change(staged.handle, { mode }),
-        storing(save.path, finish(wire, staged.handle)),
-        listing,
-        writable,
-        save.checked,
-    ]);
+    const staged = await stage(save, { path, mode: mode & 0o600, after });
+    const [attributes, names] = await Promise.all([staged?.filled, listing, writable, save.checked]);
     const name = names?.find(({ filename }) => filename === baseName(target));
     const details = name && detailsOf(name);
-    const isAlike = attributes.uid === uid && attributes.gid === gid && attributes.mode === old.mode;
-    if (!isAlike || details?.links !== 1 || details.hasAcl) return null;
-    await wire.ask('ext_openssh_rename', path, target);
-    return factsOf(wire, attributes);
+    if (!attributes || details?.links !== 1 || details.hasAcl) return null;
+    const facts = factsOf(wire, attributes);
+    if (attributes.uid !== uid || attributes.gid !== gid || facts.mode !== earlyMode) return null;
+    await Promise.all([
+        mode !== earlyMode && wire.ask('setstat', path, { mode }),
+        wire.ask('ext_openssh_rename', path, target),
+    ]);
+    return { ...facts, mode };
 }

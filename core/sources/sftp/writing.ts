@@ -8,9 +8,10 @@ import type { Wire } from './wire';
 
 /** Each reply counts as progress, so a piece must be small enough for a slow link. */
 const MAX_PIECE = 32 * 1024;
+const STEP = 8 * MAX_PIECE;
 /** Twice OpenSSH's window. */
 export const WRITE_AHEAD = 4 * 2 ** 20;
-const SET_ID_BITS = 0o6000;
+export const SET_ID_BITS = 0o6000;
 
 /** Sends all of `bytes` at once. */
 export function writeAt(wire: Wire, handle: Handle, bytes: Uint8Array, position: number): Promise<unknown> {
@@ -24,11 +25,12 @@ export function writeAt(wire: Wire, handle: Handle, bytes: Uint8Array, position:
 }
 
 /** Keeps a bounded amount under way. */
-async function upload(wire: Wire, handle: Handle, content: Pick<Reader, 'next'>, position = 0): Promise<void> {
+export async function upload(wire: Wire, handle: Handle, content: Pick<Reader, 'next'>): Promise<void> {
+    let position = 0;
     const sent: { position: number; stored: Promise<unknown> }[] = [];
     for (let bytes = await content.next(); bytes; bytes = await content.next()) {
-        for (let start = 0; start < bytes.length; start += 8 * MAX_PIECE) {
-            const part = bytes.subarray(start, start + 8 * MAX_PIECE);
+        for (let start = 0; start < bytes.length; start += STEP) {
+            const part = bytes.subarray(start, start + STEP);
             sent.push({ position, stored: writeAt(wire, handle, part, position) });
             position += part.length;
             while (sent[0] && position - sent[0].position > WRITE_AHEAD) await sent.shift()?.stored;
@@ -42,19 +44,10 @@ export function contentOf(bytes: Uint8Array): Pick<Reader, 'next'> {
     return { next: () => Promise.resolve(pieces.pop() ?? null) };
 }
 
-export function uploadAt(wire: Wire, handle: Handle, bytes: Uint8Array, position: number): Promise<void> {
-    return upload(wire, handle, contentOf(bytes), position);
-}
-
-/** Puts a written file on the disk. Resolves to its attributes. */
-export async function flush(wire: Wire, handle: Handle): Promise<Attributes> {
-    const flushed = wire.offers('fsync@openssh.com') && wire.ask('ext_openssh_fsync', handle);
-    const [attributes] = await Promise.all([wire.ask('fstat', handle), flushed]);
-    return attributes;
-}
-
+/** Puts a written file on the disk and closes it. Resolves to its attributes. */
 export async function finish(wire: Wire, handle: Handle): Promise<Attributes> {
-    const [attributes] = await Promise.all([flush(wire, handle), wire.ask('close', handle)]);
+    const flushed = wire.offers('fsync@openssh.com') && wire.ask('ext_openssh_fsync', handle);
+    const [attributes] = await Promise.all([wire.ask('fstat', handle), flushed, wire.ask('close', handle)]);
     return attributes;
 }
 
@@ -87,7 +80,7 @@ export async function overwrite(wire: Wire, path: string, bytes: Uint8Array): Pr
     const old = await wire.ask('stat', path);
     if (typeOf(old) !== 'file') throw fileFailure('not-a-file', path);
     const handle = await changing(wire, path, wire.ask('open', path, OPEN.write, {}));
-    await orRelease(wire, handle, storing(path, uploadAt(wire, handle, bytes, 0)));
+    await orRelease(wire, handle, storing(path, upload(wire, handle, contentOf(bytes))));
     const cut = wire.ask('fsetstat', handle, { size: bytes.length });
     const [, , attributes] = await Promise.all([
         cut,

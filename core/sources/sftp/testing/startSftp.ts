@@ -1,7 +1,7 @@
 import { chmodSync, chownSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { createHash } from 'node:crypto';
 import { type SshServer, startRelay } from '../../../../testing/servers';
-import { forThisTest, startLogins } from '../../../ssh/testing/startLogins';
+import { forThisTest, outputOf, startLogins } from '../../../ssh/testing/startLogins';
 import type { Channel, RemoteFs } from '../../remoteFs';
 import { openSftpSource } from '../openSftpSource';
 
@@ -87,9 +87,11 @@ export async function startSftp(server: SshServer) {
         check: async () => void (await through.read(at(name), 2 ** 28)),
     });
 
+    const run = async (command: string) => outputOf(await link.connect(), command);
     const text = (name: string) => readFileSync(at(name), 'utf8');
     return {
         source,
+        run,
         connect,
         relay,
         folder,
