@@ -1,3 +1,4 @@
+import { createChecks } from './checks/createChecks';
 import { createConnections } from './connections/createConnections';
 import { createDocuments } from './documents/createDocuments';
 import { createKeys } from './keys/createKeys';
@@ -10,6 +11,7 @@ import { createFiles } from './sources/createFiles';
 import { createLogins } from './ssh/createLogins';
 import type { Storage } from './storage/storedRecord';
 import { createTerminals } from './terminal/createTerminals';
+import { createVersions } from './versions/createVersions';
 
 const MAIN_WINDOW = 'main';
 
@@ -36,6 +38,7 @@ export async function createServices(platform: Platform, emit: Emit): Promise<Se
     const {
         service: files,
         documentFiles,
+        runCommand,
         terminalLinks,
         followTerminals,
     } = createFiles(platform, {
@@ -53,10 +56,13 @@ export async function createServices(platform: Platform, emit: Emit): Promise<Se
         },
         emit,
     });
+    const onServers = { storage, book: connections.book, files: documentFiles };
+    const checks = await createChecks({ ...onServers, runCommand, publish });
+    const versions = createVersions({ ...onServers, platform, onSaved: checks.afterSave });
     const documents = await createDocuments(MAIN_WINDOW, {
         platform,
         storage,
-        files: documentFiles,
+        files: versions.files,
         book: connections.book,
         settings,
         emit,
@@ -70,6 +76,8 @@ export async function createServices(platform: Platform, emit: Emit): Promise<Se
     };
     return {
         files,
+        checks: checks.service,
+        versions: versions.service,
         settings,
         connections: connections.service,
         keys: { ...keys.service, ...createKeyInstaller(keys, connections.book, logins) },

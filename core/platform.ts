@@ -30,6 +30,8 @@ export interface Platform {
     drafts: BlobStore;
     /** Notes of file changes under way, from which the next start repairs what a crash cut short. */
     journal: BlobStore;
+    /** Copies of what saves to servers replaced. */
+    versions: BlobStore;
     localFiles: FileSource;
     secrets: SecretStore;
     /** Pinned host keys. Unlike secrets, they always last. */

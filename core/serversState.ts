@@ -1,3 +1,4 @@
+import type { CheckReport } from './checks/checkService';
 import type { Connection } from './connections/connection';
 import type { KeyInfo } from './keys/keyService';
 import type { Transfer } from './sources/fileService';
@@ -6,6 +7,8 @@ import type { TerminalInfo } from './terminal/terminalService';
 
 /** What the screens show of servers. Each part has one service that publishes it. */
 export interface ServersState {
+    /** By the file's `locationId`. */
+    checks: Record<string, CheckReport>;
     connections: Connection[];
     keys: KeyInfo[];
     /** Oldest first. */
@@ -19,6 +22,7 @@ export interface ServersState {
 export type Publish = (changes: Partial<ServersState>) => void;
 
 export const NO_SERVERS: ServersState = {
+    checks: {},
     connections: [],
     keys: [],
     prompts: [],

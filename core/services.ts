@@ -1,3 +1,4 @@
+import type { CheckService } from './checks/checkService';
 import type { ConnectionService } from './connections/connectionService';
 import type { DocumentService, WorkspaceState } from './documents/documentService';
 import type { KeyInstaller, KeyService } from './keys/keyService';
@@ -6,6 +7,7 @@ import type { Settings, SettingsService } from './settings/settings';
 import type { FileService } from './sources/fileService';
 import type { LoginService } from './ssh/loginService';
 import type { TerminalOutput, TerminalService } from './terminal/terminalService';
+import type { VersionService } from './versions/versionService';
 
 /**
  * All that the screens can ask of the core. On desktop these calls cross a socket, so every method is asynchronous
@@ -14,6 +16,8 @@ import type { TerminalOutput, TerminalService } from './terminal/terminalService
 export interface Services {
     files: FileService;
     documents: DocumentService;
+    checks: CheckService;
+    versions: VersionService;
     settings: SettingsService;
     connections: ConnectionService;
     keys: KeyService & KeyInstaller;

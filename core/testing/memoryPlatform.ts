@@ -6,7 +6,7 @@ import { createWorker } from '../worker/worker';
 import { loopbackNetwork } from './loopbackNetwork';
 import { createMemorySource, type MemorySource } from './memorySource';
 
-type Access = 'read' | 'write' | 'records' | 'drafts' | 'journal' | 'secrets' | 'hostKeys';
+type Access = 'read' | 'write' | 'records' | 'drafts' | 'journal' | 'versions' | 'secrets' | 'hostKeys';
 
 export interface MemoryPlatform extends Platform {
     localFiles: MemorySource;
@@ -57,6 +57,7 @@ export function createMemoryPlatform({ ignoreCase = false, keychain = true } = {
         localFiles,
         drafts: blobStore('drafts'),
         journal: blobStore('journal'),
+        versions: blobStore('versions'),
         records: recordStore('records'),
         secrets: { ...recordStore('secrets'), lasts: async () => keychain },
         hostKeys: recordStore('hostKeys'),

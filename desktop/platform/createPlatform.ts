@@ -20,6 +20,7 @@ export async function createPlatform(dataDir: string): Promise<Platform> {
         hostKeys: recordsIn(await openPrivateFolder(resolve(dataDir, 'host-keys'))),
         drafts: await openPrivateFolder(resolve(dataDir, 'drafts')),
         journal: await openPrivateFolder(resolve(dataDir, 'journal')),
+        versions: await openPrivateFolder(resolve(dataDir, 'versions')),
         localFiles,
         keyFiles: keyFilesOn(localFiles),
         worker: threadWorker,

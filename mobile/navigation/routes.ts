@@ -1,9 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
+import type { Encoding } from '@text-editor/core/text/encodings';
 import type { Cursor } from '@text-editor/core/text/textFormat';
+import type { EarlierVersion } from '@text-editor/core/versions/versionService';
 
-/** A side of Compare: a file as it is stored, or an open document with its unsaved edits. */
-export type CompareSide = { file: FileLocation } | { documentId: string };
+/** A side of Compare: a file as it is stored or as it once was, or an open document with its unsaved edits. */
+export type CompareSide =
+    { file: FileLocation; earlier?: { version: EarlierVersion; encoding: Encoding } } | { documentId: string };
 
 export type TabRoutes = {
     Files: { folder: FileLocation } | undefined;

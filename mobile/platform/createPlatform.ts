@@ -18,6 +18,7 @@ export async function createPlatform(): Promise<Platform> {
         network,
         drafts: await openBlobFolder('/drafts'),
         journal: await openBlobFolder('/journal'),
+        versions: await openBlobFolder('/versions'),
         localFiles: await openDeviceSource(),
         sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
         randomId: () => randomUUID(),

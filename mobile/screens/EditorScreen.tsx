@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ShortcutId } from '@text-editor/pages/shared/shortcuts';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CheckPanel } from '@/components/checks/CheckPanel';
 import { EditBar } from '@/components/editor/EditBar';
 import { createEditorActions } from '@/components/editor/editorActions';
 import type { EditorHandle } from '@/components/editor/editorHandle';
@@ -34,7 +35,7 @@ function RouteFollower({ editor }: { editor: EditorHandle | null }): null {
 
 export function EditorScreen(): ReactNode {
     const { colors } = useTheme();
-    const { documents, files, settings } = useServices();
+    const { documents, files, settings, checks, versions } = useServices();
     const navigation = useNavigation();
     const open = useOpenFile();
     const { showTerminal } = useSides();
@@ -51,12 +52,14 @@ export function EditorScreen(): ReactNode {
                 documents,
                 files,
                 settings,
+                checks,
+                versions,
                 editor,
                 open,
                 showTerminal,
                 showCompare: (sides) => navigation.navigate('Compare', sides),
             }),
-        [documents, files, settings, editor, open, showTerminal, navigation],
+        [documents, files, settings, checks, versions, editor, open, showTerminal, navigation],
     );
     const onShortcut = async (id: ShortcutId): Promise<unknown> => actions?.runShortcut(id);
     useWindowShortcuts(editor, onShortcut);
@@ -75,6 +78,9 @@ export function EditorScreen(): ReactNode {
                     {editing && roomy && <EncodingNoticeBar actions={actions} />}
                     {editing && roomy && <RemoteNotices actions={actions} />}
                     <Panes editorRef={setEditor} onShortcut={(id) => void onShortcut(id)} />
+                    {editing && (roomy || !finding) && (
+                        <CheckPanel actions={actions} height={height} onJump={() => editor.focus()} />
+                    )}
                     {editing && finding && <FindPanel editor={editor} />}
                     {editing && (roomy || !finding) && <StatusBar actions={actions} />}
                     {editor && <EditBar editor={editor} />}

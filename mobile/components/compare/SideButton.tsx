@@ -1,9 +1,11 @@
+import type { DocumentInfo } from '@text-editor/core/documents/documentService';
 import { baseName, parentPath } from '@text-editor/core/sources/paths';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { versionTime } from '@/components/versions/versionWords';
 import { useTheme } from '@/hooks/useTheme';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { CompareSide } from '@/navigation/routes';
@@ -14,16 +16,26 @@ interface Props {
     onPress(): void;
 }
 
+function describe(path: string | undefined, document: DocumentInfo | undefined): string | undefined {
+    if (document?.dirty) return 'Your unsaved changes';
+    if (document?.fileRef.connectionId) return 'In the editor';
+    return path && `Saved in ${baseName(parentPath(path)) || '/'}`;
+}
+
 /** Names what one side shows, and lets the user choose another file for it. */
 export function SideButton({ label, side, onPress }: Props): ReactNode {
     const { colors } = useTheme();
     const document = useWorkspace(({ documents }) =>
         side && 'documentId' in side ? documents[side.documentId] : undefined,
     );
-    const path = side && 'file' in side ? side.file.path : document?.fileRef.path;
+    const stored = side && 'file' in side ? side : undefined;
+    const path = (stored?.file ?? document?.fileRef)?.path;
     const name = path ? baseName(path) : 'Choose a file';
-    const folder = path && (baseName(parentPath(path)) || '/');
-    const detail = document?.dirty ? 'Your unsaved changes' : folder ? `Saved in ${folder}` : label;
+    const detail = stored?.earlier
+        ? versionTime(stored.earlier.version)
+        : stored?.file.connectionId
+          ? 'On the server now'
+          : (describe(path, document) ?? label);
 
     return (
         <Touchable

@@ -1,5 +1,5 @@
-import type { DocumentService } from '@text-editor/core/documents/documentService';
 import { messageOf } from '@text-editor/core/failure';
+import type { Services } from '@text-editor/core/services';
 import type { CompareStatus, FromCompare, Side, ToCompare } from '@text-editor/pages/compare/messages';
 import { type RefObject, useEffect, useRef, useState } from 'react';
 import type { PageHandle } from '@/components/page/pageViewProps';
@@ -23,7 +23,7 @@ export function useComparison(
     page: RefObject<PageHandle<ToCompare> | null>,
     sides: Record<Side, CompareSide>,
 ): Comparison {
-    const { documents } = useServices();
+    const services = useServices();
     const appearance = useAppearance();
     const [status, setStatus] = useState<CompareStatus | null>(null);
     const [failure, setFailure] = useState<string | null>(null);
@@ -35,7 +35,7 @@ export function useComparison(
         const life = ++pageLife.current;
         setStatus(null);
         page.current?.post({ type: 'appearance', appearance });
-        const [left, right] = await Promise.all([textOf(documents, sides.left), textOf(documents, sides.right)]);
+        const [left, right] = await Promise.all([textOf(services, sides.left), textOf(services, sides.right)]);
         if (life !== pageLife.current) return;
         postText('left', left);
         postText('right', right);
@@ -57,8 +57,11 @@ export function useComparison(
     return { status, failure, receive, step: (by) => page.current?.post({ type: 'step', by }) };
 }
 
-async function textOf(documents: DocumentService, side: CompareSide): Promise<string> {
-    if ('file' in side) return documents.storedText(side.file);
+async function textOf({ documents, versions }: Services, side: CompareSide): Promise<string> {
+    if ('file' in side) {
+        const { file, earlier } = side;
+        return earlier ? versions.text(file, earlier.version.id, earlier.encoding) : documents.storedText(file);
+    }
     const { length } = await documents.head(side.documentId);
     return documents.slice(side.documentId, 0, length);
 }

@@ -5,7 +5,7 @@ import type { IconName } from '@/components/ui/icons';
 import { MenuButton } from '@/components/ui/MenuButton';
 import type { MenuItem } from '@/components/ui/menuItems';
 import { useSettings } from '@/hooks/useSettings';
-import { useWorkspace } from '@/hooks/useWorkspace';
+import { focusedDocument, useWorkspace } from '@/hooks/useWorkspace';
 import type { EditorActions } from './editorActions';
 import { shortcutText } from './shortcutKeys';
 
@@ -24,6 +24,7 @@ export function encodingItems(actions: EditorActions): MenuItem[] {
 export function EditorMenu({ actions }: { actions: EditorActions }): ReactNode {
     const split = useWorkspace(({ workspace }) => workspace.split);
     const stacked = useWorkspace(({ workspace }) => workspace.stacked);
+    const document = useWorkspace(focusedDocument);
     const { showInvisibles, softWrap } = useSettings();
     const besideItems = useBesideItems();
     const item = (id: ShortcutId, icon: IconName): MenuItem => shortcutItem(actions, id, icon);
@@ -34,9 +35,18 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactNode {
         onSelect: actions.toggleStacked,
     };
 
+    const onServer: MenuItem[] = document?.fileRef.connectionId
+        ? [
+              { label: 'Roll back', icon: 'history', onSelect: () => actions.rollBackOf(document.id) },
+              { label: 'Check after saving', icon: 'select', onSelect: actions.editCheck },
+          ]
+        : [];
+
     const items: MenuItem[] = [
         item('save', 'save'),
         item('saveAs', 'saveAs'),
+        { label: 'Changes', icon: 'compare', onSelect: actions.showChanges },
+        ...onServer,
         { ...item('find', 'find'), startsGroup: true },
         item('goToLine', 'goToLine'),
         item('toggleComment', 'comment'),

@@ -2,7 +2,9 @@ import type { DocumentInfo } from '@text-editor/core/documents/documentService';
 import { FONT_SIZES } from '@text-editor/core/settings/settings';
 import type { Encoding } from '@text-editor/core/text/encodings';
 import { type AppShortcutId, type ShortcutId, shortcutById } from '@text-editor/pages/shared/shortcuts';
+import { editCheck } from '@/components/checks/editCheck';
 import { attempt } from '@/components/ui/overlays';
+import { rollBack, showChanges } from '@/components/versions/rollBack';
 import { useSettings } from '@/hooks/useSettings';
 import { focusedDocument, useWorkspace } from '@/hooks/useWorkspace';
 import { closeFind, openFind } from './find/findPanelState';
@@ -24,6 +26,8 @@ type PlainAction =
     | 'toggleStacked'
     | 'toggleInvisibles'
     | 'toggleSoftWrap'
+    | 'showChanges'
+    | 'editCheck'
     | 'compare';
 
 /** All that the editor's controls and shortcuts can do. An action shows its own progress and failure. */
@@ -32,6 +36,7 @@ export interface EditorActions extends Record<PlainAction, () => void> {
     runShortcut(id: ShortcutId): Promise<unknown>;
     showTab(id: string): void;
     closeTabOf(id: string): void;
+    rollBackOf(id: string): void;
     reopenAs(encoding: Encoding): void;
 }
 
@@ -83,6 +88,9 @@ export function createEditorActions(tools: FlowTools): EditorActions {
         closeFind: () => closeFind(editor),
         goToLine: onDocument(goToLine),
         compare: onDocument(compare),
+        showChanges: onDocument(showChanges),
+        editCheck: onDocument(editCheck),
+        rollBackOf: (id) => start(() => rollBack(tools, id)),
 
         switchToTerminal: tools.showTerminal,
         toggleSplit: toggleLayout('split'),

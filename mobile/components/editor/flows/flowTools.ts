@@ -6,7 +6,7 @@ import type { RootRoutes } from '@/navigation/routes';
 import type { EditorHandle } from '../editorHandle';
 
 /** What the editor's flows act on. */
-export interface FlowTools extends Pick<Services, 'documents' | 'files' | 'settings'> {
+export interface FlowTools extends Pick<Services, 'documents' | 'files' | 'settings' | 'checks' | 'versions'> {
     editor: EditorHandle;
     open: OpenFile;
     showTerminal(): void;

@@ -7,7 +7,7 @@ export function sudoMayHelp(error: unknown, { source }: FileLocation): boolean {
     return isFailure(error, 'permission-denied') && source === 'sftp';
 }
 
-export async function offerSudo(action: 'Open' | 'Save', { path }: FileLocation): Promise<boolean> {
+export async function offerSudo(action: 'Open' | 'Save' | 'Roll back', { path }: FileLocation): Promise<boolean> {
     const answer = await ask({
         title: 'Permission denied',
         message: `Your account on this server may not ${action === 'Open' ? 'read' : 'write'} ${quotedName(path)}.`,

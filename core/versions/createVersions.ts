@@ -1,0 +1,138 @@
+import type { ConnectionBook } from '../connections/connectionService';
+import { type FailureCode, isFailure, messageOf } from '../failure';
+import type { Platform } from '../platform';
+import { createQueue } from '../queue';
+import type { FileLocation } from '../sources/fileRef';
+import type { DocumentFiles, Expectation, LoadedFile, StoreResult } from '../sources/fileService';
+import type { Storage } from '../storage/storedRecord';
+import { decodeFile } from '../text/decodeFile';
+import { LIMITS } from './limits';
+import { afterMove, type ServerFile, serverFile } from './serverFile';
+import { type Copy, sameBytes, Shelf } from './shelf';
+import { Sightings } from './sightings';
+import type { Occasion, VersionService } from './versionService';
+
+/** A file that cannot be copied for one of these reasons may still be saved. */
+const NOTHING_TO_COPY: FailureCode[] = ['not-found', 'too-large', 'permission-denied', 'not-a-file'];
+
+export interface VersionsContext {
+    platform: Platform;
+    storage: Storage;
+    files: DocumentFiles;
+    book: Pick<ConnectionBook, 'get' | 'onRemoved'>;
+    /** Hears of each save to a server, once it is known to have gone through. */
+    onSaved(file: FileLocation): void;
+}
+
+/** `files` is the given one, keeping a copy of what each save to a server replaces. */
+export function createVersions(context: VersionsContext): { service: VersionService; files: DocumentFiles } {
+    const { files, storage } = context;
+    const shelf = new Shelf(context.platform, storage);
+    const sightings = new Sightings();
+    const queue = createQueue();
+    const named = (file: FileLocation): ServerFile => serverFile(context.book, file);
+
+    /** No load or save waits for the shelf, or fails with it. */
+    function inBackground(task: () => Promise<void>): void {
+        queue.run(task).catch((error) => storage.report(`Could not keep versions for Roll back: ${messageOf(error)}`));
+    }
+
+    function saved(file: FileLocation, content: Pick<LoadedFile, 'bytes' | 'version'>): void {
+        sightings.note(named(file), content, 'written', file.sudo === 'reading');
+        inBackground(() => shelf.noteSaved(named(file), content.version));
+        context.onSaved(file);
+    }
+
+    async function load(file: FileLocation, maxBytes: number): Promise<LoadedFile> {
+        const loaded = await files.load(file, maxBytes);
+        const unanswered = sightings.of(named(file))?.unanswered;
+        if (unanswered && sameBytes(unanswered, loaded.bytes)) saved(file, loaded);
+        else sightings.note(named(file), loaded, 'read', file.sudo === 'reading');
+        return loaded;
+    }
+
+    /** Costs a read only for an Overwrite, or for a tab restored from its draft. */
+    async function aboutToGo(file: FileLocation, expected: Expectation): Promise<Omit<Copy, 'occasion' | 'at'> | null> {
+        if (expected === 'absent') return null;
+        const known = sightings.of(named(file))?.latest;
+        if (expected !== 'any' && known?.version === expected.version) return known;
+        if (expected !== 'any' && parseInt(expected.version) > LIMITS.fileBytes) return null;
+        try {
+            const found = await load(file, LIMITS.fileBytes);
+            return expected === 'any' || found.version === expected.version ? found : null;
+        } catch (error) {
+            if (NOTHING_TO_COPY.some((code) => isFailure(error, code))) return null;
+            throw error;
+        }
+    }
+
+    async function store(
+        file: FileLocation,
+        bytes: Uint8Array,
+        expected: Expectation,
+        occasion: Occasion = expected === 'any' ? 'overwrite' : 'save',
+    ): Promise<StoreResult> {
+        const seenBefore = sightings.of(named(file))?.opened;
+        const going = await aboutToGo(file, expected);
+        const sighting = sightings.of(named(file));
+        const opened = expected === 'any' ? seenBefore : going && sighting?.opened;
+        const storing = files.store(file, bytes, expected);
+        // The copy does not wait for the answer, which may never come.
+        if (going) {
+            const copied = named(file);
+            const secret = file.sudo === 'reading' || sighting?.secret === true;
+            const at = Date.now();
+            inBackground(async () => {
+                if (sameBytes(going.bytes, bytes)) return;
+                if (opened && shelf.list(copied).length === 0)
+                    await shelf.add(copied, { ...opened, occasion: 'opened' }, secret);
+                await shelf.add(copied, { ...going, occasion, at }, secret);
+            });
+        }
+        try {
+            const result = await storing;
+            if (result.outcome === 'stored') saved(file, { bytes, version: result.version });
+            return result;
+        } catch (error) {
+            const last = sightings.of(named(file));
+            if (last && isFailure(error, 'unreachable') && !sameBytes(last.latest.bytes, bytes))
+                last.unanswered = bytes;
+            throw error;
+        }
+    }
+
+    inBackground(() => shelf.load());
+    files.onMoved((from, to) => {
+        if (from.connectionId) inBackground(() => shelf.relocate((file) => afterMove(file, from, to)));
+    });
+    context.book.onRemoved((id) =>
+        inBackground(() => shelf.relocate((file) => (file.connectionId === id ? null : file))),
+    );
+
+    const read = (file: FileLocation, id: string): Promise<Uint8Array> =>
+        queue.run(async () => shelf.read(named(file), id));
+    return {
+        files: {
+            ...files,
+            load: (file, maxBytes) => (file.connectionId ? load : files.load)(file, maxBytes),
+            store: (file, bytes, expected) => (file.connectionId ? store : files.store)(file, bytes, expected),
+        },
+        service: {
+            list: (file) => queue.run(async () => shelf.list(named(file))),
+            async text(file, id, encoding) {
+                const bytes = await read(file, id);
+                const defaults = { defaultEncoding: encoding, defaultLineEnding: 'LF' } as const;
+                const detected = decodeFile(bytes, defaults);
+                return (
+                    detected.notice ? decodeFile(bytes, { ...defaults, chosen: encoding }) : detected
+                ).text.toString();
+            },
+            async rollBack(file, id, { overwrite = false } = {}) {
+                const bytes = await read(file, id);
+                if (overwrite) return (await store(file, bytes, 'any')).outcome;
+                const version = await queue.run(async () => shelf.lastSaved(named(file)));
+                return version === null ? 'changed' : (await store(file, bytes, { version }, 'rollBack')).outcome;
+            },
+        },
+    };
+}

@@ -1,0 +1,72 @@
+import type { Check, CheckService } from '@text-editor/core/checks/checkService';
+import { messageOf } from '@text-editor/core/failure';
+import type { FileRef } from '@text-editor/core/sources/fileRef';
+import { parentPath } from '@text-editor/core/sources/paths';
+import { type ReactNode, useEffect, useState } from 'react';
+import { SwitchLine } from '@/components/login/SwitchLine';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+
+interface Props {
+    checks: CheckService;
+    file: FileRef;
+    check: Check | null;
+    suggestion: Check | null;
+    onClose: () => void;
+}
+
+/** Sets, changes or removes a file's check. */
+export function CheckSheet({ checks, file, check, suggestion, onClose }: Props): ReactNode {
+    const initial = check ?? suggestion ?? { command: '', sudo: false };
+    const [command, setCommand] = useState(initial.command);
+    const [sudo, setSudo] = useState(initial.sudo);
+    const [error, setError] = useState<string | null>(null);
+    const [obstacle, setObstacle] = useState<string | null>(null);
+
+    useEffect(() => {
+        checks.obstacle(file).then(setObstacle, (failure) => setObstacle(messageOf(failure)));
+    }, [checks, file]);
+
+    async function submit(wanted: Check | null): Promise<void> {
+        try {
+            await checks.set(file, wanted);
+            onClose();
+            await checks.run(file);
+        } catch (failure) {
+            setError(messageOf(failure));
+        }
+    }
+
+    const accept = (): void => void submit({ command, sudo });
+    return (
+        <Sheet title="Check after saving" guarded={command !== initial.command} onClose={onClose}>
+            {obstacle ? (
+                <Text role="alert">{`A check cannot run here. ${obstacle}`}</Text>
+            ) : (
+                <>
+                    <Text variant="small" tone="supporting">
+                        {`Runs on the server, in ${parentPath(file.path)}, now and after each save of ${file.name}.`}
+                    </Text>
+                    <TextField
+                        label="Command"
+                        code
+                        autoFocus={initial.command === ''}
+                        value={command}
+                        error={error}
+                        returnKeyType="done"
+                        onChangeText={(typed) => {
+                            setCommand(typed);
+                            setError(null);
+                        }}
+                        onSubmitEditing={accept}
+                    />
+                    <SwitchLine label="Run with sudo" value={sudo} onChange={setSudo} />
+                    <Button label="Use this check" variant="filled" onPress={accept} />
+                </>
+            )}
+            {check && <Button label="Remove check" variant="text" destructive onPress={() => void submit(null)} />}
+        </Sheet>
+    );
+}
