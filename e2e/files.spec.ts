@@ -89,7 +89,7 @@ test('sorts, filters, hides and walks through folders', async ({ app, page }) =>
     await pick(app, 'Folder options', 'Refresh');
     await expect(page.getByText('Cannot show this folder')).toBeVisible();
     mkdirSync(app.path('site/css'));
-    await app.button('Try again').click();
+    await app.button('Retry').click();
     await expect(page.getByText('No files yet')).toBeVisible();
 
     await pick(app, 'Folder options', 'Go to folder');

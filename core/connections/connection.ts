@@ -79,6 +79,10 @@ export function connectionName({ name, username, host }: ConnectionForm): string
     return name || `${username}@${host}`;
 }
 
+export function sortedByName(connections: Connection[]): Connection[] {
+    return [...connections].sort((one, other) => connectionName(one).localeCompare(connectionName(other)));
+}
+
 export function sameServer(one: ServerAddress, other: ServerAddress): boolean {
     return (
         one.host.toLowerCase() === other.host.toLowerCase() &&

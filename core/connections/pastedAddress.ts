@@ -1,8 +1,8 @@
-import { parsePort, type PartialAddress, splitAddress } from './address';
+import { isServerUrl, parsePort, type PartialAddress, type ServerUrl, splitAddress, splitUrl } from './address';
 import { addressSchema } from './connection';
 import { splitWords } from './words';
 
-export interface PastedAddress extends PartialAddress {
+export interface PastedAddress extends PartialAddress, Partial<Pick<ServerUrl, 'type' | 'path'>> {
     keyFile?: string;
     /** The command named a jump host or a proxy. */
     indirect?: boolean;
@@ -44,11 +44,17 @@ function readCommand(words: string[]): PastedAddress {
     };
 }
 
-/** Reads `user@host:port`, an `ssh://` address or an `ssh` command. Null for anything else. */
+function readAddress(text: string): PastedAddress {
+    if (!isServerUrl(text)) return splitAddress(text);
+    const { server, ...rest } = splitUrl(text);
+    return { ...server, ...rest };
+}
+
+/** Reads `user@host:port`, an `ssh://` or `sftp://` address or an `ssh` command. Null for anything else. */
 export function readPastedAddress(text: string): PastedAddress | null {
     const command = /^(?:\$\s+)?ssh\s+(.*)$/s.exec(text.trim())?.[1];
     try {
-        const address = command ? readCommand(splitWords(command.replace(/\\\s*\n/g, ' '))) : splitAddress(text.trim());
+        const address = command ? readCommand(splitWords(command.replace(/\\\s*\n/g, ' '))) : readAddress(text.trim());
         const plausible = addressSchema.partial().safeParse(address).success && (command || !/\s/.test(text.trim()));
         return plausible ? address : null;
     } catch {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { addressLabel, isServerUrl, parseServerUrl } from '@text-editor/core/connections/address';
 import { Failure, isFailure } from '@text-editor/core/failure';
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
@@ -11,6 +10,7 @@ import { ask, attempt } from '@/components/ui/overlays';
 import { useOpenFile } from './useOpenFile';
 import { useOpenTerminal } from './useOpenTerminal';
 import { useServices } from './useServices';
+import { useShowFiles } from './useShowFiles';
 
 const useWaitingTargets = create<{ targets: Target[] }>(() => ({ targets: [] }));
 
@@ -32,15 +32,11 @@ function followLinks(): () => void {
 
 /** Shows each waiting target in turn. */
 export function useTargets(): void {
-    const navigation = useNavigation();
+    const showFiles = useShowFiles();
     const openFile = useOpenFile();
     const openTerminal = useOpenTerminal();
     const { connections, files } = useServices();
     const next = useWaitingTargets(({ targets }) => targets[0]);
-
-    function showFolder(folder: FileLocation): void {
-        navigation.navigate('Tabs', { screen: 'Files', params: { folder } }, { pop: true });
-    }
 
     /** What is missing or out of sight counts as a file, which the editor can create, or open with sudo. */
     async function isFolder(location: FileLocation): Promise<boolean> {
@@ -61,9 +57,9 @@ export function useTargets(): void {
         if (unconfirmed && !(await ask({ title: 'Connect to this server?', message, actions: ['Connect'] }))) return;
         const { id } = await connections.forAddress(server, type);
         if (type === 'SSH') return openTerminal(id);
-        if (path === undefined) return showFolder(await files.home(id));
+        if (path === undefined) return showFiles({ startOf: id });
         const location = serverAt(id, path);
-        if (await isFolder(location)) showFolder(location);
+        if (await isFolder(location)) showFiles({ folder: location });
         else await openFile(location, { create: true });
     }
 
@@ -73,7 +69,7 @@ export function useTargets(): void {
                 await openFile(target.file, { goTo: target.cursor, create: true });
                 break;
             case 'folder':
-                showFolder(target.folder);
+                showFiles({ folder: target.folder });
                 break;
             case 'server':
                 await attempt(() => connect(target));

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Transfers } from '@/components/files/Transfers';
 import { LoginPrompts } from '@/components/login/LoginPrompts';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useTheme } from '@/hooks/useTheme';
@@ -40,7 +41,7 @@ export function RootNavigator(): ReactElement {
                 <Stack.Screen name="Shortcuts" component={ShortcutsScreen} />
             </Stack.Navigator>
             <LoginPrompts />
-            <OverlayHost />
+            <OverlayHost notice={<Transfers />} />
         </NavigationContainer>
     );
 }

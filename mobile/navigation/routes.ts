@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { ConnectionType } from '@text-editor/core/connections/connection';
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import type { Encoding } from '@text-editor/core/text/encodings';
 import type { Cursor } from '@text-editor/core/text/textFormat';
@@ -8,8 +9,11 @@ import type { EarlierVersion } from '@text-editor/core/versions/versionService';
 export type CompareSide =
     { file: FileLocation; earlier?: { version: EarlierVersion; encoding: Encoding } } | { documentId: string };
 
+/** What Files shows: a folder, the start path of a connection, or the list of connections. */
+export type FilesView = { folder: FileLocation } | { startOf: string } | { connections: true };
+
 export type TabRoutes = {
-    Files: { folder: FileLocation } | undefined;
+    Files: FilesView | undefined;
     Editor: { goTo: Cursor } | undefined;
     Terminal: undefined;
     Settings: undefined;
@@ -20,7 +24,7 @@ export type RootRoutes = {
     Compare: { left?: CompareSide; right?: CompareSide };
     Shortcuts: undefined;
     /** Without an id, a new connection. */
-    Connection: { id?: string };
+    Connection: { id?: string; type?: ConnectionType };
     Keys: undefined;
     KnownHosts: undefined;
 };

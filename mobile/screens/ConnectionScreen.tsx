@@ -15,9 +15,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ask, attempt } from '@/components/ui/overlays';
 import { Page } from '@/components/ui/Page';
 import { GUTTER } from '@/constants/theme';
+import { useConnection } from '@/hooks/useConnection';
 import { useOpenTerminal } from '@/hooks/useOpenTerminal';
-import { useServers } from '@/hooks/useServers';
 import { useServices } from '@/hooks/useServices';
+import { useShowFiles } from '@/hooks/useShowFiles';
 import { useTheme } from '@/hooks/useTheme';
 import type { RootRoutes } from '@/navigation/routes';
 
@@ -25,13 +26,14 @@ import type { RootRoutes } from '@/navigation/routes';
 const ROOM_UNDER_FIELD = 48;
 
 export function ConnectionScreen({ route }: StaticScreenProps<RootRoutes['Connection']>): ReactNode {
-    const { id } = route.params;
+    const { id, type } = route.params;
     const navigation = useNavigation();
     const { colors } = useTheme();
     const { bottom } = useSafeAreaInsets();
     const { connections } = useServices();
     const openTerminal = useOpenTerminal();
-    const form = useConnectionForm(useServers((state) => state.connections.find((each) => each.id === id)));
+    const showFiles = useShowFiles();
+    const form = useConnectionForm(useConnection(id), type);
     const fields = useRef<KeyboardAwareScrollViewRef>(null);
     const stored = useRef(false);
     const [saving, setSaving] = useState(false);
@@ -60,6 +62,7 @@ export function ConnectionScreen({ route }: StaticScreenProps<RootRoutes['Connec
         const connection = await attempt(() => connections.save(draft));
         if (!connection) return setSaving(false);
         stored.current = true;
+        if (id === undefined && connection.type === 'SFTP') return showFiles({ startOf: connection.id });
         if (id === undefined) await openTerminal(connection.id);
         if (navigation.isFocused()) navigation.goBack();
     }

@@ -1,25 +1,66 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { locationId } from '@text-editor/core/sources/fileRef';
+import { addressLabel } from '@text-editor/core/connections/address';
+import { type Connection, connectionName } from '@text-editor/core/connections/connection';
+import { type FileLocation, locationId } from '@text-editor/core/sources/fileRef';
 import type { ReactNode } from 'react';
+import { ConnectionList } from '@/components/connections/ConnectionList';
+import type { Place } from '@/components/files/folderTrail';
 import { FolderView } from '@/components/files/FolderView';
+import { ServerStart } from '@/components/files/ServerStart';
+import { SourceSwitcher } from '@/components/files/SourceSwitcher';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useConnection } from '@/hooks/useConnection';
 import { useHome } from '@/hooks/useHome';
+import { useShowFiles } from '@/hooks/useShowFiles';
 import type { TabRoutes } from '@/navigation/routes';
 
-export function FilesScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Files'>): ReactNode {
+export function FilesScreen({ route: { params }, navigation }: BottomTabScreenProps<TabRoutes, 'Files'>): ReactNode {
     const home = useHome();
-    const folder = route.params?.folder ?? home;
+    const folder = params ? ('folder' in params ? params.folder : undefined) : home;
+    const connection = useConnection(params && 'startOf' in params ? params.startOf : folder?.connectionId);
+    const onVisit = (next: FileLocation): void => navigation.replaceParams({ folder: next });
+
+    if (!home) return <Page>{null}</Page>;
+    // The folder of a connection that has been deleted gives way to the list.
+    if (folder && (folder.source === 'local' || connection)) {
+        return (
+            <Page>
+                {/* A filter, a selection and a scroll position belong to one folder. */}
+                <FolderView key={locationId(folder)} folder={folder} home={home} onVisit={onVisit} />
+            </Page>
+        );
+    }
+    if (connection) return <Connecting key={connection.id} connection={connection} onVisit={onVisit} />;
+    return <Connections home={home} onVisit={onVisit} />;
+}
+
+function Connections({ home, onVisit }: Omit<Place, 'folder'>): ReactNode {
+    const showFiles = useShowFiles();
+    useAndroidBack(() => onVisit(home));
+    return (
+        <Page grouped>
+            <Header large title="Files" />
+            <SourceSwitcher shown="Connections" home={home} />
+            <ConnectionList newType="SFTP" onOpen={({ id }) => showFiles({ startOf: id })} />
+        </Page>
+    );
+}
+
+function Connecting({ connection, onVisit }: Pick<Place, 'onVisit'> & { connection: Connection }): ReactNode {
+    const showFiles = useShowFiles();
+    const leave = (): void => showFiles({ connections: true });
+    useAndroidBack(leave);
     return (
         <Page>
-            {home && folder && (
-                <FolderView
-                    // A filter, a selection and a scroll position belong to one folder.
-                    key={locationId(folder)}
-                    folder={folder}
-                    home={home}
-                    onVisit={(next) => navigation.setParams({ folder: next })}
-                />
-            )}
+            <Header
+                title={connectionName(connection)}
+                subtitle={connection.name && addressLabel(connection)}
+                leading={<IconButton icon="back" label="Connections" variant="tonal" onPress={leave} />}
+            />
+            <ServerStart connection={connection} onFound={onVisit} />
         </Page>
     );
 }

@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { type Connection, connectionName } from '@text-editor/core/connections/connection';
+import {
+    type Connection,
+    connectionName,
+    type ConnectionType,
+    sortedByName,
+} from '@text-editor/core/connections/connection';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { counted } from '@/components/files/fileWords';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Group } from '@/components/ui/Group';
@@ -9,29 +15,44 @@ import type { MenuItem } from '@/components/ui/menuItems';
 import { ask, attempt } from '@/components/ui/overlays';
 import { Row } from '@/components/ui/Row';
 import { GUTTER } from '@/constants/theme';
+import { useOpenTerminal } from '@/hooks/useOpenTerminal';
 import { useServers } from '@/hooks/useServers';
 import { useServices } from '@/hooks/useServices';
+import { useShowFiles } from '@/hooks/useShowFiles';
+import { useWorkspace } from '@/hooks/useWorkspace';
 import { ConnectionRow } from './ConnectionRow';
 import { importConfig } from './importConfig';
 
 interface Props {
     onOpen: (connection: Connection) => void;
+    /** The type with which the form for a new connection starts. */
+    newType?: ConnectionType;
     /** Scrolls with the list, above it. */
     children?: ReactNode;
 }
 
+function tabsWarning({ id }: Connection): string {
+    const open = Object.values(useWorkspace.getState().documents).filter(({ fileRef }) => fileRef.connectionId === id);
+    if (open.length === 0) return '';
+    const unsaved = open.filter(({ dirty }) => dirty).length;
+    const tabs = counted(open.length, 'open tab') + (unsaved > 0 ? `, ${unsaved} with unsaved changes` : '');
+    return `This connection has ${tabs}. The text stays, but can then only be saved elsewhere, with Save as. `;
+}
+
 /** The saved connections and the ways to add to them. It scrolls, and belongs on a `grouped` page. */
-export function ConnectionList({ onOpen, children }: Props): ReactNode {
+export function ConnectionList({ onOpen, newType = 'SSH', children }: Props): ReactNode {
     const navigation = useNavigation();
+    const showFiles = useShowFiles();
+    const openTerminal = useOpenTerminal();
     const services = useServices();
     const connections = useServers((state) => state.connections);
-    const sorted = [...connections].sort((one, other) => connectionName(one).localeCompare(connectionName(other)));
-    const edit = (id?: string): void => navigation.navigate('Connection', { id });
+    const sorted = sortedByName(connections);
+    const edit = (id?: string): void => navigation.navigate('Connection', { id, type: newType });
 
     async function remove(connection: Connection): Promise<void> {
         const confirmed = await ask({
             title: `Delete ${connectionName(connection)}?`,
-            message: 'Its saved password is deleted too, and its terminals are closed.',
+            message: `${tabsWarning(connection)}Its saved password is deleted too, and its terminals are closed.`,
             actions: ['Delete'],
             destructive: 'Delete',
         });
@@ -39,7 +60,9 @@ export function ConnectionList({ onOpen, children }: Props): ReactNode {
     }
 
     const menuOf = (connection: Connection): MenuItem[] => [
-        { label: 'Edit', icon: 'rename', onSelect: () => edit(connection.id) },
+        { label: 'Browse files', icon: 'files', onSelect: () => showFiles({ startOf: connection.id }) },
+        { label: 'Open terminal', icon: 'terminal', onSelect: () => openTerminal(connection.id) },
+        { label: 'Edit', icon: 'rename', startsGroup: true, onSelect: () => edit(connection.id) },
         {
             label: 'Duplicate',
             icon: 'duplicate',
@@ -58,7 +81,10 @@ export function ConnectionList({ onOpen, children }: Props): ReactNode {
         <ScrollView contentContainerStyle={styles.groups}>
             {children}
             {sorted.length === 0 ? (
-                <EmptyState title="No connections yet" message="Add a server to open a terminal on it.">
+                <EmptyState
+                    title="No connections yet"
+                    message={`Add a server to ${newType === 'SSH' ? 'open a terminal on it' : 'edit its files'}.`}
+                >
                     <Button label="New connection" icon="add" variant="filled" onPress={() => edit()} />
                 </EmptyState>
             ) : (

@@ -1,8 +1,11 @@
+import { CONNECTION_TYPES } from '@text-editor/core/connections/connection';
 import { readPastedAddress } from '@text-editor/core/connections/pastedAddress';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { Group } from '@/components/ui/Group';
 import { toast } from '@/components/ui/overlays';
+import { Row } from '@/components/ui/Row';
+import { Segmented } from '@/components/ui/Segmented';
 import { TextField } from '@/components/ui/TextField';
 import { FieldBlock } from './FieldBlock';
 import { fromPasted } from './formValues';
@@ -27,6 +30,14 @@ export function ServerFields({ form: { values, errors, change } }: { form: FormS
 
     return (
         <Group>
+            <Row label="Type">
+                <Segmented
+                    label="Type"
+                    options={CONNECTION_TYPES}
+                    value={values.type}
+                    onChange={(type) => change({ type })}
+                />
+            </Row>
             <FieldBlock>
                 <TextField
                     label="Host"

@@ -47,9 +47,11 @@ export function errorsOf(form: ConnectionForm): FormErrors {
     return Object.fromEntries(issues.reverse().map(({ path, message }) => [String(path[0]), message]));
 }
 
-export function fromPasted({ host, port, username, keyFile }: PastedAddress): Partial<FormValues> {
+export function fromPasted({ host, port, username, keyFile, type, path }: PastedAddress): Partial<FormValues> {
     return {
         host,
+        ...(type && { type }),
+        ...(path && { startPath: path }),
         ...(port && { port: `${port}` }),
         ...(username && { username }),
         ...(keyFile && (HAS_KEY_FILES ? { way: 'keyFile', keyFile } : { way: 'key' })),

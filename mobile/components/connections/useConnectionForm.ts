@@ -1,4 +1,9 @@
-import { BLANK_CONNECTION, type Connection, sameServer } from '@text-editor/core/connections/connection';
+import {
+    BLANK_CONNECTION,
+    type Connection,
+    type ConnectionType,
+    sameServer,
+} from '@text-editor/core/connections/connection';
 import type { ConnectionDraft } from '@text-editor/core/connections/connectionService';
 import { useEffect, useState } from 'react';
 import { attempt } from '@/components/ui/overlays';
@@ -21,9 +26,9 @@ export interface FormState {
 
 const differ = (one: FormValues, other: FormValues): boolean => JSON.stringify(one) !== JSON.stringify(other);
 
-export function useConnectionForm(saved: Connection | undefined): FormState {
+export function useConnectionForm(saved: Connection | undefined, type: ConnectionType = 'SSH'): FormState {
     const { connections } = useServices();
-    const [initial] = useState(() => toValues(saved ?? BLANK_CONNECTION));
+    const [initial] = useState(() => toValues(saved ?? { ...BLANK_CONNECTION, type }));
     const [{ values, revision }, setEntry] = useState({ values: initial, revision: 0 });
     const [checked, setChecked] = useState(false);
     const [hasPassword, setHasPassword] = useState(false);

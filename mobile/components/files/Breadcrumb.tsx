@@ -1,17 +1,27 @@
 import { Fragment, type ReactNode, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { GUTTER } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
 import { folderName, folderTrail, type Place, samePlace } from './folderTrail';
 
-export function Breadcrumb({ folder, home, onVisit }: Place): ReactNode {
+interface Props extends Place {
+    /** The folder is being read again behind the rows on show. */
+    refreshing: boolean;
+    /** Stays put before the path. */
+    leading?: ReactNode;
+}
+
+export function Breadcrumb({ folder, home, onVisit, refreshing, leading }: Props): ReactNode {
+    const { colors } = useTheme();
     const scroller = useRef<ScrollView>(null);
     const trail = folderTrail(folder, home);
     return (
         <View role="navigation" aria-label="Path" style={styles.bar}>
-            {!trail.some((step) => samePlace(step, home)) && (
+            {leading}
+            {folder.source === 'local' && !trail.some((step) => samePlace(step, home)) && (
                 <Touchable aria-label={folderName(home, home)} onPress={() => onVisit(home)} style={styles.step}>
                     <Icon name="home" tone="accent" />
                 </Touchable>
@@ -39,6 +49,7 @@ export function Breadcrumb({ folder, home, onVisit }: Place): ReactNode {
                     </Fragment>
                 ))}
             </ScrollView>
+            {refreshing && <ActivityIndicator aria-label="Refreshing" color={colors.supporting} style={styles.step} />}
         </View>
     );
 }

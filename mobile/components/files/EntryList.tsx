@@ -1,14 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import type { FileEntry } from '@text-editor/core/sources/fileRef';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { ActivityIndicator, RefreshControl, ScrollView, StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { GUTTER } from '@/constants/theme';
 import type { Listing } from '@/hooks/useListing';
 import { useTheme } from '@/hooks/useTheme';
 import { counted } from './fileWords';
+import { Waiting } from './Waiting';
 
 interface Props {
     listing: Listing;
@@ -34,14 +33,7 @@ export function EntryList({ listing: { entries, error, reload }, shown, renderRo
         />
     );
 
-    if (error !== undefined) {
-        return (
-            <EmptyState title="Cannot show this folder" message={error}>
-                <Button label="Try again" onPress={() => void reload()} />
-            </EmptyState>
-        );
-    }
-    if (!entries) return <ActivityIndicator aria-label="Loading" color={colors.supporting} style={styles.fill} />;
+    if (!entries) return <Waiting error={error} onRetry={() => void reload()} />;
     if (shown.length === 0) {
         return (
             <ScrollView

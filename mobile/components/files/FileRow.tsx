@@ -5,11 +5,14 @@ import { Icon } from '@/components/ui/Icon';
 import { Menu } from '@/components/ui/Menu';
 import type { MenuItem } from '@/components/ui/menuItems';
 import { Text } from '@/components/ui/Text';
+import { Tick } from '@/components/ui/Tick';
 import { Touchable } from '@/components/ui/Touchable';
 import { GUTTER, TOUCH_TARGET } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { Access } from './Access';
 import { FILE_ICON_SIZE, FileIcon } from './FileIcon';
 import { describeEntry } from './fileWords';
+import { octalMode } from './modes';
 
 interface Props {
     entry: FileEntry;
@@ -25,13 +28,16 @@ export function FileRow({ entry, onPress, disabled, selected, menu }: Props): Re
     const { colors } = useTheme();
     const selectable = selected !== undefined;
     const description = describeEntry(entry);
+    const onServer = entry.connectionId !== undefined;
+    const link = entry.linkTarget && `Link to ${entry.linkTarget}`;
+    const access = onServer && entry.mode !== undefined && `Mode ${octalMode(entry.mode)}, owner ${entry.owner}`;
     const row = (
         <Touchable
             feedback="fill"
             role={selectable ? 'checkbox' : 'button'}
             aria-label={entry.name}
             aria-checked={selected}
-            accessibilityHint={description}
+            accessibilityHint={[description, link, access].filter(Boolean).join('. ')}
             disabled={disabled}
             onPress={onPress}
             // Otherwise the press that opened Android's menu would also count as a tap.
@@ -46,19 +52,14 @@ export function FileRow({ entry, onPress, disabled, selected, menu }: Props): Re
                 <Text variant="caption" tone="supporting" numberOfLines={1}>
                     {description}
                 </Text>
+                {link ? (
+                    <Text variant="caption" tone="supporting" numberOfLines={1} ellipsizeMode="middle">
+                        {link}
+                    </Text>
+                ) : null}
             </View>
-            {selectable && (
-                <View
-                    style={[
-                        styles.mark,
-                        selected
-                            ? { backgroundColor: colors.accent }
-                            : [styles.ring, { borderColor: colors.supporting }],
-                    ]}
-                >
-                    {selected && <Icon name="check" size={16} tone="onAccent" />}
-                </View>
-            )}
+            {onServer && <Access entry={entry} />}
+            {selectable && <Tick checked={selected} />}
             <View style={[styles.divider, { backgroundColor: colors.divider }]} />
         </Touchable>
     );
@@ -92,15 +93,6 @@ const styles = StyleSheet.create({
     },
     besideButton: { paddingRight: GAP + TOUCH_TARGET },
     words: { flex: 1 },
-    mark: {
-        width: 24,
-        height: 24,
-        marginHorizontal: 7,
-        borderRadius: 12,
-        alignItems: 'center',
-        justifyContent: 'center',
-    },
-    ring: { borderWidth: 1.5 },
     divider: {
         position: 'absolute',
         left: GUTTER + FILE_ICON_SIZE + GAP,

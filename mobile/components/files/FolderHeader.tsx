@@ -1,5 +1,4 @@
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
-import { joinPath, tidyPath } from '@text-editor/core/sources/paths';
 import type { ReactNode } from 'react';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -7,12 +6,16 @@ import { MenuButton } from '@/components/ui/MenuButton';
 import type { MenuItem } from '@/components/ui/menuItems';
 import { askText } from '@/components/ui/overlays';
 import { useChangeSettings } from '@/hooks/useChangeSettings';
+import { useConnection } from '@/hooks/useConnection';
 import type { Listing } from '@/hooks/useListing';
+import { useOpenTerminal } from '@/hooks/useOpenTerminal';
 import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
+import { useShowFiles } from '@/hooks/useShowFiles';
 import { addMenu, viewMenu } from './fileMenus';
+import { describeServer } from './fileWords';
 import { folderName, locationAt, parentOf, type Place, samePlace } from './folderTrail';
-import { canGoUp, REACHES_ANY_FOLDER } from './reach';
+import { canGoUp, reachesAnyFolder } from './reach';
 import type { FileActions } from './useFileActions';
 
 interface Props extends Place {
@@ -25,38 +28,56 @@ export function FolderHeader({ folder, home, onVisit, listing, actions, onSelect
     const { files } = useServices();
     const settings = useSettings();
     const changeSettings = useChangeSettings();
+    const connection = useConnection(folder.connectionId);
+    const showFiles = useShowFiles();
+    const openTerminal = useOpenTerminal();
     const atHome = samePlace(folder, home);
     const goUp = (): void => onVisit(parentOf(folder));
 
     async function goToFolder(): Promise<void> {
-        const locate = (path: string): FileLocation =>
-            locationAt(folder, tidyPath(path.startsWith('/') ? path : joinPath(folder.path, path)));
+        let target: FileLocation | undefined;
         const path = await askText({
             title: 'Go to folder',
             label: 'Path',
             initial: folder.path,
             confirm: 'Go',
-            validate: async (typed) =>
-                (await files.stat(locate(typed)))?.kind === 'folder' ? null : 'There is no folder at this path.',
+            async validate(typed) {
+                target = await files.resolve(locationAt(folder, folder.path), typed);
+                return (await files.stat(target))?.kind === 'folder' ? null : 'There is no folder at this path.';
+            },
         });
-        if (path !== null) onVisit(locate(path));
+        if (path !== null && target) onVisit(target);
     }
 
     const travel: MenuItem[] = [
         { label: 'Enclosing folder', icon: 'up', startsGroup: true, disabled: !canGoUp(folder, home), onSelect: goUp },
         { label: 'Go to folder', icon: 'right', onSelect: goToFolder },
     ];
+    if (connection) {
+        travel.push({ label: 'Start folder', icon: 'home', onSelect: () => showFiles({ startOf: connection.id }) });
+    }
+    const terminal: MenuItem[] = connection
+        ? [
+              {
+                  label: 'Terminal here',
+                  icon: 'terminal',
+                  onSelect: () => openTerminal(connection.id, { folder: folder.path }),
+              },
+          ]
+        : [];
     const more: MenuItem[] = [
+        ...terminal,
         { label: 'Select', icon: 'select', disabled: !listing.entries?.length, onSelect },
         { label: 'Refresh', icon: 'refresh', onSelect: listing.reload },
         ...viewMenu(settings, changeSettings),
-        ...(REACHES_ANY_FOLDER ? travel : []),
+        ...(reachesAnyFolder(folder) ? travel : []),
     ];
 
     return (
         <Header
             large={atHome}
             title={atHome ? 'Files' : folderName(folder, home)}
+            subtitle={connection && describeServer(connection)}
             leading={
                 !atHome &&
                 canGoUp(folder, home) && (
@@ -67,7 +88,7 @@ export function FolderHeader({ folder, home, onVisit, listing, actions, onSelect
                 <>
                     <MenuButton label="Folder options" variant="tonal" items={more} />
                     {listing.error === undefined && (
-                        <MenuButton label="Add" icon="add" variant="filled" items={addMenu(actions)} />
+                        <MenuButton label="Add" icon="add" variant="filled" items={addMenu(folder, actions)} />
                     )}
                 </>
             }

@@ -6,21 +6,28 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterField } from '@/components/ui/FilterField';
 import { Header } from '@/components/ui/Header';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { Touchable } from '@/components/ui/Touchable';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useConnection } from '@/hooks/useConnection';
 import { useListing } from '@/hooks/useListing';
+import { useServers } from '@/hooks/useServers';
 import { useSettings } from '@/hooks/useSettings';
+import { useShowFiles } from '@/hooks/useShowFiles';
 import { filterEntries, sortEntries } from './arrangeEntries';
 import { Breadcrumb } from './Breadcrumb';
 import { EntryList } from './EntryList';
 import { entryMenu } from './fileMenus';
 import { FileRow } from './FileRow';
-import { counted } from './fileWords';
+import { counted, describeServer } from './fileWords';
 import { FolderHeader } from './FolderHeader';
 import { parentOf, type Place, samePlace } from './folderTrail';
 import { canGoUp } from './reach';
 import { RecentFiles } from './RecentFiles';
 import { SelectionBar } from './SelectionBar';
+import { SourceSwitcher } from './SourceSwitcher';
+import { StaleNotice } from './StaleNotice';
 import { useFileActions } from './useFileActions';
 
 /** One folder of any source, with all that can be done in it. */
@@ -29,7 +36,10 @@ export function FolderView(place: Place): ReactNode {
     const settings = useSettings();
     const listing = useListing(folder);
     useFocusEffect(listing.follow);
-    const actions = useFileActions(folder, listing.reload);
+    const actions = useFileActions(folder);
+    const connection = useConnection(folder.connectionId);
+    const anyServer = useServers(({ connections }) => connections.length > 0);
+    const showFiles = useShowFiles();
     const [filter, setFilter] = useState('');
     const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
 
@@ -43,7 +53,12 @@ export function FolderView(place: Place): ReactNode {
 
     const select = (chosen: FileEntry[]): void => setSelectedIds(new Set(chosen.map(({ id }) => id)));
     const endSelection = (): void => setSelectedIds(null);
-    const leave = (): void => onVisit(canGoUp(folder, home) ? parentOf(folder) : home);
+    const showConnections = (): void => showFiles({ connections: true });
+    function leave(): void {
+        if (canGoUp(folder, home)) onVisit(parentOf(folder));
+        else if (connection) showConnections();
+        else onVisit(home);
+    }
     useAndroidBack(selectedIds ? endSelection : atHome ? undefined : leave);
 
     function renderRow(entry: FileEntry): ReactElement {
@@ -58,7 +73,7 @@ export function FolderView(place: Place): ReactNode {
         return (
             <FileRow
                 entry={entry}
-                menu={entryMenu(entry, actions, () => select([entry]))}
+                menu={entryMenu(entry, actions, { anyServer, select: () => select([entry]) })}
                 onPress={() => (entry.kind === 'folder' ? onVisit(entry) : void actions.open([entry]))}
             />
         );
@@ -73,11 +88,11 @@ export function FolderView(place: Place): ReactNode {
                 message={
                     entries?.length
                         ? `This folder has only ${counted(entries.length, 'hidden item')}.`
-                        : 'Start a new file, or import your own.'
+                        : `Start a new file, or ${connection ? 'upload' : 'import'} your own.`
                 }
             >
                 <Button label="New file" variant="filled" onPress={() => void actions.newFile()} />
-                <Button label="Import" onPress={() => void actions.importFiles()} />
+                <Button label={connection ? 'Upload' : 'Import'} onPress={() => void actions.importFiles()} />
             </EmptyState>
         );
 
@@ -86,6 +101,7 @@ export function FolderView(place: Place): ReactNode {
             {selectedIds ? (
                 <Header
                     title={`${selected.length} selected`}
+                    subtitle={connection && describeServer(connection)}
                     style={atHome && styles.largeHeaderRoom}
                     leading={<IconButton icon="close" label="Done" variant="tonal" onPress={endSelection} />}
                     trailing={
@@ -99,7 +115,22 @@ export function FolderView(place: Place): ReactNode {
             ) : (
                 <FolderHeader {...place} listing={listing} actions={actions} onSelect={() => select([])} />
             )}
-            {!atHome && <Breadcrumb {...place} />}
+            {atHome ? (
+                <SourceSwitcher shown="Local" home={home} />
+            ) : (
+                <Breadcrumb
+                    {...place}
+                    refreshing={listing.loading && Boolean(entries)}
+                    leading={
+                        connection && (
+                            <Touchable aria-label="Connections" onPress={showConnections} style={styles.servers}>
+                                <Icon name="server" tone="accent" />
+                            </Touchable>
+                        )
+                    }
+                />
+            )}
+            <StaleNotice listing={listing} />
             {sorted.length > 0 && <FilterField value={filter} onChange={setFilter} />}
             <EntryList
                 listing={listing}
@@ -117,5 +148,8 @@ export function FolderView(place: Place): ReactNode {
     );
 }
 
-// The rows stay where they were when the large title gives way to the count.
-const styles = StyleSheet.create({ largeHeaderRoom: { marginVertical: 6 } });
+const styles = StyleSheet.create({
+    // The rows stay where they were when the large title gives way to the count.
+    largeHeaderRoom: { marginVertical: 6 },
+    servers: { alignItems: 'center' },
+});

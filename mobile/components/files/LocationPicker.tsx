@@ -1,32 +1,43 @@
-import type { FileEntry, FileLocation } from '@text-editor/core/sources/fileRef';
+import { type FileEntry, type FileLocation, locationId } from '@text-editor/core/sources/fileRef';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
+import { GUTTER } from '@/constants/theme';
+import { useConnection } from '@/hooks/useConnection';
 import { useHome } from '@/hooks/useHome';
 import { useListing } from '@/hooks/useListing';
+import { useServers } from '@/hooks/useServers';
 import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
 import { sortEntries } from './arrangeEntries';
 import { askNewFolder } from './askName';
 import { Breadcrumb } from './Breadcrumb';
+import { chooseSource } from './chooseSource';
 import { EntryList } from './EntryList';
 import { FileRow } from './FileRow';
+import { describeServer } from './fileWords';
 import { parentOf } from './folderTrail';
 import { canGoUp } from './reach';
+import { ServerStart } from './ServerStart';
+import { StaleNotice } from './StaleNotice';
+
+/** A folder, or the start path of a connection. */
+export type PickerStart = FileLocation | { startOf: string };
 
 interface Props {
     title: string;
-    start?: FileLocation;
+    start?: PickerStart;
     /** Without it, only folders can be tapped. */
     onPickFile?: (file: FileEntry) => void;
-    /** Controls that choose the folder on show. With them, the user can also make a folder. */
-    renderFooter?: (folder: FileLocation, entries: FileEntry[] | undefined) => ReactNode;
+    /** Controls that choose the folder on show, which is null during a login. With them, the user can make a folder. */
+    renderFooter?: (folder: FileLocation | null, entries: FileEntry[] | undefined) => ReactNode;
     onClose: () => void;
 }
 
-/** A sheet for walking through folders. */
+/** A sheet for walking through the folders of any source. */
 export function LocationPicker(props: Props): ReactNode {
     const home = useHome();
     return home && <FolderSheet {...props} home={home} />;
@@ -42,17 +53,30 @@ function FolderSheet({
 }: Props & { home: FileLocation }): ReactNode {
     const { files } = useServices();
     const settings = useSettings();
-    const [folder, setFolder] = useState(start ?? home);
-    const listing = useListing(folder);
-    const { follow } = listing;
-    useEffect(() => follow(), [follow]);
-    const shown = useMemo(() => sortEntries(listing.entries ?? [], settings), [listing.entries, settings]);
+    const anyServer = useServers(({ connections }) => connections.length > 0);
+    const [wanted, setWanted] = useState(start ?? home);
+    const connectionId = 'startOf' in wanted ? wanted.startOf : wanted.connectionId;
+    const connection = useConnection(connectionId);
+    const deleted = connectionId !== undefined && !connection;
+    const folder = deleted ? home : 'startOf' in wanted ? null : wanted;
 
-    async function makeFolder(): Promise<void> {
-        const made = await askNewFolder(files, folder);
-        if (made) setFolder(made);
+    const listing = useListing(folder ?? home);
+    const { follow } = listing;
+    useEffect(() => (folder ? follow() : undefined), [folder, follow]);
+    const entries = folder ? listing.entries : undefined;
+    const shown = useMemo(() => sortEntries(entries ?? [], settings), [entries, settings]);
+
+    async function makeFolder(parent: FileLocation): Promise<void> {
+        const made = await askNewFolder(files, parent);
+        if (made) setWanted(made);
     }
 
+    async function switchSource(): Promise<void> {
+        const id = await chooseSource(connection?.id);
+        if (id !== null) setWanted(id ? { startOf: id } : home);
+    }
+
+    const sourceName = connection ? describeServer(connection) : 'Local';
     return (
         <Sheet
             tall
@@ -60,37 +84,67 @@ function FolderSheet({
             title={title}
             onClose={onClose}
             leading={
+                folder &&
                 canGoUp(folder, home) && (
                     <IconButton
                         icon="back"
                         label="Enclosing folder"
                         variant="tonal"
-                        onPress={() => setFolder(parentOf(folder))}
+                        onPress={() => setWanted(parentOf(folder))}
                     />
                 )
             }
-            footer={renderFooter?.(folder, listing.entries)}
+            footer={renderFooter?.(folder, entries)}
         >
-            <View style={styles.bar}>
-                <View style={styles.path}>
-                    <Breadcrumb folder={folder} home={home} onVisit={setFolder} />
-                </View>
-                {renderFooter && <IconButton icon="newFolder" label="New folder" onPress={() => void makeFolder()} />}
-            </View>
-            <EntryList
-                listing={listing}
-                shown={shown}
-                empty={<EmptyState title="Empty folder" />}
-                renderRow={(entry) => (
-                    <FileRow
-                        entry={entry}
-                        disabled={entry.kind !== 'folder' && !onPickFile}
-                        onPress={() => (entry.kind === 'folder' ? setFolder(entry) : onPickFile?.(entry))}
+            {anyServer && (
+                <Button
+                    label={sourceName}
+                    aria-label={`Source: ${sourceName}`}
+                    icon="chevronDown"
+                    onPress={() => void switchSource()}
+                    style={styles.source}
+                />
+            )}
+            {folder ? (
+                <>
+                    <View style={styles.bar}>
+                        <View style={styles.path}>
+                            <Breadcrumb
+                                folder={folder}
+                                home={home}
+                                onVisit={setWanted}
+                                refreshing={listing.loading && Boolean(entries)}
+                            />
+                        </View>
+                        {renderFooter && (
+                            <IconButton icon="newFolder" label="New folder" onPress={() => void makeFolder(folder)} />
+                        )}
+                    </View>
+                    <StaleNotice listing={listing} />
+                    <EntryList
+                        // Each folder starts at its top.
+                        key={locationId(folder)}
+                        listing={listing}
+                        shown={shown}
+                        empty={<EmptyState title="Empty folder" />}
+                        renderRow={(entry) => (
+                            <FileRow
+                                entry={entry}
+                                disabled={entry.kind !== 'folder' && !onPickFile}
+                                onPress={() => (entry.kind === 'folder' ? setWanted(entry) : onPickFile?.(entry))}
+                            />
+                        )}
                     />
-                )}
-            />
+                </>
+            ) : (
+                connection && <ServerStart key={connection.id} connection={connection} onFound={setWanted} />
+            )}
         </Sheet>
     );
 }
 
-const styles = StyleSheet.create({ bar: { flexDirection: 'row', paddingRight: 12 }, path: { flex: 1 } });
+const styles = StyleSheet.create({
+    source: { marginHorizontal: GUTTER, flexDirection: 'row-reverse' },
+    bar: { flexDirection: 'row', paddingRight: 12 },
+    path: { flex: 1 },
+});

@@ -1,3 +1,4 @@
+import { connectionName } from '@text-editor/core/connections/connection';
 import type { FileEntry, FileRef } from '@text-editor/core/sources/fileRef';
 import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { GUTTER } from '@/constants/theme';
 import { useOpenFile } from '@/hooks/useOpenFile';
+import { useServers } from '@/hooks/useServers';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { useWorkspace } from '@/hooks/useWorkspace';
@@ -23,6 +25,7 @@ interface Props extends Pick<Place, 'home'> {
 export function RecentFiles({ home, entries }: Props): ReactNode {
     const { files, documents } = useServices();
     const { colors } = useTheme();
+    const connections = useServers((servers) => servers.connections);
     const openFile = useOpenFile();
     // The list changes as a file opens, and must not hold that up.
     const recent = useDeferredValue(useWorkspace(({ recentFiles }) => recentFiles));
@@ -35,7 +38,15 @@ export function RecentFiles({ home, entries }: Props): ReactNode {
         void Promise.all(local.map((file) => idIfGone(file).catch(() => []))).then((ids) => setGoneIds(ids.flat()));
     }, [files, entries]);
 
-    const shown = recent.filter(({ id }) => !goneIds.includes(id)).slice(0, MOST_SHOWN);
+    /** Null once the file's connection is deleted. */
+    function placeOf(file: FileRef): string | null {
+        const folder = folderName(parentOf(file), home);
+        if (file.source === 'local') return folder;
+        const connection = connections.find(({ id }) => id === file.connectionId);
+        return connection ? `${connectionName(connection)} · ${folder}` : null;
+    }
+
+    const shown = recent.filter((file) => !goneIds.includes(file.id) && placeOf(file) !== null).slice(0, MOST_SHOWN);
     if (shown.length === 0) return null;
     return (
         <View>
@@ -58,6 +69,7 @@ export function RecentFiles({ home, entries }: Props): ReactNode {
                     <Touchable
                         key={file.id}
                         aria-label={`Recent: ${file.name}`}
+                        accessibilityHint={placeOf(file) ?? undefined}
                         onPress={() => void openFile(file)}
                         style={[styles.card, { backgroundColor: colors.sheet }]}
                     >
@@ -67,7 +79,7 @@ export function RecentFiles({ home, entries }: Props): ReactNode {
                                 {file.name}
                             </Text>
                             <Text variant="caption" tone="supporting" numberOfLines={1}>
-                                {folderName(parentOf(file), home)}
+                                {placeOf(file)}
                             </Text>
                         </View>
                     </Touchable>
@@ -88,7 +100,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         gap: 10,
-        maxWidth: 200,
+        maxWidth: 240,
         padding: 10,
         paddingRight: GUTTER,
         borderRadius: 16,

@@ -1,25 +1,45 @@
 import type { Settings } from '@text-editor/core/settings/settings';
-import type { FileEntry } from '@text-editor/core/sources/fileRef';
+import type { FileEntry, FileLocation } from '@text-editor/core/sources/fileRef';
 import type { MenuItem } from '@/components/ui/menuItems';
 import type { FileActions } from './useFileActions';
 
-export function addMenu(actions: FileActions): MenuItem[] {
+export function addMenu(folder: FileLocation, actions: FileActions): MenuItem[] {
+    const bringing: MenuItem[] =
+        folder.source === 'local'
+            ? [{ label: 'Import', icon: 'import', onSelect: actions.importFiles }]
+            : [
+                  { label: 'Upload', icon: 'upload', onSelect: actions.importFiles },
+                  { label: 'Upload from Local', icon: 'files', onSelect: actions.uploadHere },
+              ];
     return [
         { label: 'New file', icon: 'newFile', onSelect: actions.newFile },
         { label: 'New folder', icon: 'newFolder', onSelect: actions.newFolder },
-        { label: 'Import', icon: 'import', onSelect: actions.importFiles },
+        ...bringing,
     ];
 }
 
-export function entryMenu(entry: FileEntry, actions: FileActions, select: () => void): MenuItem[] {
-    const share: MenuItem = { label: 'Share', icon: 'share', onSelect: () => actions.share(entry) };
+const only = (shown: boolean, item: MenuItem): MenuItem[] => (shown ? [item] : []);
+
+export function entryMenu(
+    entry: FileEntry,
+    actions: FileActions,
+    { anyServer, select }: { anyServer: boolean; select: () => void },
+): MenuItem[] {
+    const local = entry.source === 'local';
     return [
         { label: 'Select', icon: 'select', onSelect: select },
-        ...(entry.kind === 'file' ? [share] : []),
+        ...only(local && anyServer, { label: 'Upload', icon: 'upload', onSelect: () => actions.upload([entry]) }),
+        ...only(!local, { label: 'Download', icon: 'download', onSelect: () => actions.download([entry]) }),
+        ...only(entry.kind === 'file', { label: 'Share', icon: 'share', onSelect: () => actions.share(entry) }),
         { label: 'Rename', icon: 'rename', startsGroup: true, onSelect: () => actions.rename(entry) },
         { label: 'Move', icon: 'move', onSelect: () => actions.move([entry]) },
         { label: 'Copy', icon: 'copy', onSelect: () => actions.copy([entry]) },
         { label: 'Duplicate', icon: 'duplicate', onSelect: () => actions.duplicate(entry) },
+        ...only(!local && entry.mode !== undefined && !(entry.linkTarget && entry.kind === 'other'), {
+            label: 'Permissions',
+            icon: 'permissions',
+            onSelect: () => actions.permissions(entry),
+        }),
         {
             label: 'Delete',
             icon: 'delete',

@@ -1,3 +1,5 @@
+import { addressLabel } from '@text-editor/core/connections/address';
+import type { Connection } from '@text-editor/core/connections/connection';
 import type { FileEntry } from '@text-editor/core/sources/fileRef';
 
 const UNITS = ['KB', 'MB', 'GB', 'TB'];
@@ -33,5 +35,10 @@ export function formatDate(iso: string, now = new Date()): string {
 /** The line under an entry's name. */
 export function describeEntry({ kind, size, modifiedAt, linkTarget }: FileEntry): string {
     const what = { file: formatSize(size), folder: 'Folder', other: linkTarget ? 'Broken link' : 'Special file' }[kind];
-    return [what, formatDate(modifiedAt), ...(linkTarget ? [`Link to ${linkTarget}`] : [])].join(' · ');
+    return `${what} · ${formatDate(modifiedAt)}`;
+}
+
+/** With its address, since a name alone can outlive the server that it was given to. */
+export function describeServer(connection: Connection): string {
+    return [connection.name, addressLabel(connection)].filter(Boolean).join(' · ');
 }

@@ -18,6 +18,10 @@ export function samePlace(a: FileLocation, b: FileLocation): boolean {
     return locationId(a) === locationId(b);
 }
 
+export function sameSource(a: FileLocation, b: FileLocation): boolean {
+    return a.source === b.source && a.connectionId === b.connectionId;
+}
+
 export function folderName(folder: FileLocation, home: FileLocation): string {
     return samePlace(folder, home) ? 'Local' : baseName(folder.path) || '/';
 }
@@ -30,6 +34,7 @@ export function folderTrail(folder: FileLocation, home: FileLocation): FileLocat
 /** Where the user is, and how to go elsewhere. */
 export interface Place {
     folder: FileLocation;
+    /** Local's own folder, whichever source is on show. */
     home: FileLocation;
     onVisit: (folder: FileLocation) => void;
 }

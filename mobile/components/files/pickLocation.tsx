@@ -5,16 +5,16 @@ import { Button } from '@/components/ui/Button';
 import { showSheet } from '@/components/ui/overlays';
 import { TextField } from '@/components/ui/TextField';
 import { locationAt } from './folderTrail';
-import { LocationPicker } from './LocationPicker';
+import { LocationPicker, type PickerStart } from './LocationPicker';
 
 interface PickerOptions {
     title: string;
-    /** The folder to show first, if not home. */
-    start?: FileLocation;
+    /** What to show first, if not Local. */
+    start?: PickerStart;
 }
 
-export function pickFile(options: PickerOptions): Promise<FileLocation | null> {
-    return showSheet<FileLocation>((close) => (
+export function pickFile(options: PickerOptions): Promise<FileEntry | null> {
+    return showSheet<FileEntry>((close) => (
         <LocationPicker {...options} onPickFile={close} onClose={() => close(null)} />
     ));
 }
@@ -25,7 +25,7 @@ export function pickFolder({ confirm, ...options }: PickerOptions & { confirm: s
             {...options}
             onClose={() => close(null)}
             renderFooter={(folder, entries) => (
-                <Button label={confirm} variant="filled" disabled={!entries} onPress={() => close(folder)} />
+                <Button label={confirm} variant="filled" disabled={!folder || !entries} onPress={() => close(folder)} />
             )}
         />
     ));
@@ -54,7 +54,8 @@ function SaveTargetPicker({
         setError(null);
     }
 
-    function submit(folder: FileLocation, entries: FileEntry[] = []): void {
+    function submit(folder: FileLocation | null, entries: FileEntry[] = []): void {
+        if (!folder) return;
         const chosen = typed === name ? typed : typed.trim();
         const isFolder = entries.some((entry) => entry.kind === 'folder' && entry.name === chosen);
         const problem = isFolder ? 'A folder here has this name.' : nameProblem(chosen);
@@ -79,7 +80,7 @@ function SaveTargetPicker({
                         onChangeText={type}
                         onSubmitEditing={() => submit(folder, entries)}
                     />
-                    <Button label="Save" variant="filled" onPress={() => submit(folder, entries)} />
+                    <Button label="Save" variant="filled" disabled={!folder} onPress={() => submit(folder, entries)} />
                 </>
             )}
         />

@@ -3,8 +3,10 @@ import { Platform } from 'react-native';
 import { samePlace } from './folderTrail';
 
 /** On a phone, Local ends at the app's own folder. */
-export const REACHES_ANY_FOLDER = Platform.OS === 'web';
+export function reachesAnyFolder({ source }: FileLocation): boolean {
+    return source !== 'local' || Platform.OS === 'web';
+}
 
 export function canGoUp(folder: FileLocation, home: FileLocation): boolean {
-    return folder.path !== '/' && (REACHES_ANY_FOLDER || !samePlace(folder, home));
+    return folder.path !== '/' && (reachesAnyFolder(folder) || !samePlace(folder, home));
 }

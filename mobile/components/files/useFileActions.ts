@@ -1,17 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
+import { connectionName } from '@text-editor/core/connections/connection';
 import { Failure } from '@text-editor/core/failure';
 import type { FileEntry, FileLocation } from '@text-editor/core/sources/fileRef';
 import { MAX_READ_BYTES } from '@text-editor/core/sources/saveFile';
 import { ask, attempt, toast } from '@/components/ui/overlays';
+import { useConnection } from '@/hooks/useConnection';
+import { folderChanged } from '@/hooks/useListing';
 import { useOpenFile } from '@/hooks/useOpenFile';
 import { useServices } from '@/hooks/useServices';
 import { pickDocuments } from '@/platform/pickDocuments';
 import { shareFile } from '@/platform/shareFile';
 import { askName, askNewFolder } from './askName';
+import { chooseServer } from './chooseSource';
 import { formatSize, named } from './fileWords';
-import { samePlace } from './folderTrail';
-import { pickFolder } from './pickLocation';
+import { sameSource } from './folderTrail';
+import type { PickerStart } from './LocationPicker';
+import { editPermissions } from './PermissionsSheet';
+import { pickFile, pickFolder } from './pickLocation';
 import { placeSafely } from './placeSafely';
+import { sendEntries, type Sending } from './sendEntries';
+import { unfoldTransfers } from './Transfers';
 
 /** Each asks its own questions and shows its own failures. One that gives a result says whether it was carried out. */
 export interface FileActions {
@@ -25,35 +33,42 @@ export interface FileActions {
     duplicate(entry: FileEntry): Promise<boolean>;
     move(entries: FileEntry[]): Promise<boolean>;
     copy(entries: FileEntry[]): Promise<boolean>;
+    download(entries: FileEntry[]): Promise<boolean>;
+    upload(entries: FileEntry[]): Promise<boolean>;
+    /** Asks for a file of another source, and copies it into this folder. */
+    uploadHere(): Promise<boolean>;
+    permissions(entry: FileEntry): Promise<boolean>;
     remove(entries: FileEntry[]): Promise<boolean>;
 }
 
 /** What can be done in a folder. Work on several entries stops at the first failure or Cancel. */
-export function useFileActions(folder: FileLocation, reload: () => Promise<void>): FileActions {
+export function useFileActions(folder: FileLocation): FileActions {
     const { files, documents } = useServices();
     const navigation = useNavigation();
     const openFile = useOpenFile();
+    const connection = useConnection(folder.connectionId);
 
-    async function change(work: () => Promise<unknown>): Promise<boolean> {
-        const done = await attempt(work);
+    /** Work that resolves to false or null has changed nothing. */
+    async function change(work: () => Promise<unknown>, folders = [folder], quiet = false): Promise<boolean> {
+        const done = await attempt(work, { quiet });
+        if (done === false || done === null) return false;
         // Even after a failure, some of the work may be done, and may have replaced a file that is open.
-        await Promise.all([reload(), attempt(() => documents.refresh())]);
+        void attempt(() => Promise.all([...folders.map(folderChanged), documents.refresh()]), { quiet: true });
         return Boolean(done);
     }
 
-    async function transfer(entries: FileEntry[], verb: 'Move' | 'Copy'): Promise<boolean> {
-        const target = await pickFolder({ title: `${verb} ${named(entries)}`, confirm: `${verb} here`, start: folder });
-        if (!target) return false;
-        const send = verb === 'Move' ? files.move : files.copy;
-        const stays = samePlace(target, folder);
-        if (stays && verb === 'Move') return true;
-        for (const entry of entries) {
-            await placeSafely(files, target, entry, (onExisting) =>
-                send(entry, target, entry.name, stays ? 'keep-both' : onExisting),
-            );
-        }
-        toast(`${verb === 'Move' ? 'Moved' : 'Copied'} ${named(entries)}`);
-        return true;
+    /** Between two sources it resolves at once, and goes on as a transfer. */
+    async function send(verb: Sending, entries: FileEntry[], target: FileLocation): Promise<boolean> {
+        const crosses = entries.some((entry) => !sameSource(entry, target));
+        const changed = verb === 'Move' ? [folder, target] : [target];
+        if (crosses) unfoldTransfers();
+        const done = change(() => sendEntries(files, verb, entries, target), changed, crosses);
+        return crosses || done;
+    }
+
+    async function sendAway(verb: Sending, entries: FileEntry[], start?: PickerStart): Promise<boolean> {
+        const target = await pickFolder({ title: `${verb} ${named(entries)}`, confirm: `${verb} here`, start });
+        return target !== null && send(verb, entries, target);
     }
 
     async function importFiles(): Promise<boolean> {
@@ -62,7 +77,10 @@ export function useFileActions(folder: FileLocation, reload: () => Promise<void>
             const oversized = picked.find(({ size }) => size > MAX_READ_BYTES);
             if (oversized) {
                 const limit = formatSize(MAX_READ_BYTES);
-                throw new Failure('too-large', `${named([oversized])} is too large to import. The limit is ${limit}.`);
+                throw new Failure(
+                    'too-large',
+                    `${named([oversized])} is too large to ${connection ? 'upload this way' : 'import'}. The limit is ${limit}.`,
+                );
             }
             for (const { name, read } of picked) {
                 const bytes = await read();
@@ -73,14 +91,14 @@ export function useFileActions(folder: FileLocation, reload: () => Promise<void>
         } finally {
             picked.forEach(({ release }) => release());
         }
-        if (picked.length > 0) toast(`Imported ${named(picked)}`);
+        if (picked.length > 0) toast(`${connection ? 'Uploaded' : 'Imported'} ${named(picked)}`);
         return picked.length > 0;
     }
 
     async function remove(entries: FileEntry[]): Promise<boolean> {
         const hasFolder = entries.some(({ kind, linkTarget }) => kind === 'folder' && !linkTarget);
         const answer = await ask({
-            title: `Delete ${named(entries)}?`,
+            title: `Delete ${named(entries)}${connection ? ` from ${connectionName(connection)}` : ''}?`,
             message: `${hasFolder ? 'A folder is deleted with everything in it. ' : ''}This cannot be undone.`,
             actions: ['Delete'],
             destructive: 'Delete',
@@ -94,8 +112,18 @@ export function useFileActions(folder: FileLocation, reload: () => Promise<void>
         newFolder: () => change(() => askNewFolder(files, folder)),
         importFiles: () => change(importFiles),
         duplicate: (entry) => change(() => files.copy(entry, folder, entry.name, 'keep-both')),
-        move: (entries) => change(() => transfer(entries, 'Move')),
-        copy: (entries) => change(() => transfer(entries, 'Copy')),
+        move: (entries) => sendAway('Move', entries, folder),
+        copy: (entries) => sendAway('Copy', entries, folder),
+        download: (entries) => sendAway('Download', entries),
+        async upload(entries) {
+            const startOf = await chooseServer('Upload to');
+            return startOf !== null && sendAway('Upload', entries, { startOf });
+        },
+        async uploadHere() {
+            const file = await pickFile({ title: 'Upload' });
+            return file !== null && send('Upload', [file], folder);
+        },
+        permissions: (entry) => change(() => editPermissions(entry)),
         remove: (entries) => change(() => remove(entries)),
         rename: (entry) =>
             change(() =>

@@ -9,13 +9,14 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** The toast and the progress mark. They sit under the header, where neither a keyboard nor a bar covers them. */
-export function Notices(): ReactNode {
+export function Notices({ children }: { children?: ReactNode }): ReactNode {
     const { colors } = useTheme();
     const { top } = useSafeAreaInsets();
     const { toast, busy, overlays } = useOverlays();
     const pill = [styles.pill, { backgroundColor: colors.text }];
     return (
         <View style={[styles.area, { top: top + 104 }]}>
+            {children}
             {busy > 0 && overlays.length === 0 && (
                 <View style={[pill, styles.passive]}>
                     <ActivityIndicator aria-label="Working" color={colors.page} />

@@ -10,14 +10,16 @@ interface Props<T> {
     value: T;
     onChange: (value: T) => void;
     labelOf?: (option: T) => string;
+    /** Shares out the whole width, to switch between the parts of a screen. */
+    stretched?: boolean;
 }
 
 /** A choice among a few short values, all on show. */
-export function Segmented<T>({ label, options, value, onChange, labelOf = String }: Props<T>): ReactNode {
+export function Segmented<T>({ label, options, value, onChange, labelOf = String, stretched }: Props<T>): ReactNode {
     const { colors } = useTheme();
     return (
         <View role="radiogroup" aria-label={label} style={styles.options}>
-            <View style={[styles.track, { backgroundColor: colors.sheet }]} />
+            <View style={[styles.track, { backgroundColor: stretched ? colors.control : colors.sheet }]} />
             {options.map((option) => {
                 const chosen = option === value;
                 return (
@@ -26,6 +28,7 @@ export function Segmented<T>({ label, options, value, onChange, labelOf = String
                         role="radio"
                         aria-checked={chosen}
                         onPress={() => onChange(option)}
+                        style={stretched && styles.share}
                     >
                         <View style={[styles.segment, chosen && { backgroundColor: colors.accent }]}>
                             <Text
@@ -47,5 +50,6 @@ export function Segmented<T>({ label, options, value, onChange, labelOf = String
 const styles = StyleSheet.create({
     options: { flexDirection: 'row', paddingHorizontal: 2 },
     track: { position: 'absolute', top: 4, bottom: 4, left: 0, right: 0, borderRadius: 18 },
+    share: { flex: 1 },
     segment: { paddingHorizontal: 12, paddingVertical: 6, borderRadius: 16 },
 });

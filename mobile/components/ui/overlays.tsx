@@ -69,13 +69,14 @@ export function toast(message: string, { failed = false } = {}): void {
 /**
  * Runs work for the user: shows progress if it is slow, and its message if it fails. Never rejects: after a failure it
  * resolves to undefined. The work may ask questions, and progress is hidden while it waits for an answer.
+ * `quiet` is for work that shows its own progress.
  */
-export async function attempt<T>(work: () => Promise<T>): Promise<T | undefined> {
+export async function attempt<T>(work: () => Promise<T>, { quiet = false } = {}): Promise<T | undefined> {
     const addBusy = (count: number): void => useOverlays.setState(({ busy }) => ({ busy: busy + count }));
     let slow = false;
     const timer = setTimeout(() => {
-        slow = true;
-        addBusy(1);
+        slow = !quiet;
+        if (slow) addBusy(1);
     }, SLOW_WORK_MS);
     try {
         return await work();

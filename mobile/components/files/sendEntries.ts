@@ -1,0 +1,28 @@
+import type { FileEntry, FileLocation } from '@text-editor/core/sources/fileRef';
+import type { FileService } from '@text-editor/core/sources/fileService';
+import { toast } from '@/components/ui/overlays';
+import { named } from './fileWords';
+import { parentOf, samePlace } from './folderTrail';
+import { placeSafely } from './placeSafely';
+
+const DONE = { Move: 'Moved', Copy: 'Copied', Upload: 'Uploaded', Download: 'Downloaded' } as const;
+export type Sending = keyof typeof DONE;
+
+/** Puts entries in a folder of any source, one by one. Only `Move` takes them from where they are. */
+export async function sendEntries(
+    files: FileService,
+    verb: Sending,
+    entries: FileEntry[],
+    target: FileLocation,
+): Promise<boolean> {
+    const send = verb === 'Move' ? files.move : files.copy;
+    const stays = entries.every((entry) => samePlace(parentOf(entry), target));
+    if (stays && verb === 'Move') return true;
+    for (const entry of entries) {
+        await placeSafely(files, target, entry, (onExisting) =>
+            send(entry, target, entry.name, stays ? 'keep-both' : onExisting),
+        );
+    }
+    toast(`${DONE[verb]} ${named(entries)}`);
+    return true;
+}
