@@ -1,20 +1,11 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, truncateSync, utimesSync } from 'node:fs';
 import type { App } from './support/app';
+import { enter, pick } from './support/menus';
 import { expect, test } from './support/test';
 
 const dialog = (app: App) => app.page.getByRole('dialog').last();
 const answer = (app: App, name: string) => dialog(app).getByRole('button', { name, exact: true }).click();
 const listed = (app: App, folder = '') => readdirSync(app.path(folder)).sort();
-
-async function pick(app: App, menu: string, ...items: string[]) {
-    await app.button(menu).click();
-    for (const item of items) await app.page.getByRole('menu').getByLabel(item, { exact: true }).click();
-}
-
-async function enter(app: App, text: string) {
-    await dialog(app).getByRole('textbox').fill(text);
-    await app.page.keyboard.press('Enter');
-}
 
 async function select(app: App, ...names: string[]) {
     await pick(app, 'Folder options', 'Select');

@@ -37,7 +37,7 @@ function savedIn(folder: FileLocation, former: WorkspaceState, { documents }: Wo
 
 /** A folder's contents, at once if it was seen before. Run `follow` as an effect for as long as they are on show. */
 export function useListing(folder: FileLocation): Listing {
-    const { files } = useServices();
+    const { files, servers } = useServices();
     const connection = useConnection(folder.connectionId);
     // A connection can be edited to lead to another server.
     const key = `${connection ? addressLabel(connection) : ''} ${locationId(folder)}`;
@@ -48,7 +48,7 @@ export function useListing(folder: FileLocation): Listing {
 
     const follow = useCallback(() => {
         async function refresh(): Promise<void> {
-            if (await files.isReachable(folder).catch(() => false)) await reload();
+            if (await servers.isReachable(folder).catch(() => false)) await reload();
         }
         const comeBack = (): void => void (listingOf(key).reading ?? refresh());
         const onChange = (changed: FileLocation): unknown => samePlace(changed, folder) && refresh();
@@ -63,7 +63,7 @@ export function useListing(folder: FileLocation): Listing {
             useWorkspace.subscribe((now, former) => savedIn(folder, former, now) && void refresh()),
         ];
         return () => stops.forEach((stop) => stop());
-    }, [files, folder, key, reload]);
+    }, [servers, folder, key, reload]);
 
     return { entries: state?.entries, error: state?.error, loading: Boolean(state?.reading), reload, follow };
 }
