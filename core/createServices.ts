@@ -84,6 +84,6 @@ export async function createServices(platform: Platform, emit: Emit): Promise<Se
         logins: logins.service,
         terminals,
         documents: { ...documents, state },
-        servers: { state: async () => servers },
+        servers: { state: async () => servers, isReachable: async (location) => documentFiles.isReachable(location) },
     };
 }

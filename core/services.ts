@@ -4,6 +4,7 @@ import type { DocumentService, WorkspaceState } from './documents/documentServic
 import type { KeyInstaller, KeyService } from './keys/keyService';
 import type { ServersState } from './serversState';
 import type { Settings, SettingsService } from './settings/settings';
+import type { FileLocation } from './sources/fileRef';
 import type { FileService } from './sources/fileService';
 import type { LoginService } from './ssh/loginService';
 import type { TerminalOutput, TerminalService } from './terminal/terminalService';
@@ -23,7 +24,11 @@ export interface Services {
     keys: KeyService & KeyInstaller;
     logins: LoginService;
     terminals: TerminalService;
-    servers: { state(): Promise<ServersState> };
+    servers: {
+        state(): Promise<ServersState>;
+        /** False if reaching the place would start a login. */
+        isReachable(location: FileLocation): Promise<boolean>;
+    };
 }
 
 /** What the core tells the screens unasked. An event arrives before the reply to the call that caused it. */

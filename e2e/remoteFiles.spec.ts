@@ -17,7 +17,8 @@ function makeSite({ home, uid, gid }: SshServer, files: Record<string, string | 
         fs.mkdirSync(path.dirname(at(name)), { recursive: true });
         fs.writeFileSync(at(name), content, { mode: 0o644 });
     }
-    for (const name of ['', ...fs.readdirSync(at(), { recursive: true, encoding: 'utf8' })]) fs.chownSync(at(name), uid, gid);
+    for (const name of ['', ...fs.readdirSync(at(), { recursive: true, encoding: 'utf8' })])
+        fs.chownSync(at(name), uid, gid);
     return at;
 }
 
@@ -120,7 +121,11 @@ for (const [kind, start] of Object.entries(KINDS)) {
     });
 }
 
-test('a new SFTP connection leads to its files, to a terminal there, and back to Local', async ({ app, page, servers }) => {
+test('a new SFTP connection leads to its files, to a terminal there, and back to Local', async ({
+    app,
+    page,
+    servers,
+}) => {
     const server = await servers.openSsh();
     const at = makeSite(server, { 'index.html': 'hello' });
     app.write('notes/todo.md', 'buy milk');
@@ -181,7 +186,10 @@ test('targets share one login, and a file moves from one server to another', asy
     await app.button('Connections').click();
     await expect(page.getByRole('button', { name: /^Actions for tester@/ })).toHaveCount(2);
 
-    await app.button(`tester@${one.host}`).filter({ hasText: `:${one.port}` }).click();
+    await app
+        .button(`tester@${one.host}`)
+        .filter({ hasText: `:${one.port}` })
+        .click();
     await app.button('site').click();
     await pick(app, 'Actions for moving.txt', 'Move');
     await page.getByRole('button', { name: /^Source: / }).click();

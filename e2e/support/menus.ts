@@ -11,4 +11,3 @@ export async function enter(app: App, text: string) {
     await app.page.getByRole('dialog').last().getByRole('textbox').fill(text);
     await app.page.keyboard.press('Enter');
 }
-
