@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { FileEntry } from '@text-editor/core/sources/fileRef';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { ListCell } from '@/components/ui/ListCell';
 import { Text } from '@/components/ui/Text';
 import { GUTTER } from '@/constants/theme';
 import type { Listing } from '@/hooks/useListing';
@@ -53,6 +54,7 @@ export function EntryList({ listing: { entries, error, reload }, shown, renderRo
             data={shown}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => renderRow(item)}
+            CellRendererComponent={ListCell}
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
