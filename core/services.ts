@@ -7,7 +7,7 @@ import type { Settings, SettingsService } from './settings/settings';
 import type { FileLocation } from './sources/fileRef';
 import type { FileService } from './sources/fileService';
 import type { LoginService } from './ssh/loginService';
-import type { TerminalOutput, TerminalService } from './terminal/terminalService';
+import type { EditRequest, TerminalOutput, TerminalService } from './terminal/terminalService';
 import type { VersionService } from './versions/versionService';
 
 /**
@@ -37,6 +37,7 @@ export type ServiceEvent =
     | { type: 'settings'; settings: Settings }
     | { type: 'servers'; changes: Partial<ServersState> }
     | { type: 'terminalOutput'; output: TerminalOutput }
+    | { type: 'editRequest'; request: EditRequest }
     /** Work in the background failed, such as writing a draft. */
     | { type: 'problem'; message: string };
 

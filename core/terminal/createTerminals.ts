@@ -69,6 +69,7 @@ export async function createTerminals({
             promptTurn: links.promptTurn,
             randomId: storage.randomId,
             emit: (output) => emit({ type: 'terminalOutput', output }),
+            onEdit: (request) => emit({ type: 'editRequest', request }),
             onChange,
         });
         link.onStatus(() => void endClosed(connectionId, link));

@@ -1,6 +1,6 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { NO_BYTES } from '../text/bytes';
-import { BASH_STARTUP, COMMON_STARTUP, REPORT_FORMAT, SH_STARTUP, TMUX, ZSH_STARTUP } from './startupFiles';
+import { BASH_STARTUP, COMMON_STARTUP, randomInto, REPORT_FORMAT, SH_STARTUP, TMUX, ZSH_STARTUP } from './startupFiles';
 import { TMUX_CONFIG } from './tmuxConfig';
 
 export interface Launch {
@@ -40,7 +40,7 @@ const LAUNCHER = `
 nonce=$1 folder=$2 session=$3 greet=$4 start=$5 common=$6 bash=$7 zsh=$8 sh=$9 config=\${10}
 gone='The folder to start in is missing or closed to you, so this shell starts in your home folder.'
 q="'" dir=\${TMPDIR:-/tmp}/text-editor.$nonce
-{ read -r key </proc/sys/kernel/random/uuid || key=$(od -An -N16 -tx1 /dev/urandom | tr -dc 0-9a-f); } 2>/dev/null
+${randomInto('key')}
 [ -n "$key" ] && [ -x "$SHELL" ] || exit 1
 hello() { printf ${REPORT_FORMAT} "$nonce" 0 "$1" "$key"; }
 set_to() {

@@ -39,7 +39,7 @@ test('a flood is sent in few events, and an echo at once', () => {
     vi.useFakeTimers();
     onTestFinished(() => void vi.useRealTimers());
     const sizes: number[] = [];
-    const flow = new OutputFlow({ emit: ({ length }) => sizes.push(length), setPaused() {} });
+    const flow = new OutputFlow({ emit: ({ bytes }) => sizes.push(bytes.length), setPaused() {} });
     for (let packet = 0; packet < 1000; packet++) flow.push(new Uint8Array(10));
     vi.runAllTimers();
     expect(sizes).toEqual([10, 10, 10, 9970]);

@@ -1,5 +1,6 @@
 import { joinBytes } from '../text/bytes';
 import { RecentOutput } from './recentOutput';
+import type { ShellMark, TerminalOutput } from './terminalService';
 
 /** About 5,000 full lines. */
 export const REPLAY_SIZE = 512 * 1024;
@@ -12,7 +13,7 @@ const PROMPT_PACKETS = 3;
 const BATCH_SIZE = 128 * 1024;
 
 export interface OutputEnds {
-    emit(bytes: Uint8Array, replay: boolean): void;
+    emit(output: Omit<TerminalOutput, 'id'>): void;
     setPaused(paused: boolean): void;
 }
 
@@ -22,6 +23,7 @@ export class OutputFlow {
     private readonly recent = new RecentOutput(REPLAY_SIZE);
     private batch: Uint8Array[] = [];
     private batchSize = 0;
+    private marks: TerminalOutput['marks'] = [];
     private undrawn = 0;
     private promptPackets = PROMPT_PACKETS;
     private window: unknown = null;
@@ -33,6 +35,12 @@ export class OutputFlow {
         this.batch.push(bytes);
         this.batchSize += bytes.length;
         if (this.promptPackets-- > 0 || this.batchSize >= BATCH_SIZE) this.flush();
+        this.window ??= setTimeout(() => this.endWindow(), WINDOW_MS);
+    }
+
+    /** Goes out with the next output, or at the end of the window. */
+    mark(mark: ShellMark): void {
+        this.marks.push({ at: this.batchSize, mark });
         this.window ??= setTimeout(() => this.endWindow(), WINDOW_MS);
     }
 
@@ -53,7 +61,7 @@ export class OutputFlow {
     replay(): boolean {
         this.flush();
         const bytes = this.recent.read();
-        if (bytes.length > 0) this.ends.emit(bytes, true);
+        if (bytes.length > 0) this.ends.emit({ bytes, replay: true, marks: this.recent.marksIn(bytes.length) });
         this.acknowledge(this.undrawn);
         return this.recent.cut;
     }
@@ -67,13 +75,15 @@ export class OutputFlow {
     }
 
     private flush(): void {
-        if (this.batchSize === 0) return;
+        const { marks } = this;
+        if (this.batchSize === 0 && marks.length === 0) return;
+        this.marks = [];
         const bytes = joinBytes(this.batch);
         this.batch = [];
         this.batchSize = 0;
-        this.recent.add(bytes);
+        this.recent.add(bytes, marks);
         this.undrawn += bytes.length;
-        this.ends.emit(bytes, false);
+        this.ends.emit({ bytes, replay: false, marks });
         if (this.undrawn >= MAX_UNDRAWN) this.setPaused(true);
     }
 

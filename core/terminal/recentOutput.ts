@@ -1,5 +1,8 @@
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import { joinBytes } from '../text/bytes';
+import type { TerminalOutput } from './terminalService';
+
+type Marks = TerminalOutput['marks'];
 
 const ESCAPE = 0x1b;
 const LINE_FEED = 0x0a;
@@ -15,13 +18,18 @@ export class RecentOutput {
     private readonly blocks: Uint8Array[] = [];
     private filling = new Uint8Array(BLOCK_SIZE);
     private filled = 0;
+    private total = 0;
+    /** Placed from the start of all output. */
+    private marks: Marks = [];
     private readonly modes = new Map<string, string>();
     /** The last bytes dropped, which may begin a sequence. */
     private droppedEnd = '';
 
     constructor(private readonly limit: number) {}
 
-    add(bytes: Uint8Array): void {
+    add(bytes: Uint8Array, marks: Marks): void {
+        for (const { at, mark } of marks) this.marks.push({ at: this.total + at, mark });
+        this.total += bytes.length;
         for (let at = 0; at < bytes.length;) {
             const piece = bytes.subarray(at, at + BLOCK_SIZE - this.filled);
             this.filling.set(piece, this.filled);
@@ -40,12 +48,18 @@ export class RecentOutput {
         return joinBytes([latin1fromString(modes.join('')), bytes.subarray(lineStart)]);
     }
 
+    /** Placed from the start of the last `size` bytes. */
+    marksIn(size: number): Marks {
+        return this.marks.map(({ at, mark }) => ({ at: at - (this.total - size), mark })).filter(({ at }) => at >= 0);
+    }
+
     private nextBlock(): void {
         this.blocks.push(this.filling);
         this.filling = new Uint8Array(BLOCK_SIZE);
         this.filled = 0;
         if (this.blocks.length * BLOCK_SIZE < this.limit) return;
         this.cut = true;
+        this.marks = this.marks.filter(({ at }) => at >= this.total - this.limit);
         this.droppedEnd = this.noteModes(this.blocks.shift()!);
     }
 

@@ -13,6 +13,7 @@ const MAX_REPORT_SIZE = 16 * 1024;
  * - `hello`, `hello-tmux`: the launcher ran. The value is the secret that marks all later reports.
  * - `prompt`: the shell is at its prompt in this folder, and will send `run` before it starts a command.
  * - `bare`: the same, from a shell that cannot send `run`.
+ * - `edit`: the `edit` command. The value is `id;kind;path`, and each id counts once.
  */
 export interface Report {
     kind: string;
@@ -26,6 +27,7 @@ export class ReportReader {
     private start = NO_BYTES;
     private held = NO_BYTES;
     private lastCount = -1;
+    private readonly editIds = new Set<string>();
 
     constructor(
         public key: string,
@@ -79,9 +81,17 @@ export class ReportReader {
         const header = /^(\d+);([a-z-]+);/.exec(latin1toString(body.subarray(0, 32)));
         if (!header) return;
         const report = { count: Number(header[1]), kind: header[2]!, value: body.subarray(header[0].length) };
-        // Each prompt counts once, so a recording of this session tells nothing.
-        if (report.count < this.lastCount + (report.kind === 'run' ? 0 : 1)) return;
-        this.lastCount = report.count;
-        this.onReport(report);
+        if (this.isNew(report)) this.onReport(report);
+    }
+
+    /** Each prompt and each request counts once, so a recording of this session tells nothing. */
+    private isNew({ kind, count, value }: Report): boolean {
+        if (kind === 'edit') {
+            const id = latin1toString(value).split(';')[0]!;
+            return !this.editIds.has(id) && Boolean(this.editIds.add(id));
+        }
+        if (count < this.lastCount + (kind === 'run' ? 0 : 1)) return false;
+        this.lastCount = count;
+        return true;
     }
 }

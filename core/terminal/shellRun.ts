@@ -4,10 +4,13 @@ import type { Timer } from '../ssh/timing';
 import { type Launch, launchCommand } from './launcher';
 import { PromptWatch } from './promptWatch';
 import { type Report, ReportReader } from './reports';
+import type { EditRequest, ShellMark } from './terminalService';
 
 /** Output before the launcher's hello is the user's files running once too often, or a program that took its place. */
 const HELLO_WAIT_MS = 400;
 const MAX_EARLY_OUTPUT = 64 * 1024;
+/** A command and a password are two lines. Any more are a conversation, however many. */
+const MAX_MARKED_LINES = 3;
 
 export interface ShellListener {
     onOpen(): void;
@@ -15,6 +18,10 @@ export interface ShellListener {
     onHello(inTmux: boolean): void;
     onLauncherFailed(): void;
     onPlace(folder: Uint8Array, atPrompt: boolean): void;
+    /** Comes after the `onPlace` that tells its folder. */
+    onTurn(kind: Exclude<ShellMark['kind'], 'lines'>): void;
+    onLines(countSincePrompt: number): void;
+    onEdit(kind: EditRequest['kind'], path: Uint8Array): void;
 }
 
 /** One shell on one login. It starts through the launcher, or plainly where the server will not run that. */
@@ -23,6 +30,7 @@ export class ShellRun {
     private closed = false;
     private paused = false;
     private inTmux = false;
+    private linesSincePrompt = 0;
     private folder: Uint8Array | null = null;
     private readonly prompt = new PromptWatch();
     private reader: ReportReader | null;
@@ -65,8 +73,14 @@ export class ShellRun {
         if (lines === 0) return;
         // The user is at work in something else, where a file could say hello: the nonce is on a command line.
         if (!this.early && this.reader?.key === this.launch?.nonce) this.reader = null;
+        const wasAtPrompt = this.prompt.atPrompt;
         this.prompt.onLinesEntered(lines);
-        if (this.folder) this.listener.onPlace(this.folder, this.prompt.atPrompt);
+        if (!this.folder) return;
+        this.listener.onPlace(this.folder, this.prompt.atPrompt);
+        if (wasAtPrompt && !this.prompt.atPrompt) this.listener.onTurn('run');
+        const before = this.linesSincePrompt;
+        this.linesSincePrompt += lines;
+        if (before < MAX_MARKED_LINES && this.linesSincePrompt > 1) this.listener.onLines(this.linesSincePrompt);
     }
 
     resize(size: TerminalSize): void {
@@ -145,8 +159,17 @@ export class ShellRun {
         }
         // A terminal puts a carriage return before each line feed, unless tmux has made it raw.
         const raw = this.inTmux && report.count > 0;
-        this.folder = latin1fromString((raw ? value : value.replaceAll('\r\n', '\n')).slice(0, -1));
+        const text = (raw ? value : value.replaceAll('\r\n', '\n')).slice(0, -1);
+        if (report.kind === 'edit') {
+            const [, kind, path] = /^[^;]+;(file|folder|name);(\/.*)$/s.exec(text) ?? [];
+            if (path) this.listener.onEdit(kind as EditRequest['kind'], latin1fromString(path));
+            return;
+        }
+        this.folder = latin1fromString(text);
         this.prompt.onReport(report);
         this.listener.onPlace(this.folder, this.prompt.atPrompt);
+        if (report.kind === 'run') return this.listener.onTurn('run');
+        this.linesSincePrompt = 0;
+        this.listener.onTurn(this.prompt.atPrompt ? 'prompt' : 'doubt');
     }
 }

@@ -7,20 +7,51 @@ export const REPORT_FORMAT = `'\\033]${REPORT_CODE};%s;%s;%s;%s\\000\\007'`;
 
 export const TMUX = '-u -L text-editor';
 
+/** Sets a variable to a random word, with built-in commands where the system allows. */
+export const randomInto = (name: string): string =>
+    `{ read -r ${name} </proc/sys/kernel/random/uuid || ${name}=$(od -An -N16 -tx1 /dev/urandom | tr -dc 0-9a-f); } 2>/dev/null`;
+
+const MAX_EDIT_NAMES = 100;
+
+/** A pipeline runs it in a child, which cannot raise the count, so each request has a random id of its own. */
+const EDIT = `edit() (
+    case \${1-} in --) shift;; ""|-h|--help) set --; esac
+    [ $# -gt 0 ] || { echo "Usage: edit FILE[:LINE[:COLUMN]]..." >&2; exit 2; }
+    [ $# -le ${MAX_EDIT_NAMES} ] || { echo "edit: more than ${MAX_EDIT_NAMES} files" >&2; exit 2; }
+    __te_where
+    for __te_name; do
+        case $__te_name in /*) ;; *) __te_name=$__te_here/$__te_name; esac
+        __te_is=name
+        [ -e "$__te_name" ] && __te_is=file
+        [ -d "$__te_name" ] && __te_is=folder
+        ${randomInto('__te_id')}
+        __te_report run edit "$__te_id;$__te_is;$__te_name"
+    done
+)`;
+
 /**
- * Defined before the user's files run, so that their aliases cannot reach in. Errors are dropped to keep the key out
- * of `set -x`. A folder is sent with a slash after it, which keeps a last line break or semicolon from being trimmed.
+ * Defined before the user's files run, so that their aliases cannot reach in and their own `edit` wins. Errors are
+ * dropped to keep the key out of `set -x`. A path is sent with a slash after it, which keeps a last line break
+ * or semicolon from being trimmed.
  * Inside tmux a report goes straight to the attached client's terminal, under that client's key.
+ * `$PWD` is passed over once it leads elsewhere, as after a link in it was switched to a new release.
  */
 export const COMMON_STARTUP = `
 __te_count=0
+__te_where() {
+    __te_here=$PWD
+    [ "$PWD" -ef . ] || __te_here=$(env pwd -P) || __te_here=$PWD
+} 2>/dev/null
 __te_report() {
+    __te_where
+    set -- "$1;$__te_here/" "$__te_count" "\${2-$1}" "\${3-$__te_here}/"
     if [ -z "$__te_tmux" ]; then
-        printf ${REPORT_FORMAT} "$__te_key" "$__te_count" "$1" "$PWD/" >/dev/tty
+        __te_to="/dev/tty $__te_key"
     else
-        __te_to=$("$__te_tmux" ${TMUX} set -t "$__te_session" @last "$1;$PWD/" ';' list-clients -t "$__te_session" -F '#{client_tty} #{__te_key}')
-        [ -c "\${__te_to% *}" ] && printf ${REPORT_FORMAT} "\${__te_to##* }" "$__te_count" "$1" "$PWD/" >"\${__te_to% *}"
+        __te_to=$("$__te_tmux" ${TMUX} set -t "$__te_session" @last "$1" ';' list-clients -t "$__te_session" -F '#{client_tty} #{__te_key}')
     fi
+    [ -c "\${__te_to% *}" ] && printf ${REPORT_FORMAT} "\${__te_to##* }" "$2" "$3" "$4" >"\${__te_to% *}"
+    unset __te_to
     return 0
 } 2>/dev/null
 __te_prompt() {
@@ -32,7 +63,8 @@ __te_prompt() {
 __te_enter() {
     [ -z "$__te_folder" ] || cd "$__te_folder" >/dev/null 2>&1 || printf '%s\\n' "$__te_folder_gone"
     unset __te_folder __te_folder_gone
-}`;
+}
+${EDIT}`;
 
 /**
  * In POSIX mode a login bash reads `$ENV` and nothing else, which leaves the user's files to us. The hooks are named

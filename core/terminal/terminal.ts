@@ -6,7 +6,7 @@ import { EarlyKeys } from './earlyKeys';
 import { breakMark, notKept } from './notices';
 import { OutputFlow } from './outputFlow';
 import { ShellRun } from './shellRun';
-import type { TerminalInfo, TerminalOutput } from './terminalService';
+import type { EditRequest, TerminalInfo, TerminalOutput } from './terminalService';
 import { WireText } from './wireText';
 
 export interface TerminalHost {
@@ -15,6 +15,7 @@ export interface TerminalHost {
     promptTurn(): number;
     randomId(): string;
     emit(output: TerminalOutput): void;
+    onEdit(request: EditRequest): void;
     onChange(): void;
 }
 
@@ -42,7 +43,7 @@ export class Terminal {
         this.text = new WireText(host.connection().encoding);
         this.earlyKeys = new EarlyKeys(host.promptTurn);
         this.flow = new OutputFlow({
-            emit: (bytes, replay) => host.emit({ id: info.id, bytes, replay }),
+            emit: (output) => host.emit({ id: info.id, ...output }),
             setPaused: (paused) => this.shell?.setPaused(paused),
         });
         host.link.onStatus(() => this.followLink());
@@ -167,6 +168,10 @@ export class Terminal {
                 this.folderBytes = folder;
                 this.change({ folder: text.decode(folder), atPrompt });
             },
+            onTurn: (kind) => this.flow.mark(kind === 'doubt' ? { kind } : { kind, folder: this.info.folder! }),
+            onLines: (count) => this.flow.mark({ kind: 'lines', count }),
+            onEdit: (kind, path) =>
+                this.host.onEdit({ connectionId: this.info.connectionId, kind, path: text.decode(path) }),
         });
     }
 
@@ -174,7 +179,9 @@ export class Terminal {
         const { shell } = this;
         this.shell = null;
         shell?.close();
-        if (shell && this.info.state === 'open') this.flow.push(breakMark(mark));
+        if (!shell || this.info.state !== 'open') return;
+        this.flow.push(breakMark(mark));
+        this.flow.mark({ kind: 'doubt' });
     }
 
     private change(changes: Partial<TerminalInfo>): void {

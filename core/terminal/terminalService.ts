@@ -40,4 +40,23 @@ export interface TerminalOutput {
     bytes: Uint8Array;
     /** Sent before, so the page must not answer the queries in it. */
     replay: boolean;
+    /** What the shell did meanwhile, each after `at` of the bytes. They travel apart, so no output can pose as one. */
+    marks: { at: number; mark: ShellMark }[];
+}
+
+export type ShellMark =
+    /** A prompt is about to be drawn, or a command has been entered at it. */
+    | { kind: 'prompt' | 'run'; folder: string }
+    /** How many lines have been entered since the prompt, the command's own included. */
+    | { kind: 'lines'; count: number }
+    /** Nothing is known of what follows. */
+    | { kind: 'doubt' };
+
+/** One argument of the shell's `edit` command. */
+export interface EditRequest {
+    connectionId: string;
+    /** Absolute, but it may hold `..`. */
+    path: string;
+    /** What the shell found there. A `name` is nothing as it stands: a new file, or one with a line after it. */
+    kind: 'file' | 'folder' | 'name';
 }

@@ -2,6 +2,7 @@ import { messageOf } from '@text-editor/core/failure';
 import type { ServiceEvent, Services } from '@text-editor/core/services';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { queueEditRequest } from '@/components/terminal/files/editRequests';
 import { attempt, toast } from '@/components/ui/overlays';
 import type { Outage } from '@/platform/appListeners';
 import { startServices } from '@/platform/startServices';
@@ -22,6 +23,8 @@ function mirror(event: ServiceEvent): void {
             return useServers.setState(event.changes);
         case 'terminalOutput':
             return deliverTerminalOutput(event.output);
+        case 'editRequest':
+            return queueEditRequest(event.request);
         case 'problem':
             return toast(event.message, { failed: true });
     }

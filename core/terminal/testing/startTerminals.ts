@@ -6,7 +6,7 @@ import type { ConnectionForm } from '../../connections/connection';
 import { forThisTest, startLogins } from '../../ssh/testing/startLogins';
 import { createMemoryPlatform } from '../../testing/memoryPlatform';
 import { createTerminals } from '../createTerminals';
-import type { TerminalInfo, TerminalOutput, TerminalService } from '../terminalService';
+import type { EditRequest, TerminalInfo, TerminalOutput, TerminalService } from '../terminalService';
 
 export const eventually = (check: () => unknown) => vi.waitFor(check, { timeout: 10_000, interval: 10 });
 
@@ -79,10 +79,12 @@ export class Screen {
 export async function startTerminals(server: SshServer, platform = createMemoryPlatform()) {
     const logins = await startLogins(server, { platform, timing: { backOff: [20] } });
     const screens = new Map<string, Screen>();
+    const edits: EditRequest[] = [];
     const terminals = await createTerminals({
         ...logins,
         emit(event) {
             if (event.type === 'terminalOutput') screens.get(event.output.id)?.draw(event.output);
+            if (event.type === 'editRequest') edits.push(event.request);
         },
     });
     onTestFinished(async () => {
@@ -102,7 +104,7 @@ export async function startTerminals(server: SshServer, platform = createMemoryP
         return { relay, connectionId, screen: await attach(await terminals.open(connectionId)) };
     }
 
-    return { logins, terminals, attach, open };
+    return { logins, terminals, attach, open, edits };
 }
 
 /** One terminal, not yet at its prompt. */
