@@ -1,8 +1,9 @@
-import { Failure } from '../failure';
+import { Failure, isFailure } from '../failure';
 import type { FileLocation } from '../sources/fileRef';
 import type { FileService } from '../sources/fileService';
 import { joinPath, parentPath } from '../sources/paths';
 import { splitCursor, type Target } from '../targets/target';
+import type { Cursor } from '../text/textFormat';
 import type { EditRequest } from './terminalService';
 
 export type Lookup = Pick<FileService, 'resolve' | 'stat'>;
@@ -41,3 +42,29 @@ export async function targetOfEdit(files: Lookup, request: EditRequest): Promise
     const location = await locate(files, onServer(connectionId, '/'), path);
     return kind === 'folder' ? { kind, folder: location } : { kind: 'file', file: location, cursor };
 }
+
+/**
+ * The first of these names that is on the server, or null. One that the user may not look at counts as a file, since
+ * opening it offers sudo.
+ */
+export async function firstFound(
+    files: Lookup,
+    from: FileLocation,
+    names: { path: string; cursor?: Cursor }[],
+): Promise<PathTarget | null> {
+    async function look({ path, cursor }: (typeof names)[number]): Promise<PathTarget | null> {
+        const file = await locate(files, from, path);
+        const kind = await files.stat(file).then(
+            (entry) => entry?.kind,
+            (error: unknown) => {
+                if (isFailure(error, 'permission-denied')) return 'file';
+                if (!isFailure(error, 'not-found') && !isFailure(error, 'not-a-file')) throw error;
+            },
+        );
+        if (!kind) return null;
+        return kind === 'folder' ? { kind, folder: file } : { kind: 'file', file, cursor };
+    }
+    return (await Promise.all(names.map(look))).find((target) => target !== null) ?? null;
+}
+
+export const locationOf = (target: PathTarget): FileLocation => (target.kind === 'file' ? target.file : target.folder);

@@ -1,7 +1,7 @@
 import xterm from '@xterm/headless';
 import { expect, test } from 'vitest';
 import { historyOf, wordAt } from './bufferText';
-import { targetsAround } from './tapTargets';
+import { addressesAround } from './webAddresses';
 
 async function bufferOf(output) {
     const terminal = new xterm.Terminal({ cols: 10, rows: 4, allowProposedApi: true });
@@ -32,5 +32,5 @@ test.each([
     ['file:///etc/passwd javascript:a ssh://host', []],
 ])('links in %j', async (output, addresses) => {
     const { active } = await bufferOf(output);
-    expect(targetsAround(active, 1).map(({ target }) => target.address)).toEqual(addresses);
+    expect(addressesAround(active, 1).map(({ target }) => target.address)).toEqual(addresses);
 });

@@ -21,19 +21,36 @@ export function historyOf({ normal, active }: Record<'normal' | 'active', IBuffe
 }
 
 function linesOf(buffer: IBuffer): string[] {
+    const lines = textBetween(buffer, 0, buffer.length - 1);
+    return lines.slice(0, lines.findLastIndex(Boolean) + 1);
+}
+
+/** The lines in these rows, both included, with wrapped ones joined. */
+export function textBetween(buffer: IBuffer, first: number, last: number): string[] {
     const lines: string[] = [];
-    for (let y = 0; y < buffer.length; y++) {
+    for (let y = Math.max(0, first); y <= last; y++) {
         const row = buffer.getLine(y)!;
         lines.push((row.isWrapped ? (lines.pop() ?? '') : '') + row.translateToString(true));
     }
-    const trimmed = lines.map((line) => line.trimEnd());
-    return trimmed.slice(0, trimmed.findLastIndex(Boolean) + 1);
+    return lines.map((line) => line.trimEnd());
 }
 
-/** Finds a global pattern in the line that a row is part of, across its wraps. */
-export function matchesAround(buffer: IBuffer, y: number, pattern: RegExp): (CellRange & { text: string })[] {
-    let [first, last] = [y, y];
+export function firstRowOf(buffer: IBuffer, y: number): number {
+    let first = y;
     while (first > Math.max(0, y - MAX_ROWS_AROUND) && buffer.getLine(first)?.isWrapped) first--;
+    return first;
+}
+
+interface Line {
+    text: string;
+    /** The cells of a slice of the text. */
+    rangeOf: (from: number, to: number) => CellRange;
+}
+
+/** The line that a row is part of, across its wraps. */
+export function lineAround(buffer: IBuffer, y: number): Line {
+    const first = firstRowOf(buffer, y);
+    let last = y;
     while (last < y + MAX_ROWS_AROUND && buffer.getLine(last + 1)?.isWrapped) last++;
 
     let text = '';
@@ -49,11 +66,13 @@ export function matchesAround(buffer: IBuffer, y: number, pattern: RegExp): (Cel
                 places.push({ start: { x, y }, end: { x: x + cell.getWidth() - 1, y } });
         }
     }
-    return [...text.matchAll(pattern)].map(({ 0: text, index }) => ({
-        text,
-        start: places[index]!.start,
-        end: places[index + text.length - 1]!.end,
-    }));
+    return { text, rangeOf: (from, to) => ({ start: places[from]!.start, end: places[to - 1]!.end }) };
+}
+
+/** Finds a global pattern in the line that a row is part of. */
+export function matchesAround(buffer: IBuffer, y: number, pattern: RegExp): (CellRange & { text: string })[] {
+    const { text: line, rangeOf } = lineAround(buffer, y);
+    return [...line.matchAll(pattern)].map(({ 0: text, index }) => ({ text, ...rangeOf(index, index + text.length) }));
 }
 
 export function compareCells(a: Cell, b: Cell): number {

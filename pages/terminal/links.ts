@@ -1,10 +1,16 @@
 import type { ILink, Terminal } from '@xterm/xterm';
 import { cellSize, type Point, screenOf } from './grid';
 import type { TapTarget } from './messages';
-import { targetsAround } from './tapTargets';
+import { pathsAround } from './paths/printedPaths';
+import type { Turns } from './paths/turns';
+import { addressesAround } from './webAddresses';
 
 /** Opens targets on a click, and returns a way to find the one under a finger. */
-export function attachLinks(terminal: Terminal, open: (target: TapTarget) => void): (point: Point) => TapTarget | null {
+export function attachLinks(
+    terminal: Terminal,
+    turns: Turns,
+    open: (target: TapTarget) => void,
+): (point: Point) => TapTarget | null {
     let hovered: TapTarget | null = null;
     const handlers = (
         targetOf: (text: string) => TapTarget,
@@ -20,8 +26,12 @@ export function attachLinks(terminal: Terminal, open: (target: TapTarget) => voi
     terminal.options.linkHandler = handlers((text) => ({ kind: 'labelledLink', address: new URL(text).href }));
     terminal.registerLinkProvider({
         provideLinks(row, provide) {
-            const links = targetsAround(terminal.buffer.active, row - 1).map(({ start, end, target }) => ({
-                text: target.address,
+            const buffer = terminal.buffer.active;
+            // At our shell's prompt, only our own tmux can be listening to the mouse.
+            const programListens = terminal.modes.mouseTrackingMode !== 'none' && !turns.atPrompt;
+            const paths = programListens ? [] : pathsAround(buffer, row - 1, turns);
+            const links = [...addressesAround(buffer, row - 1), ...paths].map(({ start, end, target }) => ({
+                text: '',
                 range: { start: { x: start.x + 1, y: start.y + 1 }, end: { x: end.x + 1, y: end.y + 1 } },
                 ...handlers(() => target),
             }));

@@ -18,7 +18,7 @@ function receive(message: ToTerminal): void {
         case 'setup':
             return stack.arrange(message.setup, message.lastSize);
         case 'output':
-            return views.get(message.id)?.output.write(bytesOf(message.bytes), message.replay);
+            return views.get(message.id)?.output.write(bytesOf(message.bytes), message.replay, message.marks);
         case 'press':
             return shown?.keyboard.press({ name: message.key });
         case 'type':
@@ -37,6 +37,8 @@ function receive(message: ToTerminal): void {
             const answer = shown ? historyOf(shown.terminal.buffer).join('\n') : '';
             return send({ type: 'answer', question: message.question, answer });
         }
+        case 'whereabouts':
+            return send({ type: 'answer', question: message.question, answer: shown?.isHere ? 'here' : '' });
         case 'focus':
             return stack.focus();
         case 'handedOver':

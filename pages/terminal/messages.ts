@@ -1,4 +1,6 @@
 import type { TerminalSize } from '@text-editor/core/sources/remoteFs';
+import type { TerminalOutput } from '@text-editor/core/terminal/terminalService';
+import type { Cursor } from '@text-editor/core/text/textFormat';
 import type { ITheme } from '@xterm/xterm';
 import type { KeyPress } from '../shared/shortcuts';
 import type { Modifiers, NamedKey } from './keys';
@@ -17,17 +19,32 @@ export interface TerminalSetup {
 }
 
 /** Something in the output that a tap can open. */
-export interface TapTarget {
+export type TapTarget = WebLink | PrintedPath;
+
+export interface WebLink {
     /** A `labelledLink` hides its address behind other text. */
     kind: 'link' | 'labelledLink';
     address: string;
+}
+
+export interface PrintedPath {
+    kind: 'path';
+    /** What the text may stand for, the likeliest first. */
+    paths: string[];
+    cursor?: Cursor;
+    /** Where it was printed, if anything is known of that. */
+    folder: string | null;
+    /** It was printed on the connection's own host, and in that folder if it is relative. */
+    certain: boolean;
+    /** It can be nothing but a path, where `console.log` could be ordinary text. */
+    evident: boolean;
 }
 
 export type ToTerminal =
     /** `lastSize` serves a page that starts out of sight, where it cannot measure itself. */
     | { type: 'setup'; setup: TerminalSetup; lastSize: TerminalSize | null }
     /** Bytes come as base64 where the bridge carries only text. */
-    | { type: 'output'; id: string; bytes: Uint8Array | string; replay: boolean }
+    | { type: 'output'; id: string; bytes: Uint8Array | string; replay: boolean; marks?: TerminalOutput['marks'] }
     | { type: 'press'; key: NamedKey }
     | { type: 'type'; text: string }
     | { type: 'modifiers'; modifiers: Modifiers }
@@ -35,6 +52,8 @@ export type ToTerminal =
     | { type: 'paste'; question: number; id: string; text: string; confirmed: boolean }
     /** Answered with the text. */
     | { type: 'history'; question: number }
+    /** Answered with `here` if the shell on show is at its prompt, or runs a command that has gone nowhere else. */
+    | { type: 'whereabouts'; question: number }
     | { type: 'focus' }
     /** The editor has the focus. Answered after the last `editorKey`. */
     | { type: 'handedOver'; question: number }

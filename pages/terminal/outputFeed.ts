@@ -1,4 +1,6 @@
+import type { TerminalOutput } from '@text-editor/core/terminal/terminalService';
 import type { Terminal } from '@xterm/xterm';
+import type { Turns } from './paths/turns';
 
 const FULL_RESET = '\x1bc';
 
@@ -13,6 +15,7 @@ export class OutputFeed {
 
     constructor(
         private readonly terminal: Terminal,
+        private readonly turns: Turns,
         private readonly onParsed: (byteCount: number) => void,
     ) {
         // A colour can be asked for but not set: its report would type digits of the server's choosing.
@@ -26,12 +29,17 @@ export class OutputFeed {
         return this.waiting[0] === true;
     }
 
-    write(bytes: Uint8Array, replay: boolean): void {
+    write(bytes: Uint8Array, replay: boolean, marks: TerminalOutput['marks'] = []): void {
         // A replay includes whatever was already on its way here.
-        if (replay && this.lastWasLive) this.parse(FULL_RESET);
+        if (replay && this.lastWasLive) this.parse(FULL_RESET, () => this.turns.reset());
         this.lastWasLive = !replay;
         this.waiting.push(replay);
-        this.parse(bytes, () => {
+        let from = 0;
+        for (const { at, mark } of marks) {
+            this.parse(bytes.subarray(from, at), () => this.turns.note(mark));
+            from = at;
+        }
+        this.parse(bytes.subarray(from), () => {
             this.waiting.shift();
             this.onParsed(bytes.length);
         });

@@ -8,6 +8,8 @@ import { Keyboard, type StickyModifiers } from './input/keyboard';
 import { attachLinks } from './links';
 import type { Send, TapTarget, TerminalSetup } from './messages';
 import { OutputFeed } from './outputFeed';
+import { folderOf, staysHere } from './paths/command';
+import { Turns } from './paths/turns';
 import { watchGestures, type Zoom } from './touch/gestures';
 import { Scroller } from './touch/scroller';
 import { TouchSelection } from './touch/selection';
@@ -36,6 +38,7 @@ export class TerminalView {
     private readonly scroller: Scroller;
     private readonly selection: TouchSelection;
     private readonly echo: LocalEcho;
+    private readonly turns: Turns;
     private live = false;
     private attached = false;
 
@@ -63,7 +66,8 @@ export class TerminalView {
         terminal.unicode.activeVersion = '11';
         terminal.open(this.element);
 
-        this.output = new OutputFeed(terminal, (byteCount) => send({ type: 'parsed', id, byteCount }));
+        this.turns = new Turns(terminal);
+        this.output = new OutputFeed(terminal, this.turns, (byteCount) => send({ type: 'parsed', id, byteCount }));
         this.keyboard = new Keyboard({ id, terminal, modifiers, send, onInput: (data) => this.typed(data) });
         this.echo = attachLocalEcho(terminal);
         this.scroller = new Scroller(terminal);
@@ -74,17 +78,23 @@ export class TerminalView {
         terminal.onBinary((data) => send({ type: 'input', id, data, binary: true }));
 
         const open = (target: TapTarget): void => send({ type: 'open', id, target });
-        const targetAt = attachLinks(terminal, open);
+        const targetAt = attachLinks(terminal, this.turns, open);
         const tap = (point: Point): void => {
             const target = targetAt(point);
+            // What looks like a path may name no file, and the keyboard must not wait to find out.
+            if (!target || target.kind === 'path') this.click(point);
             if (target) open(target);
-            else this.click(point);
         };
         watchGestures(terminal.element!, { scroller: this.scroller, selection: this.selection, zoom, tap });
     }
 
     get hasFocus(): boolean {
         return document.activeElement === this.terminal.textarea;
+    }
+
+    get isHere(): boolean {
+        const { current, atPrompt } = this.turns;
+        return atPrompt || (current !== null && staysHere(current) && folderOf(current).certain);
     }
 
     update({ terminals, shownId, localEcho }: TerminalSetup): void {

@@ -9,6 +9,7 @@ import type { MenuItem } from '@/components/ui/menuItems';
 import { attempt, showSheet } from '@/components/ui/overlays';
 import { Text } from '@/components/ui/Text';
 import { useOpenTerminal } from '@/hooks/useOpenTerminal';
+import { useShellFiles } from './files/useShellFiles';
 import { HistorySheet } from './history/HistorySheet';
 import { pasteClipboard, pickSnippet, toggleComposeLine } from './input';
 import { useTerminalPane } from './paneState';
@@ -26,6 +27,7 @@ export function TerminalHeader({ terminal, handle }: Props): ReactNode {
     const close = useCloseTerminal(terminal);
     const openTerminal = useOpenTerminal();
     const { showEditor, showConnections } = useSides();
+    const { download, browse } = useShellFiles(terminal, handle);
     const besideItems = useBesideItems();
     const composing = useTerminalPane((pane) => pane.composing);
 
@@ -35,6 +37,7 @@ export function TerminalHeader({ terminal, handle }: Props): ReactNode {
     }
 
     const items: MenuItem[] = [
+        { label: 'Files here', icon: 'folder', onSelect: browse },
         { label: 'New terminal', icon: 'add', onSelect: () => openTerminal(connectionId, folder ? { folder } : {}) },
         { label: 'Connections', icon: 'server', onSelect: showConnections },
         {
@@ -85,6 +88,7 @@ export function TerminalHeader({ terminal, handle }: Props): ReactNode {
                     </Text>
                 ) : null}
             </View>
+            <IconButton icon="import" label="Download" variant="tonal" onPress={download} />
             <MenuButton label="Terminal menu" variant="tonal" items={items} />
         </View>
     );

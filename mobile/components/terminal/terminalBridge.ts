@@ -43,6 +43,7 @@ export class TerminalBridge {
             const text = await this.ask((question) => ({ type: 'history', question }));
             return text ? text.split('\n') : [];
         },
+        isHere: async () => (await this.ask((question) => ({ type: 'whereabouts', question }))) === 'here',
         focus: () => {
             this.focusWanted = !this.ready;
             this.page?.focus();
@@ -73,8 +74,8 @@ export class TerminalBridge {
         await this.ask((question) => ({ type: 'handedOver', question }));
     }
 
-    output({ id, bytes, replay }: TerminalOutput): void {
-        if (this.attached.has(id)) this.post({ type: 'output', id, bytes: this.host.packBytes(bytes), replay });
+    output({ id, bytes, replay, marks }: TerminalOutput): void {
+        if (this.attached.has(id)) this.post({ type: 'output', id, bytes: this.host.packBytes(bytes), replay, marks });
     }
 
     receive(message: TerminalMessage): void {

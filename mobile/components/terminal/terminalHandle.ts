@@ -10,6 +10,8 @@ export interface TerminalHandle {
     paste(text: string): Promise<boolean>;
     /** The scrollback and the screen, oldest first, with wrapped lines joined. */
     history(): Promise<string[]>;
+    /** False if what runs in the terminal may be in another folder or on another host than our shell. */
+    isHere(): Promise<boolean>;
     focus(): void;
     /** Puts the keyboard away. */
     blur(): void;

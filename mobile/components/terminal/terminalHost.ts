@@ -1,6 +1,6 @@
 import { messageOf } from '@text-editor/core/failure';
 import type { Services } from '@text-editor/core/services';
-import type { TapTarget } from '@text-editor/pages/terminal/messages';
+import type { WebLink } from '@text-editor/pages/terminal/messages';
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { packBytes } from '@/components/page/packBytes';
@@ -8,6 +8,7 @@ import { ask, toast } from '@/components/ui/overlays';
 import { useOverlays } from '@/components/ui/overlayStack';
 import { useServers } from '@/hooks/useServers';
 import { useTerminalStatus } from '@/hooks/useTerminalStatus';
+import { openPrintedPath } from './files/openPrintedPath';
 import type { TerminalHost } from './terminalBridge';
 
 const PREVIEW = { lines: 6, lineLength: 120 };
@@ -26,7 +27,7 @@ async function confirmPaste(text: string): Promise<boolean> {
     return answer !== null;
 }
 
-async function open({ kind, address }: TapTarget): Promise<void> {
+async function openLink({ kind, address }: WebLink): Promise<void> {
     // Any other scheme could start an app, this one included.
     if (!/^https?:\/\//i.test(address)) return;
     if (kind === 'labelledLink' && !(await ask({ title: 'Open this link?', message: address, actions: ['Open'] })))
@@ -39,7 +40,7 @@ async function copy(text: string): Promise<void> {
     toast('Copied');
 }
 
-export function createTerminalHost({ terminals, settings }: Services): TerminalHost {
+export function createTerminalHost({ terminals, settings, files }: Services): TerminalHost {
     return {
         terminals,
         status: useTerminalStatus,
@@ -49,7 +50,7 @@ export function createTerminalHost({ terminals, settings }: Services): TerminalH
         copy,
         readClipboard: () => getStringAsync(),
         confirmPaste,
-        open,
+        open: (target, id) => (target.kind === 'path' ? openPrintedPath(files, target, id) : openLink(target)),
         onFailure: (error) => toast(messageOf(error), { failed: true }),
     };
 }

@@ -1,0 +1,27 @@
+import { Failure } from '@text-editor/core/failure';
+import type { FileService } from '@text-editor/core/sources/fileService';
+import { firstFound, locate, locationOf } from '@text-editor/core/terminal/locate';
+import type { PrintedPath } from '@text-editor/pages/terminal/messages';
+import { useServers } from '@/hooks/useServers';
+import { queueTargets } from '@/hooks/useTargets';
+import { confirmPlace, hostOf, shellFolder } from './shellPlace';
+
+const DOUBT = 'The name may have been printed in another folder, or on another host.';
+
+/** Opens what a tapped name stands for. Text that turns out to name nothing was an ordinary tap, and gets no answer. */
+export async function openPrintedPath(files: FileService, printed: PrintedPath, terminalId: string): Promise<void> {
+    const { paths, cursor, certain, evident } = printed;
+    const terminal = useServers.getState().terminals.find(({ id }) => id === terminalId);
+    if (!terminal || (terminal.state !== 'open' && !evident)) return;
+    const from = await shellFolder(files, { ...terminal, folder: printed.folder ?? terminal.folder });
+    const names = paths.map((path) => ({ path, cursor }));
+    const target = await firstFound(files, from, names).catch((error: unknown) => {
+        if (evident) throw error;
+    });
+    if (target) {
+        if (certain || (await confirmPlace(locationOf(target), DOUBT))) queueTargets([target]);
+    } else if (evident) {
+        const { path } = await locate(files, from, paths[0]!);
+        throw new Failure('not-found', `There is no “${path}” on ${hostOf(from)}.${certain ? '' : ` ${DOUBT}`}`);
+    }
+}

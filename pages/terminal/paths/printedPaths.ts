@@ -1,0 +1,46 @@
+import { findPaths, type FoundPath } from '@text-editor/core/targets/findPaths';
+import type { IBuffer } from '@xterm/xterm';
+import { type CellRange, firstRowOf, lineAround, textBetween } from '../bufferText';
+import type { PrintedPath } from '../messages';
+import { folderOf, staysHere } from './command';
+import { entries, headingOf, listingsIn, longEntry, pathsOfEntry } from './listing';
+import type { Turns } from './turns';
+
+/** The files named in the line that a row is part of, each with the folder in which it was printed. */
+export function pathsAround(buffer: IBuffer, y: number, turns: Turns): (CellRange & { target: PrintedPath })[] {
+    const origin = turns.originOf(y);
+    // What is being typed is no output, in whatever shell.
+    const typing = firstRowOf(buffer, y) === firstRowOf(buffer, buffer.baseY + buffer.cursorY);
+    if (origin.kind === 'prompt' || typing) return [];
+
+    const { text, rangeOf } = lineAround(buffer, y);
+    const line = text.trimEnd();
+    const output = origin.kind === 'output' ? origin : null;
+    const listings = listingsIn(output?.turn.command ?? '');
+    const long = longEntry(line);
+    const mentioned = findPaths(line);
+    const isListed =
+        long !== null || (listings.length > 0 && !mentioned.some(({ cursor }) => cursor) && !/^ls: /.test(line));
+    const found = long ?? (isListed ? entries(line) : mentioned);
+    if (found.length === 0) return [];
+
+    const firstRow = output?.firstRow ?? null;
+    const firstLine = firstRow === null ? '' : textBetween(buffer, firstRow, firstRow)[0];
+    // A command that has not ended may be an alias for a login elsewhere.
+    const onThisHost = output !== null && output.turn.endFolder !== null && staysHere(output.turn, firstLine);
+    const place = origin.kind === 'output' ? folderOf(origin.turn) : { folder: origin.folder, certain: false };
+    const above = isListed && output ? textBetween(buffer, firstRow ?? 0, y) : [];
+    const heading = above.map(headingOf).findLast((each) => each !== null) ?? null;
+
+    function targetOf({ path, cursor }: FoundPath): PrintedPath {
+        const listed = isListed ? pathsOfEntry(path, listings[0] ?? [], heading) : null;
+        const paths = listed?.paths ?? [path];
+        const listingIsClear = listed?.certain && listings.length === 1 && (heading !== null || firstRow !== null);
+        const anchored = /^~?\//.test(paths[0]!);
+        const certain =
+            onThisHost && (anchored || place.certain) && (!listed || path.startsWith('/') || !!listingIsClear);
+        const evident = long !== null || cursor !== undefined || /^(?:~|\.{0,2})\//.test(path);
+        return { kind: 'path', paths, cursor, folder: place.folder, certain, evident };
+    }
+    return found.map((each) => ({ ...rangeOf(each.from, each.to), target: targetOf(each) }));
+}
