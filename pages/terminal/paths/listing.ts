@@ -3,8 +3,9 @@ import { joinPath } from '@text-editor/core/sources/paths';
 
 /** `ls` and its usual aliases. The arguments end at the next command, or at the gap before a prompt on the right. */
 const LS = /(?:^|[\s;&|(])(?:ls|ll|la|l)(?=[\s;&|)]|$)((?:(?! {3})[^;&|)>\n])*)/g;
+/** All before the name: the mode, the links, the owners, the size, and a date in one of three orders. */
 const LONG_FORM =
-    /^ *(?:\d+ +)?[-dlpscb][-rwxsStT]{9}\S? .*? (?:\d{4}-\d\d-\d\d [\d:.]+(?: [+-]\d{4})?|\S+ +\S+ +(?:\d\d?:\d\d|\d{4})) +(?=\S)(?!\S+ +\d\d? +(?:\d\d:\d\d|\d{4}) )/;
+    /^ *(?:\d+ +)?[-dlpscb][-rwxsStT]{9}\S? +\d+ .*?\d[A-Z]? +(?:\d{4}-\d\d-\d\d [\d:.]+(?: [+-]\d{4})?|(?:[^\s\d]+ +\d\d?|\d\d?\.? +[^\s\d]+) +(?:\d\d:\d\d|\d{4})) +/;
 /** In a shell's quotes, or else up to the gap between columns. */
 const ENTRY = /(?:'[^']*'|"[^"]*")(?:\\'|'[^']*')*[*@/=|]?(?=\s|$)|\S+(?: (?!-> )\S+)*/g;
 const ARGUMENT = /(?:'[^']*'|"[^"]*"|\\.|\S)+/g;

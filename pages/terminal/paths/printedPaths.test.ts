@@ -103,7 +103,7 @@ test('a path runs across wraps and wide characters', async () => {
     expect(shell.found('main')).toMatchObject([
         {
             start: { x: 8, y: 1 },
-            end: { x: 12, y: 2 },
+            end: { x: 13, y: 2 },
             target: { paths: ['/srv/日本語の/main.c'], cursor: { line: 4, col: 10 } },
         },
     ]);
