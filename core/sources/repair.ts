@@ -21,6 +21,8 @@ async function repair({ source, journal }: Site, { id, kind, path }: Note): Prom
             return clearScratch(source, path, scratchFor(path, id));
         case 'swap':
             return clearSwap(source, path, id);
+        case 'unconfirmed':
+            return;
         case 'overwrite': {
             const versions = await journal.versions(id);
             if (versions) await repairInPlace(source, path, versions);

@@ -2,7 +2,7 @@ import { fileFailure } from './fileFailure';
 import type { Expectation } from './fileService';
 import type { FileFacts, FileSource, SwapRequest } from './fileSource';
 import { baseName } from './paths';
-import { clearNoted, clearScratch, putInPlace, scratchFor, withScratch } from './scratch';
+import { clearNoted, clearScratch, putInPlace, scratchFor, unlessBarred, withScratch } from './scratch';
 import type { Site } from './site';
 import { checkExpectation } from './version';
 import { writeInPlace } from './writeInPlace';
@@ -60,8 +60,8 @@ async function viaTemporaryFile(site: Site, way: 'swap' | 'copyOver', save: Save
 }
 
 export async function clearSwap(source: FileSource, path: string, id: string): Promise<void> {
-    const target = await source.realPath(path);
-    await clearScratch(source, target, scratchFor(target, id));
+    const target = await unlessBarred(source.realPath(path));
+    if (target) await clearScratch(source, target, scratchFor(target, id));
 }
 
 /** Puts a new file in the old one's place. For use where there is no metadata to keep. */

@@ -1,4 +1,4 @@
-import { Failure } from '../failure';
+import { Failure, isFailure } from '../failure';
 import { fileFailure, otherFailure, quotedName } from './fileFailure';
 import type { FileSource } from './fileSource';
 import type { Note, Versions } from './journal';
@@ -66,11 +66,19 @@ export function clearNoted({ journal }: Site, id: string, clear: () => Promise<v
     );
 }
 
+/** For a look into a folder that is missing or closed to us, where nothing of ours can have been made. */
+export function unlessBarred<T>(look: Promise<T>): Promise<T | null> {
+    return look.catch((error: unknown) => {
+        if (isFailure(error, 'not-found') || isFailure(error, 'permission-denied')) return null;
+        throw error;
+    });
+}
+
 export async function clearScratch(source: FileSource, target: string, { staged, aside }: Scratch): Promise<void> {
-    const isSetAside = await source.stat(aside);
+    const [isSetAside, isStaged] = await Promise.all([aside, staged].map((path) => unlessBarred(source.stat(path))));
     const isReplaced = isSetAside && (await source.stat(target));
     if (isSetAside && !isReplaced) await source.rename(aside, target);
-    if (await source.stat(staged)) await source.remove(staged);
+    if (isStaged) await source.remove(staged);
     if (isReplaced) {
         // Renamed first, so that a half-removed folder is never taken for one to put back.
         await source.rename(aside, staged);

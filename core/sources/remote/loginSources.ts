@@ -4,7 +4,7 @@ import type { RemoteFs } from '../remoteFs';
 import type { AskSudoPassword } from '../serverCommands';
 import { openSftpSource } from '../sftp/openSftpSource';
 import { openShellSource } from '../shell/openShellSource';
-import { type Route, routedSource, type Way } from './routedSource';
+import { type Route, routedSource, type Way, type Work } from './routedSource';
 import { SourceSession } from './sourceSession';
 
 /** A source that fails later than this has stalled rather than died, and another try would double the wait. */
@@ -35,42 +35,53 @@ export function openLoginSources(remote: RemoteFs, pushy: RemoteFs, askSudoPassw
 
     async function choose(preferred: Way): Promise<SourceSession> {
         const candidates = [sessions[preferred], sessions[OTHER_WAY[preferred]]];
-        // What was refused is asked for again only when nothing else is left.
-        const untried = candidates.filter(({ refusal }) => !refusal);
-        for (const session of [...untried, ...candidates.filter(({ refusal }) => refusal)]) {
+        // What was refused is waited for only when nothing else is left.
+        candidates.sort((one, other) => Number(one.refusal !== null) - Number(other.refusal !== null));
+        if (!closed) sessions[preferred].warm();
+        const errors: unknown[] = [];
+        for (const session of candidates) {
             if (closed) throw closed;
-            if (await session.open().catch(() => null)) return session;
+            try {
+                await session.open();
+                return session;
+            } catch (error) {
+                errors.push(error);
+            }
         }
-        const refusals = candidates.map(({ refusal }) => refusal);
-        const reasons = [...new Set(refusals.map(messageOf))].join(' ');
-        const code = refusals.some((refusal) => isFailure(refusal, 'unreachable')) ? 'unreachable' : 'other';
+        const reasons = [...new Set(errors.map(messageOf))].join(' ');
+        const code = errors.some((error) => isFailure(error, 'unreachable')) ? 'unreachable' : 'other';
         throw closed ?? new Failure(code, `Neither SFTP nor a shell can reach this server’s files. ${reasons}`);
     }
 
-    /** A session that dies is opened afresh, and if that dies too the other way is taken. */
-    function routeBy(pick: (preferred: Way) => Promise<SourceSession>): Route {
-        return async (preferred, work, mayRepeat = () => true) => {
-            const started = Date.now();
-            for (let deaths = 0; ; deaths++) {
-                const session = await pick(deaths < 2 ? preferred : OTHER_WAY[preferred]);
-                if (closed) throw closed;
-                try {
-                    return await session.run((source) => work(source, session));
-                } catch (error) {
-                    const hasDied = isFailure(error, 'unreachable') && Date.now() - started < DIED_WITHIN_MS;
-                    if (closed || !hasDied || deaths === 2 || !mayRepeat()) throw error;
-                }
-            }
-        };
+    async function runOn<T>(session: SourceSession, work: Work<T>): Promise<T> {
+        if (closed) throw closed;
+        return session.run((source) => work(source, session));
     }
 
+    /** If a session dies under a call, the call is made once more: the same way if that works again, else the other. */
+    const route: Route = async (preferred, work, mayRepeat = () => true) => {
+        const session = await choose(preferred);
+        const started = Date.now();
+        try {
+            return await runOn(session, work);
+        } catch (error) {
+            const wasCut = isFailure(error, 'unreachable');
+            const mayHaveDied = (wasCut || isFailure(error, 'other')) && Date.now() - started < DIED_WITHIN_MS;
+            if (closed || !mayHaveDied || !mayRepeat()) throw error;
+            const isAlive = await session.answers();
+            if (isAlive && !wasCut) throw error;
+            return runOn(isAlive ? session : await choose(session === sessions.sftp ? 'shell' : 'sftp'), work);
+        }
+    };
+
     return {
-        plain: routedSource(routeBy(choose)),
-        underSudo: routedSource(routeBy(async () => sessions.sudo)),
+        plain: routedSource(route),
+        underSudo: routedSource((_, work) => runOn(sessions.sudo, work)),
         openSudo: () => sessions.sudo.open(),
         warm() {
             // The shell first: where there is room for only one, it does more.
-            for (const session of [sessions.shell, sessions.sftp]) if (!session.refusal) void session.open();
+            sessions.shell.warm();
+            sessions.sftp.warm();
         },
         makeRoom() {
             const idle = Object.values(sessions).find(({ isIdle }) => isIdle);

@@ -3,9 +3,11 @@ import type { SourceSession } from './sourceSession';
 
 export type Way = 'shell' | 'sftp';
 
+export type Work<T> = (source: FileSource, session: SourceSession) => Promise<T>;
+
 export type Route = <T>(
     preferred: Way,
-    work: (source: FileSource, session: SourceSession) => Promise<T>,
+    work: Work<T>,
     mayRepeat?: () => boolean,
 ) => Promise<T>;
 

@@ -1,39 +1,62 @@
-import { isFailure } from '../../failure';
 import type { FileSource } from '../fileSource';
 
 export type ClosableSource = FileSource & { close(): void };
 
+/** The cause of a refusal may pass, as when the server was at its limit of sessions. */
+const ASK_AGAIN_MS = 60_000;
+
 /** A source on one of a login's sessions. It opens when needed, and again after it has died or made room. */
 export class SourceSession {
+    /** Why it last failed to open or to answer, until it opens again. */
+    refusal: { error: unknown; at: number } | null = null;
     private opening: Promise<ClosableSource> | null = null;
     private users = 0;
-    /** Why it last failed to open. */
-    refusal: unknown = null;
 
     constructor(private readonly start: () => Promise<ClosableSource>) {}
 
+    get isIdle(): boolean {
+        return this.opening !== null && this.users === 0;
+    }
+
     open(): Promise<ClosableSource> {
         if (this.opening) return this.opening;
-        this.refusal = null;
         const opening = (this.opening = this.start());
-        opening.catch((error: unknown) => {
-            if (this.opening !== opening) return;
-            this.opening = null;
-            this.refusal = error;
-        });
+        opening.then(
+            () => (this.refusal = null),
+            (error: unknown) => {
+                if (this.opening !== opening) return;
+                this.opening = null;
+                this.refusal = { error, at: Date.now() };
+            },
+        );
         return opening;
     }
 
+    /** Opens it in the background, unless it was refused lately. */
+    warm(): void {
+        if (!this.refusal || Date.now() - this.refusal.at > ASK_AGAIN_MS) void this.open();
+    }
+
     async run<T>(work: (source: FileSource) => Promise<T>): Promise<T> {
-        const opening = this.open();
         const release = this.hold();
         try {
-            return await work(await opening);
-        } catch (error) {
-            if (isFailure(error, 'unreachable') && this.opening === opening) this.close();
-            throw error;
+            return await work(await this.open());
         } finally {
             release();
+        }
+    }
+
+    /** Tells a failure of the source from one of a file. A source that does not answer is given up. */
+    async answers(): Promise<boolean> {
+        try {
+            await this.run((source) => source.home());
+            return true;
+        } catch (error) {
+            // With other calls under way it may only be busy, and they will find out.
+            if (this.users > 0) return false;
+            this.close();
+            this.refusal = { error, at: Date.now() };
+            return false;
         }
     }
 
@@ -45,10 +68,6 @@ export class SourceSession {
             if (isHeld) this.users--;
             isHeld = false;
         };
-    }
-
-    get isIdle(): boolean {
-        return this.opening !== null && this.users === 0;
     }
 
     close(): void {
