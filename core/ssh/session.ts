@@ -14,6 +14,7 @@ const SFTP_WINDOW = 8 * 1024 * 1024;
 const PACKET_SIZE = 32 * 1024;
 /** IUTF8 on (RFC 8160), so that Backspace erases a whole character. */
 const TERMINAL_MODES = [42, 0, 0, 0, 1, 0];
+const TRIES = 3;
 const ADMINISTRATIVELY_PROHIBITED = 1;
 
 interface Program {
@@ -78,12 +79,8 @@ export class Session implements RemoteFs, Network {
         return { socket, cancel };
     }
 
-    private start({
-        purpose,
-        request,
-        terminal,
-        window = terminal ? TERMINAL_WINDOW : COMMAND_WINDOW,
-    }: Program): Promise<Channel> {
+    private start(program: Program, triesLeft = TRIES): Promise<Channel> {
+        const { purpose, request, terminal, window = terminal ? TERMINAL_WINDOW : COMMAND_WINDOW } = program;
         const { transport } = this;
         const protocol = transport.client._protocol;
 
@@ -92,11 +89,17 @@ export class Session implements RemoteFs, Network {
             const opened: Opened<SessionStream> = (error, stream) => {
                 if (error) return refuse('another session. It may be at its limit (MaxSessions): close a terminal');
                 const channel = new SessionChannel(transport, stream, window);
+                let isRefused = false;
                 const expectReply = (what: string, onGranted?: () => void): void =>
                     void stream._callbacks.push((refused) => {
                         if (!refused) return onGranted?.();
+                        if (isRefused) return;
+                        isRefused = true;
+                        // Dropbear 2022.83 closes a session that has no program yet whenever another program ends.
+                        const wasClosedEarly = stream.incoming.state === 'closed' && !transport.failure;
                         channel.close();
-                        refuse(what);
+                        if (wasClosedEarly && triesLeft > 1) this.start(program, triesLeft - 1).then(resolve, reject);
+                        else refuse(what);
                     });
                 // The requests go out together, to cost one round trip.
                 const { id } = stream.outgoing;
