@@ -5,11 +5,7 @@ export type Way = 'shell' | 'sftp';
 
 export type Work<T> = (source: FileSource, session: SourceSession) => Promise<T>;
 
-export type Route = <T>(
-    preferred: Way,
-    work: Work<T>,
-    mayRepeat?: () => boolean,
-) => Promise<T>;
+export type Route = <T>(preferred: Way, work: Work<T>, mayRepeat?: () => boolean) => Promise<T>;
 
 /** The shell does in one round trip what takes SFTP several, and sees ACLs and hard links. SFTP carries bulk. */
 export function routedSource(route: Route): FileSource {
