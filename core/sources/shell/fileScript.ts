@@ -34,9 +34,10 @@ else
     facts_of_all() { for each do facts $deref "$each"; done; }
 fi
 # These may read past their count, which is harmless: nothing follows an upload until its reply.
+# cat is there to say why a write failed.
 if [ -n "$gnu" ]; then pass() { dd bs=16K count="$1" iflag=count_bytes,fullblock status=none $2; }
-elif head -c 1 </dev/null >/dev/null 2>&1; then pass() { head -c "$1"; }
-else pass() { dd ibs=1 obs=16384 count="$1" 2>/dev/null; }
+elif head -c 1 </dev/null >/dev/null 2>&1; then pass() { head -c "$1" 2>/dev/null | cat; }
+else pass() { dd ibs=1 obs=16384 count="$1" 2>/dev/null | cat; }
 fi
 `;
 
@@ -81,10 +82,11 @@ describe() {
 }
 list() (
     enter "$1" || exit
-    [ -r . ] || { fail 'Permission denied'; exit; }
+    true <. || exit
     # The patterns that match nothing, like files that have just gone, give errors that mean nothing.
+    # So the folder itself comes last, as proof that the listing worked.
     exec 2>/dev/null
-    set +f; set -- ./* ./.[!.]* ./..?*; set -f
+    set +f; set -- ./* ./.[!.]* ./..?* ./.; set -f
     deref=; facts_of_all "$@"
     links=
     for entry do
@@ -152,10 +154,10 @@ export type Operation = (typeof OPERATION_NAMES)[number];
  * argument, and the upload. None of it is ever evaluated. A reply is the output, errors included, then the key, three
  * digits of status, and `.`, or `!` if the script is leaving.
  */
-export const fileScript = (key: string): string => `
+export const fileScript = (key: string, isUnderSudo: boolean): string => `
 exec 3>&2 2>&1
 ${TOOLS}${HELPERS}${OPERATIONS}${SAVE_SCRIPT}
-staged= backup= leaving= ticker=
+staged= backup= leaving= ticker= forced=${isUnderSudo ? 1 : ''}
 trap '' HUP PIPE
 trap exit INT TERM
 trap discard EXIT

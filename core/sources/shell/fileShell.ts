@@ -4,7 +4,7 @@ import type { Channel, RemoteFs } from '../remoteFs';
 import type { AskSudoPassword } from '../serverCommands';
 import { fileScript, type Operation } from './fileScript';
 import { startScript } from './startScript';
-import { escapeLine, lostLink, newMarker, noAnswer, PATIENCE_MS, toBytes, toText } from './wire';
+import { closedLink, escapeLine, lostLink, newMarker, noAnswer, PATIENCE_MS, toBytes, toText } from './wire';
 
 export interface Request {
     operation: Operation;
@@ -42,7 +42,10 @@ export class FileShell {
 
     static async start(remote: RemoteFs, askSudoPassword?: AskSudoPassword): Promise<FileShell> {
         const key = newMarker();
-        return new FileShell(await startScript(remote, fileScript(key), { askSudoPassword }), key);
+        return new FileShell(
+            await startScript(remote, fileScript(key, Boolean(askSudoPassword)), { askSudoPassword }),
+            key,
+        );
     }
 
     private constructor(
@@ -85,7 +88,7 @@ export class FileShell {
     }
 
     /** A request under way rejects with `reason`. */
-    close(reason = new Failure('unreachable', 'The connection to the server was closed.')): void {
+    close(reason = closedLink()): void {
         this.failure ??= reason;
         this.pending?.reject(this.failure);
         this.pending = null;

@@ -11,7 +11,7 @@ import { ShellPool } from './shellPool';
 import { STATUS } from './status';
 import { SUDO_MEMORY_MS } from './sudoPassword';
 import { openReader, readFile, sendInBatches } from './transfers';
-import { toText } from './wire';
+import { toNames } from './wire';
 
 /** A server's files through `sh`, as root if given `options`. Rejects with the cause where there is no shell or sudo. */
 export async function openShellSource(
@@ -31,14 +31,14 @@ export async function openShellSource(
         tell('set_mode', [path, (mode & 0o7777).toString(8).padStart(5, '0')]);
 
     return {
-        home: async () => tidyPath(toText(await ask('home', []))),
-        list: async (folder) => parseListing(await ask('list', [folder])),
+        home: async () => tidyPath(toNames(await ask('home', []))),
+        list: async (folder) => parseListing(await ask('list', [folder]), folder),
         stat: (path) =>
             ask('describe', [path]).then(parseDescription, (error: unknown) => {
                 if (isFailure(error, 'not-found')) return null;
                 throw error;
             }),
-        realPath: async (path) => tidyPath(toText(await ask('real_path', [path]))),
+        realPath: async (path) => tidyPath(toNames(await ask('real_path', [path]))),
         read: (path, maxBytes) => shells.use((shell) => readFile(shell, path, maxBytes)),
         createFile: (path, bytes) => tell('create', [path], bytes),
         createFolder: (path) => tell('make_folder', [path]),

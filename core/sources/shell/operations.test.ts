@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { chmodSync, mkdirSync, readFileSync, readlinkSync, statSync, symlinkSync } from 'node:fs';
+import { chmodSync, mkdirSync, readFileSync, readlinkSync, statSync, symlinkSync, writeFileSync } from 'node:fs';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { runProgram, type SshServer } from '../../../testing/servers';
 import { SERVERS } from './testing/servers';
@@ -25,6 +25,14 @@ describe.each(SERVERS)('$name', ({ start }) => {
             expect(textOf(path)).toBe('ok\n');
         }
         expect(names()).toEqual([...NAMES].sort());
+    });
+
+    test('opens a file whose name is not UTF-8', async () => {
+        const { open, folder } = await logInTo(server);
+        const source = await open();
+        for (const name of ['caf\xe9', 'caf\xe8']) writeFileSync(Buffer.from(`${folder}/${name}`, 'latin1'), name);
+        const reads = (await source.list(folder)).map(({ name }) => source.read(`${folder}/${name}`, 9));
+        expect((await Promise.all(reads)).map(({ bytes }) => Buffer.from(bytes).toString())).toEqual(['cafè', 'café']);
     });
 
     test('describes files and links', async () => {

@@ -3,7 +3,7 @@ import { fileFailure, type FileFailureCode, otherFailure } from '../fileFailure'
 import type { FileFacts } from '../fileSource';
 import type { Reply } from './fileShell';
 import { STATUS } from './status';
-import { lastLine, toText } from './wire';
+import { lastLine, toNames, toText } from './wire';
 
 /** The system's words for an error in the C locale, and those of dash and BusyBox. They end a message. */
 const CAUSES: [RegExp, FileFailureCode][] = [
@@ -21,6 +21,7 @@ const FIELDS = 10;
 export function failureOf({ status, output }: Reply, path: string): Failure {
     if (status === STATUS.exists) return fileFailure('exists', path);
     if (status === STATUS.notAFile) return fileFailure('not-a-file', path);
+    if (status === STATUS.readOnly) return fileFailure('read-only', path);
     const message = lastLine(toText(output.subarray(-CAUSE_BYTES)));
     const code = CAUSES.find(([pattern]) => pattern.test(message))?.[1];
     return code ? fileFailure(code, path) : otherFailure(path, `${message.split(': ').pop() || `status ${status}`}.`);
@@ -39,14 +40,15 @@ export function parseFacts(line: string, link?: string): FileFacts {
 
 /** From the output of `describe`. */
 export function parseDescription(output: Uint8Array): FileFacts {
-    const [own = '', followed, link] = toText(output).split('\0');
+    const [own = '', followed, link] = toNames(output).split('\0');
     return parseFacts(followed || own, link);
 }
 
 /** From the output of `list`: the facts of all entries, those of the links' targets, then each link and its text. */
-export function parseListing(output: Uint8Array): (FileFacts & { name: string })[] {
-    const [own = '', followed = '', ...links] = toText(output).split('\0');
+export function parseListing(output: Uint8Array, folder: string): (FileFacts & { name: string })[] {
+    const [own = '', followed = '', ...links] = toNames(output).split('\0');
     const entries = new Map([...namedFacts(own), ...namedFacts(followed)]);
+    if (!entries.delete('.')) throw otherFailure(folder, 'the server’s tools could not list it.');
     for (let index = 0; index < links.length; index += 2) {
         const name = links[index]!.slice('./'.length);
         const facts = entries.get(name);

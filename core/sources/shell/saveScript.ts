@@ -18,11 +18,19 @@ begin_save() {
     path=$1 expected=$3 saving=$4 total=$unread was=
     follow "$path" || return
     beside=\${target%/*}/$2
-    if [ -e "$target" ]; then must_write "$target"; return; fi
+    if [ -e "$target" ]; then
+        [ -f "$target" ] || return ${STATUS.notAFile}
+        measure "$target" || return
+        was=$identity
+        # The system would let root through, but the mode says what the owner wants. Asking for sudo overrules it.
+        case $forced\${was%% *} in 1*|*w*) ;; *) [ ! -O "$target" ] && [ ! -w "$target" ] || return ${STATUS.readOnly}; esac
+        must_write "$target"
+        return
+    fi
     case $expected in any|absent) return; esac
     case $(facts "$target" 2>&1) in *': Permission denied') fail 'Permission denied';; *) return ${STATUS.deleted}; esac
 }
-# Sets $size, and $identity to the mode, number of links, owner and group.
+# Sets $line to the facts, $size, and $identity to the mode, number of links, owner and group.
 measure() {
     line=$(facts "$1") || return
     IFS=/; set -- $line; unset IFS
@@ -45,7 +53,7 @@ check_and_finish() {
     fi
     finish
 }
-finish() { $last_step && describe "$path"; }
+finish() { $last_step; }
 
 copy_attributes() {
     cp --attributes-only --preserve=all,xattr --no-preserve=timestamps "$target" "$staged" 2>/dev/null
@@ -55,8 +63,6 @@ swap() {
     begin_save "$@" || return
     if [ -e "$target" ]; then
         [ -n "$gnu" ] || return ${STATUS.neverSwaps}
-        measure "$target" || return
-        was=$identity
         [ -w "\${target%/*}/" ] && [ ! -h "$beside" ] && [ ! -e "$beside" ] || return ${STATUS.impossible}
         staged=$beside
         # No content goes in until it is known to be open to just the same people. A hard link fails this too.
@@ -67,7 +73,7 @@ swap() {
     fi
     upload || return
     # Writing clears these bits.
-    case $was in *[sS]*) copy_attributes || return ${STATUS.impossible}; esac
+    case $was in *[sS]*) copy_attributes && measure "$staged" || return ${STATUS.impossible}; esac
     check_and_finish
 }
 rename_staged() {
@@ -75,6 +81,7 @@ rename_staged() {
     # A bind mount cannot be renamed over.
     mv -f "$staged" "$target" 2>/dev/null || return ${STATUS.impossible}
     staged=
+    if [ -h "$path" ]; then describe "$path"; else printf %s "$line"; fi
 }
 
 # Unlike a redirection, mktemp is private even in a folder with a default ACL.
@@ -85,6 +92,8 @@ copy_over() {
     last_step=copy_staged
     begin_save "$@" || return
     [ -e "$target" ] || return ${STATUS.impossible}
+    # BusyBox's test goes by the mode alone, and none knows of a program that is running.
+    true >>"$target" || return
     staged=$(private_file 2>/dev/null) || return ${STATUS.impossible}
     # Under the name that the app clears after a crash.
     case $staged in "$beside".*) mv -f "$staged" "$beside" && staged=$beside; esac
@@ -106,6 +115,6 @@ copy_staged() {
     fi
     [ -z "$bits" ] || chmod "$bits" "$target" 2>/dev/null
     trap exit INT TERM
-    return $poured
+    [ $poured = 0 ] && describe "$path"
 }
 `;

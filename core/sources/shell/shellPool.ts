@@ -1,5 +1,6 @@
-import { Failure } from '../../failure';
+import { isFailure } from '../../failure';
 import type { FileShell } from './fileShell';
+import { closedLink, PATIENCE_MS } from './wire';
 
 /** Starting a shell costs two round trips and one of the server's sessions, so a call first waits this long for one. */
 const WAIT_MS = 700;
@@ -56,7 +57,7 @@ export class ShellPool {
     private serve(): void {
         clearTimeout(this.startTimer);
         clearTimeout(this.idleTimer);
-        if (this.isClosed) return this.refuse(new Failure('unreachable', 'The connection to the server was closed.'));
+        if (this.isClosed) return this.refuse(closedLink());
         this.idle = this.idle.filter(({ isOpen }) => isOpen);
         while (this.waiting.length > 0 && this.idle.length > 0) {
             const shell = this.idle.pop()!;
@@ -79,7 +80,9 @@ export class ShellPool {
             this.takeIn(shell);
         } catch (error) {
             this.isStarting = false;
-            this.refuse(error);
+            // A server that allows no more sessions can still serve the calls in turn.
+            if (this.busy.size === 0 || !isFailure(error, 'other')) this.refuse(error);
+            else if (this.waiting.length > 0) this.startTimer = setTimeout(() => this.refuse(error), PATIENCE_MS);
         }
     }
 

@@ -12,4 +12,5 @@ export const STATUS = {
     exists: 75,
     notAFile: 76,
     tooLarge: 77,
+    readOnly: 78,
 } as const;

@@ -6,7 +6,7 @@ import type { FileShell } from './fileShell';
 import { outputOf, parseFacts } from './replies';
 import type { ShellPool } from './shellPool';
 import { STATUS } from './status';
-import { toText } from './wire';
+import { toNames } from './wire';
 
 /** How far a download may run ahead of its reader. */
 const READ_AHEAD_BYTES = 2 ** 20;
@@ -38,7 +38,7 @@ export async function readFile(
     const isTooLarge = reply.status === STATUS.tooLarge;
     const output = joinBytes([...pieces, isTooLarge ? reply.output : outputOf(reply, path)]);
     const start = output.indexOf(0, output.indexOf(0) + 1) + 1;
-    const [line = '', link] = toText(output.subarray(0, start)).split('\0');
+    const [line = '', link] = toNames(output.subarray(0, start)).split('\0');
     const bytes = new Uint8Array(output.buffer, output.byteOffset + start, output.length - start);
     const facts = { ...parseFacts(line, link), size: isTooLarge ? Infinity : bytes.length };
     assertReadable(path, facts, maxBytes);

@@ -5,6 +5,7 @@ const MOUNTS = [
     'mkdir small frozen && mount -t tmpfs -o size=256k none small && mount -t tmpfs none frozen',
     'echo old >frozen/file && chmod 666 frozen/file && mount -o remount,ro frozen',
     'echo old >behind && touch mounted && mount --bind behind mounted',
+    'chown tester small behind',
 ];
 
 const busyBox = (without: string[]) => () => startDropbear({ shell: 'sh', setUp: [...MOUNTS, ...useBusyBox(without)] });
