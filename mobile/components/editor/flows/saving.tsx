@@ -1,5 +1,5 @@
 import type { DocumentInfo, SaveOptions, SaveResult } from '@text-editor/core/documents/documentService';
-import { Failure, isFailure, messageOf } from '@text-editor/core/failure';
+import { notSaved } from '@text-editor/core/documents/notSaved';
 import { quotedName } from '@text-editor/core/sources/fileFailure';
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import { getNetworkStateAsync, NetworkStateType } from 'expo-network';
@@ -7,6 +7,7 @@ import { AccessibilityInfo } from 'react-native';
 import { parentOf } from '@/components/files/folderTrail';
 import { pickSaveTarget } from '@/components/files/pickLocation';
 import { ask, showSheet } from '@/components/ui/overlays';
+import { useOverlays } from '@/components/ui/overlayStack';
 import { useServers } from '@/hooks/useServers';
 import { connectionOf } from '../remote/serverOf';
 import { type UnencodableAnswer, UnencodableSheet } from '../UnencodableSheet';
@@ -16,10 +17,6 @@ import { offerSudo, sudoMayHelp } from './sudo';
 type Refusal = Exclude<SaveResult, { outcome: 'saved' }> | { outcome: 'denied' };
 
 const oneQuestion = onePerDocument();
-
-function notSaved(error: unknown): never {
-    throw new Failure(error instanceof Failure ? error.code : 'other', `Not saved: ${messageOf(error)}`);
-}
 
 async function isOffline(): Promise<boolean> {
     const state = await getNetworkStateAsync().catch(() => null);
@@ -37,18 +34,18 @@ async function trySave(
         return await documents.save(document.id, remote ? { ...options, offline: await isOffline() } : options);
     } catch (error) {
         if (sudoMayHelp(error, file) && !file.sudo && !options.sudo) return { outcome: 'denied' };
-        return notSaved(
-            remote && isFailure(error, 'unreachable') ? new Failure('unreachable', 'server unreachable') : error,
-        );
+        throw notSaved(error, { remote });
     }
 }
 
 /** Saves, asking about whatever stands in the way. Resolves to whether the file was written. */
 export async function save(tools: FlowTools, id: string, options: SaveOptions = {}): Promise<boolean> {
-    const document = await settled(tools, id).catch(notSaved);
+    const document = await settled(tools, id).catch((error: unknown) => Promise.reject(notSaved(error)));
     if (!document) return false;
     const result = await trySave(tools, document, options);
     if (result.outcome === 'saved') {
+        // The news of an earlier failure would now mislead.
+        if (useOverlays.getState().toast?.message.startsWith('Not saved')) useOverlays.setState({ toast: null });
         AccessibilityInfo.announceForAccessibility('Saved');
         return true;
     }

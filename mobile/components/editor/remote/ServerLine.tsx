@@ -29,7 +29,14 @@ export function ServerLine({ document: { origin, fileRef, upload } }: { document
 }
 
 const styles = StyleSheet.create({
-    line: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingTop: 5, paddingHorizontal: 18 },
+    line: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 6,
+        paddingTop: 5,
+        paddingBottom: 2,
+        paddingHorizontal: 18,
+    },
     server: { flexShrink: 1 },
     path: { flex: 1 },
 });

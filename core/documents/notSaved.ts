@@ -1,0 +1,12 @@
+import { Failure, isFailure, messageOf } from '../failure';
+
+/** The sentence with which a write in place that was cut short ends its failure. */
+const PARTIAL_WRITE = /“[^/]*” may be partly written.*$/s;
+
+/** How a failed save is told. A lost server has one wording whatever the cause, and hides no damage to the file. */
+export function notSaved(error: unknown, { remote = false } = {}): Failure {
+    const message = messageOf(error);
+    const lost = remote && isFailure(error, 'unreachable');
+    const cause = lost ? ['server unreachable', ...(PARTIAL_WRITE.exec(message) ?? [])].join('. ') : message;
+    return new Failure(error instanceof Failure ? error.code : 'other', `Not saved: ${cause}`);
+}
