@@ -90,6 +90,16 @@ test.each([
     expect(shell.read(output.split('\n').at(-1))).toEqual(expected);
 });
 
+test.each([
+    ['my notes.txt:3:x', ['my notes.txt', 'notes.txt']],
+    ['./a (1)/b.txt', ['./a (1)/b.txt', '/b.txt']],
+    ['error in /srv/my app/a.conf:4', ['error in /srv/my app/a.conf', '/srv/my app/a.conf', 'app/a.conf']],
+])('%s is first tried as one name', async (output, paths) => {
+    const shell = await startShell();
+    await shell.run('check', output);
+    expect(shell.found(output).at(-1).target.paths).toEqual(paths);
+});
+
 test('a prompt and its command hold nothing to tap', async () => {
     const shell = await startShell();
     await shell.run('cat /etc/hosts');

@@ -6,6 +6,18 @@ import { folderOf, staysHere } from './command';
 import { entries, headingOf, listingsIn, longEntry, pathsOfEntry } from './listing';
 import type { Turns } from './turns';
 
+const ANCHORED = /^~?\//;
+const MAX_GUESS_LENGTH = 200;
+
+/** `grep` and `find` quote nothing, so what was found may be only a part of a name with a space or a bracket in it. */
+function longerNames(line: string, { from, path, cursor }: FoundPath, before: FoundPath | undefined): string[] {
+    if (ANCHORED.test(path) && /[\s'"`‘(=:]/.test(line[from - 1] ?? '')) return [];
+    const starts = [line.search(/\S/), before?.from ?? from];
+    const ends = cursor ? [from + path.length] : [line.length, from + path.length];
+    const names = starts.flatMap((start) => ends.map((end) => line.slice(start, end)));
+    return [...new Set(names)].filter((name) => name !== path && name.length < MAX_GUESS_LENGTH && !/: /.test(name));
+}
+
 /** The files named in the line that a row is part of, each with the folder in which it was printed. */
 export function pathsAround(buffer: IBuffer, y: number, turns: Turns): (CellRange & { target: PrintedPath })[] {
     const origin = turns.originOf(y);
@@ -32,15 +44,16 @@ export function pathsAround(buffer: IBuffer, y: number, turns: Turns): (CellRang
     const above = isListed && output ? textBetween(buffer, firstRow ?? 0, y) : [];
     const heading = above.map(headingOf).findLast((each) => each !== null) ?? null;
 
-    function targetOf({ path, cursor }: FoundPath): PrintedPath {
+    function targetOf(each: FoundPath, before: FoundPath | undefined): PrintedPath {
+        const { path, cursor } = each;
         const listed = isListed ? pathsOfEntry(path, listings[0] ?? [], heading) : null;
-        const paths = listed?.paths ?? [path];
+        const paths = listed?.paths ?? [...longerNames(line, each, before), path];
         const listingIsClear = listed?.certain && listings.length === 1 && (heading !== null || firstRow !== null);
-        const anchored = /^~?\//.test(paths[0]!);
+        const anchored = paths.every((name) => ANCHORED.test(name));
         const certain =
             onThisHost && (anchored || place.certain) && (!listed || path.startsWith('/') || !!listingIsClear);
         const evident = long !== null || cursor !== undefined || /^(?:~|\.{0,2})\//.test(path);
         return { kind: 'path', paths, cursor, folder: place.folder, certain, evident };
     }
-    return found.map((each) => ({ ...rangeOf(each.from, each.to), target: targetOf(each) }));
+    return found.map((each, index) => ({ ...rangeOf(each.from, each.to), target: targetOf(each, found[index - 1]) }));
 }

@@ -21,7 +21,7 @@ export async function openPrintedPath(files: FileService, printed: PrintedPath, 
     if (target) {
         if (certain || (await confirmPlace(locationOf(target), DOUBT))) queueTargets([target]);
     } else if (evident) {
-        const { path } = await locate(files, from, paths[0]!);
+        const { path } = await locate(files, from, paths.at(-1)!);
         throw new Failure('not-found', `There is no “${path}” on ${hostOf(from)}.${certain ? '' : ` ${DOUBT}`}`);
     }
 }
