@@ -58,7 +58,6 @@ export function createLinks(pool: LoginPool, book: ConnectionBook, prompts: Prom
             onStatus: (listener) => void listeners.push(listener),
             async connect() {
                 if (!removalListeners.has(onRemoved)) throw new Failure('cancelled', 'The connection was closed.');
-                if (status.state === 'up') return status.remote;
                 let joined;
                 try {
                     joined = join();

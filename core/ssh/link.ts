@@ -12,7 +12,7 @@ export type LinkStatus =
 export interface Link {
     readonly status: LinkStatus;
     onStatus(listener: (status: LinkStatus) => void): void;
-    /** Resolves at once if the link is up. Otherwise logs in now, asking the user as needed, or rejects with why not. */
+    /** Resolves at once if the link is up to where the connection now leads. Otherwise logs in, asking as needed. */
     connect(): Promise<RemoteFs>;
     /** Stops waiting for a login, until the next `connect`. The login ends unless others share it. */
     cancel(): void;
