@@ -24,10 +24,13 @@ export class DocumentReader {
         private readonly origins: Origins,
     ) {}
 
+    isReachable(document: OpenDocument): boolean {
+        return !this.origins.isStranded(document) && this.files.isReachable(document.fileRef);
+    }
+
     /** Whether its file can be read with no login and no question to the user. */
     readsQuietly(document: OpenDocument): boolean {
-        const { fileRef } = document;
-        return fileRef.sudo !== 'reading' && !this.origins.isStranded(document) && this.files.isReachable(fileRef);
+        return document.fileRef.sudo !== 'reading' && this.isReachable(document);
     }
 
     async load(file: FileLocation): Promise<LoadedFile> {

@@ -35,7 +35,7 @@ export async function resume(parts: DocumentParts, connectionId: string): Promis
     await Promise.all(
         documents.map(async (document) => {
             await refresh(parts, document);
-            document.linkReturned = !parts.origins.isStranded(document);
+            document.linkReturned = parts.reader.isReachable(document);
             if (!document.loaded) document.offerAgain();
             parts.changed();
         }),

@@ -92,6 +92,16 @@ test('a restart asks the server nothing, and its return offers the save without 
     expect(server.content['/a']).toBe('secret typed more');
 });
 
+test('a save that loses the login that it started is not offered again yet', async () => {
+    const { server, run, id, documents } = await edited();
+    const saving = documents.save(id);
+    server.comeBack();
+    server.link = 'down';
+    await expect(saving).rejects.toThrow('Down.');
+    await settle();
+    expect((await run.info(id)).upload).toBe('unfinished');
+});
+
 test.each(['', '!'])('a lost reply is no conflict, with "%s" typed since', async (since) => {
     const { server, run, id, documents } = await edited();
     server.link = 'loses the reply';
