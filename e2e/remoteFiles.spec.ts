@@ -93,6 +93,7 @@ for (const [kind, start] of Object.entries(KINDS)) {
         const at = makeSite(server, Object.fromEntries(Array.from({ length: 5000 }, (_, n) => [`${n}.log`, ''])));
         fs.symlinkSync('0.log', at('latest'));
         await openRemote(app, server, at());
+        await expect(app.button('0.log')).toBeVisible();
         await field(app, 'Filter').fill('4999');
         await expect(app.button('4999.log')).toBeVisible();
         await expect(page.getByText('1 item, 5000 hidden')).toBeVisible();
@@ -107,6 +108,7 @@ for (const [kind, start] of Object.entries(KINDS)) {
         app.write('big.bin', '');
         fs.truncateSync(app.path('big.bin'), 2 ** 30);
         await openRemote(app, server, at(), relay.port);
+        await expect(app.button('index.html')).toBeVisible();
         await pick(app, 'Add', 'Upload from Local');
         relay.setDelay(100);
         await dialogButton(app, 'big.bin').click();
@@ -203,6 +205,18 @@ test('targets share one login, and a file moves from one server to another', asy
     await app.tab('Editor').click();
     await expect(app.text('q#1?.md')).toHaveText('asked');
     expect(logins(one)).toBe(1);
+
+    await app.tab('Files').click();
+    await app.button('Connections').click();
+    await app.button(`Actions for tester@${one.host}`).first().click();
+    await page.getByRole('menu').getByLabel('Delete').click();
+    await expect(page.getByRole('dialog')).toContainText('1 open tab.');
+    await dialogButton(app, 'Delete').click();
+    await app.tab('Editor').click();
+    await fromMenu(app, 'Save as');
+    await dialogButton(app, 'Save').click();
+    await expect.poll(() => fs.readdirSync(app.path())).toEqual(['q#1?.md']);
+    expect(app.read('q#1?.md')).toBe('asked');
 });
 
 test('on a bad link, folders seen before show at once and errors offer Retry', async ({ app, page, servers }) => {

@@ -1,3 +1,4 @@
+import { Failure, isFailure, messageOf } from '@text-editor/core/failure';
 import type { FileEntry, FileLocation } from '@text-editor/core/sources/fileRef';
 import type { FileService } from '@text-editor/core/sources/fileService';
 import { toast } from '@/components/ui/overlays';
@@ -21,7 +22,11 @@ export async function sendEntries(
     for (const entry of entries) {
         await placeSafely(files, target, entry, (onExisting) =>
             send(entry, target, entry.name, stays ? 'keep-both' : onExisting),
-        );
+        ).catch((error: unknown) => {
+            if (isFailure(error, 'cancelled')) throw error;
+            // By now the user may be anywhere in the app, so the cause alone would not say what failed.
+            throw new Failure('other', `Could not ${verb.toLowerCase()} ${named([entry])}. ${messageOf(error)}`);
+        });
     }
     toast(`${DONE[verb]} ${named(entries)}`);
     return true;
