@@ -14,7 +14,8 @@ const SFTP_WINDOW = 8 * 1024 * 1024;
 const PACKET_SIZE = 32 * 1024;
 /** IUTF8 on (RFC 8160), so that Backspace erases a whole character. */
 const TERMINAL_MODES = [42, 0, 0, 0, 1, 0];
-const TRIES = 3;
+/** How long a program may take to end once its channel has. */
+const SETTLE_MS = 150;
 const ADMINISTRATIVELY_PROHIBITED = 1;
 
 interface Program {
@@ -29,6 +30,7 @@ interface Program {
 export class Session implements RemoteFs, Network {
     /** Finds out within a few seconds whether the link still works. */
     readonly probe: () => void;
+    private lastEnd = 0;
 
     constructor(
         readonly transport: Transport,
@@ -79,27 +81,30 @@ export class Session implements RemoteFs, Network {
         return { socket, cancel };
     }
 
-    private start(program: Program, triesLeft = TRIES): Promise<Channel> {
-        const { purpose, request, terminal, window = terminal ? TERMINAL_WINDOW : COMMAND_WINDOW } = program;
+    private async start({
+        purpose,
+        request,
+        terminal,
+        window = terminal ? TERMINAL_WINDOW : COMMAND_WINDOW,
+    }: Program): Promise<Channel> {
         const { transport } = this;
         const protocol = transport.client._protocol;
+        // Dropbear 2022.83 closes a session that has no program yet if another program ends just then.
+        if (transport.client._remoteVer?.includes('dropbear') && Date.now() - this.lastEnd < SETTLE_MS) {
+            await new Promise<void>((resolve) => setTimeout(resolve, SETTLE_MS));
+        }
 
         const started = transport.request<Channel>((resolve, reject) => {
             const refuse = (what: string): void => reject(new Failure('other', `${this.place} refused ${what}.`));
             const opened: Opened<SessionStream> = (error, stream) => {
                 if (error) return refuse('another session. It may be at its limit (MaxSessions): close a terminal');
                 const channel = new SessionChannel(transport, stream, window);
-                let isRefused = false;
+                void channel.ended.then(() => (this.lastEnd = Date.now()));
                 const expectReply = (what: string, onGranted?: () => void): void =>
                     void stream._callbacks.push((refused) => {
                         if (!refused) return onGranted?.();
-                        if (isRefused) return;
-                        isRefused = true;
-                        // Dropbear 2022.83 closes a session that has no program yet whenever another program ends.
-                        const wasClosedEarly = stream.incoming.state === 'closed' && !transport.failure;
                         channel.close();
-                        if (wasClosedEarly && triesLeft > 1) this.start(program, triesLeft - 1).then(resolve, reject);
-                        else refuse(what);
+                        refuse(what);
                     });
                 // The requests go out together, to cost one round trip.
                 const { id } = stream.outgoing;
