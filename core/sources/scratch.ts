@@ -1,8 +1,9 @@
 import { Failure, isFailure } from '../failure';
+import { isRealFolder } from './destination';
 import { fileFailure, otherFailure, quotedName } from './fileFailure';
 import type { FileSource } from './fileSource';
 import type { Note, Versions } from './journal';
-import { baseName, joinPath, parentPath } from './paths';
+import { baseName, isPlainName, joinPath, parentPath } from './paths';
 import type { Site } from './site';
 
 const PREFIX = '.text-editor-';
@@ -19,10 +20,6 @@ export interface Scratch {
 export function scratchFor(target: string, id: string): Scratch {
     const stem = joinPath(parentPath(target), PREFIX + id);
     return { staged: `${stem}.new`, aside: `${stem}.old` };
-}
-
-export function isScratch(path: string): boolean {
-    return baseName(path).startsWith(PREFIX);
 }
 
 /** Notes a change that must not start unless a crash in the middle of it can be repaired. */
@@ -78,11 +75,30 @@ export async function clearScratch(source: FileSource, target: string, { staged,
     const [isSetAside, isStaged] = await Promise.all([aside, staged].map((path) => unlessBarred(source.stat(path))));
     const isReplaced = isSetAside && (await source.stat(target));
     if (isSetAside && !isReplaced) await source.rename(aside, target);
-    if (isStaged) await source.remove(staged);
+    if (isStaged) await discard(source, staged);
     if (isReplaced) {
         // Renamed first, so that a half-removed folder is never taken for one to put back.
         await source.rename(aside, staged);
-        await source.remove(staged);
+        await discard(source, staged);
+    }
+}
+
+/** A failed copy or a replaced folder may hold read-only folders, which cannot be emptied as they are. */
+async function discard(source: FileSource, path: string): Promise<void> {
+    async function unlock(folder: string): Promise<void> {
+        await source.setMode?.(folder, 0o700).catch(() => {});
+        for (const { name } of (await source.list(folder)).filter(isRealFolder)) {
+            if (isPlainName(name)) await unlock(joinPath(folder, name));
+        }
+    }
+
+    try {
+        await source.remove(path);
+    } catch (error) {
+        const facts = await source.stat(path);
+        if (!facts || !isRealFolder(facts)) throw error;
+        await unlock(path);
+        await source.remove(path);
     }
 }
 

@@ -1,10 +1,8 @@
 import { constants } from 'node:fs';
 import { chmod, lstat, mkdir, open, rm, stat, symlink } from 'node:fs/promises';
-import { isRealFolder } from '@text-editor/core/sources/destination';
 import { assertReadable, fileFailure } from '@text-editor/core/sources/fileFailure';
 import type { FileSource } from '@text-editor/core/sources/fileSource';
-import { joinPath, parentPath } from '@text-editor/core/sources/paths';
-import { isScratch } from '@text-editor/core/sources/scratch';
+import { parentPath } from '@text-editor/core/sources/paths';
 import { fill, renameToFreeName, syncPath, withFile } from './durable';
 import { describe, describeAll, factsOf, followLinks } from './inspect';
 import { openReader, receive } from './pieces';
@@ -27,7 +25,7 @@ export function createDiskSource(home: string): FileSource {
         createFolder: (path) => concerning(path, () => mkdir(toRaw(path))),
         copy: (from, to) => concerning(from, () => copy(from, to)),
         rename: (from, to) => concerning(from, () => rename(from, to)),
-        remove: (path) => concerning(path, () => remove(path)),
+        remove: (path) => concerning(path, () => rm(toRaw(path), { recursive: true })),
         openReader: (path) => concerning(path, () => openReader(path)),
         receive: (path, content, mode) => concerning(path, () => receive(path, content, mode)),
         createLink: (path, target) => concerning(path, () => symlink(toRaw(target), toRaw(path))),
@@ -64,17 +62,4 @@ async function rename(from: string, to: string): Promise<boolean> {
     }
     await syncPath(parentPath(to));
     return true;
-}
-
-async function remove(path: string): Promise<void> {
-    if (isScratch(path)) await unlockFolders(path);
-    await rm(toRaw(path), { recursive: true });
-}
-
-/** A failed copy or a replaced folder may hold read-only folders, which cannot be emptied as they are. */
-async function unlockFolders(path: string): Promise<void> {
-    const facts = await describe(path);
-    if (!facts || !isRealFolder(facts)) return;
-    await chmod(toRaw(path), 0o700).catch(() => {});
-    for (const { name } of (await describeAll(path)).filter(isRealFolder)) await unlockFolders(joinPath(path, name));
 }

@@ -55,6 +55,14 @@ describe.each(Object.entries(SERVERS))('%s', (_, start) => {
         expect([text('shared'), text('theirs')]).toEqual(['new', 'old']);
     });
 
+    it('leaves nothing of a replaced folder that held a read-only one', async () => {
+        const { given, move, path, names, at } = await startRemoteFiles(server());
+        await given({ x: null, y: null, 'y/locked': null, 'y/locked/a': 'A' });
+        chmodSync(path('y/locked'), 0o555);
+        await move(at('x'), at(''), 'y', 'replace');
+        expect([names(), names('y')]).toEqual([['y'], []]);
+    });
+
     it('goes by content, not by time', async () => {
         const { given, load, store, path, at } = await startRemoteFiles(server());
         const saveAfter = async (theirs: string, time: number) => {

@@ -70,7 +70,7 @@ function factsAt(fields: string[], start: number): FileFacts {
     const [mode = '', , size, time, uid, gid, owner, group] = fields.slice(start + 1, start + FIELDS);
     return {
         kind: mode.startsWith('-') ? 'file' : mode.startsWith('d') ? 'folder' : 'other',
-        size: Number(size),
+        size: mode.startsWith('-') ? Number(size) : 0,
         modified: Number(time) * 1000,
         mode: modeBits(mode),
         owner: owner === 'UNKNOWN' ? uid : owner,

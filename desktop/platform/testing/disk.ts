@@ -30,7 +30,7 @@ export function runChild(job: Job) {
         entryPoints,
         bundle: true,
         platform: 'node',
-        external: ['@napi-rs/keyring'],
+        external: ['@napi-rs/keyring', '*.node'],
         define: { 'import.meta.url': 'undefined' },
         write: false,
     }).outputFiles[0].text;
