@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { SshServer } from '../testing/servers';
 import type { App } from './support/app';
 import { dialogButton, dirtyMark } from './support/editor';
+import { field, showConnectionForm } from './support/forms';
 import { canSwitchUsers, expect, logIn, test } from './support/servers';
 import { expectPrompt, expectScreen, pointOf, run, terminalInput } from './support/terminal';
 
@@ -16,7 +17,7 @@ function put(server: SshServer, files: Record<string, string>) {
 }
 
 const read = (server: SshServer, name: string) => readFileSync(path.join(server.home, name), 'utf8');
-const pathField = (app: App) => app.page.getByRole('textbox', { name: 'Remote path' });
+const pathField = (app: App) => field(app, 'Remote path');
 const question = (app: App) => app.page.getByRole('dialog', { name: /^Open on / });
 
 async function expectEditing(app: App, name: string, text: string) {
@@ -89,7 +90,7 @@ for (const kind of ['openSsh', 'dropbear'] as const) {
             if (index === names.length - 1) await run(app, 'yes flood', /flood\nflood/);
             await download(app, starts[index % starts.length] + name);
             await expectEditing(app, name, `text ${index}`);
-            await toTerminal(app);
+            if (index < names.length - 1) await toTerminal(app);
         }
     });
 }
@@ -122,7 +123,7 @@ test('Download completes, shows what will open, and explains a miss', async ({ a
 
 for (const shell of ['bash', 'zsh', 'sh'] as const) {
     test(`a tap opens a path from where ${shell} printed it, also after a reload`, async ({ app, servers }) => {
-        const server = await servers.openSsh({ shell });
+        const server = await (shell === 'sh' ? servers.dropbear({ shell }) : servers.openSsh({ shell }));
         put(server, { 'a/x.txt': 'first\nneedle\n', 'b/x.txt': 'decoy\n', 'a/read me': 'listed\n', 'b/read me': '' });
         await logIn(app, server);
         await finish(app, 'cd a && grep -Hn needle x.txt', ':2:needle');
@@ -142,6 +143,10 @@ for (const shell of ['bash', 'zsh', 'sh'] as const) {
         await toTerminal(app);
         await tap(app, 'read me');
         await expectEditing(app, 'read me', 'listed');
+        await toTerminal(app);
+        await finish(app, 'ls x.txt', 'ls x.txt\nx.txt');
+        await tap(app, 'x.txt');
+        await expectEditing(app, 'x.txt', 'decoy');
     });
 }
 
@@ -161,6 +166,25 @@ test('inside another shell, taps and Download show the host and the path, and as
     await expect(question(app)).toContainText(`${server.home}/x.txt`);
     await dialogButton(app, 'Open').click();
     await expectEditing(app, 'x.txt', 'outer');
+});
+
+test('in a kept shell, edit opens at once and a tap asks', async ({ app, servers }) => {
+    const server = await servers.openSsh();
+    put(server, { 'a.txt': 'edited\n', 'b.txt': 'tapped\n' });
+    await showConnectionForm(app);
+    await field(app, 'Host').fill(`${server.username}@${server.host}:${server.port}`);
+    await field(app, 'Password').fill(server.password);
+    await app.page.getByRole('switch', { name: 'Keep my shell running' }).click();
+    await app.button('Save').click();
+    await app.button('Trust').click();
+    await expectPrompt(app);
+    await run(app, 'edit a.txt');
+    await expectEditing(app, 'a.txt', 'edited');
+    await toTerminal(app);
+    await finish(app, 'grep -Hn tapped b.txt', ':1:tapped');
+    await tap(app, 'b.txt:1');
+    await dialogButton(app, 'Open').click();
+    await expectEditing(app, 'b.txt', 'tapped');
 });
 
 test('a program that listens to the mouse gets a tap on a path', async ({ app, servers }) => {

@@ -38,7 +38,8 @@ export async function targetOfEdit(files: Lookup, request: EditRequest): Promise
     const { path, cursor } = kind === 'name' ? splitCursor(request.path) : { path: request.path, cursor: undefined };
     if (kind === 'name' && path.endsWith('/')) throw new Failure('not-found', `There is no folder “${path}”.`);
     // The name without its lost bytes would be that of another file.
-    if (path.includes('\ufffd')) throw new Failure('invalid-input', `“${path}” is not in this connection’s encoding.`);
+    if (path.includes('\ufffd'))
+        throw new Failure('invalid-input', `The name “${path}” is not in UTF-8, so it cannot be opened.`);
     const location = await locate(files, onServer(connectionId, '/'), path);
     return kind === 'folder' ? { kind, folder: location } : { kind: 'file', file: location, cursor };
 }

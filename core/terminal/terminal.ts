@@ -1,3 +1,4 @@
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import type { Connection } from '../connections/connection';
 import { isFailure, messageOf } from '../failure';
 import type { RemoteFs, TerminalSize } from '../sources/remoteFs';
@@ -170,8 +171,9 @@ export class Terminal {
             },
             onTurn: (kind) => this.flow.mark(kind === 'doubt' ? { kind } : { kind, folder: this.info.folder! }),
             onLines: (count) => this.flow.mark({ kind: 'lines', count }),
+            // Files are named in UTF-8, whatever the terminal's encoding.
             onEdit: (kind, path) =>
-                this.host.onEdit({ connectionId: this.info.connectionId, kind, path: text.decode(path) }),
+                this.host.onEdit({ connectionId: this.info.connectionId, kind, path: utf8toStringLoose(path) }),
         });
     }
 

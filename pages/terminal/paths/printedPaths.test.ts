@@ -82,6 +82,7 @@ test.each([
     ['ll', 'lrwxrwxrwx. 1 me me 1234 Jan 16  2020 on -> ../all/a.conf', {}, ['/home on']],
     ['ll', "-rw-r--r-- 1 me me 1234 2020-01-16 07:35 'a b'", {}, ['/home a b']],
     ['list /etc', '-rw-r--r-- 1 me me 1 Jan 16  2020 hosts', {}, ['/home hosts?']],
+    ['sudo -i', 'root@box:/etc# id', {}, []],
     ['echo', 'just some words', {}, []],
 ])('%s', async (command, output, options, expected) => {
     const shell = await startShell();

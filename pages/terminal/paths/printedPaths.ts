@@ -7,6 +7,7 @@ import { entries, headingOf, listingsIn, longEntry, pathsOfEntry } from './listi
 import type { Turns } from './turns';
 
 const ANCHORED = /^~?\//;
+const ENDS_A_PROMPT = /[$#]$/;
 const MAX_GUESS_LENGTH = 200;
 
 /** `grep` and `find` quote nothing, so what was found may be only a part of a name with a space or a bracket in it. */
@@ -30,7 +31,7 @@ export function pathsAround(buffer: IBuffer, y: number, turns: Turns): (CellRang
     const output = origin.kind === 'output' ? origin : null;
     const listings = listingsIn(output?.turn.command ?? '');
     const long = longEntry(line);
-    const mentioned = findPaths(line);
+    const mentioned = findPaths(line).filter(({ path }) => !ENDS_A_PROMPT.test(path));
     const isListed =
         long !== null || (listings.length > 0 && !mentioned.some(({ cursor }) => cursor) && !/^ls: /.test(line));
     const found = long ?? (isListed ? entries(line) : mentioned);

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { FileEntry } from '@text-editor/core/sources/fileRef';
 import { completedName } from '@text-editor/core/terminal/completion';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -23,12 +22,12 @@ export function Completions({ entries, error, onPick }: Props): ReactNode {
             </Text>
         );
     }
+    // FlashList can throw when its rows go while they are being measured, as they do with each letter here.
     return (
-        <FlashList
+        <FlatList
             data={entries}
             keyExtractor={({ name }) => name}
             keyboardShouldPersistTaps="always"
-            maintainVisibleContentPosition={{ disabled: true }}
             renderItem={({ item }) => (
                 <Touchable
                     feedback="fill"
