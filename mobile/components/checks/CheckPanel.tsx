@@ -65,7 +65,7 @@ function Report({ report, documentId, elsewhere, goTo, actions, height }: ShownC
         </>
     );
     return (
-        <View role="region" aria-label="Check" style={{ backgroundColor: colors.sheet }}>
+        <View role="region" aria-label="Check" style={[styles.panel, { backgroundColor: colors.sheet, borderColor: colors.divider }]}>
             <View {...keepFocus} style={styles.bar}>
                 {output ? (
                     <Touchable
@@ -110,6 +110,7 @@ export function CheckPanel({ onJump, ...props }: Props & { onJump(): void }): Re
 }
 
 const styles = StyleSheet.create({
+    panel: { borderBottomWidth: StyleSheet.hairlineWidth },
     bar: { flexDirection: 'row', alignItems: 'center', paddingRight: 2 },
     summary: {
         flex: 1,

@@ -39,7 +39,6 @@ export function CheckSheet({ checks, file, check, suggestion, onClose }: Props):
         }
     }
 
-    const accept = (): void => void submit({ command, sudo });
     return (
         <Sheet title="Check after saving" guarded={command !== initial.command} onClose={onClose}>
             {obstacle ? (
@@ -52,18 +51,18 @@ export function CheckSheet({ checks, file, check, suggestion, onClose }: Props):
                     <TextField
                         label="Command"
                         code
+                        multiline
+                        numberOfLines={3}
                         autoFocus={initial.command === ''}
                         value={command}
                         error={error}
-                        returnKeyType="done"
                         onChangeText={(typed) => {
                             setCommand(typed);
                             setError(null);
                         }}
-                        onSubmitEditing={accept}
                     />
                     <SwitchLine label="Run with sudo" value={sudo} onChange={setSudo} />
-                    <Button label="Use this check" variant="filled" onPress={accept} />
+                    <Button label="Use this check" variant="filled" onPress={() => void submit({ command, sudo })} />
                 </>
             )}
             {check && <Button label="Remove check" variant="text" destructive onPress={() => void submit(null)} />}

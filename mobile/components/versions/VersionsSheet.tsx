@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/editor/Chip';
 import { formatSize } from '@/components/files/fileWords';
 import { Group } from '@/components/ui/Group';
-import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -34,9 +33,9 @@ export function VersionsSheet({ name, versions, onClose }: Props): ReactNode {
                     {versions.map((version) => (
                         <Row key={version.id} label={versionLabel(version)} detail={versionTime(version)}>
                             <View style={styles.actions}>
-                                <IconButton
-                                    icon="compare"
-                                    label={`Compare: ${versionTitle(version)}`}
+                                <Chip
+                                    label="Compare"
+                                    aria-label={`Compare: ${versionTitle(version)}`}
                                     onPress={() => onClose({ action: 'compare', version })}
                                 />
                                 <Chip
@@ -55,5 +54,5 @@ export function VersionsSheet({ name, versions, onClose }: Props): ReactNode {
 
 const styles = StyleSheet.create({
     empty: { paddingBottom: 16 },
-    actions: { flexDirection: 'row', gap: 4 },
+    actions: { flexDirection: 'row', gap: 6 },
 });
