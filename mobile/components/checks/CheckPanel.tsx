@@ -65,7 +65,11 @@ function Report({ report, documentId, elsewhere, goTo, actions, height }: ShownC
         </>
     );
     return (
-        <View role="region" aria-label="Check" style={[styles.panel, { backgroundColor: colors.sheet, borderColor: colors.divider }]}>
+        <View
+            role="region"
+            aria-label="Check"
+            style={[styles.panel, { backgroundColor: colors.sheet, borderColor: colors.divider }]}
+        >
             <View {...keepFocus} style={styles.bar}>
                 {output ? (
                     <Touchable

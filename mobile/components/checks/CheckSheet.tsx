@@ -52,7 +52,6 @@ export function CheckSheet({ checks, file, check, suggestion, onClose }: Props):
                         label="Command"
                         code
                         multiline
-                        numberOfLines={3}
                         autoFocus={initial.command === ''}
                         value={command}
                         error={error}
