@@ -20,7 +20,7 @@ export function factsOf(wire: Wire, attributes: Attributes, linkTarget?: string 
     const type = typeOf(attributes);
     return {
         kind: type === 'link' ? 'other' : type,
-        size,
+        size: typeOf(attributes) === 'file' ? size : 0,
         modified: mtime * 1000,
         mode: mode & PERMISSION_BITS,
         owner: wire.owners.get(uid) ?? uid?.toString(),

@@ -45,7 +45,10 @@ async function mayBeApart(wire: Wire, one: string, other: string): Promise<boole
 
 export async function remove(wire: Wire, path: string, known?: Attributes): Promise<void> {
     const isFolder = typeOf(known ?? (await wire.ask('lstat', path))) === 'folder';
-    if (isFolder) await eachIn(wire, path, ({ filename, attrs }) => remove(wire, joinPath(path, filename), attrs));
+    // Something else may have removed an entry since it was listed.
+    const removeEntry = async ({ filename, attrs }: Name): Promise<void> =>
+        void (await unlessRefused(remove(wire, joinPath(path, filename), attrs), STATUS.notFound));
+    if (isFolder) await eachIn(wire, path, removeEntry);
     await changing(wire, path, wire.ask(isFolder ? 'rmdir' : 'unlink', path));
 }
 
