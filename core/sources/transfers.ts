@@ -1,5 +1,6 @@
 import { Failure } from '../failure';
 import type { Publish } from '../serversState';
+import type { Timer } from '../ssh/timing';
 import type { Transfer } from './fileService';
 
 const PUBLISH_EVERY_MS = 150;
@@ -19,7 +20,7 @@ export interface Transfers {
 /** The list of transfers under way. */
 export function createTransfers(publish: Publish, randomId: () => string): Transfers {
     const running = new Map<string, { shown: Transfer; cancel(): void }>();
-    let timer: unknown;
+    let timer: Timer;
 
     function show(): void {
         clearTimeout(timer);

@@ -2,6 +2,7 @@ import { Failure } from '../../failure';
 import type { Platform } from '../../platform';
 import { createQueue } from '../../queue';
 import type { Link, Links, LinkStatus } from '../../ssh/link';
+import type { Timer } from '../../ssh/timing';
 import type { Journal, Scope } from '../journal';
 import type { RemoteFs } from '../remoteFs';
 import { repairFiles } from '../repair';
@@ -41,7 +42,7 @@ export class Server implements Place {
     private link: Link | null = null;
     private login: Login | null = null;
     private calls = 0;
-    private idleTimer: unknown;
+    private idleTimer: Timer;
 
     constructor(
         private readonly connectionId: string,

@@ -1,4 +1,5 @@
 import { Failure } from '../../failure';
+import type { Timer } from '../../ssh/timing';
 import { joinBytes } from '../../text/bytes';
 import type { Channel } from '../remoteFs';
 import { type Handle, loadSftp, type Requests, type Sftp } from './loadSftp.cjs';
@@ -34,7 +35,7 @@ export class Wire {
     private readonly waiting = new Set<(failure: Failure) => void>();
     private batch: Uint8Array[] | null = null;
     private silence = 0;
-    private timer: unknown = null;
+    private timer: Timer;
 
     constructor(private readonly channel: Channel) {
         const channelData = (_id: unknown, bytes: Uint8Array): void =>
@@ -123,7 +124,7 @@ export class Wire {
     }
 
     private tick(): void {
-        this.timer = null;
+        this.timer = undefined;
         if (this.waiting.size === 0) return;
         if (++this.silence >= STALLED_AT) this.close(new Failure('unreachable', 'The server stopped answering.'));
         else this.timer = setTimeout(() => this.tick(), TICK_MS);

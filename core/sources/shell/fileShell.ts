@@ -1,4 +1,5 @@
 import { Failure } from '../../failure';
+import type { Timer } from '../../ssh/timing';
 import { hasBytesAt, joinBytes, NO_BYTES } from '../../text/bytes';
 import type { Channel, RemoteFs } from '../remoteFs';
 import type { AskSudoPassword } from '../serverCommands';
@@ -36,7 +37,7 @@ const STATUS_BYTES = 4;
 export class FileShell {
     private failure: Failure | null = null;
     private pending: Pending | null = null;
-    private timer: unknown;
+    private timer: Timer;
     private paused = false;
     private readonly keyBytes: Uint8Array;
 

@@ -1,4 +1,5 @@
 import { isFailure } from '../../failure';
+import type { Timer } from '../../ssh/timing';
 import type { FileShell } from './fileShell';
 import { closedLink, PATIENCE_MS } from './wire';
 
@@ -19,8 +20,8 @@ export class ShellPool {
     private idle: FileShell[] = [];
     private isStarting = false;
     private isClosed = false;
-    private startTimer: unknown;
-    private idleTimer: unknown;
+    private startTimer: Timer;
+    private idleTimer: Timer;
 
     /** With `maxIdleMs`, shells that are unused for that long are closed. */
     constructor(

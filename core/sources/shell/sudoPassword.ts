@@ -1,4 +1,5 @@
 import { createQueue } from '../../queue';
+import type { Timer } from '../../ssh/timing';
 import type { RemoteFs } from '../remoteFs';
 
 /** As sudo's own `timestamp_timeout`. */
@@ -9,7 +10,7 @@ export class SudoPassword {
     /** One sudo starts at a time, so that the user is asked once. */
     readonly turns = createQueue();
     private held: { password: string; until: number } | null = null;
-    private timer: unknown;
+    private timer: Timer;
 
     /** Timers stand still while a phone sleeps, so the clock decides. */
     recall(): string | null {
