@@ -23,10 +23,12 @@ const noteSchema = z.object({
     /** With `unconfirmed`: the version that the save started from, if any, and the one that it sent. */
     base: z.string().optional(),
     saving: z.string().optional(),
+    /** The version that the file has if the new content was copied into it, but the old tail was not cut off. */
+    uncut: z.string().optional(),
 });
 
 export type Note = z.infer<typeof noteSchema> & { id: string };
-export type Change = Pick<Note, 'kind' | 'path' | 'base' | 'saving'>;
+export type Change = Pick<Note, 'kind' | 'path' | 'base' | 'saving' | 'uncut'>;
 export type Scope = Pick<Note, 'connectionId' | 'sudo'>;
 
 /** The content of a file before and after a write in place. */

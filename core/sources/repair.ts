@@ -2,13 +2,18 @@ import { isOverdue, type Note } from './journal';
 import { parentPath } from './paths';
 import { clearSwap } from './saveFile';
 import { clearNoted, clearScratch, scratchFor } from './scratch';
+import { finishCopy } from './sftp/finishCopy';
 import type { Site } from './site';
 import { repairInPlace } from './writeInPlace';
 
 /** Makes whole every file that a crash or a cut caught in the middle of a change, and removes what it left. Never rejects. */
 export async function repairFiles(site: Site): Promise<void> {
     for (const note of await site.journal.notes()) {
-        if (note.kind === 'unconfirmed') continue;
+        if (note.kind === 'unconfirmed') {
+            // The note stays, so that the next save knows the content for its own.
+            await finishCopy(site, note).catch(() => {});
+            continue;
+        }
         const isReachable = await site.source.stat(parentPath(note.path)).catch(() => null);
         if (isReachable) await clearNoted(site, note.id, () => repair(site, note));
         else if (isOverdue(note)) await site.journal.drop(note.id);

@@ -24,10 +24,12 @@ export async function saveFile(
     bytes: Uint8Array,
     expected: Expectation,
     version: string,
+    onChecked?: (old: Uint8Array) => Promise<void>,
 ): Promise<Saved> {
     const { source } = site;
     const checkedContent = (): Promise<Uint8Array | null> => checkExpectation(site, path, expected, version);
-    const save: Save = { path, bytes, expected, saving: version, check: async () => void (await checkedContent()) };
+    const check = (): Promise<void> => checkedContent().then((old) => (old ? onChecked?.(old) : undefined));
+    const save: Save = { path, bytes, expected, saving: version, check };
 
     if (!source.saveWays) return { version, facts: await exchange(site, save) };
 

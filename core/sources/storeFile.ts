@@ -1,6 +1,7 @@
 import { isFailure } from '../failure';
 import type { Expectation } from './fileService';
 import { saveFile, type Saved } from './saveFile';
+import { uncutVersion } from './sftp/finishCopy';
 import type { Site } from './site';
 import { Conflict, versionOf } from './version';
 
@@ -8,8 +9,8 @@ import { Conflict, versionOf } from './version';
 export async function storeFile(site: Site, path: string, bytes: Uint8Array, expected: Expectation): Promise<Saved> {
     const { journal } = site;
     const saving = await versionOf(site, bytes);
-    const save = (expecting: Expectation): Promise<Saved> => saveFile(site, path, bytes, expecting, saving);
-    if (!site.isRemote) return save(expected);
+    if (!site.isRemote) return saveFile(site, path, bytes, expected, saving);
+    const save = (expecting: Expectation): Promise<Saved> => saveFile(site, path, bytes, expecting, saving, noteUncut);
 
     const base = typeof expected === 'string' ? undefined : expected.version;
     const earlier = (await journal.notes()).filter((note) => note.kind === 'unconfirmed' && note.path === path);
@@ -27,12 +28,22 @@ export async function storeFile(site: Site, path: string, bytes: Uint8Array, exp
         return save({ version });
     }
 
+    async function noteUncut(old: Uint8Array): Promise<void> {
+        const uncut = await uncutVersion(site, old, bytes);
+        if (uncut && !isOver) await (noted = noted.then(() => note(uncut)));
+    }
+
     const id = site.randomId();
-    const noted = journal.add(id, { kind: 'unconfirmed', path, base, saving }).catch(() => {});
+    const note = (uncut?: string): Promise<void> =>
+        journal.add(id, { kind: 'unconfirmed', path, base, saving, uncut }).catch(() => {});
+    let noted = note();
+    let isOver = false;
     const forget = (): Promise<void> => noted.then(() => journal.drop(id));
     try {
-        const saved = await save(expected).catch(saveOverOurs);
-        await Promise.all([forget(), ...earlier.map((note) => journal.drop(note.id))]);
+        const saved = await save(expected)
+            .catch(saveOverOurs)
+            .finally(() => (isOver = true));
+        await Promise.all([forget(), ...earlier.map((each) => journal.drop(each.id))]);
         return saved;
     } catch (error) {
         await (isFailure(error, 'unreachable') ? noted : forget());
