@@ -8,9 +8,8 @@ import { watchLink } from './watchLink';
 
 /** All that is in flight must be drawn before Ctrl-C shows any effect. */
 const TERMINAL_WINDOW = 128 * 1024;
-const COMMAND_WINDOW = 1024 * 1024;
-/** More than a transfer reads ahead, so that the window never holds it up. */
-const SFTP_WINDOW = 8 * 1024 * 1024;
+/** Large enough not to hold up a download, through SFTP or a shell. It is also the most that a paused channel keeps. */
+const BULK_WINDOW = 8 * 1024 * 1024;
 const PACKET_SIZE = 32 * 1024;
 /** IUTF8 on (RFC 8160), so that Backspace erases a whole character. */
 const TERMINAL_MODES = [42, 0, 0, 0, 1, 0];
@@ -23,7 +22,6 @@ interface Program {
     purpose: string;
     request: (protocol: Protocol, id: number) => void;
     terminal?: TerminalSize;
-    window?: number;
 }
 
 /** A server that we are logged in to. As a `Network` it dials from there, which makes it a jump host. */
@@ -61,7 +59,6 @@ export class Session implements RemoteFs, Network {
         return this.start({
             purpose: 'to start SFTP',
             request: (protocol, id) => protocol.subsystem(id, 'sftp', true),
-            window: SFTP_WINDOW,
         });
     }
 
@@ -81,13 +78,9 @@ export class Session implements RemoteFs, Network {
         return { socket, cancel };
     }
 
-    private async start({
-        purpose,
-        request,
-        terminal,
-        window = terminal ? TERMINAL_WINDOW : COMMAND_WINDOW,
-    }: Program): Promise<Channel> {
+    private async start({ purpose, request, terminal }: Program): Promise<Channel> {
         const { transport } = this;
+        const window = terminal ? TERMINAL_WINDOW : BULK_WINDOW;
         const protocol = transport.client._protocol;
         // Dropbear 2022.83 closes a session that has no program yet if another program ends just then.
         if (transport.client._remoteVer?.includes('dropbear') && Date.now() - this.lastEnd < SETTLE_MS) {
