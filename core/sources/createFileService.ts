@@ -8,7 +8,7 @@ import { isPlainName, joinPath, parentPath, resolvePath } from './paths';
 import { checkedPath, isSamePlace, locationAt, toEntry, type Visit } from './places';
 import { existingFacts, MAX_READ_BYTES } from './saveFile';
 import type { Site } from './site';
-import { transfer } from './transfer';
+import { type Placed, transfer, transferBytes } from './transfer';
 import type { Transfers } from './transfers';
 
 const ALL_MODE_BITS = 0o7777;
@@ -29,12 +29,14 @@ export function createFileService({ visit, transfers, startPath, onMoved }: File
     async function place(
         folder: FileLocation,
         name: string,
-        put: (site: Site, to: string) => Promise<string>,
+        put: (site: Site, to: string) => Promise<string | Placed>,
     ): Promise<FileEntry> {
         const to = childPath(checkedPath(folder), name);
         return settled(folder, 'write', async (site) => {
-            const path = joinPath(parentPath(to), await put(site, to));
-            return toEntry(folder, path, await existingFacts(site.source, path));
+            const result = await put(site, to);
+            const placed: Placed = typeof result === 'string' ? { name: result } : result;
+            const path = joinPath(parentPath(to), placed.name);
+            return toEntry(folder, path, placed.facts ?? (await existingFacts(site.source, path)));
         });
     }
 
@@ -86,7 +88,11 @@ export function createFileService({ visit, transfers, startPath, onMoved }: File
         read: (file) =>
             settled(file, 'read', async ({ source }, path) => (await source.read(path, MAX_READ_BYTES)).bytes),
         createFile: (folder, name, bytes, onExisting) =>
-            place(folder, name, (site, to) => site.saves.run(() => createFile(site, to, bytes, onExisting))),
+            folder.connectionId !== undefined && bytes.length > 0
+                ? transfers.run(name, (progress) =>
+                      place(folder, name, (site, to) => transferBytes({ site, to, onExisting, progress }, bytes)),
+                  )
+                : place(folder, name, (site, to) => site.saves.run(() => createFile(site, to, bytes, onExisting))),
         createFolder: (folder, name) =>
             place(folder, name, ({ source }, to) => source.createFolder(to).then(() => name)),
         async move(from, folder, name, onExisting) {

@@ -12,6 +12,7 @@ export interface FileService {
     list(folder: FileLocation): Promise<FileEntry[]>;
     stat(location: FileLocation): Promise<FileEntry | null>;
     read(file: FileLocation): Promise<Uint8Array>;
+    /** On a server, content goes as a transfer. */
     createFile(folder: FileLocation, name: string, bytes: Uint8Array, onExisting: OnExisting): Promise<FileEntry>;
     createFolder(folder: FileLocation, name: string): Promise<FileEntry>;
     /** Also renames: give the same folder and a new name. */

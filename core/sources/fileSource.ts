@@ -71,8 +71,11 @@ export interface FileSource {
     remove(path: string): Promise<void>;
 
     openReader(path: string): Promise<Reader>;
-    /** As `createFile`, from pieces. The file is never more open than `mode`, where the source has modes. */
-    receive(path: string, content: Reader, mode?: number): Promise<void>;
+    /**
+     * As `createFile`, from pieces. The file is never more open than `mode`, where the source has modes. Resolves to
+     * its facts where they come at no cost.
+     */
+    receive(path: string, content: Reader, mode?: number): Promise<FileFacts | void>;
     /** These two are absent where the source has no such thing. */
     createLink?(path: string, target: string): Promise<void>;
     setMode?(path: string, mode: number): Promise<void>;

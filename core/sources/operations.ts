@@ -14,15 +14,13 @@ import { storeFile } from './storeFile';
 export async function createFile(site: Site, to: string, bytes: Uint8Array, onExisting: OnExisting): Promise<string> {
     const destination = await chooseDestination(site.source, to, false, onExisting);
     if (destination.occupant?.kind === 'file') await storeFile(site, to, bytes, 'any');
-    else await build(site, destination, (staged) => site.source.createFile(staged, bytes));
+    else await build(site, destination.path, (staged) => site.source.createFile(staged, bytes).then(() => destination));
     return baseName(destination.path);
 }
 
 export async function copy(site: Site, from: string, to: string, onExisting: OnExisting): Promise<string> {
     const [origin, wanted] = await entryPaths(site, from, to);
-    const destination = await plan(site, origin, wanted, onExisting);
-    await build(site, destination, (staged) => site.source.copy(origin, staged));
-    return baseName(destination.path);
+    return buildCopy(site, origin, await plan(site, origin, wanted, onExisting));
 }
 
 export async function move(site: Site, from: string, to: string, onExisting: OnExisting): Promise<string> {
@@ -40,7 +38,7 @@ export async function move(site: Site, from: string, to: string, onExisting: OnE
 
     const destination = await plan(site, origin, wanted, onExisting);
     if (!(await rename(site, origin, destination))) {
-        await build(site, destination, (staged) => source.copy(origin, staged));
+        await buildCopy(site, origin, destination);
         await removeOrigin(source, origin);
     }
     return baseName(destination.path);
@@ -65,16 +63,21 @@ async function plan({ source }: Site, origin: string, wanted: string, onExisting
     return destination;
 }
 
-/** Makes something under a temporary name, so that it appears whole or not at all. */
-export function build(
-    site: Site,
-    { path, occupant }: Destination,
-    make: (staged: string) => Promise<void>,
-): Promise<void> {
-    return withScratch(site, path, async (scratch) => {
-        await make(scratch.staged);
+/**
+ * Makes something under a temporary name, so that it appears whole or not at all. `make` resolves to where it goes:
+ * `wanted`, or a free name beside that.
+ */
+export function build(site: Site, wanted: string, make: (staged: string) => Promise<Destination>): Promise<string> {
+    return withScratch(site, wanted, async (scratch, leftNothing) => {
+        const { path, occupant } = await make(scratch.staged);
         await putInPlace(site.source, path, scratch, occupant !== null);
+        if (!occupant) leftNothing();
+        return baseName(path);
     });
+}
+
+function buildCopy(site: Site, origin: string, destination: Destination): Promise<string> {
+    return build(site, destination.path, (staged) => site.source.copy(origin, staged).then(() => destination));
 }
 
 function rename(site: Site, origin: string, { path, occupant }: Destination): Promise<boolean> {

@@ -39,19 +39,29 @@ export async function noteFirst(
     }
 }
 
-/** Runs `work`, then clears its scratch paths. If the app dies first, the next start does. */
-export async function withScratch<T>(site: Site, target: string, work: (scratch: Scratch) => Promise<T>): Promise<T> {
+/**
+ * Runs `work`, then clears its scratch paths, unless it has called `leftNothing`. If the app dies first, the next start
+ * does.
+ */
+export async function withScratch<T>(
+    site: Site,
+    target: string,
+    work: (scratch: Scratch, leftNothing: () => void) => Promise<T>,
+): Promise<T> {
     const id = site.randomId();
     const scratch = scratchFor(target, id);
     await noteFirst(site, id, 'scratch', target);
+    let isClear = false;
     try {
-        return await work(scratch);
+        return await work(scratch, () => (isClear = true));
     } catch (error) {
         if (!(error instanceof Failure)) throw error;
         const message = error.message.replace(new RegExp(`${PREFIX}${id}.(new|old)`), () => baseName(target));
         throw new Failure(error.code, message);
     } finally {
-        await clearNoted(site, id, () => clearScratch(site.source, target, scratch));
+        await (isClear
+            ? site.journal.drop(id)
+            : clearNoted(site, id, () => clearScratch(site.source, target, scratch)));
     }
 }
 

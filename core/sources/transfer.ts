@@ -1,10 +1,11 @@
 import { Failure, isFailure } from '../failure';
-import { chooseDestination, isRealFolder } from './destination';
+import { chooseDestination, type Destination, isRealFolder } from './destination';
 import { quotedName } from './fileFailure';
 import type { OnExisting } from './fileService';
-import type { FileSource, Reader } from './fileSource';
+import type { FileFacts, FileSource, Reader } from './fileSource';
 import { build, removeOrigin } from './operations';
 import { baseName, joinPath, parentPath } from './paths';
+import { piecesOf } from './readers';
 import type { Site } from './site';
 import { type Item, severalAtOnce, summaryOf, survey } from './survey';
 import type { Progress } from './transfers';
@@ -13,18 +14,41 @@ import type { Progress } from './transfers';
 const FILE_BITS = 0o777;
 const OWNER_BITS = 0o700;
 
-export interface TransferRequest {
-    origin: FileSource;
-    path: string;
+export interface Delivery {
     site: Site;
     to: string;
     onExisting: OnExisting;
-    isMove: boolean;
     progress: Progress;
 }
 
-/** Copies or moves from one source to another. Resolves to the name that the result was given. */
-export async function transfer(request: TransferRequest): Promise<string> {
+export interface TransferRequest extends Delivery {
+    origin: FileSource;
+    path: string;
+    isMove: boolean;
+}
+
+/** The name that a result was given, and its facts if they are known already. */
+export interface Placed {
+    name: string;
+    facts?: FileFacts | void;
+}
+
+/** Sends content that is in memory as a transfer. It takes the mode of a file that it replaces. */
+export async function transferBytes(delivery: Delivery, bytes: Uint8Array): Promise<Placed> {
+    const { site, to, onExisting, progress } = delivery;
+    progress.setTotal(bytes.length);
+    const destination = await progress.unlessCancelled(() => chooseDestination(site.source, to, false, onExisting));
+    const mode = destination.occupant?.kind === 'file' ? destination.occupant.mode : undefined;
+    let facts: Placed['facts'];
+    const name = await build(site, to, async (staged) => {
+        facts = await sendFile(delivery, piecesOf(bytes), staged, mode);
+        return progress.unlessCancelled(async () => destination);
+    });
+    return { name, facts };
+}
+
+/** Copies or moves from one source to another. */
+export async function transfer(request: TransferRequest): Promise<Placed> {
     const { origin, path, site, to, onExisting, isMove, progress } = request;
     const levels = await survey(origin, path, progress);
     const items = levels.flat();
@@ -32,13 +56,17 @@ export async function transfer(request: TransferRequest): Promise<string> {
     const files = items.filter((_, index) => ways[index] === 'file');
     const links = items.filter((_, index) => ways[index] === 'link');
     const folders = levels.map((level) => level.filter(isRealFolder));
-    const destination = await chooseDestination(site.source, to, ways[0] === 'folder', onExisting);
+    const choosing = chooseDestination(site.source, to, ways[0] === 'folder', onExisting);
+    // A lone file is opened on both sides meanwhile, but no content is sent before its name is known to be free.
+    if (ways[0] === 'file' && site.isRemote) choosing.catch(() => {});
+    else await choosing;
     progress.setTotal(files.reduce((sum, { size }) => sum + size, 0));
 
     const each = (some: Item[], work: (item: Item) => Promise<void>): Promise<void> =>
         severalAtOnce(some, (item) => progress.unlessCancelled(async () => {}).then(() => work(item)));
 
-    await build(site, destination, async (staged) => {
+    let facts: Placed['facts'];
+    const name = await build(site, to, async (staged) => {
         const { source } = site;
         for (const level of folders) {
             await each(level, async ({ below, mode }) => {
@@ -46,19 +74,26 @@ export async function transfer(request: TransferRequest): Promise<string> {
                 await keepMode(source, staged + below, mode === undefined ? mode : mode | OWNER_BITS);
             });
         }
-        await each(files, (file) => sendFile(request, file, staged + file.below));
+        await each(files, async ({ below, mode }) => {
+            const reader = await origin.openReader(path + below);
+            const content: Reader = { next: () => choosing.then(() => reader.next()), close: () => reader.close() };
+            const sent = await sendFile(request, content, staged + below, mode);
+            if (below === '') facts = sent;
+        });
         // After the files, so that nothing is ever written through a link.
         await each(links, async ({ below, linkTarget = '' }) => source.createLink?.(staged + below, linkTarget));
         for (const level of [...folders].reverse()) {
             const locked = level.filter(({ mode = OWNER_BITS }) => (mode & OWNER_BITS) !== OWNER_BITS);
             await each(locked, ({ below, mode }) => keepMode(source, staged + below, mode));
         }
-        await progress.unlessCancelled(async () => {
+        return progress.unlessCancelled(async (): Promise<Destination> => {
+            const destination = await choosing;
             if (isMove) await assertRemovable(request, levels, staged, destination.path);
+            return destination;
         });
     });
     if (isMove) await removeOrigin(origin, path);
-    return baseName(destination.path);
+    return { name, facts };
 }
 
 function wayOf({ site, path }: TransferRequest, { kind, linkTarget, below }: Item): 'file' | 'folder' | 'link' {
@@ -68,9 +103,14 @@ function wayOf({ site, path }: TransferRequest, { kind, linkTarget, below }: Ite
     throw new Failure('not-a-file', `${quotedName(path + below)} ${what}, so nothing was copied.`);
 }
 
-async function sendFile({ origin, path, site, progress }: TransferRequest, file: Item, to: string): Promise<void> {
-    const mode = file.mode === undefined ? undefined : file.mode & FILE_BITS;
-    const reader = await origin.openReader(path + file.below);
+/** Closes the reader. */
+async function sendFile(
+    { site, progress }: Delivery,
+    reader: Reader,
+    to: string,
+    fileMode?: number,
+): Promise<Placed['facts']> {
+    const mode = fileMode === undefined ? undefined : fileMode & FILE_BITS;
     const counted: Reader = {
         async next() {
             const piece = await progress.unlessCancelled(() => reader.next());
@@ -79,11 +119,8 @@ async function sendFile({ origin, path, site, progress }: TransferRequest, file:
         },
         close() {},
     };
-    try {
-        await site.source.receive(to, counted, mode);
-    } finally {
-        reader.close();
-    }
+    const facts = await site.source.receive(to, counted, mode).finally(() => reader.close());
+    if (mode === undefined || facts?.mode === mode) return facts;
     await keepMode(site.source, to, mode);
 }
 

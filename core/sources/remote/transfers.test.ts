@@ -76,6 +76,24 @@ describe.each(['OpenSSH', 'SFTP alone', 'Dropbear without SFTP'] as const)('%s',
         ]);
     });
 
+    it('sends picked content as a transfer that can be cancelled and holds up no save', async () => {
+        const files = await startRemoteFiles(server());
+        const { given, createFile, store, cancelTransfer, shown, relay, path, text, names, at } = files;
+        await given({ a: 'old' });
+        chmodSync(path('a'), 0o640);
+        relay.setDelay(50);
+        const sending = createFile(at(''), 'a', new Uint8Array(2 ** 27), 'replace').catch((error) => error);
+        await expect.poll(() => shown.at(-1)?.[0]?.doneBytes, { interval: 1, timeout: 10_000 }).toBeTruthy();
+        expect(await store(at('b'), bytesOf('saved'), 'absent')).toMatchObject({ outcome: 'stored' });
+        await cancelTransfer(shown.at(-1)![0]!.id);
+        expect(await sending).toMatchObject({ code: 'cancelled' });
+        expect([text('a'), names()]).toEqual(['old', ['a', 'b']]);
+
+        relay.setDelay(0);
+        const entry = await createFile(at(''), 'a', bytesOf(LARGE), 'replace');
+        expect([entry, text('a') === LARGE]).toMatchObject([{ name: 'a', size: LARGE.length, mode: 0o640 }, true]);
+    });
+
     it.each(['..', '../../out'])('lets no listed name such as %s out of the folder', async (name) => {
         const { copy, list, platform, names, at } = await startRemoteFiles(server());
         platform.localFiles.put('/dir', null);

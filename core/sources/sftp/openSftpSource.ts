@@ -43,7 +43,7 @@ export async function openSftpSource(remote: RemoteFs): Promise<FileSource & { c
         stat: onPath(stat),
         realPath: onPath(realPath),
         read: onPath(read),
-        createFile: (path, bytes) => run(path, (live) => receive(live, path, contentOf(bytes))),
+        createFile: async (path, bytes) => void (await run(path, (live) => receive(live, path, contentOf(bytes)))),
         createFolder: onPath(createFolder),
         copy: onPath(copy),
         rename: onPath(rename),

@@ -71,7 +71,8 @@ export async function copy(wire: Wire, from: string, to: string, known?: Attribu
 async function copyContent(wire: Wire, from: string, to: string, size: number): Promise<void> {
     if (!wire.offers('copy-data')) {
         const reader = await openReader(wire, from);
-        return about(to, receive(wire, to, reader, 0o600)).finally(() => reader.close());
+        await about(to, receive(wire, to, reader, 0o600)).finally(() => reader.close());
+        return;
     }
     const origin = await wire.ask('open', from, OPEN.read, {});
     try {

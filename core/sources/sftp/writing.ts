@@ -24,8 +24,12 @@ export function writeAt(wire: Wire, handle: Handle, bytes: Uint8Array, position:
     return inFlight(Promise.all(replies));
 }
 
-/** Keeps a bounded amount under way. */
 export async function upload(wire: Wire, handle: Handle, content: Pick<Reader, 'next'>): Promise<void> {
+    await Promise.all(await sendAll(wire, handle, content));
+}
+
+/** Keeps a bounded amount under way. Resolves to the replies that are still awaited once the last piece is sent. */
+async function sendAll(wire: Wire, handle: Handle, content: Pick<Reader, 'next'>): Promise<Promise<unknown>[]> {
     let position = 0;
     const sent: { position: number; stored: Promise<unknown> }[] = [];
     for (let bytes = await content.next(); bytes; bytes = await content.next()) {
@@ -36,7 +40,7 @@ export async function upload(wire: Wire, handle: Handle, content: Pick<Reader, '
             while (sent[0] && position - sent[0].position > WRITE_AHEAD) await sent.shift()?.stored;
         }
     }
-    await Promise.all(sent.map(({ stored }) => stored));
+    return sent.map(({ stored }) => stored);
 }
 
 export function contentOf(bytes: Uint8Array): Pick<Reader, 'next'> {
@@ -70,10 +74,19 @@ export function createEmpty(wire: Wire, path: string, mode?: number): Promise<Ha
     return creating(wire, path, wire.ask('open', path, OPEN.write | OPEN.create, { mode }));
 }
 
-export async function receive(wire: Wire, path: string, content: Pick<Reader, 'next'>, mode?: number): Promise<void> {
-    const handle = await createEmpty(wire, path, mode === undefined ? mode : mode & 0o777);
-    await orRelease(wire, handle, storing(path, upload(wire, handle, content)));
-    await storing(path, wire.ask('close', handle));
+export async function receive(
+    wire: Wire,
+    path: string,
+    content: Pick<Reader, 'next'>,
+    wanted?: number,
+): Promise<FileFacts> {
+    const mode = wanted === undefined ? wanted : wanted & 0o777;
+    const handle = await createEmpty(wire, path, mode);
+    const writes = await orRelease(wire, handle, storing(path, sendAll(wire, handle, content)));
+    // A server takes the requests on one file in order, so these need not wait for the writes.
+    const modeSet = mode !== undefined && unlessRefused(wire.ask('fsetstat', handle, { mode }));
+    const ending = Promise.all([wire.ask('fstat', handle), wire.ask('close', handle), modeSet, ...writes]);
+    return factsOf(wire, (await storing(path, ending))[0]);
 }
 
 export async function overwrite(wire: Wire, path: string, bytes: Uint8Array): Promise<FileFacts> {

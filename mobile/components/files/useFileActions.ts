@@ -82,6 +82,7 @@ export function useFileActions(folder: FileLocation): FileActions {
                     `${named([oversized])} is too large to ${connection ? 'upload this way' : 'import'}. The limit is ${limit}.`,
                 );
             }
+            if (connection && picked.length > 0) unfoldTransfers();
             for (const { name, read } of picked) {
                 const bytes = await read();
                 await placeSafely(files, folder, { name, kind: 'file' }, (onExisting) =>
@@ -110,7 +111,8 @@ export function useFileActions(folder: FileLocation): FileActions {
 
     return {
         newFolder: () => change(() => askNewFolder(files, folder)),
-        importFiles: () => change(importFiles),
+        // On a server each file shows as a transfer.
+        importFiles: () => change(importFiles, [folder], Boolean(connection)),
         duplicate: (entry) => change(() => files.copy(entry, folder, entry.name, 'keep-both')),
         move: (entries) => sendAway('Move', entries, folder),
         copy: (entries) => sendAway('Copy', entries, folder),
