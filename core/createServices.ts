@@ -32,7 +32,9 @@ export async function createServices(platform: Platform, emit: Emit): Promise<Se
     };
 
     const settings = await createSettings(storage, emit);
-    const connections = await createConnections(storage, platform.secrets, publish);
+    const connections = await createConnections(storage, platform.secrets, publish, (id) =>
+        servers.terminals.some(({ connectionId, state }) => connectionId === id && state === 'open'),
+    );
     const keys = await createKeys(platform, storage, publish);
     const logins = createLogins({ platform, book: connections.book, keyRing: keys.ring, publish, report });
     const {

@@ -6,10 +6,15 @@ import { readSshConfig } from './sshConfig';
 
 const form = { ...BLANK_CONNECTION, host: 'example.org', username: 'deploy' };
 
-async function start(disk = createMemoryPlatform()) {
+async function start(disk = createMemoryPlatform(), running = new Set()) {
     const shown = { connections: [] };
     const storage = { store: disk.records, randomId: disk.randomId, report: expect.unreachable };
-    const made = await createConnections(storage, disk.secrets, (changes) => Object.assign(shown, changes));
+    const made = await createConnections(
+        storage,
+        disk.secrets,
+        (changes) => Object.assign(shown, changes),
+        (id) => running.has(id),
+    );
     return { ...made, disk, shown };
 }
 
@@ -89,4 +94,23 @@ test.each([
         { name: 'gate', username: 'admin', authMethod: 'password' },
         { name: 'web', username: 'deploy', jumpId: shown.connections[0].id, ...login },
     ]);
+});
+
+test('a connection cannot be pointed elsewhere under a running shell, nor can its jump host', async () => {
+    const running = new Set();
+    const { service } = await start(undefined, running);
+    const jump = await service.save({ form: { ...form, host: 'jump.example.org' } });
+    const inner = await service.save({ form: { ...form, jumpId: jump.id } });
+    running.add(inner.id);
+
+    for (const edited of [
+        { ...inner, port: 2222 },
+        { ...inner, jumpId: null },
+        { ...jump, host: 'example.net' },
+    ]) {
+        await expect(service.save({ id: edited.id, form: edited })).rejects.toThrow('Close the terminals');
+    }
+    expect(await service.save({ id: inner.id, form: { ...inner, name: 'Web' } })).toMatchObject({ name: 'Web' });
+    running.clear();
+    expect(await service.save({ id: inner.id, form: { ...inner, port: 2222 } })).toMatchObject({ port: 2222 });
 });

@@ -8,6 +8,7 @@ import {
     BLANK_CONNECTION,
     checked,
     type Connection,
+    type ConnectionForm,
     connectionFormSchema,
     connectionName,
     passesThrough,
@@ -35,6 +36,7 @@ export async function createConnections(
     storage: Storage,
     secrets: SecretStore,
     publish: Publish,
+    hasRunningShell: (id: string) => boolean = () => false,
 ): Promise<{ service: ConnectionService; book: ConnectionBook }> {
     const record = new StoredRecord(storage, 'connections', storedSchema, 'your connections');
     const changes = createQueue();
@@ -68,11 +70,23 @@ export async function createConnections(
         }
     }
 
+    /** A shell would stay on the old server, while the paths that it names opened on the new one. */
+    function checkMove(former: Connection, fields: ConnectionForm): void {
+        if (sameServer(former, fields) && former.jumpId === fields.jumpId) return;
+        const busy = connections.find(({ id }) => hasRunningShell(id) && passesThrough(connections, id, former.id));
+        if (!busy) return;
+        throw new Failure(
+            'invalid-input',
+            `Close the terminals of ${connectionName(busy)} before changing this address, or duplicate the connection.`,
+        );
+    }
+
     async function save({ id, form, password }: ConnectionDraft): Promise<Connection> {
         const fields = checked(connectionFormSchema, form);
         const former = id === undefined ? undefined : get(id);
         const identity = former ?? { id: storage.randomId(), createdAt: new Date().toISOString() };
         checkJump(fields.jumpId, identity.id);
+        if (former) checkMove(former, fields);
 
         // A password belongs to one account on one server. A new one gets a new name, so a failed save changes nothing.
         const kept = former && password === undefined && sameServer(former, fields) ? former.secretRef : null;
