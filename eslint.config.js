@@ -45,6 +45,12 @@ export default defineConfig(
         ['pages/**/*.ts'],
         [...['mobile', 'desktop'].flatMap(workspace), 'react', 'react-*', 'expo*', 'node:*'],
     ),
+    // A library's declarations bring Node's globals into view, but neither Hermes nor a page has them.
+    {
+        files: ['{core,pages}/**/*.ts'],
+        ignores: TESTS,
+        rules: { 'no-restricted-globals': ['error', 'Buffer', 'process'] },
+    },
     forbidImports(['desktop/**'], workspace('mobile')),
     forbidImports(['mobile/**/*.{ts,tsx}'], [...workspace('desktop'), 'node:*']),
 );

@@ -3,7 +3,6 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { createServices } from '@text-editor/core/createServices';
 import { messageOf } from '@text-editor/core/failure';
-import type { Services } from '@text-editor/core/services';
 import { openWindow } from './appWindow';
 import { readCommandLine } from './commandLine';
 import { createPlatform } from './platform/createPlatform';
@@ -31,22 +30,22 @@ async function main(): Promise<void> {
 
     const seat = new WindowSeat();
     seat.show(targets);
-    let services: Services | undefined;
-    const quit = (): void => void Promise.resolve(services?.documents.flush()).then(() => process.exit(0), fail);
 
     const token = randomBytes(32).toString('hex');
     const origin = await listen({
         port,
         token,
         webRoot: path.join(import.meta.dirname, 'web'),
-        onWindow: (socket) => (services ? seat.admit(socket, services) : socket.close()),
+        onWindow: (socket) => seat.admit(socket),
         onLaunch: (launched) => seat.show(launched),
     });
     const address = { origin, token };
     const winner = await claim(dataDir, address, targets);
     if (winner) leaveTo(winner);
 
-    services = await createServices(await createPlatform(dataDir), (event) => seat.emit(event));
+    const services = await createServices(await createPlatform(dataDir), (event) => seat.emit(event));
+    seat.open(services);
+    const quit = (): void => void services.documents.flush().then(() => process.exit(0), fail);
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(signal, quit);
     console.log(`Ready at ${urlOf(address)}`);
     // A browser that is still open from an earlier launch takes the window over and exits at once.

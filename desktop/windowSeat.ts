@@ -6,13 +6,21 @@ import type { WebSocket } from 'ws';
 /** Holds the one window that may edit the workspace. Two would overwrite each other's edits, so the newest wins. */
 export class WindowSeat implements Screens {
     private seated: { socket: WebSocket; screens: Screens } | null = null;
+    private services: Services | null = null;
     private waitingTargets: Target[] = [];
 
     get taken(): boolean {
         return this.seated !== null;
     }
 
-    admit(socket: WebSocket, services: Services): void {
+    /** No window is admitted before this. */
+    open(services: Services): void {
+        this.services = services;
+    }
+
+    admit(socket: WebSocket): void {
+        const { services } = this;
+        if (!services) return socket.close();
         this.seated?.socket.close(REPLACED_BY_NEWER_WINDOW);
         this.seated = { socket, screens: serveScreens(wireOf(socket), services) };
         socket.on('error', () => socket.terminate());

@@ -21,7 +21,7 @@ export class Reporter {
         this.status();
         this.unreported.set(tab, view);
         clearTimeout(this.timer);
-        this.timer = setTimeout(() => this.positions(), POSITION_DELAY_MS);
+        this.timer = window.setTimeout(() => this.positions(), POSITION_DELAY_MS);
     }
 
     /** Waits for the end of the task's work, in which the focus may leave and come back. */

@@ -81,7 +81,7 @@ export class FindSession {
         this.outdated = true;
         this.failed = false;
         clearTimeout(this.pause);
-        this.pause = delay > 0 ? setTimeout(() => this.refresh(), delay) : undefined;
+        this.pause = delay > 0 ? window.setTimeout(() => this.refresh(), delay) : undefined;
         this.stepSoon();
     }
 

@@ -50,7 +50,7 @@ export class SearchWorker {
                 else search.spent = 0;
                 resolve(reply);
             };
-            const timer = setTimeout(() => this.stop({ kind: 'failed', message: TOO_SLOW }), allowed);
+            const timer = window.setTimeout(() => this.stop({ kind: 'failed', message: TOO_SLOW }), allowed);
             this.pending = { settle, timers: [timer] };
             this.start().postMessage({ edit, request } satisfies WorkerRequest);
         });
@@ -58,7 +58,7 @@ export class SearchWorker {
 
     /** Says that the answer in the making is no longer wanted. */
     abandon(): void {
-        this.pending?.timers.push(setTimeout(() => this.stop(), patience(this.copy.length)));
+        this.pending?.timers.push(window.setTimeout(() => this.stop(), patience(this.copy.length)));
     }
 
     start(): Worker {

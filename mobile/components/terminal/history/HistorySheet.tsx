@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterField } from '@/components/ui/FilterField';
 import { IconButton } from '@/components/ui/IconButton';
 import { attempt, toast } from '@/components/ui/overlays';
+import { ListCell } from '@/components/ui/ListCell';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useOpenFile } from '@/hooks/useOpenFile';
@@ -117,6 +118,7 @@ export function HistorySheet({ title, lines, onClose }: Props): ReactNode {
                         // Each search starts again from the newest line.
                         key={search}
                         data={shown}
+                        CellRendererComponent={ListCell}
                         extraData={selection}
                         keyExtractor={({ index }) => String(index)}
                         maintainVisibleContentPosition={{ startRenderingFromBottom: shown.length > SCREENFUL }}
