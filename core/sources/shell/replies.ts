@@ -21,7 +21,6 @@ const FIELDS = 10;
 export function failureOf({ status, output }: Reply, path: string): Failure {
     if (status === STATUS.exists) return fileFailure('exists', path);
     if (status === STATUS.notAFile) return fileFailure('not-a-file', path);
-    if (status === STATUS.readOnly) return fileFailure('read-only', path);
     const message = lastLine(toText(output.subarray(-CAUSE_BYTES)));
     const code = CAUSES.find(([pattern]) => pattern.test(message))?.[1];
     return code ? fileFailure(code, path) : otherFailure(path, `${message.split(': ').pop() || `status ${status}`}.`);

@@ -23,7 +23,7 @@ begin_save() {
         measure "$target" || return
         was=$identity
         # The system would let root through, but the mode says what the owner wants. Asking for sudo overrules it.
-        case $forced\${was%% *} in 1*|*w*) ;; *) [ ! -O "$target" ] && [ ! -w "$target" ] || return ${STATUS.readOnly}; esac
+        case $forced\${was%% *} in 1*|*w*) ;; *) [ ! -O "$target" ] && [ ! -w "$target" ] || fail 'Permission denied' || return; esac
         must_write "$target"
         return
     fi

@@ -53,7 +53,9 @@ describe.each(SERVERS)('$name', ({ start, swaps, hashes }) => {
         const source = await open();
         const [path, locked] = [put('a', 'old'), put('locked', 'old', 0o444)];
         for (const content of ['new', 'new'.repeat(100_000)]) {
-            await expect(source.save(saveRequest(locked, content))).rejects.toMatchObject({ code: 'read-only' });
+            await expect(source.save(saveRequest(locked, content))).rejects.toMatchObject({
+                code: 'permission-denied',
+            });
         }
         chmodSync(folder, 0o555);
         expect(await source.swap(saveRequest(path, 'newer'))).toBeNull();

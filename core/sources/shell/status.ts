@@ -12,5 +12,4 @@ export const STATUS = {
     exists: 75,
     notAFile: 76,
     tooLarge: 77,
-    readOnly: 78,
 } as const;
