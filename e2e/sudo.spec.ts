@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { chmodSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import type { App } from './support/app';
 import { dialogButton, dirtyMark } from './support/editor';
@@ -78,4 +78,31 @@ test('Open with sudo leaves no root-only text on the device', async ({ app, page
     expect(storedData(app)).not.toMatch(new RegExp(`rootonly|firstedit|secondedit|${server.password}`));
     await app.start();
     await expect(page.getByRole('alert')).toContainText('Could not restore the unsaved changes to “app.env”');
+});
+
+test('a file of your own that is marked read-only is saved with sudo, and stays so', async ({ app, servers }) => {
+    const server = await servers.openSsh({ sudo: 'withoutPassword' });
+    const file = serverFile(server, 'wp-config.php', 'old\n');
+    chmodSync(file.path, 0o440);
+    await openRemote(app, server, file.path);
+    await prepend(app, 'wp-config.php', 'new ');
+    await app.button('Save').click();
+    await expect(dialogButton(app, 'Save with sudo')).toBeVisible();
+    expect(file.read()).toBe('old\n');
+    await dialogButton(app, 'Save with sudo').click();
+    await expect(dirtyMark(app, 'wp-config.php')).toBeHidden();
+    expect(file.read()).toBe('new old\n');
+    expect(statSync(file.path)).toMatchObject({ uid: server.uid, gid: server.gid, mode: 0o100440 });
+});
+
+test('a save that sudo cannot start says why, and is not taken for a cut one', async ({ app, page, servers }) => {
+    const server = await servers.openSsh({ config: ['ForceCommand internal-sftp'] });
+    await openRemote(app, server, serverFile(server, 'a.txt', 'old\n', 0o644).path);
+    await prepend(app, 'a.txt', 'new ');
+    await app.button('Save').click();
+    await dialogButton(app, 'Save with sudo').click();
+    await expect(page.getByRole('alert')).toContainText('no shell');
+    await expect(page.getByLabel('Save notice')).toBeHidden();
+    await app.text('a.txt').press('Control+z');
+    await expect(dirtyMark(app, 'a.txt')).toBeHidden();
 });

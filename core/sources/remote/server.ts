@@ -1,4 +1,4 @@
-import { Failure } from '../../failure';
+import { Failure, isFailure } from '../../failure';
 import type { Platform } from '../../platform';
 import { createQueue } from '../../queue';
 import type { Link, Links, LinkStatus } from '../../ssh/link';
@@ -141,7 +141,8 @@ export class Server implements Place {
             .then(() => this.repaired(login.sources, true))
             .catch((error: unknown) => {
                 login.underSudo = undefined;
-                throw error;
+                // As a refusal, it tells a save that nothing can have been written.
+                throw isFailure(error, 'other') ? new Failure('permission-denied', error.message) : error;
             }));
     }
 
