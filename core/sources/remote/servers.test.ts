@@ -1,6 +1,18 @@
-import { chmodSync, chownSync, linkSync, readlinkSync, statSync, symlinkSync, utimesSync } from 'node:fs';
+import {
+    chmodSync,
+    chownSync,
+    linkSync,
+    mkdirSync,
+    readFileSync,
+    readlinkSync,
+    statSync,
+    symlinkSync,
+    utimesSync,
+    writeFileSync,
+} from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { canSwitchUsers } from '../../../testing/servers';
+import { forThisTest } from '../../ssh/testing/startLogins';
 import { operationsContract } from '../../testing/operationsContract';
 import type { FilesTest } from '../../testing/platformContract';
 import { savingContract } from '../../testing/savingContract';
@@ -83,3 +95,30 @@ describe.each(Object.entries(SERVERS))('%s', (_, start) => {
         expect((await resolve(at(''), '~/x')).path).toBe(`${server().home}/x`);
     });
 });
+
+it.each(['OpenSSH', 'Dropbear without SFTP'] as const)(
+    '%s: names that are not UTF-8 keep their bytes',
+    async (kind) => {
+        const files = await startRemoteFiles(await forThisTest(SERVERS[kind]()));
+        const { at, list } = files;
+        const raw = (name: string) => Buffer.from(files.path(name), 'latin1');
+        mkdirSync(raw('site/\xe9t\xe9'), { recursive: true });
+        for (const name of ['caf\xe8', 'caf\xe9']) writeFileSync(raw(`site/\xe9t\xe9/${name}`), name);
+        files.own();
+
+        const entries = await list((await list(at('site')))[0]);
+        const texts = await Promise.all(entries.map(async (entry) => Buffer.from(await files.read(entry)).toString()));
+        expect(texts.toSorted()).toEqual(['cafè', 'café']);
+        const file = entries[texts.indexOf('café')];
+        await files.store(file, bytesOf('new'), await files.load(file, 100));
+        await files.setMode(file, 0o640);
+
+        const connectionId = await files.logins.save({ authMethod: 'key' });
+        await files.copy(at('site'), { ...at(''), connectionId }, 'copy', 'fail');
+        expect(readFileSync(raw('copy/\xe9t\xe9/caf\xe8'), 'utf8')).toBe('cafè');
+        expect(readFileSync(raw('copy/\xe9t\xe9/caf\xe9'), 'utf8')).toBe('new');
+        expect(statSync(raw('copy/\xe9t\xe9/caf\xe9')).mode).toBe(0o100640);
+        for (const name of ['site', 'copy']) await files.remove(at(name));
+        expect(files.names()).toEqual([]);
+    },
+);
