@@ -75,6 +75,8 @@ for (const kind of ['openSsh', 'dropbear'] as const) {
         expect(read(server, 'app/v1/new.txt')).toBe('fresh');
 
         await toTerminal(app);
+        await run(app, 'edit typo/a.conf');
+        await expect(app.page.getByRole('alert')).toContainText(/There is no folder .*\/typo\./);
         await run(app, 'edit ..');
         await expect(app.page.getByText('v1', { exact: true })).toBeVisible();
     });

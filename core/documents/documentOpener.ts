@@ -24,6 +24,7 @@ export class DocumentOpener {
         }
         const origin = origins.of(file);
         const content = await reader.read(file, create);
+        if (content.version === null) await reader.refuseIfNoFolder(file);
         const { fileRef } = content;
         if (!allowBinary && !history.encodingOf(fileRef) && looksBinary(content.bytes)) return { outcome: 'binary' };
         const buffer = await reader.decode(content);

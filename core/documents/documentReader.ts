@@ -1,7 +1,8 @@
-import { isFailure } from '../failure';
+import { Failure, isFailure } from '../failure';
 import type { SettingsService } from '../settings/settings';
 import type { FileLocation, FileRef } from '../sources/fileRef';
 import type { DocumentFiles, LoadedFile } from '../sources/fileService';
+import { parentPath } from '../sources/paths';
 import { decodeFile } from '../text/decodeFile';
 import type { Encoding } from '../text/encodings';
 import type { FileHistory } from './fileHistory';
@@ -46,6 +47,13 @@ export class DocumentReader {
             const fileRef = fileRefAt(file, { size: 0, modifiedAt: new Date().toISOString() });
             return { fileRef, bytes: new Uint8Array(), version: null };
         }
+    }
+
+    /** A mistyped folder would otherwise look like an empty file, and one that can never be saved. */
+    async refuseIfNoFolder(file: FileLocation): Promise<void> {
+        const path = parentPath(file.path);
+        const folder = await this.files.stat({ ...file, path });
+        if (folder?.kind !== 'folder') throw new Failure('not-found', `There is no folder ${path}.`);
     }
 
     async decode({ fileRef, bytes, version }: FileContent, encoding?: Encoding): Promise<TextBuffer> {

@@ -1,11 +1,11 @@
 import { addressLabel, isServerUrl, parseServerUrl } from '@text-editor/core/connections/address';
-import { Failure, isFailure } from '@text-editor/core/failure';
+import { isFailure } from '@text-editor/core/failure';
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import type { Target } from '@text-editor/core/targets/target';
 import { useEffect, useEffectEvent } from 'react';
 import { Linking } from 'react-native';
 import { create } from 'zustand';
-import { parentOf, serverAt } from '@/components/files/folderTrail';
+import { serverAt } from '@/components/files/folderTrail';
 import { ask, attempt } from '@/components/ui/overlays';
 import { useOpenFile } from './useOpenFile';
 import { useOpenTerminal } from './useOpenTerminal';
@@ -41,14 +41,11 @@ export function useTargets(): void {
     /** What is missing or out of sight counts as a file, which the editor can create, or open with sudo. */
     async function isFolder(location: FileLocation): Promise<boolean> {
         try {
-            const found = await files.stat(location);
-            if (found) return found.kind === 'folder';
-            const parent = parentOf(location);
-            if (!(await files.stat(parent))) throw new Failure('not-found', `There is no folder ${parent.path}.`);
+            return (await files.stat(location))?.kind === 'folder';
         } catch (error) {
             if (!isFailure(error, 'permission-denied')) throw error;
+            return false;
         }
-        return false;
     }
 
     async function connect({ type, server, path, unconfirmed }: Extract<Target, { kind: 'server' }>): Promise<void> {
