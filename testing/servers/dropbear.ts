@@ -1,3 +1,4 @@
+import { canSwitchUsers } from './machine';
 import { runProgram } from './programs';
 import { HOST, type SshServer, type SshServerOptions, startSshServer } from './sshServer';
 
@@ -6,8 +7,11 @@ export interface DropbearOptions extends Omit<SshServerOptions, 'expiredPassword
     args?: string[];
 }
 
+/** As on a router, it has no SFTP. */
 export function startDropbear(options: DropbearOptions = {}): Promise<SshServer> {
-    return startSshServer(options, async (machine, port, hostKeyFiles) => {
+    // Root's machine has OpenSSH's helper where Dropbear looks for one.
+    const setUp = canSwitchUsers ? ['rm -f /usr/lib/sftp-server', ...(options.setUp ?? [])] : options.setUp;
+    return startSshServer({ ...options, setUp }, async (machine, port, hostKeyFiles) => {
         const keys = hostKeyFiles.flatMap((file) => {
             runProgram('dropbearconvert', 'openssh', 'dropbear', file, `${file}.dropbear`);
             return ['-r', `${file}.dropbear`];

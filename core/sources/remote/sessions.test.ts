@@ -4,6 +4,7 @@ import { canSwitchUsers, startDropbear, startOpenSsh } from '../../../testing/se
 import { forThisTest, outputOf, userOf } from '../../ssh/testing/startLogins';
 import type { TerminalInfo } from '../../terminal/terminalService';
 import { bytesOf } from '../../testing/startFiles';
+import { openSftpSource } from '../sftp/openSftpSource';
 import { SERVERS, startRemoteFiles } from './testing/startRemoteFiles';
 
 it('shares a terminal’s login, makes room for its sessions, and lets go with it', async () => {
@@ -110,3 +111,11 @@ it.skipIf(!canSwitchUsers)('opens, saves and runs commands with sudo, once it ha
     const { result } = runCommand(connectionId, 'cat secret', { folder: path(''), sudo: true });
     expect(await result).toEqual({ status: 0, output: 'new' });
 });
+
+it.skipIf(!canSwitchUsers).each(['Dropbear without SFTP', 'start-up output that breaks SFTP'] as const)(
+    '%s really has none',
+    async (kind) => {
+        const { logins, connectionId } = await startRemoteFiles(await forThisTest(SERVERS[kind]()));
+        await expect(openSftpSource(await logins.share(connectionId).connect())).rejects.toThrow(/SFTP/);
+    },
+);
