@@ -1,6 +1,6 @@
 // The line between the desktop host, which runs the services, and the screens in its window.
 import { type BirpcReturn, createBirpc } from 'birpc';
-import { pack, unpack } from 'msgpackr';
+import { Packr } from 'msgpackr';
 import { Failure, type FailureCode, messageOf } from '../failure';
 import type { Emit, Services } from '../services';
 import type { Target } from '../targets/target';
@@ -32,11 +32,13 @@ function link<Remote extends object, Local extends object>(
     local: Local,
     eventNames: (keyof Remote)[],
 ): BirpcReturn<Remote, Local> {
+    // With records, a list of like objects names its keys once.
+    const packr = new Packr({ useRecords: true });
     const rpc = createBirpc<Remote, Local>(local, {
         post: (bytes: Uint8Array) => wire.send(bytes),
         on: (listener) => wire.onMessage(listener),
-        serialize: pack,
-        deserialize: (bytes: Uint8Array): unknown => unpack(bytes),
+        serialize: (message: unknown) => packr.pack(message),
+        deserialize: (bytes: Uint8Array): unknown => packr.unpack(bytes),
         eventNames,
         // A call may be waiting for the user or a slow disk.
         timeout: -1,
