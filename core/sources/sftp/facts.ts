@@ -1,7 +1,8 @@
 import type { FileFacts } from '../fileSource';
 import { baseName, joinPath, parentPath, tidyPath } from '../paths';
-import type { Attributes, Name } from './loadSftp.cjs';
-import { isRefusal, unlessRefused } from './refusals';
+import { openAndStart, stockedHandle } from './handles';
+import type { Attributes, Handle, Name } from './loadSftp.cjs';
+import { inFlight, isRefusal, unlessRefused } from './refusals';
 import { STATUS, type Wire } from './wire';
 
 export const PERMISSION_BITS = 0o7777;
@@ -60,13 +61,17 @@ export async function list(wire: Wire, folder: string): Promise<(FileFacts & { n
 
 /** Links are not followed. */
 export async function namesIn(wire: Wire, folder: string): Promise<Name[]> {
-    const handle = await wire.ask('opendir', folder);
+    function readPages(handle: Handle): Promise<(Name[] | null)[]> {
+        const nextPage = (): Promise<Name[] | null> => unlessRefused(wire.ask('readdir', handle), STATUS.end);
+        return inFlight(Promise.all(Array.from({ length: LISTING_REQUESTS }, nextPage)));
+    }
+
+    const open = (): Promise<Handle> => wire.ask('opendir', folder);
+    const { handle, started } = await openAndStart(wire, await stockedHandle(wire), open, readPages);
     const pages: (Name[] | null)[] = [];
     try {
-        while (!pages.includes(null)) {
-            const nextPage = (): Promise<Name[] | null> => unlessRefused(wire.ask('readdir', handle), STATUS.end);
-            pages.push(...(await Promise.all(Array.from({ length: LISTING_REQUESTS }, nextPage))));
-        }
+        pages.push(...(await started));
+        while (!pages.includes(null)) pages.push(...(await readPages(handle)));
     } finally {
         wire.release(handle);
     }

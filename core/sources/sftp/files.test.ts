@@ -22,7 +22,7 @@ describe('files over SFTP alone', () => {
         }
     });
 
-    test('lists 5,000 entries with owners and links in three round trips', async () => {
+    test('lists 5,000 entries with owners and links in three round trips, and then in two', async () => {
         const { source, given, at, folder, roundTrips } = await startSftp(server);
         for (let index = 0; index < 4996; index++) writeFileSync(at(`f${index}`), '');
         writeFileSync(Buffer.from(at('caf\xe9'), 'latin1'), '');
@@ -31,6 +31,7 @@ describe('files over SFTP alone', () => {
         symlinkSync('gone', at('broken'));
         let entries;
         expect(await roundTrips(async () => (entries = await source.list(folder)))).toBe(3);
+        expect(await roundTrips(async () => (entries = await source.list(folder)))).toBe(2);
         const entry = (wanted) => entries.find(({ name }) => name === wanted);
         expect(entries).toHaveLength(5000);
         expect(entry('mine')).toMatchObject({ kind: 'file', size: 3, mode: 0o640, owner: server.username });

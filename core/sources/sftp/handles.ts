@@ -1,16 +1,10 @@
-import type { Attributes, Handle } from './loadSftp.cjs';
+import type { Handle } from './loadSftp.cjs';
 import { inFlight, unlessRefused } from './refusals';
 import type { Wire } from './wire';
 
 export const OPEN = { read: 0x01, write: 0x02, create: 0x08 | 0x20 };
 
 const OPENSSH_HANDLE_BYTES = 4;
-
-interface Opening {
-    path: string;
-    flags: number;
-    attributes?: Attributes;
-}
 
 /**
  * OpenSSH gives the handle that was closed last to the next file. So a spare one, fetched while we look at a file,
@@ -23,18 +17,27 @@ export async function spareHandle(wire: Wire): Promise<Handle | null> {
     return null;
 }
 
+const stocked = new WeakMap<Wire, Promise<Handle | null>>();
+
+/** A spare that was fetched ahead, for work that has nothing to look at first. It fetches the next one too. */
+export function stockedHandle(wire: Wire): Promise<Handle | null> {
+    const spare = stocked.get(wire) ?? spareHandle(wire);
+    stocked.set(wire, inFlight(spareHandle(wire)));
+    return spare;
+}
+
 /**
- * Opens a file, and makes the requests of `start` right behind the opening where there is a spare handle. They must
- * all be made at once: then the guess names this file or nothing. If it was wrong, `start` is run again.
+ * Opens a file or folder, and makes the requests of `start` right behind the opening where there is a spare handle. They
+ * must all be made at once: then the guess names this file or nothing. If it was wrong, `start` is run again.
  */
 export async function openAndStart<T>(
     wire: Wire,
     spare: Handle | null,
-    { path, flags, attributes = {} }: Opening,
+    open: () => Promise<Handle>,
     start: (handle: Handle) => T,
 ): Promise<{ handle: Handle; started: T }> {
     wire.release(spare);
-    const opening = inFlight(wire.ask('open', path, flags, attributes));
+    const opening = inFlight(open());
     const early = spare && { handle: spare, started: start(spare) };
     const handle = await opening;
     return early && early.handle.join() === handle.join() ? early : { handle, started: start(handle) };

@@ -79,7 +79,7 @@ export async function openReader(
         throw error;
     }
     const start = (handle: Handle): Download => new Download(wire, handle, facts.size);
-    const { handle, started } = await openAndStart(wire, spare, { path, flags: OPEN.read }, start);
+    const { handle, started } = await openAndStart(wire, spare, () => wire.ask('open', path, OPEN.read, {}), start);
     let isOpen = true;
     return {
         facts,

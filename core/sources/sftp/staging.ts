@@ -70,8 +70,8 @@ export async function stage<T>(
         return result;
     }
 
-    const file = { path, flags: OPEN.read | OPEN.write | OPEN.create, attributes: { mode } };
-    const opening = openAndStart(wire, isSmall ? spare : null, file, (handle) =>
+    const create = (): Promise<Handle> => wire.ask('open', path, OPEN.read | OPEN.write | OPEN.create, { mode });
+    const opening = openAndStart(wire, isSmall ? spare : null, create, (handle) =>
         inFlight(storing(save.path, fill(handle))),
     );
     const opened = await unlessRefused(changing(wire, save.target, opening));
