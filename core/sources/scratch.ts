@@ -106,7 +106,9 @@ async function discard(source: FileSource, path: string): Promise<void> {
         await source.remove(path);
     } catch (error) {
         const facts = await source.stat(path);
-        if (!facts || !isRealFolder(facts)) throw error;
+        // The shell of a login that was cut clears up too.
+        if (!facts) return;
+        if (!isRealFolder(facts)) throw error;
         await unlock(path);
         await source.remove(path);
     }
