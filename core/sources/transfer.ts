@@ -3,7 +3,7 @@ import { chooseDestination, type Destination, isRealFolder } from './destination
 import { quotedName } from './fileFailure';
 import type { OnExisting } from './fileService';
 import type { FileFacts, FileSource, Reader } from './fileSource';
-import { build, removeOrigin } from './operations';
+import { build, createFile, removeOrigin } from './operations';
 import { baseName, joinPath, parentPath } from './paths';
 import { piecesOf } from './readers';
 import type { Site } from './site';
@@ -13,6 +13,8 @@ import type { Progress } from './transfers';
 /** A file's set-user and set-group bits stay behind, since the copy has another owner. */
 const FILE_BITS = 0o777;
 const OWNER_BITS = 0o700;
+/** A save shows no progress and cannot be cancelled, so only a file up to this size replaces another by one. */
+const MAX_SAVED_BYTES = 2 * 2 ** 20;
 
 export interface Delivery {
     site: Site;
@@ -37,6 +39,8 @@ export interface Placed {
 export async function transferBytes(delivery: Delivery, bytes: Uint8Array): Promise<Placed> {
     const { site, to, onExisting, progress } = delivery;
     progress.setTotal(bytes.length);
+    const saved = await saveOver(delivery, bytes.length, async () => bytes);
+    if (saved) return saved;
     const destination = await progress.unlessCancelled(() => chooseDestination(site.source, to, false, onExisting));
     const mode = destination.occupant?.kind === 'file' ? destination.occupant.mode : undefined;
     let facts: Placed['facts'];
@@ -53,6 +57,9 @@ export async function transfer(request: TransferRequest): Promise<Placed> {
     const levels = await survey(origin, path, progress);
     const items = levels.flat();
     const ways = items.map((item) => wayOf(request, item));
+    const read = async (): Promise<Uint8Array> => (await origin.read(path, MAX_SAVED_BYTES)).bytes;
+    const saved = ways[0] === 'file' && !isMove && (await saveOver(request, items[0]!.size, read));
+    if (saved) return saved;
     const files = items.filter((_, index) => ways[index] === 'file');
     const links = items.filter((_, index) => ways[index] === 'link');
     const folders = levels.map((level) => level.filter(isRealFolder));
@@ -94,6 +101,15 @@ export async function transfer(request: TransferRequest): Promise<Placed> {
     });
     if (isMove) await removeOrigin(origin, path);
     return { name, facts };
+}
+
+/** Replaces a file as a save does, so that it keeps its mode, owner and links. Null where that does not apply. */
+async function saveOver(delivery: Delivery, size: number, read: () => Promise<Uint8Array>): Promise<Placed | null> {
+    const { site, to, onExisting, progress } = delivery;
+    if (onExisting !== 'replace' || size > MAX_SAVED_BYTES || (await site.source.stat(to))?.kind !== 'file')
+        return null;
+    const bytes = await progress.unlessCancelled(read);
+    return { name: await site.saves.run(() => createFile(site, to, bytes, onExisting)) };
 }
 
 function wayOf({ site, path }: TransferRequest, { kind, linkTarget, below }: Item): 'file' | 'folder' | 'link' {

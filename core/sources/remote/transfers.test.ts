@@ -51,6 +51,21 @@ describe.each(['OpenSSH', 'SFTP alone', 'Dropbear without SFTP'] as const)('%s',
         expect([text('dir/run'), names('dir')]).toEqual(['run', ['link', 'locked', 'run']]);
     });
 
+    it('keeps the mode and the link of a file that an upload replaces', async () => {
+        const { given, copy, createFile, platform, path, own, text, at } = await startRemoteFiles(server());
+        await given({ 'app.env': 'old' });
+        symlinkSync('app.env', path('live.env'));
+        own();
+        chmodSync(path('app.env'), 0o600);
+        platform.putFile('/new.env', 'from Local');
+
+        await copy(local('new.env'), at(''), 'live.env', 'replace');
+        expect(text('app.env')).toBe('from Local');
+        await createFile(at(''), 'live.env', bytesOf('picked'), 'replace');
+        expect(text('app.env')).toBe('picked');
+        expect([readlinkSync(path('live.env')), statSync(path('app.env')).mode & 0o777]).toEqual(['app.env', 0o600]);
+    });
+
     it('leaves nothing of a transfer that is cancelled or cut, and replaces nothing unasked', async () => {
         const { given, move, cancelTransfer, tree, shown, platform, relay, at } = await startRemoteFiles(server());
         await given({ a: LARGE });
