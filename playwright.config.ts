@@ -11,7 +11,13 @@ export default defineConfig({
     timeout: 90_000,
     expect: { timeout: 15_000 },
     reporter: 'list',
-    use: { launchOptions: LAUNCH_OPTIONS, actionTimeout: 15_000, screenshot: 'only-on-failure' },
+    // A click can miss a sheet that is still sliding in.
+    use: {
+        contextOptions: { reducedMotion: 'reduce' },
+        launchOptions: LAUNCH_OPTIONS,
+        actionTimeout: 15_000,
+        screenshot: 'only-on-failure',
+    },
     projects: [
         { name: 'phone', use: PHONE },
         { name: 'tablet', use: TABLET },

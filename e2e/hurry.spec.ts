@@ -42,8 +42,8 @@ test('Save and Undo follow Replace all from the panel', async ({ app, page }) =>
 
 test('a clean tab follows its file when the window gets the focus back', async ({ app, page }) => {
     await app.edit({ 'a.txt': 'old' });
-    // A headless window always has the focus. This one lacks it the next time that it is asked.
+    // A headless window always has the focus. This one lacks it for a while.
     app.write('a.txt', 'changed');
-    await page.evaluate(`document.hasFocus = () => !delete document.hasFocus`);
+    await page.evaluate(`{ let asked = 0; document.hasFocus = () => ++asked > 12; }`);
     await expect(app.text()).toHaveText('changed');
 });
