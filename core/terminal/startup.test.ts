@@ -117,6 +117,13 @@ test.each([
     await screen.reaches({ state: 'ended', folder: null });
 });
 
+test('a server with only SFTP says why it has no terminal', async () => {
+    const server = await forThisTest(startOpenSsh({ config: ['ForceCommand internal-sftp'] }));
+    const { screen } = await openTerminal(server);
+    await screen.shows('sftp connections only');
+    await screen.reaches({ state: 'ended', reason: expect.stringContaining('gives the account no shell') });
+});
+
 test('a server that is slow to refuse the launcher gets a plain shell, and is not asked again', async () => {
     const server = await forThisTest(startOpenSsh({ config: ['ForceCommand ~/menu'] }));
     const refusal = 'echo asked | tee -a ~/log; sleep 0.6; exit 1';

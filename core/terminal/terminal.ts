@@ -10,6 +10,8 @@ import { ShellRun } from './shellRun';
 import type { EditRequest, TerminalInfo, TerminalOutput } from './terminalService';
 import { WireText } from './wireText';
 
+const NO_SHELL = 'This server gives the account no shell. Its files may still open in Files, through SFTP.';
+
 export interface TerminalHost {
     connection(): Connection;
     link: Link;
@@ -125,7 +127,8 @@ export class Terminal {
             this.endShell(reason);
             // After an error, the tmux session may still be there.
             if (end.status === 0) this.inTmux = false;
-            this.change({ state: 'ended', reason: `${reason}.` });
+            const isRefused = this.plain && Boolean(end.status);
+            this.change({ state: 'ended', reason: isRefused ? NO_SHELL : `${reason}.` });
         } catch (error) {
             if (this.shell !== shell || isFailure(error, 'unreachable')) return;
             this.shell = null;
