@@ -1,3 +1,4 @@
+import { isFailure } from '../failure';
 import { fileFailure } from './fileFailure';
 import type { Expectation } from './fileService';
 import type { FileFacts, FileSource, SwapRequest } from './fileSource';
@@ -28,7 +29,11 @@ export async function saveFile(
 ): Promise<Saved> {
     const { source } = site;
     const checkedContent = (): Promise<Uint8Array | null> => checkExpectation(site, path, expected, version);
-    const check = (): Promise<void> => checkedContent().then((old) => (old ? onChecked?.(old) : undefined));
+    async function check(): Promise<void> {
+        // An overwrite has nothing to check, but `onChecked` still needs what it replaces.
+        const old = onChecked && expected === 'any' ? await contentIfReadable(source, path) : await checkedContent();
+        if (old) await onChecked?.(old);
+    }
     const save: Save = { path, bytes, expected, saving: version, check };
 
     if (!source.saveWays) return { version, facts: await exchange(site, save) };
@@ -40,6 +45,15 @@ export async function saveFile(
     if (!before && !(await source.stat(path))) return { version, facts: await exchange(site, save) };
     const versions = { before: before ?? (await source.read(path, MAX_READ_BYTES)).bytes, after: bytes };
     return { version, facts: await writeInPlace(site, path, versions) };
+}
+
+async function contentIfReadable(source: FileSource, path: string): Promise<Uint8Array | null> {
+    try {
+        return (await source.read(path, MAX_READ_BYTES)).bytes;
+    } catch (error) {
+        if (isFailure(error, 'unreachable')) throw error;
+        return null;
+    }
 }
 
 async function viaTemporaryFile(site: Site, way: 'swap' | 'copyOver', save: Save): Promise<FileFacts | null> {

@@ -5,14 +5,14 @@ import { SERVERS, sharedServer, startRemoteFiles } from '../remote/testing/start
 
 const server = sharedServer(SERVERS['SFTP alone']);
 
-test('the next login cuts a copy that kept the old tail, and nothing else', async () => {
+test.each(['save', 'overwrite'])('the next login cuts a %s that kept the old tail, and nothing else', async (kind) => {
     const files = await startRemoteFiles(server(), { timing: { backOff: [60_000] } });
     const { given, load, store, relay, text, path, at, restart } = files;
     await given({ a: 'old text' });
     linkSync(path('a'), path('b'));
     const { version } = await load(at('a'), 100);
     relay.setDelay(200);
-    const lost = store(at('a'), bytesOf('new'), { version }).catch((error) => error);
+    const lost = store(at('a'), bytesOf('new'), kind === 'save' ? { version } : 'any').catch((error) => error);
     await expect.poll(() => text('a'), { interval: 2, timeout: 10_000 }).toBe('new');
     relay.drop();
     relay.setDelay(0);
