@@ -113,6 +113,7 @@ test('keeps a check and earlier versions across a restart', async ({ app, server
     await app.start(addressOf(server, name));
     await enterPassword(app, server.password);
     await expect(app.text(name)).toBeFocused();
+    await app.page.keyboard.press('Control+Home');
     await app.page.keyboard.type('unsaved ');
     const compared = app.page.frameLocator('iframe[title="Comparison"]').locator('body');
     await fromMenu(app, 'Changes');
