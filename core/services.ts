@@ -14,9 +14,16 @@ import type { VersionService } from './versions/versionService';
  * All that the screens can ask of the core. On desktop these calls cross a socket, so every method is asynchronous
  * and takes and returns plain data. Calls start in the order they were made.
  */
-export interface Services {
-    files: FileService;
+export type Services = SharedServices & WindowServices;
+
+/** Each window has its own. They are made in `createWindowServices`. */
+export interface WindowServices {
     documents: DocumentService;
+}
+
+/** The same for every window. They are made in `createSharedServices`. */
+export interface SharedServices {
+    files: FileService;
     checks: CheckService;
     versions: VersionService;
     settings: SettingsService;

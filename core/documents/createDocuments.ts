@@ -8,7 +8,7 @@ import type { DocumentFiles } from '../sources/fileService';
 import { sealed } from '../storage/sealed';
 import type { Storage } from '../storage/storedRecord';
 import { DocumentOpener } from './documentOpener';
-import type { DocumentParts } from './documentParts';
+import type { DocumentParts, WindowDocuments } from './documentParts';
 import { DocumentReader } from './documentReader';
 import { DocumentSaver } from './documentSaver';
 import type { DocumentService, SaveOptions, SaveResult, WorkspaceState } from './documentService';
@@ -29,7 +29,7 @@ export interface DocumentsContext {
     emit: Emit;
 }
 
-export async function createDocuments(windowId: string, context: DocumentsContext): Promise<DocumentService> {
+export async function createDocuments(windowId: string, context: DocumentsContext): Promise<WindowDocuments> {
     const { platform, storage, files, book, settings, emit } = context;
     const history = await FileHistory.load(storage);
     const blobs = { plain: platform.drafts, sealed: sealed(platform.drafts, platform.secrets, platform.randomBytes) };
@@ -119,7 +119,7 @@ export async function createDocuments(windowId: string, context: DocumentsContex
     // The last run may have ended between a save and the removal of its draft.
     for (const document of tabs.all()) if (document.dirty) void refresh(parts, document);
 
-    return {
+    const service: DocumentService = {
         state: async () => state(),
 
         open: (file, options) => opener.open(file, options),
@@ -190,4 +190,5 @@ export async function createDocuments(windowId: string, context: DocumentsContex
         storedText: async (file) => (await reader.decode(await reader.read(file))).text.toString(),
         flush: () => recovery.write(),
     };
+    return { service, parts };
 }

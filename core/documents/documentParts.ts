@@ -1,6 +1,7 @@
 import type { Storage } from '../storage/storedRecord';
 import type { DocumentReader } from './documentReader';
 import type { DocumentSaver } from './documentSaver';
+import type { DocumentService } from './documentService';
 import type { FileHistory } from './fileHistory';
 import type { OpenDocument } from './openDocument';
 import type { Origins } from './origins';
@@ -18,4 +19,10 @@ export interface DocumentParts {
     changed: () => void;
     /** Waits its turn among the document's loads and saves. */
     inTurn: <T>(document: OpenDocument, task: () => Promise<T>) => Promise<T>;
+}
+
+/** One window's documents: as its screens use them, and as other services do. */
+export interface WindowDocuments {
+    service: DocumentService;
+    parts: DocumentParts;
 }

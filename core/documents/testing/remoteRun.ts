@@ -78,7 +78,7 @@ export function withServer(content: Record<string, string>, form: Partial<Connec
     async function start(secrets = disk.secrets) {
         const problems: string[] = [];
         const storage = { store: disk.records, randomId: disk.randomId, report: (text: string) => problems.push(text) };
-        const documents = await createDocuments('main', {
+        const { service: documents } = await createDocuments('main', {
             platform: { ...disk, secrets },
             storage,
             files: server,

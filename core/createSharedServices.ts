@@ -1,0 +1,87 @@
+import { createChecks } from './checks/createChecks';
+import type { ConnectionBook } from './connections/connectionService';
+import { createConnections } from './connections/createConnections';
+import type { WindowDocuments } from './documents/documentParts';
+import { createKeys } from './keys/createKeys';
+import { createKeyInstaller } from './keys/installKey';
+import type { Platform } from './platform';
+import { NO_SERVERS, type Publish } from './serversState';
+import type { Emit, SharedServices } from './services';
+import { createSettings } from './settings/createSettings';
+import { createFiles } from './sources/createFiles';
+import type { DocumentFiles } from './sources/fileService';
+import { createLogins } from './ssh/createLogins';
+import type { Storage } from './storage/storedRecord';
+import { createTerminals } from './terminal/createTerminals';
+import { createVersions } from './versions/createVersions';
+
+/** What every window's own services are built on. */
+export interface Shared {
+    services: SharedServices;
+    platform: Platform;
+    storage: Storage;
+    book: ConnectionBook;
+    /** Loads and saves as the editor does: a save to a server keeps a version and runs its check. */
+    files: DocumentFiles;
+    /** The documents of every window, as they are now. */
+    everyWindow: Set<WindowDocuments>;
+}
+
+/** Makes what exists once, however many windows there are. `emit` reaches all of them. */
+export async function createSharedServices(platform: Platform, storage: Storage, emit: Emit): Promise<Shared> {
+    let servers = NO_SERVERS;
+    const publish: Publish = (changes) => {
+        servers = { ...servers, ...changes };
+        emit({ type: 'servers', changes });
+    };
+
+    const settings = await createSettings(storage, emit);
+    const connections = await createConnections(storage, platform.secrets, publish, (id) =>
+        servers.terminals.some(({ connectionId, state }) => connectionId === id && state === 'open'),
+    );
+    const keys = await createKeys(platform, storage, publish);
+    const logins = createLogins({
+        platform,
+        book: connections.book,
+        keyRing: keys.ring,
+        publish,
+        report: storage.report,
+    });
+    const {
+        service: files,
+        documentFiles,
+        runCommand,
+        terminalLinks,
+        followTerminals,
+    } = createFiles(platform, {
+        ...logins,
+        book: connections.book,
+        publish,
+    });
+    const terminals = await createTerminals({
+        storage,
+        book: connections.book,
+        links: terminalLinks,
+        publish(changes) {
+            publish(changes);
+            followTerminals(servers.terminals);
+        },
+        emit,
+    });
+    const onServers = { storage, book: connections.book, files: documentFiles };
+    const checks = await createChecks({ ...onServers, runCommand, publish });
+    const versions = createVersions({ ...onServers, platform, onSaved: checks.afterSave });
+
+    const services: SharedServices = {
+        files,
+        checks: checks.service,
+        versions: versions.service,
+        settings,
+        connections: connections.service,
+        keys: { ...keys.service, ...createKeyInstaller(keys, connections.book, logins) },
+        logins: logins.service,
+        terminals,
+        servers: { state: async () => servers, isReachable: async (location) => documentFiles.isReachable(location) },
+    };
+    return { services, platform, storage, book: connections.book, files: versions.files, everyWindow: new Set() };
+}

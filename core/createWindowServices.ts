@@ -1,0 +1,19 @@
+import type { Shared } from './createSharedServices';
+import type { WindowDocuments } from './documents/documentParts';
+import type { Emit, WindowServices } from './services';
+
+export interface WindowContext extends Shared {
+    /** This window's documents, which are also in `everyWindow`. */
+    documents: WindowDocuments;
+    /** Reaches this window alone. */
+    emit: Emit;
+    /** Registers what to stop when the window closes for good. A page that reloads keeps its services. */
+    onClose(stop: () => void): void;
+}
+
+/** Makes the services that each window has its own of. */
+export async function createWindowServices(context: WindowContext): Promise<WindowServices> {
+    return {
+        documents: context.documents.service,
+    };
+}
