@@ -1,3 +1,4 @@
+import type { AxiosInstance } from 'axios';
 import type { KeyFiles } from './keys/keyService';
 import type { Network } from './network';
 import type { FileSource } from './sources/fileSource';
@@ -40,6 +41,11 @@ export interface Platform {
     keyFiles?: KeyFiles;
     worker: Worker;
     network: Network;
+    /**
+     * Loads on the first call. It keeps no cookies, takes no proxy from the environment, and answers with a redirect
+     * rather than following it. For bytes, send a `Uint8Array`, ask for `arraybuffer`, and wrap that in a `Uint8Array`.
+     */
+    http(): AxiosInstance;
     /** Lower-case hexadecimal. */
     sha256(bytes: Uint8Array): Promise<string>;
     /** Unguessable, and usable in a file name. */

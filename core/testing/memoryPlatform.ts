@@ -1,4 +1,5 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { createHttp } from '../http/createHttp';
 import type { BlobStore, Platform, RecordStore } from '../platform';
 import { createMemorySecrets } from '../storage/memorySecrets';
 import { doJob } from '../worker/jobs';
@@ -67,6 +68,7 @@ export function createMemoryPlatform({ ignoreCase = false, keychain = true } = {
         },
         worker: createWorker(async (request) => doJob(request)),
         network: { ...loopbackNetwork },
+        http: createHttp(),
         sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
         randomId: randomUUID,
         randomBytes,

@@ -1,6 +1,7 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { mkdir, realpath } from 'node:fs/promises';
 import { resolve } from 'node:path';
+import { createHttp } from '@text-editor/core/http/createHttp';
 import type { BlobStore, Platform, RecordStore } from '@text-editor/core/platform';
 import { createDiskSource } from './diskSource';
 import { openSecrets } from './keychain';
@@ -25,6 +26,7 @@ export async function createPlatform(dataDir: string): Promise<Platform> {
         keyFiles: keyFilesOn(localFiles),
         worker: threadWorker,
         network,
+        http: createHttp(),
         sha256: async (bytes) => sha256(bytes),
         randomId: randomUUID,
         randomBytes,

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Platform } from '@text-editor/core/platform';
 import { createHash, randomFillSync, randomUUID } from 'react-native-quick-crypto';
+import { http } from './http';
 import { network } from './network/network';
 import { pageWorker } from './pageWorker';
 import { openBlobFolder } from './storage/blobFolder';
@@ -16,6 +17,7 @@ export async function createPlatform(): Promise<Platform> {
         ...openSecureStores(),
         worker: pageWorker,
         network,
+        http,
         drafts: await openBlobFolder('/drafts'),
         journal: await openBlobFolder('/journal'),
         versions: await openBlobFolder('/versions'),
