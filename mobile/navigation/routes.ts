@@ -22,6 +22,7 @@ export type TabRoutes = {
 export type RootRoutes = {
     Tabs: NavigatorScreenParams<TabRoutes>;
     Compare: { left?: CompareSide; right?: CompareSide };
+    Browser: { url?: string };
     Shortcuts: undefined;
     /** Without an id, a new connection. */
     Connection: { id?: string; type?: ConnectionType };

@@ -1,0 +1,50 @@
+/** All that a stranger's HTML can tell the app. */
+export type PageReport = { type: 'scroll'; x: number; y: number } | { type: 'link'; href: string };
+
+const MAX_REPORT_LENGTH = 8192;
+
+// Anything else before the doctype would put the page in quirks mode.
+const UP_TO_DOCTYPE = /^(?:\s|<!--(?:(?!-->)[^])*-->|<\?[^>]*>)*<!doctype[^>]*>|^/i;
+
+// A page that focuses a field as it loads would take the keyboard from the editor at every refresh.
+const PRELUDE = `<script>{
+    window.reportToApp = (report) => {
+        const text = JSON.stringify(report);
+        if (window === parent) window.ReactNativeWebView?.postMessage(text);
+        else parent.postMessage(text, '*');
+    };
+    let touched = false;
+    addEventListener('pointerdown', ({ isTrusted }) => (touched ||= isTrusted), true);
+    for (const [owner, name] of [
+        [window, 'focus'],
+        [HTMLElement.prototype, 'focus'],
+        [SVGElement.prototype, 'focus'],
+        [HTMLInputElement.prototype, 'select'],
+        [HTMLTextAreaElement.prototype, 'select'],
+    ]) {
+        const original = owner[name];
+        owner[name] = function (...given) {
+            if (touched || document.hasFocus()) original.apply(this, given);
+        };
+    }
+}</script>`.replaceAll('\n', '');
+
+export function withPrelude(html: string): string {
+    return html.replace(UP_TO_DOCTYPE, (start) => start + PRELUDE);
+}
+
+/** Passes a page's message on only if it is a well-formed report. */
+export function takeReport(message: unknown, onReport?: (report: PageReport) => void): void {
+    if (typeof message !== 'string' || message.length > MAX_REPORT_LENGTH) return;
+    let said: Record<string, unknown>;
+    try {
+        said = Object(JSON.parse(message)) as Record<string, unknown>;
+    } catch {
+        return;
+    }
+    const { type, x = 0, y, href } = said;
+    if (type === 'scroll' && isOffset(x) && isOffset(y)) onReport?.({ type, x, y });
+    if (type === 'link' && typeof href === 'string') onReport?.({ type, href });
+}
+
+const isOffset = (value: unknown): value is number => Number.isFinite(value);
