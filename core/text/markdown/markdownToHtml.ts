@@ -1,0 +1,115 @@
+import type { Block, Item, List } from './blocks';
+import { escapeHtml, REPLACEMENT, sourceToHtml } from './characters';
+import { inlineToHtml } from './inlineToHtml';
+import { type Definitions, labelKey, type Target } from './links';
+import { readBlocks } from './readBlocks';
+import { tableToHtml } from './tables';
+
+/** References may repeat this many characters, plus the length of the text. Any further ones stay text. */
+const REFERENCE_ALLOWANCE = 10_000_000;
+const TASK_MARKER = /^\[([ xX])][ \t\n]/;
+const NOT_IN_ID = /<[^<>]*>|&\w+;|[^\p{L}\p{M}\p{N}_ -]/gu;
+
+/**
+ * Converts CommonMark, with GitHub's tables, task lists, strikethrough and bare addresses, to an HTML fragment, in
+ * linear time. Raw HTML and every scheme of link pass through, so the result deserves no more trust than an HTML file.
+ */
+export function markdownToHtml(text: string): string {
+    const lines = text
+        .replace(/^\ufeff/, '')
+        .replace(/\0/g, REPLACEMENT)
+        .replace(/\r\n?/g, '\n')
+        .split('\n');
+    if (lines.at(-1) === '') lines.pop();
+    const { blocks, definitions } = readBlocks(lines);
+    return new HtmlWriter(definitions, REFERENCE_ALLOWANCE + text.length).blocks(blocks);
+}
+
+function codeToHtml(lines: string[], language = ''): string {
+    const attribute = language && ` class="language-${sourceToHtml(language)}"`;
+    return `<pre><code${attribute}>${escapeHtml([...lines, ''].join('\n'))}</code></pre>\n`;
+}
+
+class HtmlWriter {
+    /** The ids in use, each with the last suffix given to a repeat of it. */
+    private readonly ids = new Map<string, number>();
+
+    constructor(
+        private readonly definitions: Definitions,
+        private allowance: number,
+    ) {}
+
+    blocks(blocks: Block[]): string {
+        return blocks.map((block) => this.block(block)).join('');
+    }
+
+    private block(block: Block): string {
+        switch (block.kind) {
+            case 'paragraph':
+                return block.lines[0] ? `<p>${this.inline(block.lines[0])}</p>\n` : '';
+            case 'heading': {
+                const html = this.inline(block.text);
+                return `<h${block.level}${this.idAttribute(html)}>${html}</h${block.level}>\n`;
+            }
+            case 'rule':
+                return '<hr />\n';
+            case 'indented':
+                return codeToHtml(block.lines);
+            case 'fenced':
+                return codeToHtml(block.lines, block.language);
+            case 'html':
+                return `${block.lines.join('\n')}\n`;
+            case 'table':
+                return tableToHtml(block, (text) => this.inline(text));
+            case 'quote':
+                return `<blockquote>\n${this.blocks(block.children)}</blockquote>\n`;
+            case 'list':
+                return this.list(block);
+        }
+    }
+
+    private list({ start, items }: List): string {
+        const tag = start === undefined ? 'ul' : 'ol';
+        const attribute = (start ?? 1) === 1 ? '' : ` start="${start}"`;
+        return `<${tag}${attribute}>\n${items.map((item) => this.item(item)).join('')}</${tag}>\n`;
+    }
+
+    private item({ children, list }: Item): string {
+        const [first] = children;
+        const task = first?.kind === 'paragraph' && TASK_MARKER.exec(first.lines[0] ?? '');
+        if (task) {
+            const box = `<input${task[1] === ' ' ? '' : ' checked=""'} disabled="" type="checkbox">`;
+            first.lines[0] = box + task.input.slice('[ ]'.length);
+        }
+        let atLineStart = false;
+        const parts = children.map((child) => {
+            const bare = child.kind === 'paragraph' && !list.loose;
+            const html = bare ? this.inline(child.lines[0] ?? '') : this.block(child);
+            const separator = html && !bare && !atLineStart ? '\n' : '';
+            if (html) atLineStart = !bare;
+            return separator + html;
+        });
+        return `<li${task ? ' class="task"' : ''}>${parts.join('')}</li>\n`;
+    }
+
+    private inline(text: string): string {
+        return inlineToHtml(text, this.lookUp);
+    }
+
+    private readonly lookUp = (label: string): Target | undefined => {
+        const target = this.definitions.get(labelKey(label));
+        if (target) this.allowance -= target.url.length + target.title.length;
+        return this.allowance >= 0 ? target : undefined;
+    };
+
+    /** Ids are spelled as on GitHub, so that links written for it work. */
+    private idAttribute(html: string): string {
+        const name = html.toLowerCase().replace(NOT_IN_ID, '').replace(/ /g, '-');
+        if (!name) return '';
+        let repeats = this.ids.get(name) ?? 0;
+        let id = name;
+        while (this.ids.has(id)) id = `${name}-${++repeats}`;
+        this.ids.set(name, repeats).set(id, 0);
+        return ` id="${id}"`;
+    }
+}
