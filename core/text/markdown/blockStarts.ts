@@ -60,7 +60,7 @@ export function readFrontMatter(lines: string[]): FencedCode | undefined {
     if (lines[0]?.trimEnd() !== '---') return undefined;
     const end = lines.findIndex((line, index) => index > 0 && /^(?:---|\.\.\.)[ \t]*$/.test(line));
     const yaml = lines.slice(1, Math.max(end, 1));
-    const first = yaml.find((line) => !line.startsWith('#')) ?? '';
+    const first = yaml.find((line) => line && !line.startsWith('#')) ?? '';
     if (!/^[^\s:][^:]*:(?:\s|$)/.test(first)) return undefined;
     return { kind: 'fenced', lines: yaml, language: 'yaml', fence: '---', indent: 0 };
 }
