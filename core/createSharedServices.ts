@@ -1,6 +1,8 @@
 import { createChecks } from './checks/createChecks';
 import type { ConnectionBook } from './connections/connectionService';
 import { createConnections } from './connections/createConnections';
+import { createDiagnostics, type Note } from './diagnostics/createDiagnostics';
+import { watchFailures, watchSpeed } from './diagnostics/watch';
 import type { WindowDocuments } from './documents/documentParts';
 import { createKeys } from './keys/createKeys';
 import { createKeyInstaller } from './keys/installKey';
@@ -21,6 +23,8 @@ export interface Shared {
     platform: Platform;
     storage: Storage;
     book: ConnectionBook;
+    /** Adds to the diagnostics log. */
+    note: Note;
     /** Loads and saves as the editor does: a save to a server keeps a version and runs its check. */
     files: DocumentFiles;
     /** The documents of every window, as they are now. */
@@ -35,7 +39,7 @@ export async function createSharedServices(platform: Platform, storage: Storage,
         emit({ type: 'servers', changes });
     };
 
-    const settings = await createSettings(storage, emit);
+    const { service: diagnostics, note, settings } = createDiagnostics(storage, await createSettings(storage, emit));
     const connections = await createConnections(storage, platform.secrets, publish, (id) =>
         servers.terminals.some(({ connectionId, state }) => connectionId === id && state === 'open'),
     );
@@ -77,11 +81,20 @@ export async function createSharedServices(platform: Platform, storage: Storage,
         checks: checks.service,
         versions: versions.service,
         settings,
+        diagnostics,
         connections: connections.service,
         keys: { ...keys.service, ...createKeyInstaller(keys, connections.book, logins) },
         logins: logins.service,
         terminals,
         servers: { state: async () => servers, isReachable: async (location) => documentFiles.isReachable(location) },
     };
-    return { services, platform, storage, book: connections.book, files: versions.files, everyWindow: new Set() };
+    return {
+        services: watchFailures(note, services),
+        note,
+        platform,
+        storage,
+        book: connections.book,
+        files: watchSpeed(note, versions.files),
+        everyWindow: new Set(),
+    };
 }

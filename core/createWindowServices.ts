@@ -1,4 +1,5 @@
 import type { Shared } from './createSharedServices';
+import { watchFailures } from './diagnostics/watch';
 import type { WindowDocuments } from './documents/documentParts';
 import type { Emit, WindowServices } from './services';
 
@@ -13,7 +14,7 @@ export interface WindowContext extends Shared {
 
 /** Makes the services that each window has its own of. */
 export async function createWindowServices(context: WindowContext): Promise<WindowServices> {
-    return {
+    return watchFailures(context.note, {
         documents: context.documents.service,
-    };
+    });
 }

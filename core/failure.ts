@@ -1,15 +1,17 @@
-export type FailureCode =
-    | 'not-found'
-    | 'exists'
-    | 'permission-denied'
-    | 'read-only'
-    | 'disk-full'
-    | 'too-large'
-    | 'not-a-file'
-    | 'invalid-input'
-    | 'unreachable'
-    | 'cancelled'
-    | 'other';
+export const FAILURE_CODES = [
+    'not-found',
+    'exists',
+    'permission-denied',
+    'read-only',
+    'disk-full',
+    'too-large',
+    'not-a-file',
+    'invalid-input',
+    'unreachable',
+    'cancelled',
+    'other',
+] as const;
+export type FailureCode = (typeof FAILURE_CODES)[number];
 
 /** An error whose message is written for the user. Its code survives the trip from the desktop host. */
 export class Failure extends Error {
@@ -23,6 +25,10 @@ export class Failure extends Error {
 
 export function isFailure(error: unknown, code: FailureCode): error is Failure {
     return error instanceof Failure && error.code === code;
+}
+
+export function codeOf(error: unknown): FailureCode {
+    return error instanceof Failure ? error.code : 'other';
 }
 
 export function messageOf(error: unknown): string {

@@ -1,5 +1,6 @@
 import type { CheckService } from './checks/checkService';
 import type { ConnectionService } from './connections/connectionService';
+import type { DiagnosticsService } from './diagnostics/diagnosticsService';
 import type { DocumentService, WorkspaceState } from './documents/documentService';
 import type { KeyInstaller, KeyService } from './keys/keyService';
 import type { ServersState } from './serversState';
@@ -27,6 +28,7 @@ export interface SharedServices {
     checks: CheckService;
     versions: VersionService;
     settings: SettingsService;
+    diagnostics: DiagnosticsService;
     connections: ConnectionService;
     keys: KeyService & KeyInstaller;
     logins: LoginService;

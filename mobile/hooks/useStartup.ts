@@ -2,6 +2,7 @@ import { messageOf } from '@text-editor/core/failure';
 import type { ServiceEvent, Services } from '@text-editor/core/services';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { startNoting } from '@/components/diagnostics/screenEvents';
 import { queueEditRequest } from '@/components/terminal/files/editRequests';
 import { attempt, toast } from '@/components/ui/overlays';
 import type { Outage } from '@/platform/appListeners';
@@ -32,6 +33,7 @@ function mirror(event: ServiceEvent): void {
 
 async function start(onOutage: (outage: Outage) => void): Promise<Services> {
     const services = await startServices({ emit: mirror, show: queueTargets, onOutage });
+    startNoting(services.diagnostics);
     await Promise.all([
         services.settings.get().then((settings) => mirror({ type: 'settings', settings })),
         services.documents.state().then((state) => mirror({ type: 'workspace', state })),

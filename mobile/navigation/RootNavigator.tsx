@@ -7,6 +7,7 @@ import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useTheme } from '@/hooks/useTheme';
 import { CompareScreen } from '@/screens/CompareScreen';
 import { ConnectionScreen } from '@/screens/ConnectionScreen';
+import { DiagnosticsScreen } from '@/screens/DiagnosticsScreen';
 import { KeysScreen } from '@/screens/KeysScreen';
 import { KnownHostsScreen } from '@/screens/KnownHostsScreen';
 import { ShortcutsScreen } from '@/screens/ShortcutsScreen';
@@ -36,6 +37,7 @@ export function RootNavigator(): ReactElement {
                 <Stack.Screen name="Tabs" component={TabNavigator} />
                 <Stack.Screen name="Compare" component={CompareScreen} />
                 <Stack.Screen name="Connection" component={ConnectionScreen} />
+                <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
                 <Stack.Screen name="Keys" component={KeysScreen} />
                 <Stack.Screen name="KnownHosts" component={KnownHostsScreen} />
                 <Stack.Screen name="Shortcuts" component={ShortcutsScreen} />

@@ -24,6 +24,7 @@ export type RootRoutes = {
     Compare: { left?: CompareSide; right?: CompareSide };
     Browser: { url?: string };
     Shortcuts: undefined;
+    Diagnostics: undefined;
     /** Without an id, a new connection. */
     Connection: { id?: string; type?: ConnectionType };
     Keys: undefined;

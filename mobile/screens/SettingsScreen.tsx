@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppearanceGroup } from '@/components/settings/AppearanceGroup';
 import { DefaultsGroup } from '@/components/settings/DefaultsGroup';
+import { DiagnosticsGroup } from '@/components/settings/DiagnosticsGroup';
 import { EditingGroup } from '@/components/settings/EditingGroup';
 import { SshGroup } from '@/components/settings/SshGroup';
 import { TerminalGroup } from '@/components/settings/TerminalGroup';
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactNode {
                 <TerminalGroup />
                 <SshGroup />
                 <DefaultsGroup />
+                <DiagnosticsGroup />
             </ScrollView>
         </Page>
     );

@@ -1,6 +1,7 @@
 import { type ReactElement, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { noteEvent } from '@/components/diagnostics/screenEvents';
 import type { PageViewProps } from './pageViewProps';
 
 // A reserved name that never resolves. It gives the page an origin, which its workers need.
@@ -15,7 +16,11 @@ export function PageView<ToPage, FromPage>({
 }: PageViewProps<ToPage, FromPage>): ReactElement {
     const webView = useRef<WebView>(null);
     const [life, setLife] = useState(0);
-    const restart = (): void => setLife((count) => count + 1);
+
+    function restart(): void {
+        void noteEvent({ kind: 'page-died' });
+        setLife((count) => count + 1);
+    }
 
     useImperativeHandle(
         ref,
