@@ -8,7 +8,7 @@ import { HeldKeys } from './heldKeys';
 import { listenForShortcuts } from './keyboard';
 import { BUSY_INTERVAL_MS, type FromEditor, type ToEditor } from './messages';
 import { goTo } from './positions';
-import { typeText } from './typing/input';
+import { pasteText, typeText } from './typing/input';
 
 const send = connectToApp<ToEditor, FromEditor>(receive);
 const finder = createFinder((status) => send({ type: 'findStatus', status }));
@@ -34,6 +34,8 @@ function receive(message: ToEditor): void {
             return controls.run(message.command);
         case 'insert':
             return controls.act((view) => typeText(view, message.text));
+        case 'paste':
+            return controls.act((view) => pasteText(view, message.text));
         case 'goTo':
             return controls.act((view) => goTo(view, message.cursor));
         case 'find':

@@ -56,6 +56,7 @@ export type ToEditor =
     | { type: 'unreadable'; id: string; cause: string }
     | { type: 'run'; command: EditorCommand }
     | { type: 'insert'; text: string }
+    | { type: 'paste'; text: string }
     | { type: 'goTo'; cursor: Cursor }
     | { type: 'find'; query: SearchQuery | null }
     | { type: 'focus' }

@@ -41,6 +41,7 @@ export class EditorBridge {
     readonly handle: EditorHandle = {
         run: (command) => this.command({ type: 'run', command }),
         insert: (text) => this.command({ type: 'insert', text }),
+        paste: (text) => this.command({ type: 'paste', text }),
         goTo: (cursor) => this.command({ type: 'goTo', cursor }),
         find: (query) => this.keep({ type: 'find', query }),
         selectedText: () => this.ask('selection'),

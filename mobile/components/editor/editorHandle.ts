@@ -9,6 +9,8 @@ export interface EditorHandle {
     run(command: EditorCommand): void;
     /** Types the text as the keyboard would, so a bracket gets its partner. */
     insert(text: string): void;
+    /** Puts the text in as it is, as one undo step. */
+    paste(text: string): void;
     goTo(cursor: Cursor): void;
     /** Highlights and counts matches until called with null. */
     find(query: SearchQuery | null): void;

@@ -1,3 +1,4 @@
+import { isolateHistory } from '@codemirror/commands';
 import type { Extension, Transaction } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
 
@@ -27,6 +28,16 @@ export function typeText(view: EditorView, text: string): void {
         state.update(state.replaceSelection(text), { scrollIntoView: true, userEvent: 'input.type' });
     const handled = state.facet(EditorView.inputHandler).some((handle) => handle(view, from, to, text, asTyped));
     if (!handled) view.dispatch(asTyped());
+}
+
+/** Enters text with no help from the keyboard's handlers, as an undo step of its own. */
+export function pasteText(view: EditorView, text: string): void {
+    const annotations = isolateHistory.of('full');
+    view.dispatch(view.state.replaceSelection(normalize(text)), {
+        annotations,
+        scrollIntoView: true,
+        userEvent: 'input.paste',
+    });
 }
 
 /**
