@@ -1,3 +1,4 @@
+import { createAssistant } from './assistant/createAssistant';
 import type { Shared } from './createSharedServices';
 import { watchFailures } from './diagnostics/watch';
 import type { WindowDocuments } from './documents/documentParts';
@@ -15,6 +16,7 @@ export interface WindowContext extends Shared {
 /** Makes the services that each window has its own of. */
 export async function createWindowServices(context: WindowContext): Promise<WindowServices> {
     return watchFailures(context.note, {
+        assistant: createAssistant(context),
         documents: context.documents.service,
     });
 }

@@ -1,3 +1,20 @@
 // What the core may assume beyond ECMAScript: Hermes, Node and browsers all provide these.
 declare function setTimeout(callback: () => void, milliseconds?: number): unknown;
 declare function clearTimeout(timer: unknown): void;
+declare class AbortController {
+    readonly signal: { readonly aborted: boolean };
+    abort(): void;
+}
+/** On phones, Expo replaces React Native's with one that follows the standard. */
+declare class URL {
+    constructor(address: string);
+    readonly href: string;
+    readonly origin: string;
+    readonly protocol: string;
+    readonly username: string;
+    readonly password: string;
+    readonly host: string;
+    readonly hostname: string;
+    readonly pathname: string;
+    readonly search: string;
+}

@@ -1,3 +1,4 @@
+import type { AssistantService } from './assistant/assistantService';
 import type { CheckService } from './checks/checkService';
 import type { ConnectionService } from './connections/connectionService';
 import type { DiagnosticsService } from './diagnostics/diagnosticsService';
@@ -19,6 +20,7 @@ export type Services = SharedServices & WindowServices;
 
 /** Each window has its own. They are made in `createWindowServices`. */
 export interface WindowServices {
+    assistant: AssistantService;
     documents: DocumentService;
 }
 
