@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { AssistantGroup } from '@/components/assistant/AssistantGroup';
 import { AppearanceGroup } from '@/components/settings/AppearanceGroup';
 import { DefaultsGroup } from '@/components/settings/DefaultsGroup';
 import { DiagnosticsGroup } from '@/components/settings/DiagnosticsGroup';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactNode {
                 <TerminalGroup />
                 <SshGroup />
                 <DefaultsGroup />
+                <AssistantGroup />
                 <DiagnosticsGroup />
             </ScrollView>
         </Page>

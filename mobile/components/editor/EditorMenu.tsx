@@ -57,6 +57,7 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactNode {
         ...(split ? [stack] : []),
         ...besideItems,
         { label: 'Compare', icon: 'compare', onSelect: actions.compare },
+        { label: 'Ask AI', icon: 'assistant', onSelect: actions.askAi },
         { label: 'Show invisibles', icon: 'invisibles', checked: showInvisibles, onSelect: actions.toggleInvisibles },
         { label: 'Soft wrap', icon: 'wrap', checked: softWrap, onSelect: actions.toggleSoftWrap },
         { ...item('closeTab', 'close'), label: 'Close', startsGroup: true },

@@ -2,6 +2,7 @@ import type { DocumentInfo } from '@text-editor/core/documents/documentService';
 import { FONT_SIZES } from '@text-editor/core/settings/settings';
 import type { Encoding } from '@text-editor/core/text/encodings';
 import { type AppShortcutId, type ShortcutId, shortcutById } from '@text-editor/pages/shared/shortcuts';
+import { askAi } from '@/components/assistant/askAi';
 import { editCheck } from '@/components/checks/editCheck';
 import { attempt } from '@/components/ui/overlays';
 import { rollBack, showChanges } from '@/components/versions/rollBack';
@@ -27,6 +28,7 @@ type PlainAction =
     | 'toggleInvisibles'
     | 'toggleSoftWrap'
     | 'showChanges'
+    | 'askAi'
     | 'editCheck'
     | 'compare';
 
@@ -89,6 +91,7 @@ export function createEditorActions(tools: FlowTools): EditorActions {
         goToLine: onDocument(goToLine),
         compare: onDocument(compare),
         showChanges: onDocument(showChanges),
+        askAi: onDocument(askAi),
         editCheck: onDocument(editCheck),
         rollBackOf: (id) => start(() => rollBack(tools, id)),
 

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { Platform, StyleSheet, type TextInput, type TextInputKeyPressEvent, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
+import { submitOnWebEnter } from '@/components/ui/submitOnWebEnter';
 import { attempt } from '@/components/ui/overlays';
 import { TextField } from '@/components/ui/TextField';
 import { enterText, toggleComposeLine } from './input';
@@ -30,14 +31,6 @@ export function ComposeLine({ handle, open, hasKeyboard }: Props): ReactNode {
         useTerminalPane.setState({ draft: '' });
     }
 
-    // In a browser, a field of several lines does not submit on Enter.
-    function sendOnEnter(event: TextInputKeyPressEvent): void {
-        const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent;
-        if (key !== 'Enter' || shiftKey || isComposing) return;
-        event.preventDefault();
-        void send();
-    }
-
     return (
         <View style={styles.line}>
             <IconButton icon="chevronDown" label="Close compose line" onPress={toggleComposeLine} />
@@ -51,7 +44,7 @@ export function ComposeLine({ handle, open, hasKeyboard }: Props): ReactNode {
                 submitBehavior="submit"
                 value={draft}
                 onChangeText={(text) => useTerminalPane.setState({ draft: text })}
-                onKeyPress={Platform.OS === 'web' ? sendOnEnter : undefined}
+                onKeyPress={(event) => submitOnWebEnter(event, () => void send())}
                 onSubmitEditing={() => void send()}
                 style={styles.field}
             />

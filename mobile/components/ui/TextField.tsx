@@ -18,6 +18,7 @@ interface Props extends Omit<TextInputProps, 'style'> {
     label: string;
     /** Shows the label as the placeholder, for a field in a bar. */
     compact?: boolean;
+    pill?: boolean;
     error?: string | null;
     icon?: IconName;
     /** Inside the box, after the text. */
@@ -28,7 +29,7 @@ interface Props extends Omit<TextInputProps, 'style'> {
 }
 
 /** Takes text as typed: no autocorrect or capitals unless asked for. */
-export function TextField({ label, compact, error, icon, trailing, code, style, ...props }: Props): ReactNode {
+export function TextField({ label, compact, pill, error, icon, trailing, code, style, ...props }: Props): ReactNode {
     const { colors, dark } = useTheme();
     const [focused, setFocused] = useState(false);
     const restingBorder = focused ? colors.accent : colors.control;
@@ -42,6 +43,7 @@ export function TextField({ label, compact, error, icon, trailing, code, style, 
             <View
                 style={[
                     styles.box,
+                    pill && styles.pill,
                     { backgroundColor: colors.control, borderColor: error ? colors.danger : restingBorder },
                 ]}
             >
@@ -85,6 +87,7 @@ const BORDER = 1.5;
 const styles = StyleSheet.create({
     field: { gap: 6 },
     box: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 12, borderRadius: 12, borderWidth: BORDER },
+    pill: { paddingLeft: 16, borderRadius: TOUCH_TARGET / 2 },
     input: {
         flex: 1,
         minWidth: 0,

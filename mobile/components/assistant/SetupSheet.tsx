@@ -1,0 +1,73 @@
+import type { AssistantSetup, SetupForm } from '@text-editor/core/assistant/assistantService';
+import { type ComponentProps, type ReactNode, useState } from 'react';
+import { useKeepsSecrets } from '@/components/connections/useKeepsSecrets';
+import { useSubmit } from '@/components/sshKeys/useSubmit';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { ask, attempt } from '@/components/ui/overlays';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useServices } from '@/hooks/useServices';
+
+export function SetupSheet({ saved, onClose }: { saved: AssistantSetup; onClose: () => void }): ReactNode {
+    const { assistant } = useServices();
+    const keepsSecrets = useKeepsSecrets();
+    const submit = useSubmit<keyof SetupForm>();
+    const [form, setForm] = useState<SetupForm>({ endpoint: saved.endpoint, model: saved.model, key: '' });
+    const changed = form.endpoint !== saved.endpoint || form.model !== saved.model || form.key !== '';
+
+    const save = (): void => submit.run('key', async () => (await assistant.configure(form)) ?? onClose());
+
+    const field = (name: keyof SetupForm): Partial<ComponentProps<typeof TextField>> => ({
+        value: form[name],
+        error: submit.errorAt(name),
+        onSubmitEditing: save,
+        onChangeText(text) {
+            setForm((current) => ({ ...current, [name]: text }));
+            submit.clear();
+        },
+    });
+
+    async function removeKey(): Promise<void> {
+        if (await ask({ title: 'Remove the AI key?', actions: ['Remove'], destructive: 'Remove' }))
+            await attempt(() => assistant.removeKey().then(onClose));
+    }
+
+    async function leave(): Promise<void> {
+        const question = { title: 'Discard your changes?', actions: ['Discard'], destructive: 'Discard' };
+        if (!changed || (await ask(question))) onClose();
+    }
+
+    return (
+        <Sheet
+            title="AI settings"
+            onClose={() => void leave()}
+            leading={
+                saved.hasKey && (
+                    <IconButton icon="delete" label="Remove key" variant="tonal" onPress={() => void removeKey()} />
+                )
+            }
+            footer={<Button label="Save" variant="filled" disabled={submit.busy} onPress={save} />}
+        >
+            <TextField
+                {...field('endpoint')}
+                label="Endpoint"
+                inputMode="url"
+                placeholder="https://api.example.com/v1"
+            />
+            <TextField {...field('model')} label="Model" />
+            <TextField
+                {...field('key')}
+                secureTextEntry
+                label="AI key"
+                placeholder={saved.hasKey ? `Saved for ${new URL(saved.endpoint).host}` : undefined}
+            />
+            <Text variant="caption" tone="supporting">
+                {keepsSecrets
+                    ? 'The key is kept in secure storage, and is not shown again.'
+                    : 'There is no keychain here, so the key lasts until you exit the app.'}
+            </Text>
+        </Sheet>
+    );
+}

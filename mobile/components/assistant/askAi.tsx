@@ -1,0 +1,13 @@
+import type { FlowTools } from '@/components/editor/flows/flowTools';
+import { showSheet } from '@/components/ui/overlays';
+import { ChatSheet } from './ChatSheet';
+
+export async function askAi({ editor }: FlowTools): Promise<void> {
+    editor.blur();
+    const text = await showSheet<string>((close) => (
+        <ChatSheet selectedText={() => editor.selectedText()} onClose={close} />
+    ));
+    if (text === null) return;
+    editor.paste(text);
+    editor.focus();
+}
