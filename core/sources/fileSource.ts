@@ -25,6 +25,14 @@ export interface SwapRequest {
     check(): Promise<void>;
 }
 
+/** A state between the old content and the new, in which a lost link can leave a file. */
+export interface Halfway {
+    /** What the file would hold. Null if saving `bytes` over `old` can only leave one of the two. */
+    content(old: Uint8Array, bytes: Uint8Array): Uint8Array | null;
+    /** The `size` bytes that were being saved, given that content. */
+    intended(content: Uint8Array, size: number): Uint8Array;
+}
+
 /**
  * The ways in which a source can change a file's content and keep its mode, owner, ACL and links. The core chooses
  * among them. Each is one call, so that a source can send its steps together. Both follow symbolic links.
@@ -40,6 +48,8 @@ export interface SaveWays {
      * finishes even if the link drops. Resolves to null, with the file unchanged, if that is impossible.
      */
     copyOver?(request: SwapRequest): Promise<FileFacts | null>;
+    /** Present where those two can stop halfway. The core notes that state, and finishes a file that it finds so. */
+    halfway?: Halfway;
     /** Writes over an existing file from its start, then cuts it to length. */
     overwrite(path: string, bytes: Uint8Array): Promise<FileFacts>;
 }

@@ -23,7 +23,7 @@ const noteSchema = z.object({
     /** With `unconfirmed`: the version that the save started from, if any, and the one that it sent. */
     base: z.string().optional(),
     saving: z.string().optional(),
-    /** The version that the file has if the new content was copied into it, but the old tail was not cut off. */
+    /** The version that the file has if the save stopped halfway, as its source describes that. */
     uncut: z.string().optional(),
 });
 

@@ -2,8 +2,8 @@ import { isOverdue, type Note } from './journal';
 import { parentPath } from './paths';
 import { clearSwap } from './saveFile';
 import { clearNoted, clearScratch, scratchFor } from './scratch';
-import { finishCopy } from './sftp/finishCopy';
 import type { Site } from './site';
+import { versionOf } from './version';
 import { repairInPlace } from './writeInPlace';
 
 /** Makes whole every file that a crash or a cut caught in the middle of a change, and removes what it left. Never rejects. */
@@ -11,13 +11,25 @@ export async function repairFiles(site: Site): Promise<void> {
     for (const note of await site.journal.notes()) {
         if (note.kind === 'unconfirmed') {
             // The note stays, so that the next save knows the content for its own.
-            await finishCopy(site, note).catch(() => {});
+            await finishSave(site, note).catch(() => {});
             continue;
         }
         const isReachable = await site.source.stat(parentPath(note.path)).catch(() => null);
         if (isReachable) await clearNoted(site, note.id, () => repair(site, note));
         else if (isOverdue(note)) await site.journal.drop(note.id);
     }
+}
+
+/** Finishes a file that is exactly in the halfway state that was noted. Anyone else's content is left. */
+async function finishSave(site: Site, { path, saving, uncut }: Note): Promise<void> {
+    const { source } = site;
+    const ways = source.saveWays;
+    if (!uncut || !saving || !ways?.halfway) return;
+    const size = parseInt(uncut);
+    if ((await source.stat(path))?.size !== size) return;
+    const { bytes } = await source.read(path, size);
+    if ((await versionOf(site, bytes)) !== uncut) return;
+    await ways.overwrite(path, ways.halfway.intended(bytes, parseInt(saving)));
 }
 
 async function repair({ source, journal }: Site, { id, kind, path }: Note): Promise<void> {

@@ -1,7 +1,6 @@
 import { isFailure } from '../failure';
 import type { Expectation } from './fileService';
 import { saveFile, type Saved } from './saveFile';
-import { uncutVersion } from './sftp/finishCopy';
 import type { Site } from './site';
 import { Conflict, versionOf } from './version';
 
@@ -10,7 +9,8 @@ export async function storeFile(site: Site, path: string, bytes: Uint8Array, exp
     const { journal } = site;
     const saving = await versionOf(site, bytes);
     if (!site.isRemote) return saveFile(site, path, bytes, expected, saving);
-    const save = (expecting: Expectation): Promise<Saved> => saveFile(site, path, bytes, expecting, saving, noteUncut);
+    const save = (expecting: Expectation): Promise<Saved> =>
+        saveFile(site, path, bytes, expecting, saving, noteHalfway);
 
     const base = typeof expected === 'string' ? undefined : expected.version;
     const earlier = (await journal.notes()).filter((note) => note.kind === 'unconfirmed' && note.path === path);
@@ -28,8 +28,9 @@ export async function storeFile(site: Site, path: string, bytes: Uint8Array, exp
         return save({ version });
     }
 
-    async function noteUncut(old: Uint8Array): Promise<void> {
-        const uncut = await uncutVersion(site, old, bytes);
+    async function noteHalfway(old: Uint8Array): Promise<void> {
+        const content = site.source.saveWays?.halfway?.content(old, bytes);
+        const uncut = content && (await versionOf(site, content));
         if (uncut && !isOver) await (noted = noted.then(() => note(uncut)));
     }
 

@@ -1,5 +1,6 @@
 import { DAMAGED_BYTE_MARK } from '../../text/damagedBytes';
 import type { FileSource, Reader } from '../fileSource';
+import { UNCUT_COPY } from '../sftp/uncutCopy';
 import type { SourceSession } from './sourceSession';
 
 export type Way = 'shell' | 'sftp';
@@ -63,6 +64,8 @@ export function routedSource(route: Route): FileSource {
         saveWays: {
             swap: (request) => route('shell', async ({ saveWays }) => saveWays?.swap?.(request) ?? null),
             copyOver: (request) => route('shell', async ({ saveWays }) => saveWays?.copyOver?.(request) ?? null),
+            // Whichever way this login takes, an earlier one may have taken SFTP.
+            halfway: UNCUT_COPY,
             overwrite: (path, bytes) => route('shell', ({ saveWays }) => saveWays!.overwrite(path, bytes)),
         },
     };

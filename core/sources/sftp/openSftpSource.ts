@@ -6,6 +6,7 @@ import { openReader, read } from './reading';
 import { about } from './refusals';
 import { swap } from './swap';
 import { copy, createFolder, createLink, remove, rename, setMode } from './tree';
+import { UNCUT_COPY } from './uncutCopy';
 import { Wire } from './wire';
 import { contentOf, overwrite, receive } from './writing';
 
@@ -55,6 +56,7 @@ export async function openSftpSource(remote: RemoteFs): Promise<FileSource & { c
         saveWays: {
             swap: (request) => run(request.path, (live) => swap(live, request)),
             copyOver: (request) => run(request.path, (live) => copyOver(live, request)),
+            halfway: UNCUT_COPY,
             overwrite: onPath(overwrite),
         },
         close() {
