@@ -12,6 +12,7 @@ import type { Emit, SharedServices } from './services';
 import { createSettings } from './settings/createSettings';
 import { createFiles } from './sources/createFiles';
 import type { DocumentFiles } from './sources/fileService';
+import type { Visit } from './sources/places';
 import { createLogins } from './ssh/createLogins';
 import type { Storage } from './storage/storedRecord';
 import { createTerminals } from './terminal/createTerminals';
@@ -27,6 +28,8 @@ export interface Shared {
     note: Note;
     /** Loads and saves as the editor does: a save to a server keeps a version and runs its check. */
     files: DocumentFiles;
+    /** Reaches a location's source itself, for work on many files. */
+    visit: Visit;
     /** The documents of every window, as they are now. */
     everyWindow: Set<WindowDocuments>;
 }
@@ -54,6 +57,7 @@ export async function createSharedServices(platform: Platform, storage: Storage,
     const {
         service: files,
         documentFiles,
+        visit,
         runCommand,
         terminalLinks,
         followTerminals,
@@ -95,6 +99,7 @@ export async function createSharedServices(platform: Platform, storage: Storage,
         storage,
         book: connections.book,
         files: watchSpeed(note, versions.files),
+        visit,
         everyWindow: new Set(),
     };
 }

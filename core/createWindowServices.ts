@@ -2,6 +2,7 @@ import { createAssistant } from './assistant/createAssistant';
 import type { Shared } from './createSharedServices';
 import { watchFailures } from './diagnostics/watch';
 import type { WindowDocuments } from './documents/documentParts';
+import { createGrep } from './grep/createGrep';
 import type { Emit, WindowServices } from './services';
 
 export interface WindowContext extends Shared {
@@ -18,5 +19,6 @@ export async function createWindowServices(context: WindowContext): Promise<Wind
     return watchFailures(context.note, {
         assistant: createAssistant(context),
         documents: context.documents.service,
+        grep: createGrep(context),
     });
 }

@@ -33,6 +33,8 @@ export interface Platform {
     journal: BlobStore;
     /** Copies of what saves to servers replaced. */
     versions: BlobStore;
+    /** Copies of what a replace across files changed. */
+    undo: BlobStore;
     localFiles: FileSource;
     secrets: SecretStore;
     /** Pinned host keys. Unlike secrets, they always last. */

@@ -3,6 +3,7 @@ import type { CheckService } from './checks/checkService';
 import type { ConnectionService } from './connections/connectionService';
 import type { DiagnosticsService } from './diagnostics/diagnosticsService';
 import type { DocumentService, WorkspaceState } from './documents/documentService';
+import type { GrepProgress, GrepService } from './grep/grepService';
 import type { KeyInstaller, KeyService } from './keys/keyService';
 import type { ServersState } from './serversState';
 import type { Settings, SettingsService } from './settings/settings';
@@ -22,6 +23,7 @@ export type Services = SharedServices & WindowServices;
 export interface WindowServices {
     assistant: AssistantService;
     documents: DocumentService;
+    grep: GrepService;
 }
 
 /** The same for every window. They are made in `createSharedServices`. */
@@ -48,6 +50,7 @@ export type ServiceEvent =
     | { type: 'settings'; settings: Settings }
     | { type: 'servers'; changes: Partial<ServersState> }
     | { type: 'terminalOutput'; output: TerminalOutput }
+    | { type: 'grep'; progress: GrepProgress }
     | { type: 'editRequest'; request: EditRequest }
     /** Work in the background failed, such as writing a draft. */
     | { type: 'problem'; message: string };

@@ -8,6 +8,7 @@ await build({
     platform: 'node',
     format: 'esm',
     target: 'node20',
+    loader: { '.wasm': 'binary' },
     // Each needs a file that lies beside it: a script or a native library.
     external: ['open', '@napi-rs/keyring', 'ssh2'],
     // CommonJS dependencies require Node's own modules.

@@ -1,4 +1,5 @@
-import { parentPort, workerData } from 'node:worker_threads';
-import { doJob, type JobRequest } from '@text-editor/core/worker/jobs';
+import { parentPort } from 'node:worker_threads';
+import type { JobRequest } from '@text-editor/core/worker/jobs';
+import { replyTo } from '@text-editor/pages/worker/replyTo';
 
-parentPort?.postMessage(doJob(workerData as JobRequest));
+parentPort?.on('message', (request: JobRequest) => parentPort?.postMessage(replyTo(request)));

@@ -3,7 +3,7 @@ import type { SettingsService } from '../settings/settings';
 import type { FileLocation, FileRef } from '../sources/fileRef';
 import type { DocumentFiles, LoadedFile } from '../sources/fileService';
 import { parentPath } from '../sources/paths';
-import { decodeFile } from '../text/decodeFile';
+import { decodeFile, type DecodeOptions } from '../text/decodeFile';
 import type { Encoding } from '../text/encodings';
 import type { FileHistory } from './fileHistory';
 import { fileRefAt } from './movedFile';
@@ -56,14 +56,20 @@ export class DocumentReader {
         if (folder?.kind !== 'folder') throw new Failure('not-found', `There is no folder ${path}.`);
     }
 
-    async decode({ fileRef, bytes, version }: FileContent, encoding?: Encoding): Promise<TextBuffer> {
+    /** How each file would be decoded, were it opened now. */
+    async decoding(): Promise<(file: FileLocation) => DecodeOptions> {
         const { defaultEncoding, defaultLineEnding } = await this.settings.get();
-        const chosen = encoding ?? this.history.encodingOf(fileRef);
-        const connectionEncoding = this.origins.encodingOf(fileRef);
-        return new TextBuffer(
-            decodeFile(bytes, { chosen, connectionEncoding, defaultEncoding, defaultLineEnding }),
-            version,
-        );
+        return (file) => ({
+            chosen: this.history.encodingOf(file),
+            connectionEncoding: this.origins.encodingOf(file),
+            defaultEncoding,
+            defaultLineEnding,
+        });
+    }
+
+    async decode({ fileRef, bytes, version }: FileContent, encoding?: Encoding): Promise<TextBuffer> {
+        const options = (await this.decoding())(fileRef);
+        return new TextBuffer(decodeFile(bytes, { ...options, chosen: encoding ?? options.chosen }), version);
     }
 
     /** Replaces the document's content with its file's. */

@@ -56,6 +56,8 @@ export interface TextHead {
     revision: number;
     length: number;
     position: ViewPosition;
+    /** The last edits, if others than the page made them. Each ended its generation. */
+    outsideEdits?: Edit[];
 }
 
 export interface Edit {

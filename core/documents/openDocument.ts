@@ -10,6 +10,7 @@ import type { TextBuffer } from './textBuffer';
 const MAX_HIGHLIGHTED_BYTES = 5 * 1024 * 1024;
 /** Enough of the first line for a shebang or an XML declaration. */
 const FIRST_LINE_SAMPLE = 256;
+const MAX_OUTSIDE_EDITS = 20;
 
 /** One tab: its file, how it is shown and, once loaded, its content. */
 export class OpenDocument {
@@ -27,6 +28,7 @@ export class OpenDocument {
 
     private generation = 1;
     private revision = 0;
+    private outsideEdits: Edit[] = [];
 
     /** A tab restored without a draft has no buffer until it is first used. */
     constructor(
@@ -104,7 +106,14 @@ export class OpenDocument {
             cursor: { line: line.number, col: Math.min(cursor.col, line.length + 1) },
             scrollAnchor: Math.min(scrollAnchor, text.length),
         };
-        return { generation: this.generation, revision: this.revision, length: text.length, position };
+        const { generation, revision, outsideEdits } = this;
+        return {
+            generation,
+            revision,
+            length: text.length,
+            position,
+            ...(outsideEdits.length > 0 && { outsideEdits }),
+        };
     }
 
     slice(from: number, to: number): string {
@@ -119,12 +128,22 @@ export class OpenDocument {
         }
         this.buffer.apply(ChangeSet.fromJSON(JSON.parse(changes)));
         this.revision = revision;
+        this.outsideEdits = [];
+    }
+
+    /** An edit that the editor page did not make. The page reads the text again, and can undo it as one step. */
+    editFromOutside(changes: ChangeSet): void {
+        this.buffer.apply(changes);
+        const edit = { generation: this.generation++, revision: this.revision + 1, changes: JSON.stringify(changes) };
+        this.outsideEdits = [...this.outsideEdits, edit].slice(-MAX_OUTSIDE_EDITS);
+        this.revision = 0;
     }
 
     /** Takes content that was read from the file. */
     fill(fileRef: FileRef, buffer: TextBuffer): void {
         if (this.content) this.generation++;
         this.revision = 0;
+        this.outsideEdits = [];
         this.content = buffer;
         this.setFile(fileRef);
     }

@@ -27,13 +27,24 @@ export function changeSetOf(edits: EditList, length: number, known: Known = {}):
     return specs.length < BULK_SIZE ? changes : Object.assign(changes, onePassMethods(edits, changes, known));
 }
 
-/** `changes.apply(doc)` for a change set of any size and origin. */
-export function applyChanges(changes: ChangeSet, doc: Text): Text {
+/** `ChangeSet.fromJSON`, with the one-pass methods that a large set needs. */
+export function parseChanges(json: string): ChangeSet {
+    const changes = ChangeSet.fromJSON(JSON.parse(json));
+    return changeSetOf(editsOf(changes), changes.length);
+}
+
+function editsOf(changes: ChangeSet): EditList {
     const edits: EditList = { offsets: [], inserts: [] };
     changes.iterChanges((from, to, _start, _end, insert) => {
         edits.offsets.push(from, to);
         edits.inserts.push(insert.toString());
     });
+    return edits;
+}
+
+/** `changes.apply(doc)` for a change set of any size and origin. */
+export function applyChanges(changes: ChangeSet, doc: Text): Text {
+    const edits = editsOf(changes);
     // CodeMirror's own way also refuses a document of the wrong length.
     return edits.inserts.length < BULK_SIZE || changes.length !== doc.length ? changes.apply(doc) : applied(edits, doc);
 }

@@ -5,7 +5,7 @@ import { sealed } from '../storage/sealed';
 import { createFileService } from './createFileService';
 import type { DocumentFiles, FileService } from './fileService';
 import { createJournals } from './journal';
-import { createVisit, toRef } from './places';
+import { createVisit, toRef, type Visit } from './places';
 import { createServers, type ServerAccess, type Servers } from './remote/createServers';
 import { repairFiles } from './repair';
 import type { Site } from './site';
@@ -16,6 +16,7 @@ import { Conflict, versionOf } from './version';
 export interface Files extends Pick<Servers, 'runCommand' | 'terminalLinks' | 'followTerminals'> {
     service: FileService;
     documentFiles: DocumentFiles;
+    visit: Visit;
 }
 
 /** Call once per platform: each place first repairs what the last run left unfinished, and its calls wait for that. */
@@ -64,5 +65,5 @@ export function createFiles(platform: Platform, access: ServerAccess & { publish
     };
 
     const { runCommand, terminalLinks, followTerminals } = servers;
-    return { service, documentFiles, runCommand, terminalLinks, followTerminals };
+    return { service, documentFiles, visit, runCommand, terminalLinks, followTerminals };
 }

@@ -10,7 +10,7 @@ export class Conflict extends Error {
 }
 
 /** `size:SHA-256`. Times play no part: they miss quick changes, and change when the content does not. */
-export async function versionOf({ sha256 }: Site, bytes: Uint8Array): Promise<string> {
+export async function versionOf({ sha256 }: Pick<Site, 'sha256'>, bytes: Uint8Array): Promise<string> {
     return `${bytes.length}:${await sha256(bytes)}`;
 }
 

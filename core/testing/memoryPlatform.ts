@@ -1,5 +1,6 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { createHttp } from '../http/createHttp';
+import { compilePcre } from '../../pages/regex/testing/engine';
 import type { BlobStore, Platform, RecordStore } from '../platform';
 import { createMemorySecrets } from '../storage/memorySecrets';
 import { doJob } from '../worker/jobs';
@@ -7,7 +8,7 @@ import { createWorker } from '../worker/worker';
 import { loopbackNetwork } from './loopbackNetwork';
 import { createMemorySource, type MemorySource } from './memorySource';
 
-type Access = 'read' | 'write' | 'records' | 'drafts' | 'journal' | 'versions' | 'secrets' | 'hostKeys';
+type Access = 'read' | 'write' | 'records' | 'drafts' | 'journal' | 'versions' | 'undo' | 'secrets' | 'hostKeys';
 
 export interface MemoryPlatform extends Platform {
     localFiles: MemorySource;
@@ -59,6 +60,7 @@ export function createMemoryPlatform({ ignoreCase = false, keychain = true } = {
         drafts: blobStore('drafts'),
         journal: blobStore('journal'),
         versions: blobStore('versions'),
+        undo: blobStore('undo'),
         records: recordStore('records'),
         secrets: { ...recordStore('secrets'), lasts: async () => keychain },
         hostKeys: recordStore('hostKeys'),
@@ -66,7 +68,7 @@ export function createMemoryPlatform({ ignoreCase = false, keychain = true } = {
             read: async (path) => (await localFiles.read(path, Infinity)).bytes,
             create: (path, text) => localFiles.createFile(path, Buffer.from(text)),
         },
-        worker: createWorker(async (request) => doJob(request)),
+        worker: createWorker(({ replied }) => ({ send: (request) => replied(doJob(request, compilePcre)), end() {} })),
         network: { ...loopbackNetwork },
         http: createHttp(),
         sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),

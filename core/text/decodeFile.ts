@@ -1,7 +1,7 @@
 import { Text } from '@codemirror/state';
 import { codecOf } from './codecs/codecOf';
 import type { Spellings } from './codecs/spellOut';
-import { bomSize, decodeAs, detectEncoding, encodingOfBom, isWide } from './detectEncoding';
+import { bomSize, decodeAs, type Detection, detectEncoding, encodingOfBom, isWide } from './detectEncoding';
 import type { Encoding } from './encodings';
 import { surveyLineEndings } from './lineBreaks';
 import type { LineEnding } from './lineEndings';
@@ -29,11 +29,8 @@ export interface DecodedFile {
 const BINARY_PROBE_SIZE = 8 * 1024;
 
 export function decodeFile(bytes: Uint8Array, options: DecodeOptions): DecodedFile {
-    const { chosen, connectionEncoding, defaultEncoding, defaultLineEnding } = options;
-    const defaults = connectionEncoding ? [connectionEncoding, defaultEncoding] : [defaultEncoding];
-    const { content, encoding, notice, damage } = chosen
-        ? decodeAs(bytes, chosen, defaults)
-        : detectEncoding(bytes, defaults);
+    const { defaultLineEnding } = options;
+    const { content, encoding, notice, damage } = decodeContent(bytes, options);
     const codec = codecOf(encoding);
     const body = bytes.subarray(bomSize(bytes, encoding));
     const { lines, onlyEnding } = splitLines(content);
@@ -50,6 +47,17 @@ export function decodeFile(bytes: Uint8Array, options: DecodeOptions): DecodedFi
         notice,
         spellings: () => (spellings ??= ownSpellings(body, codec, damage)),
     };
+}
+
+/** The same text as one string, for a file that is only read. */
+export function decodeText(bytes: Uint8Array, options: DecodeOptions): { text: string; encoding: Encoding } {
+    const { content, encoding } = decodeContent(bytes, options);
+    return { text: content.includes('\r') ? content.replace(/\r\n?/g, '\n') : content, encoding };
+}
+
+function decodeContent(bytes: Uint8Array, { chosen, connectionEncoding, defaultEncoding }: DecodeOptions): Detection {
+    const defaults = connectionEncoding ? [connectionEncoding, defaultEncoding] : [defaultEncoding];
+    return chosen ? decodeAs(bytes, chosen, defaults) : detectEncoding(bytes, defaults);
 }
 
 /** `onlyEnding` is known for the two usual kinds of file, which need no regular expression to split. */

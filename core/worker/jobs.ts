@@ -1,9 +1,11 @@
 // Runs inside the worker. Elsewhere import only its types, so that the jobs' libraries stay out of the app's bundle.
 import { Failure, type FailureCode, messageOf } from '../failure';
+import { editsInText, replaceInFile, searchFiles } from '../grep/grepJobs';
 import { generateKey, lockKey, openKey } from '../keys/keyJobs';
+import type { PcreCompiler } from '../search/pattern';
 
-/** Each takes one value and returns one, both JSON data. */
-const JOBS = { generateKey, openKey, lockKey };
+/** Each takes one value and returns one. Both are JSON data, but for a `Uint8Array` in a top-level field `bytes`. */
+const JOBS = { generateKey, openKey, lockKey, searchFiles, replaceInFile, editsInText };
 
 export type Jobs = typeof JOBS;
 
@@ -14,9 +16,9 @@ export interface JobRequest {
 
 export type JobReply = { output: unknown } | { code: FailureCode; message: string };
 
-export function doJob({ name, input }: JobRequest): JobReply {
+export function doJob({ name, input }: JobRequest, compilePcre: PcreCompiler): JobReply {
     try {
-        return { output: JOBS[name](input as never) };
+        return { output: JOBS[name](input as never, compilePcre) };
     } catch (error) {
         return { code: error instanceof Failure ? error.code : 'other', message: messageOf(error) };
     }

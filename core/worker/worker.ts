@@ -1,22 +1,77 @@
 import { Failure } from '../failure';
+import { createQueue } from '../queue';
 import type { JobReply, JobRequest, Jobs } from './jobs';
 
-type Input<Name extends keyof Jobs> = Parameters<Jobs[Name]> extends [infer Value] ? Value : null;
+type Input<Name extends keyof Jobs> = Parameters<Jobs[Name]> extends [infer Value, ...unknown[]] ? Value : null;
+
+export type RunJob = <Name extends keyof Jobs>(name: Name, input: Input<Name>) => Promise<ReturnType<Jobs[Name]>>;
+
+/** One thread for many jobs, which it does in turn. */
+export interface WorkerSession {
+    run: RunJob;
+    /** Ends the thread, even in the middle of a job. That job and all later ones reject with `cancelled`. */
+    stop(): void;
+}
 
 /** Does heavy work off the app's thread. */
 export interface Worker {
-    run<Name extends keyof Jobs>(name: Name, input: Input<Name>): Promise<ReturnType<Jobs[Name]>>;
+    /** Gives the job a thread of its own that ends with it, so no job waits for another and no secret lingers. */
+    run: RunJob;
+    start(): WorkerSession;
 }
 
-export const WORKER_DIED: JobReply = { code: 'other', message: 'The work was interrupted. Try again.' };
+/** A runtime's thread. It is sent a request only once it has replied to the last. */
+export interface Thread {
+    send(request: JobRequest): void;
+    end(): void;
+}
 
-/** `carry` gives each job a thread of its own that ends with it, so no job waits for another and no secret lingers. */
-export function createWorker(carry: (request: JobRequest) => Promise<JobReply>): Worker {
+export interface ThreadListener {
+    replied(reply: JobReply): void;
+    died(): void;
+}
+
+export function createWorker(startThread: (listener: ThreadListener) => Thread): Worker {
+    const start = (): WorkerSession => startSession(startThread);
+    return {
+        start,
+        run(name, input) {
+            const session = start();
+            return session.run(name, input).finally(() => session.stop());
+        },
+    };
+}
+
+function startSession(startThread: (listener: ThreadListener) => Thread): WorkerSession {
+    const turns = createQueue();
+    let answer: ((reply: JobReply) => void) | undefined;
+    let lastWord: JobReply | undefined;
+    const thread = startThread({
+        replied: (reply) => answer?.(reply),
+        died: () => end({ code: 'other', message: 'The work was interrupted. Try again.' }),
+    });
+
+    function end(reply: JobReply): void {
+        if (lastWord) return;
+        lastWord = reply;
+        thread.end();
+        answer?.(reply);
+    }
+
+    function ask(request: JobRequest): Promise<JobReply> {
+        return new Promise((resolve) => {
+            answer = resolve;
+            if (lastWord) resolve(lastWord);
+            else thread.send(request);
+        });
+    }
+
     return {
         async run(name, input) {
-            const reply = await carry({ name, input });
+            const reply = await turns.run(() => ask({ name, input }));
             if ('code' in reply) throw new Failure(reply.code, reply.message);
             return reply.output as never;
         },
+        stop: () => end({ code: 'cancelled', message: 'The work was stopped.' }),
     };
 }

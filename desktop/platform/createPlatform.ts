@@ -9,7 +9,7 @@ import { keyFilesOn } from './keyFiles';
 import { network } from './network';
 import { openPrivateFolder } from './privateFolder';
 import { concerning } from './systemFailure';
-import { threadWorker } from './threadWorker';
+import { createThreadWorker } from './threadWorker';
 
 export async function createPlatform(dataDir: string): Promise<Platform> {
     const home = resolve(dataDir, 'documents');
@@ -22,9 +22,10 @@ export async function createPlatform(dataDir: string): Promise<Platform> {
         drafts: await openPrivateFolder(resolve(dataDir, 'drafts')),
         journal: await openPrivateFolder(resolve(dataDir, 'journal')),
         versions: await openPrivateFolder(resolve(dataDir, 'versions')),
+        undo: await openPrivateFolder(resolve(dataDir, 'undo')),
         localFiles,
         keyFiles: keyFilesOn(localFiles),
-        worker: threadWorker,
+        worker: createThreadWorker(),
         network,
         http: createHttp(),
         sha256: async (bytes) => sha256(bytes),

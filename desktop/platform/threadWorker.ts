@@ -1,11 +1,13 @@
-import { once } from 'node:events';
 import { Worker as Thread } from 'node:worker_threads';
 import type { JobReply } from '@text-editor/core/worker/jobs';
-import { createWorker } from '@text-editor/core/worker/worker';
+import { createWorker, type Worker } from '@text-editor/core/worker/worker';
 
-export const threadWorker = createWorker(async (request) => {
-    // The build puts the script beside the host's.
-    const thread = new Thread(new URL('worker.js', import.meta.url), { workerData: request });
-    const [reply] = (await once(thread, 'message')) as [JobReply];
-    return reply;
-});
+/** By default the script is the one that the build puts beside the host's. */
+export function createThreadWorker(script?: string): Worker {
+    return createWorker((listener) => {
+        const thread = new Thread(script ?? new URL('worker.js', import.meta.url));
+        thread.on('message', (reply: JobReply) => listener.replied(reply));
+        thread.on('error', () => listener.died());
+        return { send: (request) => thread.postMessage(request), end: () => void thread.terminate() };
+    });
+}

@@ -21,6 +21,7 @@ export async function createPlatform(): Promise<Platform> {
         drafts: await openBlobFolder('/drafts'),
         journal: await openBlobFolder('/journal'),
         versions: await openBlobFolder('/versions'),
+        undo: await openBlobFolder('/undo'),
         localFiles: await openDeviceSource(),
         sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
         randomId: () => randomUUID(),

@@ -10,7 +10,7 @@ import {
 import { EditorView } from '@codemirror/view';
 import type { ViewPosition } from '@text-editor/core/documents/documentService';
 import { offsetOf } from './positions';
-import { UndoHistory } from './undoHistory';
+import type { UndoHistory } from './undoHistory';
 
 export interface TextListener {
     edited(changes: ChangeSet): void;
@@ -22,7 +22,6 @@ const setup = new Compartment();
 
 /** A whole text, with one view for each pane that has shown it at once. Views out of sight keep their place. */
 export class SharedText {
-    readonly history: UndoHistory;
     private readonly views: EditorView[] = [];
     /** Views that no pane holds, last used last. */
     private readonly idle: EditorView[] = [];
@@ -34,8 +33,8 @@ export class SharedText {
         { cursor, scrollAnchor }: ViewPosition,
         private extensions: Extension,
         private readonly listener: TextListener,
+        readonly history: UndoHistory,
     ) {
-        this.history = new UndoHistory(doc);
         const top = Math.min(scrollAnchor, doc.length);
         const scroll = top > 0 ? EditorView.scrollIntoView(top, { y: 'start', yMargin: 0 }) : undefined;
         this.idle.push(this.addView(doc, offsetOf(doc, cursor), scroll));

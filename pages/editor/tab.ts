@@ -1,11 +1,13 @@
 import { type Extension, Text } from '@codemirror/state';
 import type { EditorView } from '@codemirror/view';
-import type { TextHead } from '@text-editor/core/documents/documentService';
+import type { Edit, TextHead } from '@text-editor/core/documents/documentService';
+import { parseChanges } from '@text-editor/core/search/bulkChanges';
 import type { Appearance } from '../shared/appearance';
 import { loadGrammar } from '../shared/grammars';
 import type { Reading, Send, TabInfo } from './messages';
 import { SharedText } from './sharedText';
 import { TypeAhead } from './typing/typeAhead';
+import { UndoHistory } from './undoHistory';
 import { examine, viewExtensions, type ViewSetup } from './viewSetup';
 
 export type Content =
@@ -28,6 +30,8 @@ export class Tab {
     reading: Reading;
     readonly typeAhead = new TypeAhead();
     private setup: ViewSetup;
+    /** The history of the text as the page last had it whole, and which text that was. */
+    private past: { history: UndoHistory; generation: number; revision: number } | null = null;
     private waiting: (() => void)[] = [];
 
     constructor(
@@ -97,17 +101,36 @@ export class Tab {
         if (content.state !== 'arriving') for (const resolve of this.waiting.splice(0)) resolve();
     }
 
-    private share(doc: Text, { generation, revision, position }: TextHead): SharedText {
+    /** The former history, if only edits from outside the page lead from its text to the new one. */
+    private continuedHistory(edits: Edit[]): UndoHistory | null {
+        const { past } = this;
+        const first = edits.findIndex(
+            (edit) => edit.generation === past?.generation && edit.revision === past.revision + 1,
+        );
+        if (!past || first < 0) return null;
+        for (const { changes } of edits.slice(first)) past.history.recordOutside(parseChanges(changes));
+        return past.history;
+    }
+
+    private share(doc: Text, { generation, revision, position, outsideEdits = [] }: TextHead): SharedText {
         const { reading, listener } = this;
-        return new SharedText(doc, position, this.extensions, {
-            edited: (changes) =>
-                listener.send({
-                    type: 'edit',
-                    reading,
-                    edit: { generation, revision: ++revision, changes: JSON.stringify(changes) },
-                }),
-            moved: (view) => listener.moved(this, view),
-        });
+        const history = this.continuedHistory(outsideEdits) ?? new UndoHistory(doc);
+        const past = (this.past = { history, generation, revision });
+        return new SharedText(
+            doc,
+            position,
+            this.extensions,
+            {
+                edited: (changes) =>
+                    listener.send({
+                        type: 'edit',
+                        reading,
+                        edit: { generation, revision: ++past.revision, changes: JSON.stringify(changes) },
+                    }),
+                moved: (view) => listener.moved(this, view),
+            },
+            history,
+        );
     }
 
     private async loadGrammar(): Promise<void> {

@@ -1,5 +1,5 @@
 import { history, isolateHistory, redo, redoDepth, undo, undoDepth } from '@codemirror/commands';
-import { EditorState, type Text, Transaction, type TransactionSpec } from '@codemirror/state';
+import { type ChangeSet, EditorState, type Text, Transaction, type TransactionSpec } from '@codemirror/state';
 
 const MIN_UNDO_STEPS = 1000;
 
@@ -31,6 +31,11 @@ export class UndoHistory {
             userEvent: transaction.annotation(Transaction.userEvent),
             annotations: isolation ? isolateHistory.of(isolation) : [],
         }).state;
+    }
+
+    /** Takes a change that was made outside the page, as a step of its own. */
+    recordOutside(changes: ChangeSet): void {
+        this.state = this.state.update({ changes, annotations: isolateHistory.of('full') }).state;
     }
 
     /** Moves through the history, and returns what a view must dispatch to follow. */

@@ -1,14 +1,10 @@
-// Android runs all of an app's pages on one thread, so even this hidden one hands its job to a Web Worker.
-import type { JobReply, JobRequest } from '@text-editor/core/worker/jobs';
-import { WORKER_DIED } from '@text-editor/core/worker/worker';
+// Android runs all of an app's pages on one thread, so even this hidden one hands its jobs to a Web Worker.
 import { connectToApp } from '../shared/appChannel';
-import type { FromWorkerPage } from './messages';
+import type { FromWorkerPage, ToWorkerPage } from './messages';
 import source from './thread?worker';
 
-const send = connectToApp<JobRequest, FromWorkerPage>((request) => {
-    const thread = new Worker(URL.createObjectURL(new Blob([source], { type: 'text/javascript' })));
-    thread.onmessage = ({ data }: MessageEvent<JobReply>) => send({ type: 'done', reply: data });
-    thread.onerror = () => send({ type: 'done', reply: WORKER_DIED });
-    thread.postMessage(request);
-});
+const thread = new Worker(URL.createObjectURL(new Blob([source], { type: 'text/javascript' })));
+const send = connectToApp<ToWorkerPage, FromWorkerPage>((message) => thread.postMessage(message));
+thread.onmessage = ({ data }: MessageEvent<FromWorkerPage>) => send(data);
+thread.onerror = () => send({ type: 'died' });
 send({ type: 'ready' });

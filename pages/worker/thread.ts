@@ -1,3 +1,16 @@
-import { doJob, type JobRequest } from '@text-editor/core/worker/jobs';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import type { FromWorkerPage, ToWorkerPage } from './messages';
+import { putTogether, takeApart } from './pieces';
+import { replyTo } from './replyTo';
 
-self.onmessage = ({ data }: MessageEvent<JobRequest>) => self.postMessage(doJob(data));
+const received: Uint8Array[] = [];
+const send = (message: FromWorkerPage): void => self.postMessage(message);
+
+self.onmessage = ({ data }: MessageEvent<ToWorkerPage>) => {
+    if (data.type === 'piece') return void received.push(fromBase64(data.base64));
+    const reply = replyTo({ ...data.request, input: putTogether(data.request.input, received.splice(0)) });
+    if ('code' in reply) return send({ type: 'done', reply });
+    const { rest, pieces } = takeApart(reply.output);
+    for (const piece of pieces) send({ type: 'piece', base64: toBase64(piece) });
+    send({ type: 'done', reply: { output: rest } });
+};

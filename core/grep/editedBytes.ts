@@ -1,0 +1,13 @@
+import type { ChangeSet } from '@codemirror/state';
+import { Failure } from '../failure';
+import { applyChanges } from '../search/bulkChanges';
+import type { DecodedFile } from '../text/decodeFile';
+import { encodeFile } from '../text/encodeFile';
+
+/** What the editor would save after these edits. Throws a `Failure` where it would refuse. */
+export function editedBytes(file: DecodedFile, changes: ChangeSet): Uint8Array {
+    const encoded = encodeFile(file, applyChanges(changes, file.text), changes, {});
+    if ('bytes' in encoded) return encoded.bytes;
+    const character = encoded.unencodable[0]?.character;
+    throw new Failure('other', `“${character}” cannot be written in its encoding, ${file.format.encoding}`);
+}

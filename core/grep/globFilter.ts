@@ -1,0 +1,36 @@
+import { Minimatch } from 'minimatch';
+import { Failure } from '../failure';
+
+const MAX_LENGTH = 500;
+/** Commas part the patterns, except within braces. */
+const PATTERN = /(?:\{[^}]*\}|[^,])+/g;
+
+/** Both take a path below the root, such as `src/a.js`. */
+export interface GlobFilter {
+    entersFolder(path: string): boolean;
+    takesFile(path: string): boolean;
+}
+
+/** A pattern without a slash is for a name at any depth, and one that names a folder is for all in it. */
+export function globFilter(glob: string): GlobFilter {
+    if (glob.length > MAX_LENGTH) throw new Failure('invalid-input', `The glob is over ${MAX_LENGTH} characters long.`);
+    const patterns = (glob.match(PATTERN) ?? []).map((pattern) => pattern.trim()).filter((each) => !/^!?$/.test(each));
+    const wanted = patterns.filter((pattern) => !pattern.startsWith('!')).flatMap(matchersOf);
+    const barred = patterns.filter((pattern) => pattern.startsWith('!')).flatMap((each) => matchersOf(each.slice(1)));
+    const barredFolders = barred.filter(({ pattern }) => pattern.endsWith('/**'));
+    const fits = (matchers: Minimatch[], path: string): boolean => matchers.some((matcher) => matcher.match(path));
+    return {
+        entersFolder: (path) =>
+            !fits(barredFolders, `${path}/`) &&
+            (wanted.length === 0 || wanted.some((matcher) => matcher.match(path, true))),
+        takesFile: (path) => !fits(barred, path) && (wanted.length === 0 || fits(wanted, path)),
+    };
+}
+
+function matchersOf(pattern: string): Minimatch[] {
+    const rooted = /\/./.test(pattern) ? pattern.replace(/^\.?\//, '') : `**/${pattern}`;
+    const options = { dot: true, nocomment: true, nonegate: true, platform: 'linux' } as const;
+    // `src/*` is for what is in `src` itself, and `*.js` is not for all in a folder named `chart.js`.
+    const namesFolder = !/\*[^/]*$/.test(rooted);
+    return [rooted, ...(namesFolder ? [`${rooted}/**`] : [])].map((each) => new Minimatch(each, options));
+}

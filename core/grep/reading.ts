@@ -1,0 +1,63 @@
+import { Failure, isFailure } from '../failure';
+import type { FileSource } from '../sources/fileSource';
+import type { Site } from '../sources/site';
+import { joinBytes } from '../text/bytes';
+import { MAX_FILE_BYTES } from './grepService';
+import { type Found, reasonToSkip } from './walk';
+
+export const TOO_LARGE = `Larger than ${MAX_FILE_BYTES / 2 ** 20} MB`;
+
+/** What is read and matched together. Smaller on a server, so that results come steadily. */
+const BATCH_FILES = { local: 128, remote: 16 };
+const BATCH_BYTES = 1024 * 1024;
+
+/** A file's bytes, or why it is skipped. */
+export type Content = Uint8Array | string;
+
+export function batchesOf(files: Found[], { isRemote }: Site): { files: Found[]; size: number }[] {
+    const batches: { files: Found[]; size: number }[] = [];
+    for (const file of files) {
+        const last = batches.at(-1);
+        const { size } = file.facts;
+        if (last && last.files.length < BATCH_FILES[isRemote ? 'remote' : 'local'] && last.size + size <= BATCH_BYTES) {
+            last.files.push(file);
+            last.size += size;
+        } else batches.push({ files: [file], size });
+    }
+    return batches;
+}
+
+/** A server's file is read no further once `isUnwanted` has seen enough of its start. */
+export async function readContent(
+    { source, isRemote }: Site,
+    path: string,
+    isUnwanted: (start: Uint8Array) => boolean,
+): Promise<Content> {
+    try {
+        return isRemote ? await download(source, path, isUnwanted) : (await source.read(path, MAX_FILE_BYTES)).bytes;
+    } catch (error) {
+        return isFailure(error, 'too-large') ? TOO_LARGE : reasonToSkip(error);
+    }
+}
+
+/** Unlike `read`, readers run side by side. */
+async function download(
+    source: FileSource,
+    path: string,
+    isUnwanted: (start: Uint8Array) => boolean,
+): Promise<Uint8Array> {
+    const reader = await source.openReader(path);
+    const pieces: Uint8Array[] = [];
+    let size = 0;
+    try {
+        for (let piece = await reader.next(); piece; piece = await reader.next()) {
+            pieces.push(piece);
+            size += piece.length;
+            if (size > MAX_FILE_BYTES) throw new Failure('too-large', TOO_LARGE);
+            if (isUnwanted(pieces[0]!)) break;
+        }
+    } finally {
+        reader.close();
+    }
+    return joinBytes(pieces);
+}

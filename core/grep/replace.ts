@@ -1,0 +1,133 @@
+import type { Text } from '@codemirror/state';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import type { WindowContext } from '../createWindowServices';
+import { Failure, isFailure, messageOf } from '../failure';
+import type { Platform } from '../platform';
+import { changeSetOf } from '../search/bulkChanges';
+import type { SearchQuery } from '../search/searchQuery';
+import { versionOf } from '../sources/version';
+import type { WorkerSession } from '../worker/worker';
+import { MAX_FILE_BYTES, type ReplaceReport } from './grepService';
+import { isStillOpen, type OpenFile, openFilesIn } from './openFiles';
+import type { Listed } from './search';
+import type { KeepCopy, UndoCopies } from './undoCopies';
+
+const changed = (): Failure => new Failure('other', 'Changed since the search');
+
+export const hashOfText = ({ sha256 }: Platform, text: Text): Promise<string> =>
+    sha256(utf8fromStringLoose(text.toString()));
+
+/** After one of these, every other file would fail alike, each after its own wait or question. */
+export const endsTheRun = (error: unknown): boolean => isFailure(error, 'unreachable') || isFailure(error, 'cancelled');
+
+/** One replace. Files go one at a time, each with its undo copy kept before it is touched. */
+export class Replace {
+    private readonly session: WorkerSession;
+    /** The version written, by the version that it replaced. */
+    private readonly written = new Map<string | null, string>();
+    /** Why no more files are tried. */
+    private halt: string | null = null;
+
+    constructor(
+        private readonly query: SearchQuery,
+        private readonly copies: UndoCopies,
+        private readonly context: WindowContext,
+    ) {
+        this.session = context.platform.worker.start();
+    }
+
+    stop(): void {
+        this.halt ??= 'The replace was stopped';
+        this.session.stop();
+    }
+
+    async run(files: Listed[]): Promise<ReplaceReport> {
+        const report: ReplaceReport = { changedFiles: 0, openFiles: 0, matches: 0, left: [] };
+        if (!files[0]) return report;
+        // A bad replacement is refused once, and not for each file.
+        await this.session.run('editsInText', { query: this.query, count: 0, text: '' }).catch((error: unknown) => {
+            if (!this.halt) throw error;
+        });
+        const findOpen = await openFilesIn(this.context, files[0].fileRef);
+        const keep = await this.copies.begin();
+        for (const file of files) {
+            try {
+                if (this.halt) throw new Failure('cancelled', this.halt);
+                const open = findOpen(file.realPath);
+                if (!(await (open ? this.inDocument(file, open, keep) : this.inFile(file, keep)))) continue;
+                report.changedFiles++;
+                report.matches += file.count;
+                if (open) report.openFiles++;
+            } catch (error) {
+                if (endsTheRun(error)) this.halt ??= messageOf(error);
+                report.left.push({ path: file.fileRef.path, reason: this.halt ?? messageOf(error) });
+            }
+        }
+        // What is not cleared now is cleared before the next undo.
+        await this.copies.prune().catch(() => {});
+        return report;
+    }
+
+    /** False where there is nothing to change. */
+    private async inFile({ fileRef, realPath, count, version, encoding }: Listed, keep: KeepCopy): Promise<boolean> {
+        const { files, platform, documents } = this.context;
+        const old = await files.load(fileRef, MAX_FILE_BYTES).catch((error: unknown) => {
+            throw isFailure(error, 'too-large') ? changed() : error;
+        });
+        // A hard link to a file that has been done.
+        if (old.version === this.written.get(version)) return false;
+        if (old.version !== version) throw changed();
+
+        const options = { ...(await documents.parts.reader.decoding())(fileRef), chosen: encoding };
+        const { bytes } = await this.session.run('replaceInFile', {
+            query: this.query,
+            count,
+            options,
+            bytes: old.bytes,
+        });
+        const after = await versionOf(platform, bytes);
+        if (after === version) return false;
+
+        const note = { file: fileRef, realPath, before: version, after };
+        const key = await keep({ note, bytes: old.bytes }, fileRef.sudo !== undefined);
+        try {
+            if ((await files.store(fileRef, bytes, { version })).outcome !== 'stored') throw changed();
+        } catch (error) {
+            // A save whose reply was lost may have gone through.
+            if (!isFailure(error, 'unreachable')) await this.copies.remove(key);
+            throw error;
+        }
+        this.written.set(version, after);
+        return true;
+    }
+
+    private async inDocument(listed: Listed, open: OpenFile, keep: KeepCopy): Promise<boolean> {
+        const { platform } = this.context;
+        const { document, parts } = open;
+        const { text, dirty, version, base } = document.buffer;
+        const isAsRead = !dirty && version === listed.version && base.format.encoding === listed.encoding;
+        if (!isAsRead && !listed.text?.eq(text)) throw changed();
+
+        const { query } = this;
+        const edits = await this.session.run('editsInText', { query, count: listed.count, text: text.toString() });
+        const changes = changeSetOf(edits, text.length);
+        if (changes.empty) return false;
+
+        const note = {
+            file: document.fileRef,
+            realPath: listed.realPath,
+            before: await hashOfText(platform, text),
+            after: await hashOfText(platform, changes.apply(text)),
+            inverse: JSON.stringify(changes.invert(text)),
+        };
+        const secret = (document.fileRef.sudo ?? listed.fileRef.sudo) !== undefined;
+        const key = await keep({ note, bytes: dirty ? null : base.bytes }, secret);
+        if (!isStillOpen(open) || !document.buffer.text.eq(text)) {
+            await this.copies.remove(key);
+            throw changed();
+        }
+        document.editFromOutside(changes);
+        parts.changed();
+        return true;
+    }
+}

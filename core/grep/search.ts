@@ -1,0 +1,180 @@
+import type { Text } from '@codemirror/state';
+import type { WindowContext } from '../createWindowServices';
+import { Failure } from '../failure';
+import { createQueue } from '../queue';
+import type { FileRef } from '../sources/fileRef';
+import { locationAt, toRef } from '../sources/places';
+import type { Site } from '../sources/site';
+import { versionOf } from '../sources/version';
+import { joinBytes, NO_BYTES } from '../text/bytes';
+import { type DecodeOptions, looksBinary } from '../text/decodeFile';
+import type { Encoding } from '../text/encodings';
+import type { WorkerSession } from '../worker/worker';
+import { type GlobFilter, globFilter } from './globFilter';
+import type { Subject } from './grepJobs';
+import { type FileHits, type GrepRequest, MAX_FILE_BYTES, MAX_HITS, type Skipped } from './grepService';
+import { type FindOpenFile, openFilesIn } from './openFiles';
+import { batchesOf, readContent, TOO_LARGE } from './reading';
+import { type Found, walk } from './walk';
+
+/** How far reading runs ahead of matching. */
+const AHEAD = { batches: 6, bytes: 8 * 1024 * 1024 };
+
+export type Ending = 'finished' | 'capped' | 'cancelled';
+
+/** A file with hits, and what it held when they were found. */
+export interface Listed {
+    fileRef: FileRef;
+    realPath: string;
+    count: number;
+    /** Null for a document with unsaved edits. */
+    version: string | null;
+    encoding?: Encoding;
+    /** Only for an open document. */
+    text?: Text;
+}
+
+interface Candidate {
+    file: Found;
+    subject: Subject;
+    bytes: Uint8Array;
+    open?: Pick<Listed, 'text' | 'version' | 'encoding'>;
+}
+
+/** One search, and afterwards what it listed. */
+export class Search {
+    readonly listed = new Map<string, Listed>();
+    readonly ended: Promise<Ending>;
+    private readonly filter: GlobFilter;
+    private readonly session: WorkerSession;
+    private readonly skipped: Skipped[] = [];
+    private settle: (ending: Ending) => void = () => {};
+    private isOver = false;
+    private room = MAX_HITS;
+    private searchedFiles = 0;
+
+    constructor(
+        readonly id: string,
+        readonly request: GrepRequest,
+        private readonly context: WindowContext,
+    ) {
+        const { root, query, glob } = request;
+        if (query.pattern === '') throw new Failure('invalid-input', 'Enter a pattern.');
+        this.filter = globFilter(glob);
+        this.session = context.platform.worker.start();
+        this.ended = new Promise<Ending>((resolve, reject) => {
+            this.settle = resolve;
+            Promise.all([
+                // Tells of a bad pattern without waiting for a first file.
+                this.session.run('searchFiles', { query, subjects: [], bytes: NO_BYTES, limit: 0 }),
+                context.visit(root, 'read', (site, path) => this.run(site, path, reject)),
+            ]).then(() => resolve('finished'), reject);
+        }).finally(() => this.end('cancelled'));
+    }
+
+    /** Takes effect at once: nothing more is listed, though reads that are under way run out. */
+    end(ending: Ending): void {
+        this.isOver = true;
+        this.settle(ending);
+        this.session.stop();
+    }
+
+    private async run(site: Site, root: string, fail: (error: unknown) => void): Promise<void> {
+        const opening = openFilesIn(this.context, this.request.root);
+        opening.catch(fail);
+        const decoding = await this.context.documents.parts.reader.decoding();
+        const turns = createQueue();
+        const ahead: { size: number; matched: Promise<void> }[] = [];
+        const isFarAhead = (): boolean =>
+            ahead.length >= AHEAD.batches || ahead.reduce((sum, { size }) => sum + size, 0) > AHEAD.bytes;
+
+        for await (const found of walk({ source: site.source, root, filter: this.filter, skip: this.skip })) {
+            const findOpen = await opening;
+            for (const { files, size } of batchesOf(found, site)) {
+                while (isFarAhead()) await ahead.shift()!.matched;
+                if (this.isOver) return;
+                const reading = Promise.all(
+                    files.map((file) =>
+                        this.read(site, file, findOpen, decoding(locationAt(this.request.root, file.path))),
+                    ),
+                );
+                reading.catch(fail);
+                ahead.push({
+                    size,
+                    matched: turns.run(async () => this.match(site, (await reading).flat())).catch(fail),
+                });
+            }
+            if (this.isOver) return;
+        }
+        await turns.drained();
+        if (this.skipped.length > 0) this.report([]);
+    }
+
+    private async read(
+        site: Site,
+        file: Found,
+        findOpen: FindOpenFile,
+        options: DecodeOptions,
+    ): Promise<Candidate | []> {
+        const buffer = findOpen(file.realPath)?.document.buffer;
+        if ((buffer?.text.length ?? file.facts.size) > MAX_FILE_BYTES) return this.skip(file.path, TOO_LARGE);
+        if (buffer) {
+            const { text, dirty, version, base } = buffer;
+            const open = { text, version: dirty ? null : version, encoding: base.format.encoding };
+            return { file, subject: { text: text.toString() }, bytes: NO_BYTES, open };
+        }
+        const isBinary = (bytes: Uint8Array): boolean => !options.chosen && looksBinary(bytes);
+        const bytes = await readContent(site, file.path, (start) => this.isOver || isBinary(start));
+        if (typeof bytes === 'string') return this.skip(file.path, bytes);
+        if (isBinary(bytes)) return this.skip(file.path, 'Binary file');
+        return { file, subject: { size: bytes.length, options }, bytes };
+    }
+
+    private async match(site: Site, candidates: Candidate[]): Promise<void> {
+        const findings = await this.session.run('searchFiles', {
+            query: this.request.query,
+            subjects: candidates.map(({ subject }) => subject),
+            bytes: joinBytes(candidates.map(({ bytes }) => bytes)),
+            // One more tells a list that was cut from one that is just full.
+            limit: this.room + 1,
+        });
+        const files: FileHits[] = [];
+        const listing: Listed[] = [];
+        this.searchedFiles += candidates.length;
+        for (const finding of findings) {
+            const { file, bytes, open } = candidates[finding.index]!;
+            if ('problem' in finding) {
+                this.searchedFiles--;
+                this.skip(file.path, finding.problem);
+                continue;
+            }
+            const hits = finding.hits.slice(0, this.room);
+            this.room -= finding.hits.length;
+            if (this.room < 0) this.searchedFiles -= candidates.length - finding.index - 1;
+            if (hits.length === 0) continue;
+            const fileRef = toRef(this.request.root, file.path, file.facts);
+            const held = open ?? { version: await versionOf(site, bytes), encoding: finding.encoding };
+            listing.push({ fileRef, realPath: file.realPath, count: hits.length, ...held });
+            files.push({ fileRef, hits });
+        }
+        if (this.isOver) return;
+        for (const listed of listing) this.listed.set(listed.fileRef.id, listed);
+        this.report(files);
+        if (this.room < 0) this.end('capped');
+    }
+
+    private readonly skip = (path: string, reason: string): [] => {
+        this.skipped.push({ path, reason });
+        return [];
+    };
+
+    private report(files: FileHits[]): void {
+        const progress = {
+            searchId: this.id,
+            files,
+            skipped: this.skipped.splice(0),
+            searchedFiles: this.searchedFiles,
+        };
+        if (!this.isOver) this.context.emit({ type: 'grep', progress });
+    }
+}

@@ -1,0 +1,90 @@
+import { ChangeSet } from '@codemirror/state';
+import type { WindowContext } from '../createWindowServices';
+import { MAX_FILE_BYTES } from '../documents/documentReader';
+import { messageOf } from '../failure';
+import { BrokenSeal } from '../storage/sealed';
+import { editedBytes } from './editedBytes';
+import type { GrepService, Skipped } from './grepService';
+import { type FindOpenFile, type OpenFile, openFilesIn } from './openFiles';
+import { endsTheRun, hashOfText } from './replace';
+import type { UndoCopies, UndoCopy } from './undoCopies';
+
+/** A copy is kept for another try unless its file is restored, or has changed for good. */
+export async function undoReplace(copies: UndoCopies, context: WindowContext): ReturnType<GrepService['undoReplace']> {
+    let restoredFiles = 0;
+    const left: Skipped[] = [];
+    let findOpen: FindOpenFile | undefined;
+    let halt: Error | undefined;
+    await copies.prune();
+    for (const key of await copies.last()) {
+        let path = '';
+        try {
+            const copy = await copies.read(key);
+            const { file, realPath, inverse } = copy.note;
+            path = file.path;
+            if (halt) throw halt;
+            // One replace is all in one place.
+            const open = (findOpen ??= await openFilesIn(context, file))(realPath);
+            const changes = inverse && ChangeSet.fromJSON(JSON.parse(inverse));
+            if (await (changes ? restoreText(copy, changes, open, context) : restoreFile(copy, open, context)))
+                restoredFiles++;
+            else left.push({ path, reason: 'Changed since the replace' });
+            await copies.remove(key);
+        } catch (error) {
+            if (endsTheRun(error)) halt = error as Error;
+            left.push({ path, reason: path ? messageOf(error) : `An undo copy cannot be read: ${messageOf(error)}` });
+            if (error instanceof BrokenSeal) await copies.remove(key);
+        }
+    }
+    return { restoredFiles, left: left.reverse() };
+}
+
+/** This and those below resolve to false if the file or its text is no longer what the replace left. */
+async function restoreFile(
+    { note, bytes }: UndoCopy,
+    open: OpenFile | undefined,
+    context: WindowContext,
+): Promise<boolean> {
+    if (!bytes) return false;
+    if (open?.document.dirty) throw new Error('It has unsaved changes in a tab');
+    if ((await context.files.store(note.file, bytes, { version: note.after })).outcome !== 'stored') return false;
+    if (open) await catchUp(open);
+    return true;
+}
+
+function catchUp({ document, parts }: OpenFile): Promise<void> {
+    return parts.inTurn(document, async () => parts.reader.update(document, await parts.reader.load(document.fileRef)));
+}
+
+async function restoreText(
+    copy: UndoCopy,
+    inverse: ChangeSet,
+    open: OpenFile | undefined,
+    context: WindowContext,
+): Promise<boolean> {
+    if (!open) return restoreSaved(copy, inverse, context);
+    const { document, parts } = open;
+    const { text, dirty } = document.buffer;
+    const hash = await hashOfText(context.platform, text);
+    if (hash !== copy.note.after || document.buffer.text !== text) return hash === copy.note.before;
+    // The replace has been saved since, so the file must go back too.
+    if (!dirty && copy.bytes) {
+        const isRestored = await restoreSaved(copy, inverse, context);
+        if (isRestored) await catchUp(open);
+        return isRestored;
+    }
+    document.editFromOutside(inverse);
+    parts.changed();
+    return true;
+}
+
+/** For a replace that was made in a tab. If that closed without saving, there is nothing to take back. */
+async function restoreSaved({ note, bytes }: UndoCopy, inverse: ChangeSet, context: WindowContext): Promise<boolean> {
+    const { files, platform, documents } = context;
+    const content = await files.load(note.file, MAX_FILE_BYTES);
+    const { base } = await documents.parts.reader.decode(content);
+    const hash = await hashOfText(platform, base.text);
+    if (hash !== note.after) return hash === note.before;
+    const former = bytes ?? editedBytes(base, inverse);
+    return (await files.store(note.file, former, { version: content.version })).outcome === 'stored';
+}
