@@ -3,6 +3,7 @@ import type { ServiceEvent, Services } from '@text-editor/core/services';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { startNoting } from '@/components/diagnostics/screenEvents';
+import { addGrepProgress } from '@/components/grep/grepState';
 import { queueEditRequest } from '@/components/terminal/files/editRequests';
 import { attempt, toast } from '@/components/ui/overlays';
 import type { Outage } from '@/platform/appListeners';
@@ -26,6 +27,8 @@ function mirror(event: ServiceEvent): void {
             return deliverTerminalOutput(event.output);
         case 'editRequest':
             return queueEditRequest(event.request);
+        case 'grep':
+            return addGrepProgress(event.progress);
         case 'problem':
             return toast(event.message, { failed: true });
     }

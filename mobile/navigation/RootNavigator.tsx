@@ -8,6 +8,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { CompareScreen } from '@/screens/CompareScreen';
 import { ConnectionScreen } from '@/screens/ConnectionScreen';
 import { DiagnosticsScreen } from '@/screens/DiagnosticsScreen';
+import { GrepScreen } from '@/screens/GrepScreen';
 import { KeysScreen } from '@/screens/KeysScreen';
 import { KnownHostsScreen } from '@/screens/KnownHostsScreen';
 import { ShortcutsScreen } from '@/screens/ShortcutsScreen';
@@ -38,6 +39,7 @@ export function RootNavigator(): ReactElement {
                 <Stack.Screen name="Compare" component={CompareScreen} />
                 <Stack.Screen name="Connection" component={ConnectionScreen} />
                 <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+                <Stack.Screen name="Grep" component={GrepScreen} />
                 <Stack.Screen name="Keys" component={KeysScreen} />
                 <Stack.Screen name="KnownHosts" component={KnownHostsScreen} />
                 <Stack.Screen name="Shortcuts" component={ShortcutsScreen} />

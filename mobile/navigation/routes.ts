@@ -23,6 +23,7 @@ export type RootRoutes = {
     Tabs: NavigatorScreenParams<TabRoutes>;
     Compare: { left?: CompareSide; right?: CompareSide };
     Browser: { url?: string };
+    Grep: undefined;
     Shortcuts: undefined;
     Diagnostics: undefined;
     /** Without an id, a new connection. */

@@ -15,6 +15,7 @@ import { StatusBar } from '@/components/editor/StatusBar';
 import { TabStrip } from '@/components/editor/tabs/TabStrip';
 import { useEditorRoute } from '@/components/editor/useEditorRoute';
 import { useWindowShortcuts } from '@/components/editor/useWindowShortcuts';
+import { useShowGrep } from '@/components/grep/useShowGrep';
 import { KeyboardFrame } from '@/components/keys/KeyboardFrame';
 import { useSides } from '@/components/terminal/useSides';
 import { Button } from '@/components/ui/Button';
@@ -39,6 +40,7 @@ export function EditorScreen(): ReactNode {
     const navigation = useNavigation();
     const open = useOpenFile();
     const { showTerminal } = useSides();
+    const showGrep = useShowGrep();
     const [editor, setEditor] = useState<EditorHandle | null>(null);
     const [height, setHeight] = useState(Infinity);
     const empty = useWorkspace(({ workspace }) => workspace.tabIds.length === 0);
@@ -57,9 +59,10 @@ export function EditorScreen(): ReactNode {
                 editor,
                 open,
                 showTerminal,
+                showGrep,
                 showCompare: (sides) => navigation.navigate('Compare', sides),
             }),
-        [documents, files, settings, checks, versions, editor, open, showTerminal, navigation],
+        [documents, files, settings, checks, versions, editor, open, showTerminal, showGrep, navigation],
     );
     const onShortcut = async (id: ShortcutId): Promise<unknown> => actions?.runShortcut(id);
     useWindowShortcuts(editor, onShortcut);

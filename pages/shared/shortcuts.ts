@@ -39,6 +39,7 @@ const TABLE = [
     { id: 'findNext', label: 'Next match', group: 'Finding', modifiers: ['Mod'], key: 'g', command: 'findNext' },
     { id: 'findPrevious', label: 'Previous match', group: 'Finding', modifiers: ['Mod', 'Shift'], key: 'g', command: 'findPrevious' },
     { id: 'closeFind', label: 'Close find', group: 'Finding', modifiers: [], key: 'Escape' },
+    { id: 'grep', label: 'Grep', group: 'Finding', modifiers: ['Mod', 'Shift'], key: 'f', movesFocus: true },
     { id: 'goToLine', label: 'Go to line', group: 'Finding', modifiers: ['Mod'], key: 'l', movesFocus: true },
 
     { id: 'nextTab', label: 'Next tab', group: 'View', modifiers: ['Ctrl'], key: 'Tab', movesFocus: true },

@@ -48,6 +48,7 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactNode {
         { label: 'Changes', icon: 'compare', onSelect: actions.showChanges },
         ...onServer,
         { ...item('find', 'find'), startsGroup: true },
+        item('grep', 'grep'),
         item('goToLine', 'goToLine'),
         item('toggleComment', 'comment'),
         ...encodingItems(actions),

@@ -12,7 +12,7 @@ import { closeFind, openFind } from './find/findPanelState';
 import { closeTab } from './flows/closing';
 import type { FlowTools } from './flows/flowTools';
 import { chooseLanguage, convertEncoding, convertLineEnding, reopenAs, reopenWithEncoding } from './flows/formats';
-import { compare, goToLine, stepTab } from './flows/moving';
+import { compare, goToLine, grep, stepTab } from './flows/moving';
 import { newFile, openFile } from './flows/opening';
 import { save, saveAs } from './flows/saving';
 
@@ -88,6 +88,7 @@ export function createEditorActions(tools: FlowTools): EditorActions {
         // Not waited for: the selection of a file that is still arriving comes long after the panel.
         find: onDocument(async () => void openFind(editor)),
         closeFind: () => closeFind(editor),
+        grep: () => start(() => grep(tools)),
         goToLine: onDocument(goToLine),
         compare: onDocument(compare),
         showChanges: onDocument(showChanges),

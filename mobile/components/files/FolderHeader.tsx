@@ -1,5 +1,7 @@
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import type { ReactNode } from 'react';
+import { shortcutText } from '@/components/editor/shortcutKeys';
+import { useShowGrep } from '@/components/grep/useShowGrep';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuButton } from '@/components/ui/MenuButton';
@@ -31,6 +33,7 @@ export function FolderHeader({ folder, home, onVisit, listing, actions, onSelect
     const connection = useConnection(folder.connectionId);
     const showFiles = useShowFiles();
     const openTerminal = useOpenTerminal();
+    const showGrep = useShowGrep();
     const atHome = samePlace(folder, home);
     const goUp = (): void => onVisit(parentOf(folder));
 
@@ -67,6 +70,7 @@ export function FolderHeader({ folder, home, onVisit, listing, actions, onSelect
         : [];
     const more: MenuItem[] = [
         ...terminal,
+        { label: 'Grep', icon: 'grep', shortcut: shortcutText('grep'), onSelect: () => showGrep(folder) },
         { label: 'Select', icon: 'select', disabled: !listing.entries?.length, onSelect },
         { label: 'Refresh', icon: 'refresh', onSelect: listing.reload },
         ...viewMenu(settings, changeSettings),

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import type { FileEntry } from '@text-editor/core/sources/fileRef';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAsGrepRoot } from '@/components/grep/useShowGrep';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterField } from '@/components/ui/FilterField';
@@ -36,6 +37,7 @@ export function FolderView(place: Place): ReactNode {
     const settings = useSettings();
     const listing = useListing(folder);
     useFocusEffect(listing.follow);
+    useAsGrepRoot(folder);
     const actions = useFileActions(folder);
     const connection = useConnection(folder.connectionId);
     const anyServer = useServers(({ connections }) => connections.length > 0);

@@ -6,8 +6,8 @@ const UNITS = ['KB', 'MB', 'GB', 'TB'];
 const TIME = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
 const DAY = new Intl.DateTimeFormat(undefined, { year: 'numeric', month: 'short', day: 'numeric' });
 
-export function counted(count: number, noun: string): string {
-    return `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
+export function counted(count: number, noun: string, plural = `${noun}s`): string {
+    return `${count.toLocaleString()} ${count === 1 ? noun : plural}`;
 }
 
 /** One entry by its name, and several by their number. */

@@ -47,6 +47,7 @@ export const ICONS = {
     undo: { symbol: 'arrow.uturn.backward', glyph: 'undo' },
     redo: { symbol: 'arrow.uturn.forward', glyph: 'redo' },
     find: { symbol: 'magnifyingglass', glyph: 'magnify' },
+    grep: { symbol: 'doc.text.magnifyingglass', glyph: 'folder-search-outline' },
     replace: { symbol: 'arrow.2.squarepath', glyph: 'find-replace' },
     regex: { symbol: 'asterisk', glyph: 'regex' },
     matchCase: { symbol: 'textformat', glyph: 'format-letter-case' },

@@ -1,5 +1,5 @@
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
-import { Platform, StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 import { keepFocus } from '@/components/keys/keepFocus';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -10,23 +10,9 @@ import { Chip } from '../Chip';
 import type { EditorHandle } from '../editorHandle';
 import { changeQuery, closeFind, replace, useFindPanel } from './findPanelState';
 import { MatchCount } from './MatchCount';
-
-const TOGGLES = [
-    { option: 'regex', label: 'Regex', icon: 'regex' },
-    { option: 'caseSensitive', label: 'Match case', icon: 'matchCase' },
-    { option: 'wholeWord', label: 'Whole word', icon: 'wholeWord' },
-] as const;
-
-/** Enter acts and leaves the keyboard up. Phones read `submitBehavior`, and browsers `blurOnSubmit`. */
-const FIELD = { compact: true, submitBehavior: 'submit', blurOnSubmit: false } as const;
+import { focusAndSelect, QUERY_FIELD, QueryToggles } from './queryParts';
 
 const ROOM_FOR_CODE_FONT = 370;
-
-function focusAndSelect(field: TextInput): void {
-    field.focus();
-    if (Platform.OS === 'web') (field as unknown as HTMLInputElement).select();
-    else field.setSelection(0, useFindPanel.getState().query.pattern.length);
-}
 
 /** Matches are highlighted for as long as this is mounted. */
 export function FindPanel({ editor }: { editor: EditorHandle }): ReactNode {
@@ -40,19 +26,12 @@ export function FindPanel({ editor }: { editor: EditorHandle }): ReactNode {
     useLayoutEffect(() => editor.find(query), [editor, query]);
     useLayoutEffect(() => () => editor.find(null), [editor]);
     useLayoutEffect(() => {
-        if (patternField.current) focusAndSelect(patternField.current);
+        if (patternField.current) focusAndSelect(patternField.current, useFindPanel.getState().query.pattern);
     }, [summons]);
 
     const options = (
         <View style={[styles.row, wide && styles.wideOptions]}>
-            {TOGGLES.map(({ option, ...button }) => (
-                <IconButton
-                    key={option}
-                    {...button}
-                    toggled={query[option]}
-                    onPress={() => changeQuery({ [option]: !query[option] })}
-                />
-            ))}
+            <QueryToggles query={query} onChange={changeQuery} />
             <MatchCount />
             <IconButton icon="chevronUp" label="Previous" onPress={() => editor.run('findPrevious')} />
             <IconButton icon="chevronDown" label="Next" onPress={() => editor.run('findNext')} />
@@ -62,7 +41,7 @@ export function FindPanel({ editor }: { editor: EditorHandle }): ReactNode {
         <View {...keepFocus} style={styles.panel}>
             <View style={styles.row}>
                 <TextField
-                    {...FIELD}
+                    {...QUERY_FIELD}
                     code={code}
                     ref={patternField}
                     label="Find"
@@ -87,7 +66,7 @@ export function FindPanel({ editor }: { editor: EditorHandle }): ReactNode {
             )}
             <View style={[styles.row, styles.replacing]}>
                 <TextField
-                    {...FIELD}
+                    {...QUERY_FIELD}
                     code={code}
                     label="Replace with"
                     value={query.replacement}

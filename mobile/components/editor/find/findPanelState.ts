@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { useEditorStatus } from '@/hooks/useEditorStatus';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { EditorHandle } from '../editorHandle';
+import { EMPTY_QUERY } from './queryParts';
 
 interface FindPanelState {
     open: boolean;
@@ -16,7 +17,7 @@ interface FindPanelState {
 
 export const useFindPanel = create<FindPanelState>(() => ({
     open: false,
-    query: { pattern: '', replacement: '', regex: false, caseSensitive: false, wholeWord: false },
+    query: EMPTY_QUERY,
     summons: 0,
     justReplaced: false,
 }));

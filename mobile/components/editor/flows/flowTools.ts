@@ -1,5 +1,6 @@
 import type { DocumentInfo } from '@text-editor/core/documents/documentService';
 import type { Services } from '@text-editor/core/services';
+import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import type { OpenFile } from '@/hooks/useOpenFile';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { RootRoutes } from '@/navigation/routes';
@@ -10,6 +11,7 @@ export interface FlowTools extends Pick<Services, 'documents' | 'files' | 'setti
     editor: EditorHandle;
     open: OpenFile;
     showTerminal(): void;
+    showGrep(root: FileLocation): void;
     showCompare(sides: RootRoutes['Compare']): void;
 }
 

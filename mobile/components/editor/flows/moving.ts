@@ -1,6 +1,8 @@
 import type { DocumentInfo } from '@text-editor/core/documents/documentService';
+import { parentOf } from '@/components/files/folderTrail';
+import { useFolderOnShow } from '@/components/grep/useShowGrep';
 import { askText } from '@/components/ui/overlays';
-import { useWorkspace } from '@/hooks/useWorkspace';
+import { focusedDocument, useWorkspace } from '@/hooks/useWorkspace';
 import type { FlowTools } from './flowTools';
 import { parseCursor } from './parseCursor';
 
@@ -23,6 +25,13 @@ export async function goToLine({ editor }: FlowTools): Promise<void> {
 export async function stepTab({ documents }: FlowTools, { id }: DocumentInfo, step: number): Promise<void> {
     const { tabIds } = useWorkspace.getState().workspace;
     await documents.show(tabIds.at((tabIds.indexOf(id) + step) % tabIds.length) ?? id);
+}
+
+export async function grep({ editor, files, showGrep }: FlowTools): Promise<void> {
+    // An open file is searched as its tab has it.
+    await editor.settle();
+    const file = focusedDocument(useWorkspace.getState())?.fileRef;
+    showGrep(useFolderOnShow.getState().folder ?? (file ? parentOf(file) : await files.home()));
 }
 
 /** Compares the two panes' files, or leaves the second file for the user to pick. */

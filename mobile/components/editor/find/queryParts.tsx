@@ -1,0 +1,37 @@
+import type { SearchQuery } from '@text-editor/core/search/searchQuery';
+import type { ReactNode } from 'react';
+import { Platform, type TextInput } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+
+export const EMPTY_QUERY = { pattern: '', replacement: '', regex: false, caseSensitive: false, wholeWord: false };
+
+/** Enter acts and leaves the keyboard up. Phones read `submitBehavior`, and browsers `blurOnSubmit`. */
+export const QUERY_FIELD = { compact: true, submitBehavior: 'submit', blurOnSubmit: false } as const;
+
+const TOGGLES = [
+    { option: 'regex', label: 'Regex', icon: 'regex' },
+    { option: 'caseSensitive', label: 'Match case', icon: 'matchCase' },
+    { option: 'wholeWord', label: 'Whole word', icon: 'wholeWord' },
+] as const;
+
+export function focusAndSelect(field: TextInput, text: string): void {
+    field.focus();
+    if (Platform.OS === 'web') (field as unknown as HTMLInputElement).select();
+    else field.setSelection(0, text.length);
+}
+
+interface Props {
+    query: SearchQuery;
+    onChange: (changes: Partial<SearchQuery>) => void;
+}
+
+export function QueryToggles({ query, onChange }: Props): ReactNode {
+    return TOGGLES.map(({ option, ...button }) => (
+        <IconButton
+            key={option}
+            {...button}
+            toggled={query[option]}
+            onPress={() => onChange({ [option]: !query[option] })}
+        />
+    ));
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FileLocation } from '@text-editor/core/sources/fileRef';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { describeServer } from '@/components/files/fileWords';
+import { folderName } from '@/components/files/folderTrail';
+import { pickFolder } from '@/components/files/pickLocation';
+import { Header } from '@/components/ui/Header';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useConnection } from '@/hooks/useConnection';
+import { useHome } from '@/hooks/useHome';
+import { useServices } from '@/hooks/useServices';
+import { moveRoot } from './grepFlows';
+
+export function GrepHeader({ root }: { root: FileLocation }): ReactNode {
+    const { grep } = useServices();
+    const navigation = useNavigation();
+    const home = useHome();
+    const connection = useConnection(root.connectionId);
+    const name = home ? folderName(root, home) : '';
+
+    async function chooseRoot(): Promise<void> {
+        const folder = await pickFolder({ title: 'Root folder', confirm: 'Choose', start: root });
+        if (folder) moveRoot(grep, folder);
+    }
+
+    return (
+        <Header
+            title="Grep"
+            subtitle={connection && describeServer(connection)}
+            leading={<IconButton icon="back" label="Back" variant="tonal" onPress={() => navigation.goBack()} />}
+            trailing={
+                <Touchable aria-label={`Root folder: ${name}`} onPress={() => void chooseRoot()} style={styles.root}>
+                    <Icon name="folder" size={20} tone="accent" />
+                    <Text variant="strong" tone="accent" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
+                        {name}
+                    </Text>
+                    <Icon name="chevronDown" size={20} tone="accent" />
+                </Touchable>
+            }
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    root: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '50%' },
+    name: { flexShrink: 1 },
+});

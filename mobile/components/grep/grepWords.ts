@@ -1,0 +1,48 @@
+import { type FileHits, MAX_HITS, type ReplaceReport } from '@text-editor/core/grep/grepService';
+import { isWithin, joinPath } from '@text-editor/core/sources/paths';
+import { counted } from '../files/fileWords';
+import type { Results } from './grepState';
+
+export const CAP_REACHED = `The search stopped at the limit of ${MAX_HITS.toLocaleString()} matches`;
+
+export function countedMatches(count: number): string {
+    return counted(count, 'match', 'matches');
+}
+
+export function matchesInFiles(files: FileHits[]): string {
+    const matches = files.reduce((sum, { hits }) => sum + hits.length, 0);
+    return `${countedMatches(matches)} in ${counted(files.length, 'file')}`;
+}
+
+export function describeResults({ state, files, searchedFiles }: Results): string {
+    const found = files.length > 0 ? matchesInFiles(files) : 'No matches';
+    const searched = `${counted(searchedFiles, 'file')} searched`;
+    if (state === 'searching') return files.length > 0 ? `Searching… ${found}` : `Searching… ${searched}`;
+    return `${found} · ${state === 'cancelled' ? 'Cancelled' : searched}`;
+}
+
+export function describeReplacing({ request, state }: Results, replacement: string): string {
+    const { pattern } = request.query;
+    const change = replacement ? `“${pattern}” becomes “${replacement}”.` : `Each match of “${pattern}” is deleted.`;
+    if (state === 'finished') return change;
+    const why = state === 'capped' ? CAP_REACHED : 'The search was cancelled';
+    return `${change}\n\n${why}, so only the listed matches will change.`;
+}
+
+export function describeReplaced({ matches, changedFiles, openFiles }: ReplaceReport): string {
+    if (changedFiles === 0) return 'Nothing was replaced.';
+    const replaced = `Replaced ${countedMatches(matches)} in ${counted(changedFiles, 'file')}.`;
+    return openFiles === 0 ? replaced : `${replaced} ${counted(openFiles, 'open tab')} changed, and still to be saved.`;
+}
+
+export function pathFrom(folder: string, path: string): string {
+    return path !== folder && isWithin(folder, path) ? path.slice(joinPath(folder, '').length) : path;
+}
+
+const LEAD = 16;
+
+/** The text before a match, short enough to leave the match in view on a phone. */
+export function leadIn(before: string): string {
+    const characters = [...before.trimStart()];
+    return characters.length > LEAD ? `…${characters.slice(-LEAD).join('')}` : characters.join('');
+}

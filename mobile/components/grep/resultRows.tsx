@@ -1,0 +1,85 @@
+import type { GrepHit } from '@text-editor/core/grep/grepService';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { Tick } from '@/components/ui/Tick';
+import { Touchable } from '@/components/ui/Touchable';
+import { GUTTER } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { leadIn } from './grepWords';
+
+interface FileProps {
+    path: string;
+    count: number;
+    selected: boolean;
+    onPress: () => void;
+}
+
+export function FileHeading({ path, count, selected, onPress }: FileProps): ReactNode {
+    const { colors } = useTheme();
+    return (
+        <Touchable
+            role="checkbox"
+            aria-label={path}
+            aria-checked={selected}
+            feedback="fill"
+            onPress={onPress}
+            style={[styles.row, styles.file, { backgroundColor: colors.sheet }]}
+        >
+            <Tick checked={selected} />
+            <Text variant="label" style={styles.fill}>
+                {path}
+            </Text>
+            <Text variant="small" tone="supporting">
+                {count.toLocaleString()}
+            </Text>
+        </Touchable>
+    );
+}
+
+export function HitRow({ path, hit, onPress }: { path: string; hit: GrepHit; onPress: () => void }): ReactNode {
+    const { colors } = useTheme();
+    const { line, text, matchStart, matchEnd } = hit;
+    return (
+        <Touchable aria-label={`${path}:${line}: ${text.trim()}`} feedback="fill" onPress={onPress} style={styles.row}>
+            <Text variant="caption" tone="supporting" style={styles.line}>
+                {line}
+            </Text>
+            <Text variant="code" numberOfLines={1} style={styles.fill}>
+                {leadIn(text.slice(0, matchStart))}
+                <Text variant="code" tone="onAccent" style={{ backgroundColor: colors.accent }}>
+                    {text.slice(matchStart, matchEnd)}
+                </Text>
+                {text.slice(matchEnd)}
+            </Text>
+        </Touchable>
+    );
+}
+
+export function SkippedHeading({ title }: { title: string }): ReactNode {
+    return (
+        <Text role="heading" variant="label" tone="supporting" style={[styles.note, styles.heading]}>
+            {title}
+        </Text>
+    );
+}
+
+export function SkippedRow({ path, reason }: { path: string; reason: string }): ReactNode {
+    return (
+        <View style={styles.note}>
+            <Text variant="small">{path}</Text>
+            <Text variant="caption" tone="supporting">
+                {reason}
+            </Text>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 9, paddingRight: GUTTER },
+    file: { paddingVertical: 6 },
+    fill: { flex: 1 },
+    line: { minWidth: 38, textAlign: 'center', fontVariant: ['tabular-nums'] },
+    note: { paddingHorizontal: GUTTER, paddingVertical: 6 },
+    heading: { paddingTop: GUTTER },
+});
