@@ -10,7 +10,7 @@ shift
 work=$folder.partial
 rm -rf "$work"
 mkdir -p "$work/lists/partial" "$work/cache/archives/partial" "$work/root/usr" "$work/root/etc"
-echo 'Fetching the programs for the test servers…'
+echo "Fetching $*…"
 apt() {
     apt-get -qq -o Dir::State::Lists="$work/lists" -o Dir::Cache="$work/cache" -o Debug::NoLocking=true "$@"
 }

@@ -10,17 +10,17 @@ const PACKAGES = [
 ];
 
 const CACHE = `/var/tmp/text-editor-programs-${userInfo().uid}`;
-const FOLDER = path.join(CACHE, createHash('sha1').update(PACKAGES.join()).digest('hex').slice(0, 12));
 
 /** The root of a tree of unpacked Debian packages, shared by all of a user's checkouts and fetched on first use. */
-export function programsRoot(): string {
+export function programsRoot(packages = PACKAGES): string {
+    const folder = path.join(CACHE, createHash('sha1').update(packages.join()).digest('hex').slice(0, 12));
     mkdirSync(CACHE, { recursive: true, mode: 0o755 });
     if (lstatSync(CACHE).uid !== userInfo().uid) throw new Error(`${CACHE} belongs to another user.`);
-    if (!existsSync(FOLDER)) {
+    if (!existsSync(folder)) {
         const script = path.join(import.meta.dirname, 'fetchPrograms.sh');
-        execFileSync('flock', [CACHE, 'sh', script, FOLDER, ...PACKAGES], { stdio: ['ignore', 2, 2] });
+        execFileSync('flock', [CACHE, 'sh', script, folder, ...packages], { stdio: ['ignore', 2, 2] });
     }
-    return FOLDER;
+    return folder;
 }
 
 /** Where an absolute path of Debian's is found: among the fetched programs, or else on this machine. */
