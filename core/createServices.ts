@@ -1,32 +1,9 @@
-import { createSharedServices } from './createSharedServices';
-import { createWindowServices } from './createWindowServices';
-import { createDocuments } from './documents/createDocuments';
 import type { Platform } from './platform';
 import type { Emit, Services } from './services';
-import type { Storage } from './storage/storedRecord';
+import { createWindows } from './windows/createWindows';
 
-const MAIN_WINDOW = 'main';
-
-/** Puts the core together on a runtime's platform, with what the last run left behind restored. */
+/** The core for a runtime that has one window. */
 export async function createServices(platform: Platform, emit: Emit): Promise<Services> {
-    // No screen listens during start-up, so problems wait until one first asks for the workspace.
-    let waiting: string[] | null = [];
-    const report = (message: string): void => {
-        if (waiting) waiting.push(message);
-        else emit({ type: 'problem', message });
-    };
-    const storage: Storage = { store: platform.records, randomId: () => platform.randomId(), report };
-
-    const shared = await createSharedServices(platform, storage, emit);
-    const documents = await createDocuments(MAIN_WINDOW, { ...shared, settings: shared.services.settings, emit });
-    shared.everyWindow.add(documents);
-    const own = await createWindowServices({ ...shared, documents, emit, onClose: () => {} });
-
-    const state: typeof own.documents.state = () => {
-        const messages = waiting;
-        waiting = null;
-        messages?.forEach(report);
-        return own.documents.state();
-    };
-    return { ...shared.services, ...own, documents: { ...own.documents, state } };
+    const windows = await createWindows(platform);
+    return (await windows.join(emit)).services;
 }

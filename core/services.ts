@@ -51,7 +51,7 @@ export type ServiceEvent =
     | { type: 'servers'; changes: Partial<ServersState> }
     | { type: 'terminalOutput'; output: TerminalOutput }
     | { type: 'grep'; progress: GrepProgress }
-    | { type: 'editRequest'; request: EditRequest }
+    | { type: 'editRequest'; terminalId: string; request: EditRequest }
     /** Work in the background failed, such as writing a draft. */
     | { type: 'problem'; message: string };
 

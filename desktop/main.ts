@@ -1,14 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import { createServices } from '@text-editor/core/createServices';
 import { messageOf } from '@text-editor/core/failure';
+import { createWindows } from '@text-editor/core/windows/createWindows';
 import { openWindow } from './appWindow';
 import { readCommandLine } from './commandLine';
 import { createPlatform } from './platform/createPlatform';
 import { listen } from './server';
 import { claim, handOver, type HostAddress } from './singleHost';
-import { WindowSeat } from './windowSeat';
+import { WindowSockets } from './windowSockets';
 
 const urlOf = ({ origin, token }: HostAddress): string => `${origin}/#${token}`;
 
@@ -28,28 +28,28 @@ async function main(): Promise<void> {
     const running = await handOver(dataDir, targets);
     if (running) leaveTo(running);
 
-    const seat = new WindowSeat();
-    seat.show(targets);
+    const pages = new WindowSockets();
+    pages.show(targets);
 
     const token = randomBytes(32).toString('hex');
     const origin = await listen({
         port,
         token,
         webRoot: path.join(import.meta.dirname, 'web'),
-        onWindow: (socket) => seat.admit(socket),
-        onLaunch: (launched) => seat.show(launched),
+        onWindow: (socket, names) => pages.admit(socket, names),
+        onLaunch: (launched) => pages.show(launched),
     });
     const address = { origin, token };
     const winner = await claim(dataDir, address, targets);
     if (winner) leaveTo(winner);
 
-    const services = await createServices(await createPlatform(dataDir), (event) => seat.emit(event));
-    seat.open(services);
-    const quit = (): void => void services.documents.flush().then(() => process.exit(0), fail);
+    const windows = await createWindows(await createPlatform(dataDir));
+    pages.open(windows);
+    const quit = (): void => void windows.flush().then(() => process.exit(0), fail);
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(signal, quit);
     console.log(`Ready at ${urlOf(address)}`);
     // A browser that is still open from an earlier launch takes the window over and exits at once.
-    const quitIfUnused = (): void => void setTimeout(() => seat.taken || quit(), 3000);
+    const quitIfUnused = (): void => void setTimeout(() => pages.anyOpen || quit(), 3000);
     if (window) await openWindow(urlOf(address), dataDir, quitIfUnused);
 }
 

@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import type { Target } from '@text-editor/core/targets/target';
+import type { PageNames } from '@text-editor/core/windows/createWindows';
 import sirv from 'sirv';
 import { type WebSocket, WebSocketServer } from 'ws';
 import { isFromOwnOrigin, isToken } from './guards';
@@ -12,7 +13,7 @@ export interface ServerOptions {
     token: string;
     /** The exported screens: public code, and all that is served without the token. */
     webRoot: string;
-    onWindow(socket: WebSocket): void;
+    onWindow(socket: WebSocket, names: PageNames): void;
     /** A later launch hands over what it was asked to open. */
     onLaunch(targets: Target[]): void;
 }
@@ -50,7 +51,11 @@ export async function listen({ port, token, webRoot, onWindow, onLaunch }: Serve
             done(isToken(req.headers['sec-websocket-protocol'], token), 401);
         },
     });
-    server.on('upgrade', (request, socket, head) => sockets.handleUpgrade(request, socket, head, onWindow));
+    server.on('upgrade', (request, socket, head) =>
+        sockets.handleUpgrade(request, socket, head, (page) =>
+            onWindow(page, Object.fromEntries(new URLSearchParams(request.url?.split('?')[1]))),
+        ),
+    );
 
     await once(server.listen(port, '127.0.0.1'), 'listening').catch((error: NodeJS.ErrnoException) => {
         throw error.code === 'EADDRINUSE' ? new Error(`Port ${port} is in use. Choose another with --port.`) : error;

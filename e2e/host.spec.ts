@@ -86,17 +86,8 @@ test('a second launch hands its targets to the first', async ({ app, page }) => 
     await expect(page.getByText('index.html')).toBeVisible();
 });
 
-test('a newer window takes the workspace, unsaved text included', async ({ app, page, context }) => {
+test('a window says so when the host has stopped', async ({ app, page }) => {
     await app.edit({ 'a.txt': '' });
-    await page.keyboard.type('unsaved');
-    await expect(app.text()).toHaveText('unsaved');
-
-    const newer = await context.newPage();
-    await newer.goto(app.host!.url);
-    await expect(newer.frameLocator('iframe[title="Editor"]').getByRole('textbox')).toHaveText('unsaved');
-
-    await app.button('Use this window').click();
-    await expect(app.text()).toHaveText('unsaved');
     await app.host!.stop();
     await expect(page.getByText('Text Editor is not running')).toBeVisible();
 });

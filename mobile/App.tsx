@@ -6,7 +6,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { WorkerPages } from '@/components/page/WorkerPages';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { CODE_FONT } from '@/constants/theme';
 import { ServicesContext } from '@/hooks/useServices';
@@ -34,14 +33,7 @@ function Screens(): ReactElement | null {
     const { services, outage } = useStartup();
     const [fontLoaded, fontError] = useFonts({ [CODE_FONT]: JetBrainsMono_400Regular });
 
-    if (outage) {
-        const { title, message, remedy } = outage;
-        return (
-            <EmptyState title={title} message={message}>
-                {remedy && <Button label={remedy.label} onPress={remedy.run} />}
-            </EmptyState>
-        );
-    }
+    if (outage) return <EmptyState {...outage} />;
     if (!services || !(fontLoaded || fontError)) return null;
     return (
         <ServicesContext value={services}>

@@ -1,49 +1,19 @@
-import type { ConnectionBook } from '../connections/connectionService';
 import { Failure } from '../failure';
-import type { Platform } from '../platform';
 import type { Emit } from '../services';
-import type { SettingsService } from '../settings/settings';
 import type { FileLocation } from '../sources/fileRef';
-import type { DocumentFiles } from '../sources/fileService';
-import { sealed } from '../storage/sealed';
-import type { Storage } from '../storage/storedRecord';
 import { DocumentOpener } from './documentOpener';
 import type { DocumentParts, WindowDocuments } from './documentParts';
-import { DocumentReader } from './documentReader';
-import { DocumentSaver } from './documentSaver';
 import type { DocumentService, SaveOptions, SaveResult, WorkspaceState } from './documentService';
-import { FileHistory } from './fileHistory';
 import type { OpenDocument } from './openDocument';
-import { Origins } from './origins';
-import { Recovery } from './recovery';
-import { refresh, resume } from './refreshing';
+import { refresh } from './refreshing';
+import type { SharedDocuments } from './sharedDocuments';
 import { conversionSchema, positionSchema, tabSchema } from './storedShapes';
 import { arrange, moveTab, showTab } from './workspace';
 
-export interface DocumentsContext {
-    platform: Platform;
-    storage: Storage;
-    files: DocumentFiles;
-    book: Pick<ConnectionBook, 'get'>;
-    settings: SettingsService;
-    emit: Emit;
-}
-
-export async function createDocuments(windowId: string, context: DocumentsContext): Promise<WindowDocuments> {
-    const { platform, storage, files, book, settings, emit } = context;
-    const history = await FileHistory.load(storage);
-    const blobs = { plain: platform.drafts, sealed: sealed(platform.drafts, platform.secrets, platform.randomBytes) };
-    const recovery = await Recovery.restore(windowId, storage, blobs, history);
-    const { tabs } = recovery;
-    const origins = new Origins(book);
-    const reader = new DocumentReader(files, settings, history, origins);
-    const saver = new DocumentSaver({
-        files,
-        history,
-        origins,
-        sha256: (bytes) => platform.sha256(bytes),
-        checkpoint: () => recovery.writeOrReport(),
-    });
+/** Makes one window's documents, and adds them to `everyWindow`. */
+export function createDocuments(shared: SharedDocuments, emit: Emit): WindowDocuments {
+    const { everyWindow, recovery, reader, saver, history, origins, storage } = shared;
+    const tabs = recovery.openWindow();
 
     const state = (): WorkspaceState => ({
         workspace: tabs.workspace,
@@ -54,21 +24,18 @@ export async function createDocuments(windowId: string, context: DocumentsContex
 
     const parts: DocumentParts = { tabs, reader, saver, history, origins, storage, changed, inTurn };
     const opener = new DocumentOpener(parts);
-    let kept = '';
 
-    function keepLogins(): void {
-        const ids = [...new Set(tabs.all().flatMap(({ fileRef }) => fileRef.connectionId ?? []))].sort();
-        if (ids.join() !== kept) files.keepOpen(ids);
-        kept = ids.join();
-    }
-
+    // Recent files are shared, and a tab may move to another window in the middle of a save, so all windows are told.
     function changed(): void {
         recovery.writeSoon();
+        shared.publish();
+    }
+
+    function publish(): void {
         const current = state();
         const text = JSON.stringify(current);
         if (text === published) return;
         published = text;
-        keepLogins();
         emit({ type: 'workspace', state: current });
     }
 
@@ -89,17 +56,30 @@ export async function createDocuments(windowId: string, context: DocumentsContex
         throw new Failure('other', `${other.fileRef.name} has unsaved changes in another tab. Save or close it first.`);
     }
 
+    function markOvertaken(saved: OpenDocument): void {
+        for (const other of everyWindow) {
+            if (other.parts.tabs.has(saved.id)) continue;
+            for (const twin of other.parts.tabs.showing(saved.fileRef)) {
+                if (twin.loaded) twin.overtakenAt = twin.buffer.version;
+            }
+        }
+    }
+
     async function save(document: OpenDocument, options: SaveOptions): Promise<SaveResult> {
         const uploads = (options.as ?? document.fileRef).connectionId === undefined ? 0 : 1;
         document.uploads += uploads;
         changed();
-        const result = await inTurn(document, async () => {
+        const result = await inTurn(document, async (): Promise<SaveResult> => {
             try {
                 document.linkReturned = false;
                 if (options.as) refuseToReplaceEdits(document, options.as);
                 const saved = await saver.save(document, options);
-                if (saved.outcome === 'saved') tabs.closeCleanTwins(document);
-                return saved;
+                if (saved.outcome === 'saved') {
+                    tabs.closeCleanTwins(document);
+                    markOvertaken(document);
+                }
+                const overtaken = saved.outcome === 'changed' && document.overtakenAt === document.buffer.version;
+                return overtaken ? { ...saved, inAnotherWindow: true } : saved;
             } finally {
                 document.uploads -= uploads;
             }
@@ -108,16 +88,15 @@ export async function createDocuments(windowId: string, context: DocumentsContex
         return result;
     }
 
-    files.onMoved((from, to) => {
-        tabs.follow(from, to, origins);
-        history.follow(from, to);
+    function closeInto({ parts: { tabs: heir } }: WindowDocuments): void {
+        for (const document of tabs.all().filter(({ dirty }) => dirty)) {
+            heir.add(document);
+            heir.closeCleanTwins(document);
+        }
+        everyWindow.delete(window);
+        recovery.closeWindow(tabs);
         changed();
-        void recovery.writeOrReport();
-    });
-    files.onReachable((connectionId) => void resume(parts, connectionId));
-    keepLogins();
-    // The last run may have ended between a save and the removal of its draft.
-    for (const document of tabs.all()) if (document.dirty) void refresh(parts, document);
+    }
 
     const service: DocumentService = {
         state: async () => state(),
@@ -190,5 +169,10 @@ export async function createDocuments(windowId: string, context: DocumentsContex
         storedText: async (file) => (await reader.decode(await reader.read(file))).text.toString(),
         flush: () => recovery.write(),
     };
-    return { service, parts };
+    const window = { service, parts, publish, closeInto };
+    everyWindow.add(window);
+    shared.publish();
+    // The last run may have ended between a save and the removal of its draft.
+    for (const document of tabs.all()) if (document.dirty) void refresh(parts, document);
+    return window;
 }

@@ -25,4 +25,8 @@ export interface DocumentParts {
 export interface WindowDocuments {
     service: DocumentService;
     parts: DocumentParts;
+    /** Tells the window's screens of its state, if that has changed. */
+    publish(): void;
+    /** Ends this window. Its tabs with unsaved changes go to the other. */
+    closeInto(heir: WindowDocuments): void;
 }

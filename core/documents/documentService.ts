@@ -82,7 +82,7 @@ export interface SaveOptions {
 export type SaveResult =
     | { outcome: 'saved' }
     /** Nothing was written. The file changed or vanished since it was read, or Save as found the name taken. */
-    | { outcome: 'changed' | 'deleted' | 'exists' }
+    | { outcome: 'changed' | 'deleted' | 'exists'; inAnotherWindow?: true }
     /** Nothing was written. `characters` lists the first of `total`. */
     | { outcome: 'unencodable'; characters: Unencodable[]; total: number };
 

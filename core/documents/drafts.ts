@@ -20,12 +20,11 @@ export interface DraftBlobs {
 
 const documentIdOf = (name: string): string => name.replace(SEALED, '');
 
-/** The drafts of one window. Wait for one call to end before making the next. */
+/** The drafts of all windows. Wait for one call to end before making the next. */
 export class Drafts {
     private readonly drafts = new Map<string, Draft>();
 
     constructor(
-        private readonly windowId: string,
         private readonly blobs: DraftBlobs,
         private readonly storage: Storage,
     ) {}
@@ -60,10 +59,10 @@ export class Drafts {
         return documents;
     }
 
-    async write(document: OpenDocument): Promise<void> {
+    async write(windowId: string, document: OpenDocument): Promise<void> {
         const { id, fileRef } = document;
         const name = fileRef.sudo === 'reading' ? id + SEALED : id;
-        await this.draftOf(name).write(this.windowId, document);
+        await this.draftOf(name).write(windowId, document);
         await this.removeWhere((other) => other !== name && documentIdOf(other) === id);
     }
 

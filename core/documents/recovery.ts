@@ -1,39 +1,48 @@
 import { Failure, messageOf } from '../failure';
-import { type Storage, StoredRecord } from '../storage/storedRecord';
+import type { Storage } from '../storage/storedRecord';
 import { createQueue } from '../queue';
 import { type DraftBlobs, Drafts } from './drafts';
 import type { FileHistory } from './fileHistory';
-import { type StoredWorkspace, workspaceSchema } from './storedShapes';
 import { Tabs } from './tabs';
+import { loadSlots, slotAt, type WorkspaceSlot } from './workspaceSlots';
 
 /** From the first unwritten change, not the last, so that steady typing cannot put the write off. */
 const WRITE_DELAY_MS = 300;
 
-/** Keeps a window's tabs and unsaved edits in storage, and brings them back. */
+/** Keeps every window's tabs and unsaved edits in storage, and brings them back. */
 export class Recovery {
     private readonly writes = createQueue();
     private timer: ReturnType<typeof setTimeout> | null = null;
     private failing = false;
 
     private constructor(
-        readonly tabs: Tabs,
-        private readonly record: StoredRecord<StoredWorkspace>,
+        private readonly slots: WorkspaceSlot[],
+        /** All that the last run left, until the first window takes it. */
+        private restored: Tabs | null,
         private readonly drafts: Drafts,
         private readonly history: FileHistory,
         private readonly storage: Storage,
     ) {}
 
-    static async restore(
-        windowId: string,
-        storage: Storage,
-        blobs: DraftBlobs,
-        history: FileHistory,
-    ): Promise<Recovery> {
-        const record = new StoredRecord(storage, `workspace.${windowId}`, workspaceSchema, 'your open tabs');
-        const drafts = new Drafts(windowId, blobs, storage);
-        const stored = await record.load();
+    static async restore(storage: Storage, blobs: DraftBlobs, history: FileHistory): Promise<Recovery> {
+        const drafts = new Drafts(blobs, storage);
+        const { slots, stored } = await loadSlots(storage);
         const tabs = new Tabs(stored, await drafts.adoptAll(stored?.tabs ?? []));
-        return new Recovery(tabs, record, drafts, history, storage);
+        slots[0]!.tabs = tabs;
+        return new Recovery(slots, tabs, drafts, history, storage);
+    }
+
+    /** The tabs for a window that opens, which are kept from now on. */
+    openWindow(): Tabs {
+        const { slots, restored } = this;
+        this.restored = null;
+        if (restored) return restored;
+        if (slots.every(({ tabs }) => tabs)) slots.push(slotAt(slots.length, this.storage));
+        return (slots.find(({ tabs }) => !tabs)!.tabs = new Tabs(null, []));
+    }
+
+    closeWindow(tabs: Tabs): void {
+        for (const slot of this.slots) if (slot.tabs === tabs) slot.tabs = null;
     }
 
     writeSoon(): void {
@@ -59,11 +68,13 @@ export class Recovery {
             const attempt = (step: Promise<void>): Promise<unknown> => step.catch((error) => failures.push(error));
 
             // Drafts are written first and removed last, so at no moment does an edit depend on the other records.
-            const dirty = this.tabs.all().filter((document) => document.dirty);
-            for (const document of dirty) await attempt(this.drafts.write(document));
+            const dirty = this.slots.flatMap(({ windowId, tabs }) =>
+                (tabs?.all() ?? []).filter((document) => document.dirty).map((document) => ({ windowId, document })),
+            );
+            for (const { windowId, document } of dirty) await attempt(this.drafts.write(windowId, document));
             await attempt(this.history.save());
-            await attempt(this.record.save(this.tabs.stored()));
-            await attempt(this.drafts.removeAllBut(dirty.map(({ id }) => id)));
+            for (const { record, tabs } of this.slots) await attempt(record.save(tabs?.stored() ?? null));
+            await attempt(this.drafts.removeAllBut(dirty.map(({ document }) => document.id)));
 
             if (failures.length > 0) {
                 throw new Failure('other', `Unsaved changes may not survive a restart. ${messageOf(failures[0])}`);

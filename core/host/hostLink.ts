@@ -1,12 +1,9 @@
-// The line between the desktop host, which runs the services, and the screens in its window.
+// The line between the desktop host, which runs the services, and the screens in a window.
 import { type BirpcReturn, createBirpc } from 'birpc';
 import { Packr } from 'msgpackr';
 import { Failure, type FailureCode, messageOf } from '../failure';
 import type { Emit, Services } from '../services';
 import type { Target } from '../targets/target';
-
-/** The close code that tells a window that a newer one has its workspace. */
-export const REPLACED_BY_NEWER_WINDOW = 4001;
 
 export interface Wire {
     send(bytes: Uint8Array): void;
@@ -47,10 +44,12 @@ function link<Remote extends object, Local extends object>(
     return rpc;
 }
 
-export function serveScreens(wire: Wire, services: Services): Screens {
+/** Calls that arrive before the services are ready wait for them, in their order. */
+export function serveScreens(wire: Wire, ready: Promise<Services>): Screens {
     const host: Host = {
         async invoke(service, method, args) {
             try {
+                const services = await ready;
                 const call = (services[service] as unknown as Record<string, Method | undefined>)[method];
                 if (!call) throw new Error(`The host has no ${service}.${method}.`);
                 return { value: await call.apply(services[service], args) };

@@ -69,7 +69,7 @@ export async function createTerminals({
             promptTurn: links.promptTurn,
             randomId: storage.randomId,
             emit: (output) => emit({ type: 'terminalOutput', output }),
-            onEdit: (request) => emit({ type: 'editRequest', request }),
+            onEdit: (request) => emit({ type: 'editRequest', terminalId: id, request }),
             onChange,
         });
         link.onStatus(() => void endClosed(connectionId, link));

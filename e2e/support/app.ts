@@ -6,11 +6,13 @@ import { type Host, startHost } from './host';
 
 /** A fresh install: a data folder, a host on it, and its window. Relative names are in the documents folder. */
 export class App {
-    readonly dataDir = realpathSync(mkdtempSync(path.join(tmpdir(), 'text-editor-')));
     host?: Host;
 
-    constructor(readonly page: Page) {
-        mkdirSync(this.path(), { mode: 0o700 });
+    constructor(
+        readonly page: Page,
+        readonly dataDir = realpathSync(mkdtempSync(path.join(tmpdir(), 'text-editor-'))),
+    ) {
+        mkdirSync(this.path(), { mode: 0o700, recursive: true });
     }
 
     path(name = '') {

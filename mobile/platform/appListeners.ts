@@ -4,7 +4,6 @@ import type { Screens } from '@text-editor/core/host/hostLink';
 export interface Outage {
     title: string;
     message: string;
-    remedy?: { label: string; run(): void };
 }
 
 export interface AppListeners extends Screens {

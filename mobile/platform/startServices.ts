@@ -3,7 +3,12 @@ import type { Services } from '@text-editor/core/services';
 import type { AppListeners } from './appListeners';
 import { createPlatform } from './createPlatform';
 
-/** On a phone the services run in the app's own process. */
-export async function startServices({ emit }: AppListeners): Promise<Services> {
-    return createServices(await createPlatform(), emit);
+let started: Promise<Services> | undefined;
+
+/**
+ * On a phone the services run in the app's own process. Android may mount the screens anew there, as when the window
+ * moves to another display, and a second core would overwrite the first one's drafts.
+ */
+export function startServices({ emit }: AppListeners): Promise<Services> {
+    return (started ??= createPlatform().then((platform) => createServices(platform, emit)));
 }

@@ -38,3 +38,17 @@ test("iOS's project says why it uses the local network", () => {
         /NSLocalNetworkUsageDescription<\/key>\s*<string>Text Editor connects/,
     );
 });
+
+test('both projects let a tablet resize the window, without starting the app again', () => {
+    const plist = read('ios/TextEditor/Info.plist');
+    expect(plist).toMatch(/UIRequiresFullScreen<\/key>\s*<false\/>/);
+    // Split View needs all four.
+    expect(plist).toMatch(/Orientations~ipad<\/key>\s*<array>(\s*<string>\w+<\/string>){4}/);
+
+    const manifest = read('android/app/src/main/AndroidManifest.xml');
+    expect(manifest).not.toContain('resizeableActivity="false"');
+    expect(manifest).toContain('screenOrientation="unspecified"');
+    expect(/configChanges="([^"]+)"/.exec(manifest)[1].split('|')).toEqual(
+        expect.arrayContaining(['orientation', 'screenSize', 'screenLayout', 'smallestScreenSize']),
+    );
+});

@@ -11,7 +11,9 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { GUTTER, READABLE_WIDTH } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { newWindow } from '@/platform/newWindow';
 
+const OFFERED = SHORTCUTS.filter(({ id }) => id !== 'newWindow' || newWindow);
 const GROUPS = [...new Set(SHORTCUTS.map(({ group }) => group))];
 
 function Caps({ shortcut }: { shortcut: Shortcut }): ReactNode {
@@ -43,7 +45,7 @@ export function ShortcutsScreen(): ReactNode {
             <ScrollView contentContainerStyle={[styles.column, styles.groups, { paddingBottom: bottom + GUTTER }]}>
                 {GROUPS.map((name) => (
                     <Group key={name} label={name}>
-                        {SHORTCUTS.filter(({ group }) => group === name).map((shortcut) => (
+                        {OFFERED.filter(({ group }) => group === name).map((shortcut) => (
                             <Row key={shortcut.id} label={shortcut.label}>
                                 <Caps shortcut={shortcut} />
                             </Row>

@@ -19,6 +19,7 @@ interface Binding {
 // prettier-ignore
 const TABLE = [
     { id: 'newFile', label: 'New file', group: 'Files', modifiers: ['Mod'], key: 'n', movesFocus: true },
+    { id: 'newWindow', label: 'New window', group: 'Files', modifiers: ['Mod', 'Shift'], key: 'n' },
     { id: 'openFile', label: 'Open file', group: 'Files', modifiers: ['Mod'], key: 'o', movesFocus: true },
     { id: 'save', label: 'Save', group: 'Files', modifiers: ['Mod'], key: 's' },
     { id: 'saveAs', label: 'Save as', group: 'Files', modifiers: ['Mod', 'Shift'], key: 's', movesFocus: true },

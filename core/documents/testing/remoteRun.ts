@@ -7,6 +7,7 @@ import type { DocumentFiles } from '../../sources/fileService';
 import { createMemoryPlatform } from '../../testing/memoryPlatform';
 import { createDocuments } from '../createDocuments';
 import { fileRefAt } from '../movedFile';
+import { loadSharedDocuments } from '../sharedDocuments';
 
 export const onServer = (path: string, sudo?: FileLocation['sudo']): FileLocation => ({
     source: 'sftp',
@@ -78,14 +79,15 @@ export function withServer(content: Record<string, string>, form: Partial<Connec
     async function start(secrets = disk.secrets) {
         const problems: string[] = [];
         const storage = { store: disk.records, randomId: disk.randomId, report: (text: string) => problems.push(text) };
-        const { service: documents } = await createDocuments('main', {
+        const shared = await loadSharedDocuments({
             platform: { ...disk, secrets },
             storage,
             files: server,
             book: { get: () => connection },
             settings: await createSettings(storage, () => {}),
-            emit() {},
+            everyWindow: new Set(),
         });
+        const documents = createDocuments(shared, () => {}).service;
         return {
             documents,
             problems,

@@ -6,6 +6,7 @@ import { MenuButton } from '@/components/ui/MenuButton';
 import type { MenuItem } from '@/components/ui/menuItems';
 import { useSettings } from '@/hooks/useSettings';
 import { focusedDocument, useWorkspace } from '@/hooks/useWorkspace';
+import { NEW_WINDOW_ITEMS } from './newWindowItems';
 import type { EditorActions } from './editorActions';
 import { shortcutText } from './shortcutKeys';
 
@@ -61,6 +62,7 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactNode {
         { label: 'Ask AI', icon: 'assistant', onSelect: actions.askAi },
         { label: 'Show invisibles', icon: 'invisibles', checked: showInvisibles, onSelect: actions.toggleInvisibles },
         { label: 'Soft wrap', icon: 'wrap', checked: softWrap, onSelect: actions.toggleSoftWrap },
+        ...NEW_WINDOW_ITEMS,
         { ...item('closeTab', 'close'), label: 'Close', startsGroup: true },
     ];
     return <MenuButton label="Editor menu" items={items} />;

@@ -8,6 +8,7 @@ import { attempt } from '@/components/ui/overlays';
 import { rollBack, showChanges } from '@/components/versions/rollBack';
 import { useSettings } from '@/hooks/useSettings';
 import { focusedDocument, useWorkspace } from '@/hooks/useWorkspace';
+import { newWindow } from '@/platform/newWindow';
 import { closeFind, openFind } from './find/findPanelState';
 import { closeTab } from './flows/closing';
 import type { FlowTools } from './flows/flowTools';
@@ -69,6 +70,7 @@ export function createEditorActions(tools: FlowTools): EditorActions {
         },
 
         newFile: () => start(() => newFile(tools)),
+        newWindow: () => newWindow?.(),
         openFile: () => start(() => openFile(tools)),
         save: onDocument((_, { id }) => save(tools, id)),
         saveAs: onDocument(saveAs),

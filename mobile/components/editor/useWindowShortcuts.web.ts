@@ -41,6 +41,7 @@ export function useWindowShortcuts(
         if (!editor) return;
         const shortcutHere = (press: KeyPress): Shortcut | undefined => {
             const shortcut = shortcutOf(press, APPLE_KEYBOARD);
+            if (shortcut?.id === 'newWindow') return shortcut;
             const inEditor = navigation.isFocused() && !covered() && useTerminalPane.getState().side === 'editor';
             return shortcut && inEditor && reachesEditor(shortcut) ? shortcut : undefined;
         };

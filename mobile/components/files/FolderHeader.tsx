@@ -2,6 +2,7 @@ import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import type { ReactNode } from 'react';
 import { shortcutText } from '@/components/editor/shortcutKeys';
 import { useShowGrep } from '@/components/grep/useShowGrep';
+import { NEW_WINDOW_ITEMS } from '@/components/editor/newWindowItems';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuButton } from '@/components/ui/MenuButton';
@@ -75,6 +76,7 @@ export function FolderHeader({ folder, home, onVisit, listing, actions, onSelect
         { label: 'Refresh', icon: 'refresh', onSelect: listing.reload },
         ...viewMenu(settings, changeSettings),
         ...(reachesAnyFolder(folder) ? travel : []),
+        ...NEW_WINDOW_ITEMS,
     ];
 
     return (

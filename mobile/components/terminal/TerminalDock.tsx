@@ -7,6 +7,7 @@ import { Divider } from '@/components/editor/split/Divider';
 import { useEditorStatus } from '@/hooks/useEditorStatus';
 import { useTerminalStatus } from '@/hooks/useTerminalStatus';
 import { BLACK_THEME, FixedTheme, useTheme } from '@/hooks/useTheme';
+import { useEditRequests } from './files/editRequests';
 import { type Placement, useShownTerminal, useTerminalPane } from './paneState';
 import { TerminalPane } from './TerminalPane';
 import { useRoomBeside } from './useSides';
@@ -62,6 +63,7 @@ export function TerminalDock({ tab, bottom, children }: Props): ReactNode {
         if (tab !== 'Terminal') useTerminalPane.setState({ listing: false });
     }, [tab]);
     useSideFollowsFocus();
+    useEditRequests();
     useSwitchKey(inFront);
 
     function drop(dropped: number): void {

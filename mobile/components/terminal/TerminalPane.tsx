@@ -5,7 +5,6 @@ import { KeyboardFrame } from '@/components/keys/KeyboardFrame';
 import { useOverlays } from '@/components/ui/overlayStack';
 import { useServers } from '@/hooks/useServers';
 import { ComposeLine } from './ComposeLine';
-import { useEditRequests } from './files/editRequests';
 import { LinkNotice } from './LinkNotice';
 import { useTerminalPane } from './paneState';
 import type { TerminalHandle } from './terminalHandle';
@@ -40,7 +39,6 @@ export function TerminalPane({ terminal, inFront }: Props): ReactNode {
     const open = terminal.state === 'open';
     const hasKeyboard = active && inFront && !covered && !prompting && !keysInTransit;
 
-    useEditRequests();
     // A link that comes back by itself does not raise a keyboard that was put away.
     useEffect(() => {
         if (hasKeyboard && !composing) handle?.focus();

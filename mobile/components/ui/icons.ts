@@ -26,6 +26,7 @@ export const ICONS = {
     mediaFile: { symbol: 'play.rectangle', glyph: 'play-box-outline' },
     archiveFile: { symbol: 'doc.zipper', glyph: 'zip-box-outline' },
     newFile: { symbol: 'doc.badge.plus', glyph: 'file-plus-outline' },
+    newWindow: { symbol: 'macwindow.badge.plus', glyph: 'dock-window' },
     newFolder: { symbol: 'folder.badge.plus', glyph: 'folder-plus-outline' },
     import: { symbol: 'square.and.arrow.down', glyph: 'tray-arrow-down' },
     upload: { symbol: 'arrow.up.circle', glyph: 'arrow-up-circle-outline' },

@@ -78,9 +78,10 @@ async function askWayOut(
         case 'denied':
             return (await offerSudo('Save', options.as ?? fileRef)) ? { ...options, sudo: true } : null;
         case 'changed': {
+            const cause = refusal.inAnotherWindow ? 'Another window saved' : 'Something else changed';
             const answer = await ask({
                 title: `${quotedName(fileRef.path)} has changed`,
-                message: 'Something else changed the file after you opened it. Overwriting loses those changes.',
+                message: `${cause} the file after you opened it. Overwriting loses those changes.`,
                 actions: ['Overwrite', 'Compare'],
                 destructive: 'Overwrite',
             });

@@ -6,9 +6,12 @@ import { useServices } from '@/hooks/useServices';
 import { queueTargets } from '@/hooks/useTargets';
 
 let listener: ((request: EditRequest) => void) | null = null;
+/** Those made while the window reloaded arrive before its screens exist. */
+const early: EditRequest[] = [];
 
 export function queueEditRequest(request: EditRequest): void {
-    listener?.(request);
+    if (listener) listener(request);
+    else early.push(request);
 }
 
 /** Shows what the shells' `edit` command names, in its order. */
@@ -19,6 +22,7 @@ export function useEditRequests(): void {
         listener = (request) => {
             last = last.then(() => attempt(async () => queueTargets([await targetOfEdit(files, request)])));
         };
+        early.splice(0).forEach(listener);
         return () => void (listener = null);
     }, [files]);
 }

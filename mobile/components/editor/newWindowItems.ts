@@ -1,0 +1,16 @@
+import type { MenuItem } from '@/components/ui/menuItems';
+import { newWindow } from '@/platform/newWindow';
+import { shortcutText } from './shortcutKeys';
+
+/** Empty where the app has one window. */
+export const NEW_WINDOW_ITEMS: MenuItem[] = newWindow
+    ? [
+          {
+              label: 'New window',
+              icon: 'newWindow',
+              shortcut: shortcutText('newWindow'),
+              startsGroup: true,
+              onSelect: newWindow,
+          },
+      ]
+    : [];
