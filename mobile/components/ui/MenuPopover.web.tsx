@@ -33,8 +33,9 @@ const MARGIN = 8;
 function place(anchor: Anchor, menuHeight: number, width: number, height: number): { left: string; top: string } {
     const lowest = height - MARGIN - menuHeight;
     const above = anchor.top - menuHeight;
-    const top = anchor.bottom <= lowest ? anchor.bottom : above >= MARGIN ? above : lowest;
-    const left = anchor.left + WIDTH + MARGIN <= width ? anchor.left : anchor.right - WIDTH;
+    // The window may have shrunk since the anchor was measured.
+    const top = anchor.bottom <= lowest ? anchor.bottom : above >= MARGIN ? Math.min(above, lowest) : lowest;
+    const left = anchor.left + WIDTH + MARGIN <= width ? anchor.left : Math.min(anchor.right, width - MARGIN) - WIDTH;
     return { left: `${Math.max(MARGIN, left)}px`, top: `${top}px` };
 }
 
