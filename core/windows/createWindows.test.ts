@@ -81,7 +81,7 @@ test('of two saves at the same moment, one is refused', async () => {
 test('a rename in one window is followed in all', async () => {
     const { one, two } = await twoWindows();
     const id = await two.type('/a', '2');
-    await one.files.move(at('/a'), at('/'), 'z', 'refuse');
+    await one.files.move(at('/a'), at('/'), 'z', 'fail');
     expect(two.events.at(-1).state.documents[id].fileRef.name).toBe('z');
 });
 
