@@ -3,6 +3,7 @@ import type { Shared } from './createSharedServices';
 import { watchFailures } from './diagnostics/watch';
 import type { WindowDocuments } from './documents/documentParts';
 import { createGrep } from './grep/createGrep';
+import { createPreview } from './preview/createPreview';
 import type { Emit, WindowServices } from './services';
 
 export interface WindowContext extends Shared {
@@ -20,5 +21,10 @@ export async function createWindowServices(context: WindowContext): Promise<Wind
         assistant: createAssistant(context),
         documents: context.documents.service,
         grep: createGrep(context),
+        preview: createPreview({
+            files: { ...context.services.files, ...context.files },
+            documents: context.documents.service,
+            randomId: () => context.platform.randomId(),
+        }),
     });
 }

@@ -5,6 +5,7 @@ import type { DiagnosticsService } from './diagnostics/diagnosticsService';
 import type { DocumentService, WorkspaceState } from './documents/documentService';
 import type { GrepProgress, GrepService } from './grep/grepService';
 import type { KeyInstaller, KeyService } from './keys/keyService';
+import type { PreviewService } from './preview/previewService';
 import type { ServersState } from './serversState';
 import type { Settings, SettingsService } from './settings/settings';
 import type { FileLocation } from './sources/fileRef';
@@ -24,6 +25,7 @@ export interface WindowServices {
     assistant: AssistantService;
     documents: DocumentService;
     grep: GrepService;
+    preview: PreviewService;
 }
 
 /** The same for every window. They are made in `createSharedServices`. */

@@ -41,6 +41,7 @@ export function createFiles(platform: Platform, access: ServerAccess & { publish
 
     const documentFiles: DocumentFiles = {
         stat: service.stat,
+        realPath: (location) => visit(location, 'read', (site, path) => site.source.realPath(path)),
         load: (file, maxBytes) =>
             visit(file, 'read', async (site, path) => {
                 await site.saves.drained();

@@ -52,6 +52,8 @@ export type StoreResult =
 /** How documents reach their files. */
 export interface DocumentFiles {
     stat(location: FileLocation): Promise<FileEntry | null>;
+    /** The path with every symbolic link followed. */
+    realPath(location: FileLocation): Promise<string>;
     /** Rejects with `too-large`, before reading, past `maxBytes`. */
     load(file: FileLocation, maxBytes: number): Promise<LoadedFile>;
     /** Checks the expectation, then replaces the file safely. */
