@@ -4,6 +4,8 @@ import { create } from 'zustand';
 
 export interface EditorStatus extends PaneStatus {
     find: FindStatus;
+    /** Rises with each edit, in any tab. */
+    edits: number;
 }
 
 /** The focused pane as the editor page last reported it. It changes with each keystroke, so select narrowly. */
@@ -13,4 +15,5 @@ export const useEditorStatus = create<EditorStatus>(() => ({
     canRedo: false,
     focused: false,
     find: { state: 'idle' },
+    edits: 0,
 }));

@@ -17,6 +17,7 @@ import { useEditorRoute } from '@/components/editor/useEditorRoute';
 import { useWindowShortcuts } from '@/components/editor/useWindowShortcuts';
 import { useShowGrep } from '@/components/grep/useShowGrep';
 import { KeyboardFrame } from '@/components/keys/KeyboardFrame';
+import { WithPreview } from '@/components/preview/WithPreview';
 import { useSides } from '@/components/terminal/useSides';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -80,7 +81,9 @@ export function EditorScreen(): ReactNode {
                     {editing && roomy && <TabStrip actions={actions} />}
                     {editing && roomy && <EncodingNoticeBar actions={actions} />}
                     {editing && roomy && <RemoteNotices actions={actions} />}
-                    <Panes editorRef={setEditor} onShortcut={(id) => void onShortcut(id)} />
+                    <WithPreview editor={editor} roomy={roomy}>
+                        <Panes editorRef={setEditor} onShortcut={(id) => void onShortcut(id)} />
+                    </WithPreview>
                     {editing && (roomy || !finding) && (
                         <CheckPanel actions={actions} height={height} onJump={() => editor.focus()} />
                     )}

@@ -1,5 +1,6 @@
 import { shortcutById, type ShortcutId } from '@text-editor/pages/shared/shortcuts';
 import type { ReactNode } from 'react';
+import { usePreviewItem } from '@/components/preview/previewState';
 import { useBesideItems } from '@/components/terminal/useSides';
 import type { IconName } from '@/components/ui/icons';
 import { MenuButton } from '@/components/ui/MenuButton';
@@ -28,6 +29,7 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactNode {
     const document = useWorkspace(focusedDocument);
     const { showInvisibles, softWrap } = useSettings();
     const besideItems = useBesideItems();
+    const previewItem = usePreviewItem();
     const item = (id: ShortcutId, icon: IconName): MenuItem => shortcutItem(actions, id, icon);
     const stack: MenuItem = {
         label: 'Stack the panes',
@@ -57,6 +59,7 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactNode {
         { label: 'Language', icon: 'language', onSelect: actions.chooseLanguage },
         { ...item('toggleSplit', 'split'), checked: split, startsGroup: true },
         ...(split ? [stack] : []),
+        previewItem,
         ...besideItems,
         { label: 'Compare', icon: 'compare', onSelect: actions.compare },
         { label: 'Ask AI', icon: 'assistant', onSelect: actions.askAi },

@@ -36,6 +36,7 @@ export class EditorBridge {
     private readonly feed: TextFeed;
     private state: WorkspaceState | null = null;
     private hadFocus = false;
+    private edits = 0;
     private onHeldKey?: (key: HeldKey) => void;
 
     readonly handle: EditorHandle = {
@@ -106,7 +107,8 @@ export class EditorBridge {
             case 'retry':
                 return this.retry(message.id);
             case 'edit':
-                return this.feed.edit(message.reading, message.edit);
+                this.feed.edit(message.reading, message.edit);
+                return this.report({ edits: ++this.edits });
             case 'position':
                 return this.feed.rememberPosition(message.reading, message.position);
             case 'paneFocused':

@@ -1,5 +1,6 @@
 /** All that a stranger's HTML can tell the app. */
-export type PageReport = { type: 'scroll'; x: number; y: number } | { type: 'link'; href: string };
+export type PageReport =
+    { type: 'scroll'; x: number; y: number } | { type: 'link'; href: string } | { type: 'focusTaken' | 'loopStopped' };
 
 const MAX_REPORT_LENGTH = 8192;
 
@@ -44,6 +45,7 @@ export function takeReport(message: unknown, onReport?: (report: PageReport) => 
     }
     const { type, x = 0, y, href } = said;
     if (type === 'scroll' && isOffset(x) && isOffset(y)) onReport?.({ type, x, y });
+    if (type === 'focusTaken' || type === 'loopStopped') onReport?.({ type });
     if (type === 'link' && typeof href === 'string') onReport?.({ type, href });
 }
 

@@ -62,6 +62,7 @@ export const ICONS = {
     language: { symbol: 'curlybraces', glyph: 'code-braces' },
     split: { symbol: 'rectangle.split.2x1', glyph: 'view-split-vertical' },
     splitStacked: { symbol: 'rectangle.split.1x2', glyph: 'view-split-horizontal' },
+    preview: { symbol: 'doc.richtext', glyph: 'file-eye-outline' },
     compare: { symbol: 'plusminus', glyph: 'file-compare' },
     left: { symbol: 'arrow.left', glyph: 'arrow-left' },
     right: { symbol: 'arrow.right', glyph: 'arrow-right' },

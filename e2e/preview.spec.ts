@@ -1,0 +1,165 @@
+import { once } from 'node:events';
+import { mkdirSync, symlinkSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { App } from './support/app';
+import { dirtyMark, fromMenu } from './support/editor';
+import { pick } from './support/menus';
+import { prepend, serverFile } from './support/remoteFiles';
+import { expect, openRemote, test } from './support/servers';
+
+const FRAME = 'iframe[title="Preview"]';
+const PICTURE = '<svg xmlns="http://www.w3.org/2000/svg" width="40" height="20"><rect width="40" height="20"/></svg>';
+
+const preview = (app: App) => app.page.frameLocator(FRAME);
+const heading = (app: App) => preview(app).getByRole('heading', { level: 1 });
+const scrolled = (app: App) => heading(app).evaluate(() => Math.round(scrollY));
+
+test('acceptance check 8: a heading edited beside its preview shows there, with the focus and scroll kept', async ({
+    app,
+    page,
+}) => {
+    await app.edit({
+        'site/style.css': 'h1 { color: rgb(0, 128, 0) }',
+        'site/index.html': `<link rel="stylesheet" href="style.css"><input autofocus><div style="height: 3000px"></div>
+<script>document.querySelector('input').focus()</script><h1>Hello`,
+    });
+    await fromMenu(app, 'Preview');
+    await expect(heading(app)).toHaveCSS('color', 'rgb(0, 128, 0)');
+    await page.locator(FRAME).hover();
+    await page.mouse.wheel(0, 600);
+    await expect.poll(() => scrolled(app)).toBeGreaterThan(200);
+    await app.text('index.html').click();
+    const place = await scrolled(app);
+
+    await page.keyboard.press('Control+End');
+    for (const [typed, shown] of [
+        [' there', 'Hello there'],
+        [' again', 'Hello there again'],
+    ]) {
+        await page.keyboard.type(typed);
+        await expect(heading(app)).toHaveText(shown);
+        expect(await scrolled(app)).toBe(place);
+    }
+    await expect(dirtyMark(app, 'index.html')).toBeVisible();
+
+    await app.tab('style.css').click();
+    await prepend(app, 'style.css', 'h1 { font-size: 50px }');
+    await expect(heading(app)).toHaveCSS('font-size', '50px');
+    await app.button('Close preview').click();
+    await expect(page.locator(FRAME)).toHaveCount(0);
+});
+
+test('Markdown follows the theme, runs no scripts, and its links lead somewhere', async ({ app, page }) => {
+    const site = createServer((_, response) => response.end('A web page'))
+        .listen(0, '127.0.0.1')
+        .unref();
+    await once(site, 'listening');
+    const url = `http://127.0.0.1:${site.address().port}/`;
+    app.write('notes/next.md', `# Next\n\n[Web](${url})`);
+    app.write('notes/dot.svg', PICTURE);
+    await app.edit({
+        'notes/a.md': `# Notes\n\n[Down](#the-end) ![Dot](dot.svg)\n\n<script>document.body.remove()</script>
+${'\nMore.\n'.repeat(80)}\n## The end\n\n[Neighbour](next.md)`,
+    });
+    await fromMenu(app, 'Preview');
+    await pick(app, 'Preview menu', 'Preview alone');
+    await expect(preview(app).getByAltText('Dot')).toHaveJSProperty('naturalWidth', 40);
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await expect(heading(app)).toHaveCSS('color', 'rgb(255, 255, 255)');
+
+    await preview(app).getByText('Down').click();
+    await expect(preview(app).getByText('The end')).toBeInViewport();
+    await preview(app).getByText('Neighbour').click();
+    await expect(heading(app)).toHaveText('Next');
+    await expect(app.tab('next.md')).toBeVisible();
+    await preview(app).getByText('Web').click();
+    await expect(page.frameLocator(`iframe[src="${url}"]`).getByText('A web page')).toBeVisible();
+    site.close();
+});
+
+test('a page reaches no other file, nor the app or its host', async ({ app, page }) => {
+    for (const name of ['secrets.txt', 'outside.js', 'site/.private/a.js']) app.write(name, 'stolen = true');
+    symlinkSync('.private/a.js', app.path('site/link.js'));
+    app.write('site/other.txt', '');
+    await app.edit({ 'site/index.html': '<h1>Ready</h1>' });
+    const { origin } = new URL(app.host!.url);
+    const sources = ['../secrets.txt', '../outside.js', '.private/a.js', '%2eprivate/a.js', 'link.js'];
+    app.write(
+        'site/page.js',
+        `const tried = (action) => { try { return action() ?? 'done' } catch { return 'refused' } };
+        const { port1, port2 } = new MessageChannel();
+        port1.onmessage = () => (window.answered = true);
+        parent.postMessage(null, '*', [port2]);
+        port1.postMessage({ type: 'ready' });
+        reportToApp({ type: 'link', href: 'other.txt' });
+        document.querySelector('a').click();
+        const results = [
+            tried(() => parent.document.title),
+            tried(() => top.location.href),
+            tried(() => parent.frames[0].document.title),
+            tried(() => localStorage.length),
+            tried(() => void (top.location = 'about:blank')),
+            open('about:blank') ? 'done' : 'refused',
+        ];
+        fetch('${origin}/', { mode: 'no-cors' }).then(() => 'done', () => 'refused').then((host) => {
+            document.querySelector('h1').textContent = [...new Set([...results, host])].join();
+        });`,
+    );
+    const scripts = [...sources, 'page.js'].map((source) => `<script defer src="${source}"></script>`);
+    await prepend(app, 'index.html', `<a href="other.txt">Other</a>${scripts.join('')}`);
+    await fromMenu(app, 'Preview');
+    await expect(heading(app)).toHaveText('refused');
+    const seen = await heading(app).evaluate(() => [document.baseURI, 'stolen' in window, 'answered' in window]);
+    expect(seen).toEqual(['about:blank', false, false]);
+
+    await app.button('5 not loaded').click();
+    await expect(page.getByRole('dialog')).toContainText('Hidden files and folders are never read.');
+    await page.keyboard.press('Escape');
+    await expect(app.tab('other.txt')).toHaveCount(0);
+    await prepend(app, 'index.html', 'Still mine');
+    await app.button('Save').click();
+    await expect.poll(() => app.read('site/index.html')).toMatch(/^Still mine/);
+});
+
+test('an endless loop is stopped, and one that cannot be costs no text and is gone after a restart', async ({
+    app,
+    page,
+}) => {
+    await app.edit({ 'a.html': '<h1>Fine</h1>' });
+    await fromMenu(app, 'Preview');
+    await expect(heading(app)).toHaveText('Fine');
+    await prepend(app, 'a.html', '<script>try { for (;;); } catch {}</script>');
+    await expect(app.button('1 not loaded')).toBeVisible();
+    await page.keyboard.insertText('<iframe srcdoc="<script>focus()</script>"></iframe>');
+    await expect(preview(app).locator('iframe')).toBeVisible();
+    await expect(page.locator('iframe[title="Editor"]')).toBeFocused();
+
+    const looping = page.waitForEvent('console', (message) => message.text() === 'looping');
+    await prepend(app, 'a.html', '<script>console.log("looping"); setTimeout("for (;;);", 50)</script>');
+    await looping;
+    await app.restart('SIGKILL');
+    await expect(app.text('a.html')).toContainText('looping');
+    await expect(page.locator(FRAME)).toHaveCount(0);
+});
+
+test('a page on OpenSSH gets its files from the server', async ({ app, servers }) => {
+    const server = await servers.openSsh();
+    mkdirSync(`${server.home}/site/blog`, { recursive: true });
+    serverFile(server, 'site/index.html', '');
+    serverFile(server, 'site/main.css', '@import "blog/more.css";');
+    serverFile(server, 'site/blog/more.css', 'h1 { color: rgb(0, 0, 255) }');
+    serverFile(server, 'site/dot.svg', PICTURE);
+    serverFile(server, 'private.svg', PICTURE);
+    symlinkSync('../private.svg', `${server.home}/site/link.svg`);
+    const { path } = serverFile(
+        server,
+        'site/blog/post.html',
+        '<link rel="stylesheet" href="/main.css"><h1>Post</h1><img alt="Dot" src="../dot.svg"><img src="../link.svg">',
+    );
+    await openRemote(app, server, path);
+    await expect(app.text('post.html')).toContainText('Post');
+    await fromMenu(app, 'Preview');
+    await expect(heading(app)).toHaveCSS('color', 'rgb(0, 0, 255)');
+    await expect(preview(app).getByAltText('Dot')).toHaveJSProperty('naturalWidth', 40);
+    await expect(app.button('1 not loaded')).toBeVisible();
+});

@@ -1,0 +1,73 @@
+import type { Rendering } from '@text-editor/core/preview/previewService';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PageReport } from '@/components/page/foreignHtml';
+import { ForeignView } from '@/components/page/ForeignView';
+import { useTheme } from '@/hooks/useTheme';
+import { dressPage } from './dressPage';
+import { markdownStyle } from './markdownStyle';
+
+/** A page that waits for the network is shown unfinished after this long. */
+const PATIENCE_MS = 400;
+
+interface Props {
+    rendering: Rendering;
+    markdown: boolean;
+    onLink(address: string): void;
+    onFocusTaken(): void;
+    onLoopStopped(): void;
+}
+
+interface Page {
+    key: number;
+    secret: string;
+    html: string;
+}
+
+/** Each new page loads under the last one, and takes its place once it is drawn and scrolled. */
+export function PreviewPages(props: Props): ReactNode {
+    const { rendering, markdown, onLink, onFocusTaken, onLoopStopped } = props;
+    const { html, secret } = rendering;
+    const theme = useTheme();
+    const style = markdown ? markdownStyle(theme) : undefined;
+    const scroll = useRef({ x: 0, y: 0 });
+    const count = useRef(0);
+    const [{ shown, loading }, setPages] = useState<{ shown?: Page; loading?: Page }>({});
+    const reveal = (page: Page): void => setPages((pages) => (pages.loading === page ? { shown: page } : pages));
+
+    useEffect(() => {
+        const dressed = dressPage(html, { secret, scroll: scroll.current, markdownStyle: style });
+        const page = { key: ++count.current, secret, html: dressed };
+        setPages((pages) => ({ shown: pages.shown, loading: page }));
+        const timer = setTimeout(() => reveal(page), PATIENCE_MS);
+        return () => clearTimeout(timer);
+    }, [html, secret, style]);
+
+    function hear(page: Page, report: PageReport): void {
+        if (report.type === 'link') {
+            if (report.href.startsWith(page.secret)) onLink(report.href.slice(page.secret.length));
+        } else if (report.type !== 'scroll') (report.type === 'focusTaken' ? onFocusTaken : onLoopStopped)();
+        else if (page === loading) reveal(page);
+        else scroll.current = { x: report.x, y: report.y };
+    }
+
+    return (
+        <View style={styles.fill}>
+            {[loading, shown].map(
+                (page) =>
+                    page && (
+                        <ForeignView
+                            key={page.key}
+                            page={{ html: page.html }}
+                            label={page === shown ? 'Preview' : 'Next preview'}
+                            onReport={(report) => hear(page, report)}
+                            style={StyleSheet.absoluteFill}
+                        />
+                    ),
+            )}
+            {!shown && <View style={[StyleSheet.absoluteFill, { backgroundColor: theme.colors.page }]} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
