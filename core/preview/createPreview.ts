@@ -9,6 +9,8 @@ import { inlineFiles } from './inlineFiles';
 import { PageSite, pathOf, type SiteFiles } from './pageSite';
 import { PREVIEW_LIMITS, type PreviewService } from './previewService';
 
+const MAY_RUN_SCRIPT = /<(?:script|i?frame|object|embed)|\bon[a-z]{3,30}\s*=/i;
+
 export interface PreviewContext {
     files: SiteFiles & AssetParts['files'];
     documents: DocumentService;
@@ -60,7 +62,7 @@ export function createPreview({ files, documents, randomId }: PreviewContext): P
                 const html = language === 'markdown' ? markdownToHtml(text) : text;
                 const page = await inlineFiles(html, assetsIn(folder, fresh));
                 // A script that never ends can stop the editor, so the drafts are written before it runs.
-                if (language !== 'markdown') await documents.flush().catch(() => {});
+                if (language !== 'markdown' && MAY_RUN_SCRIPT.test(text)) await documents.flush().catch(() => {});
                 return { ...page, secret: randomId() };
             }),
 

@@ -64,7 +64,7 @@ export function PreviewPane({ id, editor, layout, withBar }: Props): ReactNode {
     const document = useWorkspace(({ documents }) => documents[id]);
     const inFront = useIsFocused();
     const [reloads, setReloads] = useState(0);
-    const outcome = useRendering(id, editor, inFront, reloads);
+    const outcome = useRendering(id, inFront, reloads);
     const follow = useFollowLink(id);
     const keepKeyboard = useKeepKeyboard(editor);
     /** The secret of the page whose loop was stopped. */

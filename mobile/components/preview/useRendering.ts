@@ -5,7 +5,6 @@ import { useEditorStatus } from '@/hooks/useEditorStatus';
 import { useServices } from '@/hooks/useServices';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { onReturn } from '@/platform/onReturn';
-import type { EditorHandle } from '../editor/editorHandle';
 
 const PAUSE_MS = 500;
 
@@ -15,7 +14,7 @@ export type Outcome = Rendering | { failure: string };
  * A tab's page, made again when editing pauses in any tab, since that may be its style sheet. A change of `reloads`
  * reads its files again and restarts it.
  */
-export function useRendering(id: string, editor: EditorHandle, active: boolean, reloads: number): Outcome | null {
+export function useRendering(id: string, active: boolean, reloads: number): Outcome | null {
     const { preview } = useServices();
     const [outcome, setOutcome] = useState<Outcome | null>(null);
 
@@ -27,7 +26,6 @@ export function useRendering(id: string, editor: EditorHandle, active: boolean, 
 
         async function render(fresh: boolean): Promise<void> {
             try {
-                await editor.settle();
                 const next = await preview.render(id, fresh);
                 // With the same secret the page is left running.
                 shown = next.html === shown?.html ? { ...shown, missing: next.missing } : next;
@@ -52,7 +50,7 @@ export function useRendering(id: string, editor: EditorHandle, active: boolean, 
             clearTimeout(timer);
             for (const stop of stops) stop();
         };
-    }, [preview, id, editor, active, reloads]);
+    }, [preview, id, active, reloads]);
 
     return outcome;
 }
