@@ -1,6 +1,7 @@
 import type { WindowContext } from '../createWindowServices';
 import { Failure } from '../failure';
 import { createQueue } from '../queue';
+import { keepingWarm } from '../worker/warmWorker';
 import type { GrepService } from './grepService';
 import { Replace } from './replace';
 import { Search } from './search';
@@ -9,6 +10,7 @@ import { undoReplace } from './undoReplace';
 
 export function createGrep(context: WindowContext): GrepService {
     const copies = new UndoCopies(context);
+    const startWorker = keepingWarm(context.platform.worker);
     /** Replaces and undos, which must not overlap. */
     const changes = createQueue();
     const replaces = new Set<Replace>();
@@ -23,7 +25,7 @@ export function createGrep(context: WindowContext): GrepService {
     return {
         async search(searchId, request) {
             search?.end('cancelled');
-            search = new Search(searchId, request, context);
+            search = new Search(searchId, request, context, startWorker);
             return search.ended;
         },
         cancel: async () => cancel(),
@@ -31,7 +33,7 @@ export function createGrep(context: WindowContext): GrepService {
             if (search?.id !== searchId) throw new Failure('not-found', 'These results are out of date. Search again.');
             const chosen = new Set(fileIds);
             const files = [...search.listed.values()].filter(({ fileRef }) => chosen.has(fileRef.id));
-            const replace = new Replace({ ...search.request.query, replacement }, copies, context);
+            const replace = new Replace({ ...search.request.query, replacement }, copies, context, startWorker());
             replaces.add(replace);
             try {
                 return await changes.run(() => replace.run(files));

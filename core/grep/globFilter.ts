@@ -2,6 +2,7 @@ import { Minimatch } from 'minimatch';
 import { Failure } from '../failure';
 
 const MAX_LENGTH = 500;
+const MAX_CHOICES = 1000;
 /** Commas part the patterns, except within braces. */
 const PATTERN = /(?:\{[^}]*\}|[^,])+/g;
 
@@ -28,6 +29,11 @@ export function globFilter(glob: string): GlobFilter {
 }
 
 function matchersOf(pattern: string): Minimatch[] {
+    // Braces are spelled out on the app's thread.
+    const choices = pattern.split('{').reduce((product, group) => product * group.split(',').length, 1);
+    if (choices > MAX_CHOICES) throw new Failure('invalid-input', 'The glob has too many choices in braces.');
+    if (/\{[^{},]*\.\.[^{},]*\}/.test(pattern))
+        throw new Failure('invalid-input', 'In a glob, write a range as [1-9].');
     const rooted = /\/./.test(pattern) ? pattern.replace(/^\.?\//, '') : `**/${pattern}`;
     const options = { dot: true, nocomment: true, nonegate: true, platform: 'linux' } as const;
     // `src/*` is for what is in `src` itself, and `*.js` is not for all in a folder named `chart.js`.

@@ -27,14 +27,31 @@ export function batchesOf(files: Found[], { isRemote }: Site): { files: Found[];
     return batches;
 }
 
+/** A server is asked for all at once. The device's own files are read in turn, with rests. */
+export async function readAll<T>(
+    site: Site,
+    files: Found[],
+    pace: () => Promise<void>,
+    read: (file: Found) => Promise<T>,
+): Promise<T[]> {
+    if (site.isRemote) return Promise.all(files.map(read));
+    const results: T[] = [];
+    for (const file of files) {
+        results.push(await read(file));
+        await pace();
+    }
+    return results;
+}
+
 /** A server's file is read no further once `isUnwanted` has seen enough of its start. */
 export async function readContent(
     { source, isRemote }: Site,
-    path: string,
+    { path, facts }: Found,
     isUnwanted: (start: Uint8Array) => boolean,
 ): Promise<Content> {
     try {
-        return isRemote ? await download(source, path, isUnwanted) : (await source.read(path, MAX_FILE_BYTES)).bytes;
+        if (isRemote) return await download(source, path, isUnwanted);
+        return source.readListed?.(path, facts.size) ?? (await source.read(path, MAX_FILE_BYTES)).bytes;
     } catch (error) {
         return isFailure(error, 'too-large') ? TOO_LARGE : reasonToSkip(error);
     }

@@ -22,7 +22,6 @@ export const endsTheRun = (error: unknown): boolean => isFailure(error, 'unreach
 
 /** One replace. Files go one at a time, each with its undo copy kept before it is touched. */
 export class Replace {
-    private readonly session: WorkerSession;
     /** The version written, by the version that it replaced. */
     private readonly written = new Map<string | null, string>();
     /** Why no more files are tried. */
@@ -32,9 +31,8 @@ export class Replace {
         private readonly query: SearchQuery,
         private readonly copies: UndoCopies,
         private readonly context: WindowContext,
-    ) {
-        this.session = context.platform.worker.start();
-    }
+        private readonly session: WorkerSession,
+    ) {}
 
     stop(): void {
         this.halt ??= 'The replace was stopped';

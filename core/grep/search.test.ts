@@ -83,7 +83,9 @@ it('refuses a bad pattern, glob or root', async () => {
     const run = await startGrep({});
     await expect(run.search('(')).rejects.toMatchObject({ code: 'invalid-input', message: /Invalid pattern/ });
     await expect(run.search('')).rejects.toMatchObject({ code: 'invalid-input' });
-    await expect(run.search('a', { glob: 'a'.repeat(501) })).rejects.toMatchObject({ code: 'invalid-input' });
+    for (const glob of ['a'.repeat(501), '{a,b}'.repeat(40), '{1..999999999}']) {
+        await expect(run.search('a', { glob })).rejects.toMatchObject({ code: 'invalid-input' });
+    }
     run.root.path += '/missing';
     await expect(run.search('a')).rejects.toMatchObject({ code: 'not-found' });
 });

@@ -14,11 +14,12 @@ import { type GlobFilter, globFilter } from './globFilter';
 import type { Subject } from './grepJobs';
 import { type FileHits, type GrepRequest, MAX_FILE_BYTES, MAX_HITS, type Skipped } from './grepService';
 import { type FindOpenFile, openFilesIn } from './openFiles';
-import { batchesOf, readContent, TOO_LARGE } from './reading';
+import { createPacer } from './pacer';
+import { batchesOf, readAll, readContent, TOO_LARGE } from './reading';
 import { type Found, walk } from './walk';
 
-/** How far reading runs ahead of matching. */
-const AHEAD = { batches: 6, bytes: 8 * 1024 * 1024 };
+/** How far reading runs ahead of matching. A server is also asked for only so many files at once. */
+const AHEAD = { bytes: 16 * 1024 * 1024, remoteBatches: 6 };
 
 export type Ending = 'finished' | 'capped' | 'cancelled';
 
@@ -57,11 +58,12 @@ export class Search {
         readonly id: string,
         readonly request: GrepRequest,
         private readonly context: WindowContext,
+        startWorker: () => WorkerSession,
     ) {
         const { root, query, glob } = request;
         if (query.pattern === '') throw new Failure('invalid-input', 'Enter a pattern.');
         this.filter = globFilter(glob);
-        this.session = context.platform.worker.start();
+        this.session = startWorker();
         this.ended = new Promise<Ending>((resolve, reject) => {
             this.settle = resolve;
             Promise.all([
@@ -83,27 +85,29 @@ export class Search {
         const opening = openFilesIn(this.context, this.request.root);
         opening.catch(fail);
         const decoding = await this.context.documents.parts.reader.decoding();
+        const pace = createPacer();
         const turns = createQueue();
         const ahead: { size: number; matched: Promise<void> }[] = [];
         const isFarAhead = (): boolean =>
-            ahead.length >= AHEAD.batches || ahead.reduce((sum, { size }) => sum + size, 0) > AHEAD.bytes;
+            (site.isRemote && ahead.length >= AHEAD.remoteBatches) ||
+            ahead.reduce((sum, { size }) => sum + size, 0) > AHEAD.bytes;
 
         for await (const found of walk({ source: site.source, root, filter: this.filter, skip: this.skip })) {
             const findOpen = await opening;
             for (const { files, size } of batchesOf(found, site)) {
                 while (isFarAhead()) await ahead.shift()!.matched;
                 if (this.isOver) return;
-                const reading = Promise.all(
-                    files.map((file) =>
-                        this.read(site, file, findOpen, decoding(locationAt(this.request.root, file.path))),
-                    ),
+                const reading = readAll(site, files, pace, (file) =>
+                    this.read(site, file, findOpen, decoding(locationAt(this.request.root, file.path))),
                 );
                 reading.catch(fail);
                 ahead.push({
                     size,
                     matched: turns.run(async () => this.match(site, (await reading).flat())).catch(fail),
                 });
+                if (!site.isRemote) await reading;
             }
+            await pace();
             if (this.isOver) return;
         }
         await turns.drained();
@@ -124,7 +128,7 @@ export class Search {
             return { file, subject: { text: text.toString() }, bytes: NO_BYTES, open };
         }
         const isBinary = (bytes: Uint8Array): boolean => !options.chosen && looksBinary(bytes);
-        const bytes = await readContent(site, file.path, (start) => this.isOver || isBinary(start));
+        const bytes = await readContent(site, file, (start) => this.isOver || isBinary(start));
         if (typeof bytes === 'string') return this.skip(file.path, bytes);
         if (isBinary(bytes)) return this.skip(file.path, 'Binary file');
         return { file, subject: { size: bytes.length, options }, bytes };

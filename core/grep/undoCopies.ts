@@ -7,6 +7,7 @@ import { SOURCE_KINDS } from '../sources/fileRef';
 import { sealed } from '../storage/sealed';
 import { deserialize, serialize } from '../storage/storedRecord';
 import { joinBytes } from '../text/bytes';
+import { createPacer } from './pacer';
 
 const MAX_UNDO_BYTES = 256 * 2 ** 20;
 
@@ -98,7 +99,8 @@ export class UndoCopies {
 
     /** Removes the replaces that no window can undo any longer. */
     async prune(): Promise<void> {
-        for (const key of (await this.sorted()).superseded) await this.remove(key);
+        const pace = createPacer();
+        for (const key of (await this.sorted()).superseded) await this.remove(key).then(pace);
     }
 
     private async sorted(): Promise<Record<'last' | 'superseded', string[]>> {

@@ -6,6 +6,7 @@ import { BrokenSeal } from '../storage/sealed';
 import { editedBytes } from './editedBytes';
 import type { GrepService, Skipped } from './grepService';
 import { type FindOpenFile, type OpenFile, openFilesIn } from './openFiles';
+import { createPacer } from './pacer';
 import { endsTheRun, hashOfText } from './replace';
 import type { UndoCopies, UndoCopy } from './undoCopies';
 
@@ -15,8 +16,10 @@ export async function undoReplace(copies: UndoCopies, context: WindowContext): R
     const left: Skipped[] = [];
     let findOpen: FindOpenFile | undefined;
     let halt: Error | undefined;
+    const pace = createPacer();
     await copies.prune();
     for (const key of await copies.last()) {
+        await pace();
         let path = '';
         try {
             const copy = await copies.read(key);

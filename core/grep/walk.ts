@@ -5,8 +5,6 @@ import type { GlobFilter } from './globFilter';
 
 const FOLDERS_AT_ONCE = 32;
 const LINKS_AT_ONCE = 8;
-/** A phone lists its own folders without leaving the app's thread, so the walk rests this often. */
-const TURN_MS = 12;
 
 export interface Found {
     path: string;
@@ -34,7 +32,6 @@ export async function* walk({ source, root, filter, skip }: Walk): AsyncGenerato
     const folders = [''];
     const links: Omit<Found, 'realPath'>[] = [];
     const seen = new Set<string>();
-    let rested = Date.now();
 
     async function list(folder: string): Promise<Found[]> {
         const [entries, real] = await Promise.all([source.list(folder ? joinPath(root, folder) : root), realRoot]);
@@ -71,8 +68,5 @@ export async function* walk({ source, root, filter, skip }: Walk): AsyncGenerato
                       .map((each) => unlessSkipped(each ? joinPath(root, each) : root, list(each)))
                 : links.splice(0, LINKS_AT_ONCE).map((link) => unlessSkipped(link.path, follow(link)));
         yield (await Promise.all(finding)).flat().filter(({ realPath }) => !seen.has(realPath) && seen.add(realPath));
-        if (Date.now() - rested < TURN_MS) continue;
-        await new Promise<void>((resolve) => setTimeout(resolve));
-        rested = Date.now();
     }
 }

@@ -9,6 +9,8 @@ export type RunJob = <Name extends keyof Jobs>(name: Name, input: Input<Name>) =
 /** One thread for many jobs, which it does in turn. */
 export interface WorkerSession {
     run: RunJob;
+    /** It has no job, and can take one. */
+    isIdle(): boolean;
     /** Ends the thread, even in the middle of a job. That job and all later ones reject with `cancelled`. */
     stop(): void;
 }
@@ -31,6 +33,8 @@ export interface ThreadListener {
     died(): void;
 }
 
+export const STOPPED = 'The work was stopped.';
+
 export function createWorker(startThread: (listener: ThreadListener) => Thread): Worker {
     const start = (): WorkerSession => startSession(startThread);
     return {
@@ -46,6 +50,7 @@ function startSession(startThread: (listener: ThreadListener) => Thread): Worker
     const turns = createQueue();
     let answer: ((reply: JobReply) => void) | undefined;
     let lastWord: JobReply | undefined;
+    let jobs = 0;
     const thread = startThread({
         replied: (reply) => answer?.(reply),
         died: () => end({ code: 'other', message: 'The work was interrupted. Try again.' }),
@@ -68,10 +73,12 @@ function startSession(startThread: (listener: ThreadListener) => Thread): Worker
 
     return {
         async run(name, input) {
-            const reply = await turns.run(() => ask({ name, input }));
+            jobs++;
+            const reply = await turns.run(() => ask({ name, input })).finally(() => jobs--);
             if ('code' in reply) throw new Failure(reply.code, reply.message);
             return reply.output as never;
         },
-        stop: () => end({ code: 'cancelled', message: 'The work was stopped.' }),
+        isIdle: () => jobs === 0 && !lastWord,
+        stop: () => end({ code: 'cancelled', message: STOPPED }),
     };
 }

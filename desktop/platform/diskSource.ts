@@ -1,4 +1,4 @@
-import { constants } from 'node:fs';
+import { closeSync, constants, openSync, readSync } from 'node:fs';
 import { chmod, lstat, mkdir, open, rm, stat, symlink } from 'node:fs/promises';
 import { assertReadable, fileFailure } from '@text-editor/core/sources/fileFailure';
 import type { FileSource } from '@text-editor/core/sources/fileSource';
@@ -11,6 +11,8 @@ import { saveWays } from './saveWays';
 import { concerning, hasCode } from './systemFailure';
 import { runTool } from './tools';
 
+const MAX_BLOCKING_BYTES = 512 * 1024;
+
 /** This computer's files, by their real paths. */
 export function createDiskSource(home: string): FileSource {
     return {
@@ -20,6 +22,7 @@ export function createDiskSource(home: string): FileSource {
         stat: (path) => concerning(path, () => describe(path)),
         realPath: (path) => concerning(path, () => followLinks(path)),
         read: (path, maxBytes) => concerning(path, () => read(path, maxBytes)),
+        readListed,
         createFile: (path, bytes) =>
             concerning(path, () => withFile(open(toRaw(path), 'wx'), (file) => fill(file, bytes))),
         createFolder: (path) => concerning(path, () => mkdir(toRaw(path))),
@@ -42,6 +45,22 @@ async function read(path: string, maxBytes: number): ReturnType<FileSource['read
         const { buffer, byteOffset, length } = await file.readFile();
         return { facts, bytes: new Uint8Array(buffer, byteOffset, length) };
     });
+}
+
+/** Blocks, since handing a small file's calls to another thread takes several times as long as making them. */
+function readListed(path: string, size: number): Uint8Array | null {
+    if (size > MAX_BLOCKING_BYTES) return null;
+    let file: number | undefined;
+    try {
+        file = openSync(toRaw(path), constants.O_RDONLY | constants.O_NONBLOCK);
+        // The spare byte shows a file that has grown.
+        const bytes = new Uint8Array(size + 1);
+        return readSync(file, bytes, 0, size + 1, 0) === size ? bytes.subarray(0, size) : null;
+    } catch {
+        return null;
+    } finally {
+        if (file !== undefined) closeSync(file);
+    }
 }
 
 async function copy(from: string, to: string): Promise<void> {

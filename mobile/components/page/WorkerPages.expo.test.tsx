@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { pageWorker } from '@/platform/pageWorker';
 import { WorkerPages } from './WorkerPages';
 
@@ -34,4 +34,21 @@ it.each([
         [{ type: 'job', request: { name: 'generateKey', input: null } }],
         null,
     ]);
+});
+
+it('carries bytes in pieces both ways, and removes the page of a session that is stopped in a job', async () => {
+    render(<WorkerPages />);
+    let session;
+    act(() => void (session = pageWorker.start()));
+    const first = session.run('replaceInFile', { count: 1, bytes: new Uint8Array(300_000) });
+    await say({ type: 'ready' });
+    await waitFor(() => expect(mockPosted.map(({ type }) => type)).toEqual(['piece', 'piece', 'job']));
+    expect(mockPosted.splice(0)[2].request.input).toEqual({ count: 1 });
+    for (const base64 of ['AQ==', 'Ag==']) await say({ type: 'piece', base64 });
+    await say({ type: 'done', reply: { output: {} } });
+    expect([...(await first).bytes]).toEqual([1, 2]);
+
+    const second = session.run('generateKey', null).catch(({ code }) => code);
+    await act(async () => session.stop());
+    expect([await second, page()]).toEqual(['cancelled', null]);
 });
