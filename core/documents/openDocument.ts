@@ -135,9 +135,11 @@ export class OpenDocument {
 
     /** An edit that the editor page did not make. The page reads the text again, and can undo it as one step. */
     editFromOutside(changes: ChangeSet): void {
-        this.buffer.apply(changes);
-        const edit = { generation: this.generation++, revision: this.revision + 1, changes: JSON.stringify(changes) };
-        this.outsideEdits = [...this.outsideEdits, edit].slice(-MAX_OUTSIDE_EDITS);
+        const edit = { generation: this.generation, revision: this.revision + 1, changes: JSON.stringify(changes) };
+        const outsideEdits = [...this.outsideEdits, edit].slice(-MAX_OUTSIDE_EDITS);
+        this.edit(edit);
+        this.outsideEdits = outsideEdits;
+        this.generation++;
         this.revision = 0;
     }
 

@@ -92,6 +92,15 @@ describe('in an open document', () => {
         expect(await later.text(id)).toBe('foo foo');
     });
 
+    it('keeps mixed endings between very many matches, as a file does', async () => {
+        const content = 'foo\r\nfoo\nfoo\r'.repeat(50);
+        const run = await startGrep({ closed: content, open: content });
+        const id = await run.open('open');
+        await (await run.search('foo')).replace('bar');
+        await run.documents.save(id);
+        expect(Object.values(run.contents())).toEqual(Array(2).fill(content.replaceAll('foo', 'bar')));
+    });
+
     it('edits one opened since the search, and leaves one typed in since', async () => {
         const run = await startGrep({ opened: 'foo', typed: 'foo' });
         const typed = await run.open('typed');

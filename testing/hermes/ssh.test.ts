@@ -99,4 +99,24 @@ describe.skipIf(!canRunHermes)('SSH on Hermes (needs an x86-64 machine for the V
             PATIENCE_MS,
         );
     });
+
+    test('greps a folder by a glob, replaces and undoes', async () => {
+        const { server, phone } = await start();
+        const connectionId = await saveConnection(phone, server);
+        const [wanted, other] = ['a.conf', 'a.txt'].map((name) => `${server.home}/${name}`);
+        for (const path of [wanted, other]) {
+            writeFileSync(path, `${TEXT} foo\n`);
+            chownSync(path, server.uid, server.gid);
+        }
+        const { grep } = phone.services;
+        const root = { source: 'sftp', connectionId, path: server.home } as const;
+        const query = { pattern: 'foo', regex: false, caseSensitive: true, wholeWord: false };
+        expect(await grep.search('1', { root, query, glob: '*.{conf,ini}, !.*' })).toBe('finished');
+
+        const ids = [wanted, other].map((path) => `sftp:${connectionId}:${path}`);
+        expect(await grep.replace('1', ids, 'bar')).toMatchObject({ changedFiles: 1, left: [] });
+        expect(readFileSync(wanted, 'utf8')).toBe(`${TEXT} bar\n`);
+        await grep.undoReplace();
+        expect(readFileSync(wanted, 'utf8')).toBe(`${TEXT} foo\n`);
+    });
 });

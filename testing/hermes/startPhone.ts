@@ -48,8 +48,8 @@ export async function startPhone(user: User) {
     // The VM can read nothing but its prompt, so each message is a line of code.
     const vm = spawn(VM, ['-w', '-prompt=', '-prompt2=']);
     const evaluate = (code: string) => void (vm.stdin.writable && vm.stdin.write(`void ${code}\n`));
-    const { records, secrets, hostKeys, drafts, journal, versions, localFiles, worker } = platform;
-    const stores = { records, secrets, hostKeys, drafts, journal, versions, localFiles, worker };
+    const { records, secrets, hostKeys, drafts, journal, versions, undo, localFiles, worker } = platform;
+    const stores = { records, secrets, hostKeys, drafts, journal, versions, undo, localFiles, worker };
     const sockets = createTcpSockets((name, event) => void calls.call('device', 'emit', name, event));
     const wait = (milliseconds: number) => new Promise((resolve) => timers.push(setTimeout(resolve, milliseconds)));
     const api = { ...stores, sockets, test: { emit, wait } };

@@ -11,8 +11,12 @@ import { emitNativeEvent } from './reactNative';
 api.device = {
     emit: emitNativeEvent,
     async start(stores: Outline): Promise<Outline> {
+        const remote = host.remote<Platform>(stores);
+        const { run } = remote.worker;
         const platform: Platform = {
-            ...host.remote<Platform>(stores),
+            ...remote,
+            // A session cannot cross to the test, so its jobs go one by one.
+            worker: { run, start: () => ({ run, isIdle: () => false, stop() {} }) },
             network,
             sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
             randomId: () => randomUUID(),
