@@ -1,4 +1,4 @@
-import { Failure, isFailure, messageOf } from '../failure';
+import { codeOf, Failure, isFailure, messageOf } from '../failure';
 
 /** The sentence with which a write in place that was cut short ends its failure. */
 const PARTIAL_WRITE = /“[^/]*” may be partly written.*$/s;
@@ -8,5 +8,5 @@ export function notSaved(error: unknown, { remote = false } = {}): Failure {
     const message = messageOf(error);
     const lost = remote && isFailure(error, 'unreachable');
     const cause = lost ? ['server unreachable', ...(PARTIAL_WRITE.exec(message) ?? [])].join('. ') : message;
-    return new Failure(error instanceof Failure ? error.code : 'other', `Not saved: ${cause}`);
+    return new Failure(codeOf(error), `Not saved: ${cause}`);
 }

@@ -1,4 +1,4 @@
-import { Failure, isFailure, messageOf } from '../failure';
+import { codeOf, Failure, isFailure, messageOf } from '../failure';
 import { quotedName } from './fileFailure';
 import type { FileFacts, FileSource } from './fileSource';
 import type { Versions } from './journal';
@@ -23,7 +23,7 @@ export async function writeInPlace(site: Site, path: string, versions: Versions)
         } catch {
             const when = site.isRemote ? 'on reconnecting' : 'when the app next starts';
             const warning = `${quotedName(path)} may be partly written, and will be repaired ${when}.`;
-            throw new Failure(error instanceof Failure ? error.code : 'other', `${messageOf(error)} ${warning}`);
+            throw new Failure(codeOf(error), `${messageOf(error)} ${warning}`);
         }
         await journal.drop(id);
         throw error;

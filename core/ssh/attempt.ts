@@ -1,5 +1,5 @@
 import type { ServerAddress } from '../connections/connection';
-import { Failure, type FailureCode, messageOf } from '../failure';
+import { codeOf, Failure, type FailureCode, messageOf } from '../failure';
 import type { LoginStep } from './loginService';
 import type { Timer } from './timing';
 
@@ -58,7 +58,7 @@ export class Attempt {
     /** Places an error at the step under way, unless it is a jump host's. */
     failure(error: unknown): LoginFailure {
         if (error instanceof LoginFailure) return error;
-        const code = error instanceof Failure ? error.code : 'other';
+        const code = codeOf(error);
         return new LoginFailure(code, messageOf(error), this.server, this.step);
     }
 }

@@ -1,5 +1,5 @@
 // Runs inside the worker. Elsewhere import only its types, so that the jobs' libraries stay out of the app's bundle.
-import { Failure, type FailureCode, messageOf } from '../failure';
+import { codeOf, type FailureCode, messageOf } from '../failure';
 import { editsInText, replaceInFile, searchFiles } from '../grep/grepJobs';
 import { generateKey, lockKey, openKey } from '../keys/keyJobs';
 import type { PcreCompiler } from '../search/pattern';
@@ -20,6 +20,6 @@ export function doJob({ name, input }: JobRequest, compilePcre: PcreCompiler): J
     try {
         return { output: JOBS[name](input as never, compilePcre) };
     } catch (error) {
-        return { code: error instanceof Failure ? error.code : 'other', message: messageOf(error) };
+        return { code: codeOf(error), message: messageOf(error) };
     }
 }
