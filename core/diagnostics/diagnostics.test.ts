@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { afterEach, expect, test, vi } from 'vitest';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { startOpenSsh } from '../../testing/servers';
+import { startChatServer } from '../assistant/testing/chatServer';
 import { BLANK_CONNECTION } from '../connections/connection';
 import { createServices } from '../createServices';
 import { at } from '../documents/testing/editorRun';
@@ -34,7 +35,8 @@ afterEach(() => void vi.useRealTimers());
 
 test('failures are logged without the names, hosts, text and passwords that they were about', async () => {
     const server = await forThisTest(startOpenSsh());
-    const { platform, files, documents, connections, keys, settings, diagnostics, stored, lines } = await start();
+    const app = await start();
+    const { platform, files, documents, connections, keys, settings, assistant, diagnostics, stored, lines } = app;
     const refused = (call: Promise<unknown>) => expect(call).rejects.toThrow();
     const refusedByName = (call: Promise<unknown>) => expect(call).rejects.toThrow(MARK);
 
@@ -56,6 +58,12 @@ test('failures are logged without the names, hosts, text and passwords that they
     await refused(keys.export(MARK, `${MARK}-passphrase`));
     await refused(settings.update({ theme: MARK as never }));
 
+    const chat = await startChatServer();
+    onTestFinished(chat.stop);
+    chat.answer(`No quota for ${MARK}.`, 429);
+    await assistant.configure({ endpoint: `${chat.url}/${MARK}`, model: MARK, key: `${MARK}-key` });
+    await refusedByName(assistant.ask([{ role: 'user', text: MARK, attachment: MARK }]));
+
     await diagnostics.note(crashOf(Object.assign(new Error(MARK), { name: MARK }), true));
     await diagnostics.note({ kind: 'page-died', url: MARK } as never);
     await diagnostics.note({ ...START, version: MARK });
@@ -69,6 +77,7 @@ test('failures are logged without the names, hosts, text and passwords that they
             'connections.save failed: invalid-input',
             'keys.export failed: not-found',
             'settings.update failed: invalid-input',
+            expect.stringContaining('assistant.ask failed'),
             'Crash: other',
             'The system ended a web view',
         ]),
