@@ -1,4 +1,5 @@
 import { createAssistant } from './assistant/createAssistant';
+import { createBrowser } from './browser/createBrowser';
 import type { Shared } from './createSharedServices';
 import { watchFailures } from './diagnostics/watch';
 import type { WindowDocuments } from './documents/documentParts';
@@ -26,5 +27,6 @@ export async function createWindowServices(context: WindowContext): Promise<Wind
             documents: context.documents.service,
             randomId: () => context.platform.randomId(),
         }),
+        browser: createBrowser(context.platform.http, context.services.files, context.documents.service),
     });
 }

@@ -7,7 +7,7 @@ declare class AbortController {
 }
 /** On phones, Expo replaces React Native's with one that follows the standard. */
 declare class URL {
-    constructor(address: string);
+    constructor(address: string, base?: string);
     readonly href: string;
     readonly origin: string;
     readonly protocol: string;
@@ -15,6 +15,7 @@ declare class URL {
     readonly password: string;
     readonly host: string;
     readonly hostname: string;
+    readonly port: string;
     readonly pathname: string;
     readonly search: string;
 }

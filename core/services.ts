@@ -1,4 +1,5 @@
 import type { AssistantService } from './assistant/assistantService';
+import type { BrowserService } from './browser/browserService';
 import type { CheckService } from './checks/checkService';
 import type { ConnectionService } from './connections/connectionService';
 import type { DiagnosticsService } from './diagnostics/diagnosticsService';
@@ -26,6 +27,7 @@ export interface WindowServices {
     documents: DocumentService;
     grep: GrepService;
     preview: PreviewService;
+    browser: BrowserService;
 }
 
 /** The same for every window. They are made in `createSharedServices`. */

@@ -29,6 +29,8 @@ export async function listen({ port, token, webRoot, onWindow, onLaunch }: Serve
         if (!isFromOwnOrigin(request)) return answer(403);
         if (request.method === 'GET' || request.method === 'HEAD') {
             response.setHeader('Content-Security-Policy', "frame-ancestors 'none'");
+            // Keeps a browsed page on another port of 127.0.0.1 out of the app's process, and so out of its memory cache.
+            response.setHeader('Origin-Agent-Cluster', '?1');
             response.setHeader('X-Content-Type-Options', 'nosniff');
             return serveFile(request, response);
         }

@@ -5,6 +5,7 @@ import { Transfers } from '@/components/files/Transfers';
 import { LoginPrompts } from '@/components/login/LoginPrompts';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useTheme } from '@/hooks/useTheme';
+import { BrowserScreen } from '@/screens/BrowserScreen';
 import { CompareScreen } from '@/screens/CompareScreen';
 import { ConnectionScreen } from '@/screens/ConnectionScreen';
 import { DiagnosticsScreen } from '@/screens/DiagnosticsScreen';
@@ -36,6 +37,7 @@ export function RootNavigator(): ReactElement {
         <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
                 <Stack.Screen name="Tabs" component={TabNavigator} />
+                <Stack.Screen name="Browser" component={BrowserScreen} />
                 <Stack.Screen name="Compare" component={CompareScreen} />
                 <Stack.Screen name="Connection" component={ConnectionScreen} />
                 <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />

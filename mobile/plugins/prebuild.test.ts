@@ -52,3 +52,11 @@ test('both projects let a tablet resize the window, without starting the app aga
         expect.arrayContaining(['orientation', 'screenSize', 'screenLayout', 'smallestScreenSize']),
     );
 });
+
+test('both projects let http:// sites load', () => {
+    expect(read('android/app/src/main/AndroidManifest.xml')).toContain('android:usesCleartextTraffic="true"');
+    // iOS ignores this key if a narrower one, such as NSAllowsLocalNetworking, stands beside it.
+    expect(read('ios/TextEditor/Info.plist')).toMatch(
+        /NSAppTransportSecurity<\/key>\s*<dict>\s*<key>NSAllowsArbitraryLoads<\/key>\s*<true\/>\s*<\/dict>/,
+    );
+});

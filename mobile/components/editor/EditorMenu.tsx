@@ -1,6 +1,7 @@
 import { shortcutById, type ShortcutId } from '@text-editor/pages/shared/shortcuts';
 import type { ReactNode } from 'react';
 import { usePreviewItem } from '@/components/preview/previewState';
+import { useBrowserItem } from '@/components/browser/useBrowserItem';
 import { useBesideItems } from '@/components/terminal/useSides';
 import type { IconName } from '@/components/ui/icons';
 import { MenuButton } from '@/components/ui/MenuButton';
@@ -28,6 +29,7 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactNode {
     const stacked = useWorkspace(({ workspace }) => workspace.stacked);
     const document = useWorkspace(focusedDocument);
     const { showInvisibles, softWrap } = useSettings();
+    const browserItem = useBrowserItem();
     const besideItems = useBesideItems();
     const previewItem = usePreviewItem();
     const item = (id: ShortcutId, icon: IconName): MenuItem => shortcutItem(actions, id, icon);
@@ -61,6 +63,7 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactNode {
         ...(split ? [stack] : []),
         previewItem,
         ...besideItems,
+        browserItem,
         { label: 'Compare', icon: 'compare', onSelect: actions.compare },
         { label: 'Ask AI', icon: 'assistant', onSelect: actions.askAi },
         { label: 'Show invisibles', icon: 'invisibles', checked: showInvisibles, onSelect: actions.toggleInvisibles },

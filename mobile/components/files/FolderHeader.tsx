@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { shortcutText } from '@/components/editor/shortcutKeys';
 import { useShowGrep } from '@/components/grep/useShowGrep';
 import { NEW_WINDOW_ITEMS } from '@/components/editor/newWindowItems';
+import { useBrowserItem } from '@/components/browser/useBrowserItem';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuButton } from '@/components/ui/MenuButton';
@@ -35,6 +36,7 @@ export function FolderHeader({ folder, home, onVisit, listing, actions, onSelect
     const showFiles = useShowFiles();
     const openTerminal = useOpenTerminal();
     const showGrep = useShowGrep();
+    const browserItem = useBrowserItem();
     const atHome = samePlace(folder, home);
     const goUp = (): void => onVisit(parentOf(folder));
 
@@ -74,6 +76,7 @@ export function FolderHeader({ folder, home, onVisit, listing, actions, onSelect
         { label: 'Grep', icon: 'grep', shortcut: shortcutText('grep'), onSelect: () => showGrep(folder) },
         { label: 'Select', icon: 'select', disabled: !listing.entries?.length, onSelect },
         { label: 'Refresh', icon: 'refresh', onSelect: listing.reload },
+        browserItem,
         ...viewMenu(settings, changeSettings),
         ...(reachesAnyFolder(folder) ? travel : []),
         ...NEW_WINDOW_ITEMS,

@@ -71,6 +71,7 @@ export const ICONS = {
     tab: { symbol: 'arrow.right.to.line', glyph: 'keyboard-tab' },
     outdent: { symbol: 'arrow.left.to.line', glyph: 'keyboard-tab-reverse' },
     terminal: { symbol: 'terminal', glyph: 'console-line' },
+    browser: { symbol: 'globe', glyph: 'web' },
     server: { symbol: 'server.rack', glyph: 'server' },
     assistant: { symbol: 'sparkles', glyph: 'creation-outline' },
     attach: { symbol: 'paperclip', glyph: 'paperclip' },

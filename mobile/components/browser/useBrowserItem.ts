@@ -1,0 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
+import type { MenuItem } from '@/components/ui/menuItems';
+
+export function useBrowserItem(): MenuItem {
+    const navigation = useNavigation();
+    return { label: 'Browser', icon: 'browser', onSelect: () => navigation.navigate('Browser', {}) };
+}
