@@ -180,3 +180,16 @@ test('a sealed draft outlasts a locked keychain, and a lost key is reported once
     expect((await start(createMemorySecrets())).problems).toEqual([expect.stringMatching(/“a”.*key is gone/)]);
     expect((await start(createMemorySecrets())).problems).toEqual([]);
 });
+
+test('a login is held while any window has a tab on its server', async () => {
+    const { server, start } = withServer({ '/a': 'a' });
+    const first = await start();
+    const id = await first.open(onServer('/a'));
+    const second = first.newWindow();
+    const other = await second.open(onServer('/a'));
+
+    await first.documents.close(id);
+    expect(server.kept).toEqual(['web']);
+    await second.close(other.id);
+    expect(server.kept).toEqual([]);
+});

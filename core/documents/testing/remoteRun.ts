@@ -91,6 +91,7 @@ export function withServer(content: Record<string, string>, form: Partial<Connec
         return {
             documents,
             problems,
+            newWindow: () => createDocuments(shared, () => {}).service,
             info: async (id: string) => (await documents.state()).documents[id],
             text: async (id: string) => documents.slice(id, 0, (await documents.head(id)).length),
             open: async (file: FileLocation) => ((await documents.open(file)) as { id: string }).id,
