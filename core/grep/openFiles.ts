@@ -11,15 +11,12 @@ export interface OpenFile {
 
 export type FindOpenFile = (realPath: string) => OpenFile | undefined;
 
-/**
- * Finds the document that stands for a file, under whichever name it was opened. Of two, this window's counts. A
- * restored tab that has not read its file yet has no text of its own.
- */
+/** Finds the document that stands for a file, under whichever name it was opened. Of two, this window's counts. */
 export async function openFilesIn(context: WindowContext, place: FileLocation): Promise<FindOpenFile> {
     const open = [...new Set([context.documents, ...context.everyWindow])].flatMap(({ parts }) =>
         parts.tabs
             .all()
-            .filter((each) => each.loaded && isSamePlace(each.fileRef, place) && !parts.origins.isStranded(each))
+            .filter((each) => isSamePlace(each.fileRef, place) && !parts.origins.isStranded(each))
             .map((document) => ({ document, parts })),
     );
     const realPaths = await context.visit(place, 'read', ({ source }) =>
@@ -27,5 +24,9 @@ export async function openFilesIn(context: WindowContext, place: FileLocation): 
     );
     return (realPath) => open.find((file, index) => realPaths[index] === realPath && isStillOpen(file));
 }
+
+/** A restored tab that has not read its file yet has no text of its own. */
+export const ifLoaded = (file: OpenFile | undefined): OpenFile | undefined =>
+    file?.document.loaded ? file : undefined;
 
 export const isStillOpen = ({ document, parts }: OpenFile): boolean => parts.tabs.has(document.id);

@@ -1,7 +1,8 @@
 import { chmodSync, chownSync, statSync, symlinkSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
-import { canSwitchUsers, startOpenSsh } from '../../testing/servers';
+import { canSwitchUsers, startOpenSsh, startRelay } from '../../testing/servers';
 import { SERVERS, sharedServer } from '../sources/remote/testing/startRemoteFiles';
+import { forThisTest } from '../ssh/testing/startLogins';
 import { shown } from '../text/testing/files';
 import { startGrep } from './testing/startGrep';
 
@@ -35,6 +36,20 @@ describe.each(['OpenSSH', 'SFTP alone', 'Dropbear without SFTP'])('through %s', 
         expect(await run.undo()).toEqual({ restoredFiles: 2, left: {} });
         chmodSync(run.path('locked'), 0o600);
         expect(run.contents()).toEqual(tree);
+    });
+});
+
+describe('when the link is lost', () => {
+    const server = sharedServer(SERVERS.OpenSSH);
+
+    it('keeps the undo for another try', async () => {
+        const relay = await forThisTest(startRelay(server().port));
+        const run = await startGrep({ a: 'foo', b: 'foo' }, { server: server(), form: { port: relay.port } });
+        await (await run.search('foo')).replace('bar');
+        await relay.stop();
+        const { restoredFiles, left } = await run.undo();
+        expect([restoredFiles, Object.keys(left), await run.grep.undoableFiles()]).toEqual([0, ['a', 'b'], 2]);
+        await expect(run.search('foo')).rejects.toMatchObject({ code: 'unreachable' });
     });
 });
 

@@ -101,6 +101,26 @@ describe('in an open document', () => {
         expect(Object.values(run.contents())).toEqual(Array(2).fill(content.replaceAll('foo', 'bar')));
     });
 
+    it('edits another window’s tab, and each window undoes its own replace', async () => {
+        const run = await startGrep({ a: 'foo', b: 'one' });
+        const other = await run.newWindow();
+        const id = await other.open('a');
+        await (await run.search('foo')).replace('bar');
+        expect([await other.text(id), run.read('a'), await other.grep.undoableFiles()]).toEqual(['bar', 'foo', 0]);
+        await (await other.search('one')).replace('two');
+        await run.undo();
+        expect([await other.text(id), run.read('b'), await other.grep.undoableFiles()]).toEqual(['foo', 'two', 1]);
+    });
+
+    it('edits a restored tab that has not been shown yet', async () => {
+        const run = await startGrep({ a: 'foo' });
+        const id = await run.open('a');
+        await run.documents.flush();
+        const later = await run.restart();
+        await (await later.search('foo')).replace('bar');
+        expect([await later.text(id), run.read('a')]).toEqual(['bar', 'foo']);
+    });
+
     it('edits one opened since the search, and leaves one typed in since', async () => {
         const run = await startGrep({ opened: 'foo', typed: 'foo' });
         const typed = await run.open('typed');

@@ -102,6 +102,7 @@ export class Replace {
     private async inDocument(listed: Listed, open: OpenFile, keep: KeepCopy): Promise<boolean> {
         const { platform } = this.context;
         const { document, parts } = open;
+        await parts.inTurn(document, async () => document.loaded || parts.reader.reload(document));
         const { text, dirty, version, base } = document.buffer;
         const isAsRead = !dirty && version === listed.version && base.format.encoding === listed.encoding;
         if (!isAsRead && !listed.text?.eq(text)) throw changed();

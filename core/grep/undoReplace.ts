@@ -5,7 +5,7 @@ import { messageOf } from '../failure';
 import { BrokenSeal } from '../storage/sealed';
 import { editedBytes } from './editedBytes';
 import type { GrepService, Skipped } from './grepService';
-import { type FindOpenFile, type OpenFile, openFilesIn } from './openFiles';
+import { type FindOpenFile, ifLoaded, type OpenFile, openFilesIn } from './openFiles';
 import { createPacer } from './pacer';
 import { endsTheRun, hashOfText } from './replace';
 import type { UndoCopies, UndoCopy } from './undoCopies';
@@ -27,7 +27,7 @@ export async function undoReplace(copies: UndoCopies, context: WindowContext): R
             path = file.path;
             if (halt) throw halt;
             // One replace is all in one place.
-            const open = (findOpen ??= await openFilesIn(context, file))(realPath);
+            const open = ifLoaded((findOpen ??= await openFilesIn(context, file))(realPath));
             const changes = inverse && ChangeSet.fromJSON(JSON.parse(inverse));
             if (await (changes ? restoreText(copy, changes, open, context) : restoreFile(copy, open, context)))
                 restoredFiles++;

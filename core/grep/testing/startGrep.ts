@@ -5,12 +5,12 @@ import { ChangeSet, type ChangeSpec } from '@codemirror/state';
 import { onTestFinished } from 'vitest';
 import { createDiskSource } from '../../../desktop/platform/diskSource';
 import { runProgram, type SshServer } from '../../../testing/servers';
-import { createServices } from '../../createServices';
 import type { SearchQuery } from '../../search/searchQuery';
-import type { ServiceEvent, Services } from '../../services';
+import type { ServiceEvent } from '../../services';
 import type { FileLocation } from '../../sources/fileRef';
 import { startLogins, userOf } from '../../ssh/testing/startLogins';
 import { createMemoryPlatform } from '../../testing/memoryPlatform';
+import { createWindows, type Windows } from '../../windows/createWindows';
 import type { GrepProgress } from '../grepService';
 
 /** Text stands for its Latin-1 bytes, so that any bytes can be written and compared. */
@@ -39,10 +39,11 @@ export async function startGrep(
         : { source: 'local', path: folder };
     const nameOf = (file: { path: string }) => file.path.slice(folder.length + 1);
 
-    async function launch() {
+    async function launch(running?: Windows) {
+        const windows = running ?? (await createWindows(platform));
         const reports: GrepProgress[] = [];
         const answered = new Set<string>();
-        const services: Services = await createServices(platform, (event: ServiceEvent) => {
+        const { services } = await windows.join((event: ServiceEvent) => {
             if (event.type === 'grep') reports.push(event.progress);
             for (const prompt of (event.type === 'servers' && event.changes.prompts) || []) {
                 if (answered.has(prompt.id)) continue;
@@ -53,6 +54,7 @@ export async function startGrep(
             }
         });
         const { grep, documents } = services;
+        await documents.state();
         let searches = 0;
 
         async function search(pattern: string, { glob = '', sudo = undefined, ...options } = {}) {
@@ -82,6 +84,7 @@ export async function startGrep(
         return {
             ...services,
             reports,
+            newWindow: () => launch(windows),
             search,
             undo: () => grep.undoReplace().then((result) => ({ ...result, left: reasons(result.left) })),
             open: async (name: string) => ((await documents.open({ ...root, path: path(name) })) as { id: string }).id,
@@ -97,5 +100,5 @@ export async function startGrep(
     const reasons = (list) => Object.fromEntries(list.map((each) => [nameOf(each), each.reason]));
     const read = (name: string) => readFileSync(path(name), 'latin1');
     const contents = () => Object.fromEntries(Object.keys(tree).map((name) => [name, read(name)]));
-    return { ...(await launch()), restart: launch, platform, root, path, write, read, contents };
+    return { ...(await launch()), restart: () => launch(), platform, root, path, write, read, contents };
 }
