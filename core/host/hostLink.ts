@@ -1,7 +1,7 @@
 // The line between the desktop host, which runs the services, and the screens in a window.
 import { type BirpcReturn, createBirpc } from 'birpc';
 import { Packr } from 'msgpackr';
-import { Failure, type FailureCode, messageOf } from '../failure';
+import { codeOf, Failure, type FailureCode, messageOf } from '../failure';
 import type { Emit, Services } from '../services';
 import type { Target } from '../targets/target';
 
@@ -54,7 +54,7 @@ export function serveScreens(wire: Wire, ready: Promise<Services>): Screens {
                 if (!call) throw new Error(`The host has no ${service}.${method}.`);
                 return { value: await call.apply(services[service], args) };
             } catch (error) {
-                return { code: error instanceof Failure ? error.code : 'other', message: messageOf(error) };
+                return { code: codeOf(error), message: messageOf(error) };
             }
         },
     };

@@ -10,6 +10,8 @@ export function createHttp(transport: CreateAxiosDefaults = {}): () => AxiosInst
         http.interceptors.request.use((request) => {
             // axios sends all of the buffer under a view, so a view must have one of its own.
             if (request.data instanceof Uint8Array) request.data = new Uint8Array(request.data);
+            // The phone's fetch keeps the limit itself.
+            request.fetchOptions = { maxContentLength: request.maxContentLength };
             return request;
         });
         return http;

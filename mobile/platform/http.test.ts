@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { startChatServer } from '@text-editor/core/assistant/testing/chatServer';
 import { createHttp } from '@text-editor/core/http/createHttp';
 import { expect, it, onTestFinished, vi } from 'vitest';
@@ -23,4 +25,17 @@ it.each([
     if (client === http) {
         expect(nativeFetch.mock.calls).toMatchObject([[server.url, { credentials: 'omit', redirect: 'manual' }]]);
     }
+});
+
+it.each([
+    ['announces', { 'content-length': 1e9 }],
+    ['reaches', {}],
+])('hangs up on a download that %s more than its limit, on the phone', async (_, headers) => {
+    const server = createServer((_request, response) => response.writeHead(200, headers).write('x'.repeat(2000)));
+    await once(server.listen(0, '127.0.0.1'), 'listening');
+    onTestFinished(() => void server.close());
+    const hungUp = once(server, 'request').then(([, response]) => once(response, 'close'));
+    const download = http().get(`http://127.0.0.1:${server.address().port}`, { maxContentLength: 1000 });
+    await expect(download).rejects.toThrow('maxContentLength size of 1000 exceeded');
+    await hungUp;
 });
