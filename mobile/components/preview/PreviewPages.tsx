@@ -7,8 +7,8 @@ import { useTheme } from '@/hooks/useTheme';
 import { dressPage } from './dressPage';
 import { markdownStyle } from './markdownStyle';
 
-/** A page that waits for the network is shown unfinished after this long. */
-const PATIENCE_MS = 400;
+/** A page that has not said that it is drawn is shown anyway after this long. */
+const PATIENCE_MS = 3000;
 
 interface Props {
     rendering: Rendering;

@@ -12,6 +12,8 @@ export interface Dress {
 const POLICY = "default-src https: data: blob: 'unsafe-inline' 'unsafe-eval'; form-action 'none'";
 
 const MAX_LOOP_MS = 1000;
+/** A page is shown without the pictures that the web has not sent by then. */
+const PICTURE_WAIT_MS = 200;
 
 const policy = (rules: string): string => `<meta http-equiv="Content-Security-Policy" content="${rules}">`;
 
@@ -31,12 +33,13 @@ const guide = ({ secret, scroll }: Dress): string => `(() => {
         if (!moved) scrollTo({ left: wanted.x, top: wanted.y, behavior: 'instant' });
         restored = scrollX + ' ' + scrollY;
     }
-    addEventListener('DOMContentLoaded', restore);
-    addEventListener('load', function settle() {
+    function settle() {
         if (innerHeight === 0) return addEventListener('resize', settle, { once: true });
         restore();
         requestAnimationFrame(() => setTimeout(() => moved || report(wanted)));
-    });
+    }
+    addEventListener('load', settle);
+    addEventListener('DOMContentLoaded', () => setTimeout(() => document.readyState === 'complete' || settle(), ${PICTURE_WAIT_MS}));
     addEventListener('scroll', () => {
         if (innerHeight === 0 || restored === scrollX + ' ' + scrollY) return;
         restored = null;
