@@ -34,9 +34,13 @@ const guide = ({ secret, scroll }: Dress): string => `(() => {
         restored = scrollX + ' ' + scrollY;
     }
     function settle() {
-        if (innerHeight === 0) return addEventListener('resize', settle, { once: true });
+        // A frame can finish loading before it has a size or a layout.
+        if (innerHeight === 0 || document.documentElement.offsetWidth === 0) return requestAnimationFrame(settle);
         restore();
-        requestAnimationFrame(() => setTimeout(() => moved || report(wanted)));
+        requestAnimationFrame(() => {
+            restore();
+            setTimeout(() => moved || report(wanted));
+        });
     }
     addEventListener('load', settle);
     addEventListener('DOMContentLoaded', () => setTimeout(() => document.readyState === 'complete' || settle(), ${PICTURE_WAIT_MS}));
