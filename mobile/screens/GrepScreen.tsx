@@ -25,7 +25,7 @@ function Outcome(): ReactNode {
     if (report && root) return <ResultList root={root} summary={report.summary} skipped={report.left} />;
     return (
         <View style={styles.hint}>
-            <EmptyState title="Look through a folder" message="Matches in it and its subfolders are listed here." />
+            <EmptyState title="Look through a folder" message="Subfolders are included." />
         </View>
     );
 }

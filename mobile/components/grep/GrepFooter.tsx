@@ -32,6 +32,8 @@ export function GrepFooter(): ReactNode {
         <>
             {warning && <NoticeBar label="About these results" message={warning} />}
             <View style={[styles.bar, { borderColor: colors.divider }]}>
+                {/* Far from where Undo replace appears, which a tap that comes too late would press. */}
+                {(searching || writing === 'replace') && cancel}
                 {writing ? (
                     <View style={[styles.main, styles.progress]}>
                         <ActivityIndicator color={colors.supporting} />
@@ -45,7 +47,6 @@ export function GrepFooter(): ReactNode {
                         style={styles.main}
                     />
                 )}
-                {(searching || writing === 'replace') && cancel}
                 {!searching && !writing && undoableFiles > 0 && (
                     <Button label="Undo replace" variant="text" onPress={() => void undoReplace(grep)} />
                 )}

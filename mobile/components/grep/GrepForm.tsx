@@ -32,6 +32,7 @@ export function GrepForm(): ReactNode {
                     {...field}
                     ref={patternField}
                     label="Pattern"
+                    icon="find"
                     value={query.pattern}
                     error={error}
                     onChangeText={(pattern) => changeQuery({ pattern })}
@@ -42,6 +43,7 @@ export function GrepForm(): ReactNode {
             <TextField
                 {...field}
                 label="Replace with"
+                icon="replace"
                 value={query.replacement}
                 onChangeText={(replacement) => changeQuery({ replacement })}
             />

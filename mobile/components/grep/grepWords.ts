@@ -15,10 +15,11 @@ export function matchesInFiles(files: FileHits[]): string {
 }
 
 export function describeResults({ state, files, searchedFiles }: Results): string {
-    const found = files.length > 0 ? matchesInFiles(files) : 'No matches';
-    const searched = `${counted(searchedFiles, 'file')} searched`;
-    if (state === 'searching') return files.length > 0 ? `Searching… ${found}` : `Searching… ${searched}`;
-    return `${found} · ${state === 'cancelled' ? 'Cancelled' : searched}`;
+    const searched = `${searchedFiles.toLocaleString()} searched`;
+    const ended = { finished: searched, capped: searched, cancelled: 'Cancelled', failed: 'Failed' };
+    if (files.length > 0) return `${matchesInFiles(files)} · ${state === 'searching' ? 'Searching…' : ended[state]}`;
+    if (state === 'searching') return searchedFiles > 0 ? `Searching… ${counted(searchedFiles, 'file')}` : 'Searching…';
+    return state === 'finished' ? `No matches in ${counted(searchedFiles, 'file')}` : ended[state];
 }
 
 export function describeReplacing({ request, state }: Results, replacement: string): string {
