@@ -20,6 +20,7 @@ jest.mock('react-native-reanimated', () => ({
     useReducedMotion: () => true,
 }));
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
+jest.mock('@/components/page/ForeignView', () => ({ ForeignView: () => null }));
 jest.mock('@/components/editor/EditorSurface', () => ({
     EditorSurface: ({ ref }) => require('react').useImperativeHandle(ref, () => mockEditor, []),
 }));
