@@ -10,16 +10,14 @@ const encoding = z.enum(ENCODING_IDS);
 const lineEnding = z.enum(LINE_ENDINGS);
 const offset = z.int().nonnegative();
 
-const fileRef = z.object({
-    id: z.string(),
+export const locationSchema = z.object({
     source: z.enum(SOURCE_KINDS),
     connectionId: z.string().optional(),
     path: z.string(),
     sudo: z.enum(['saving', 'reading']).optional(),
-    name: z.string(),
-    size: z.number(),
-    modifiedAt: z.string(),
 });
+
+const fileRef = locationSchema.extend({ id: z.string(), name: z.string(), size: z.number(), modifiedAt: z.string() });
 
 const format = z.object({ encoding, bom: z.boolean(), lineEnding, mixedLineEndings: z.boolean() });
 

@@ -1,9 +1,9 @@
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
 import { z } from 'zod';
 import type { WindowContext } from '../createWindowServices';
+import { locationSchema } from '../documents/storedShapes';
 import { Failure } from '../failure';
 import type { BlobStore } from '../platform';
-import { SOURCE_KINDS } from '../sources/fileRef';
 import { sealed } from '../storage/sealed';
 import { deserialize, serialize } from '../storage/storedRecord';
 import { joinBytes } from '../text/bytes';
@@ -15,12 +15,7 @@ const KEY = /^\d+\.\d+\.(plain|sealed)$/;
 const LINE_FEED = 0x0a;
 
 const noteSchema = z.object({
-    file: z.object({
-        source: z.enum(SOURCE_KINDS),
-        connectionId: z.string().optional(),
-        path: z.string(),
-        sudo: z.enum(['saving', 'reading']).optional(),
-    }),
+    file: locationSchema,
     realPath: z.string(),
     /** The version of the file as the replace left it. For a document, these two are hashes of its text. */
     after: z.string(),
