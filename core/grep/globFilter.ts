@@ -3,8 +3,10 @@ import { Failure } from '../failure';
 
 const MAX_LENGTH = 500;
 const MAX_CHOICES = 1000;
-/** Commas part the patterns, except within braces. */
-const PATTERN = /(?:\{[^}]*\}|[^,])+/g;
+/** Commas and semicolons part the patterns, except within braces. */
+const PATTERN = /(?:\{[^}]*\}|[^,;])+/g;
+/** So does a space that is no part of a name, as in `*.js *.ts !vendor`. */
+const PARTING_SPACE = /(\.\w+|\})\s+(?=\*)|\s+(?=!)/g;
 
 /** Both take a path below the root, such as `src/a.js`. */
 export interface GlobFilter {
@@ -15,7 +17,9 @@ export interface GlobFilter {
 /** A pattern without a slash is for a name at any depth, and one that names a folder is for all in it. */
 export function globFilter(glob: string): GlobFilter {
     if (glob.length > MAX_LENGTH) throw new Failure('invalid-input', `The glob is over ${MAX_LENGTH} characters long.`);
-    const patterns = (glob.match(PATTERN) ?? []).map((pattern) => pattern.trim()).filter((each) => !/^!?$/.test(each));
+    const patterns = (glob.replace(PARTING_SPACE, '$1,').match(PATTERN) ?? [])
+        .map((pattern) => pattern.trim())
+        .filter((each) => !/^!?$/.test(each));
     const wanted = patterns.filter((pattern) => !pattern.startsWith('!')).flatMap(matchersOf);
     const barred = patterns.filter((pattern) => pattern.startsWith('!')).flatMap((each) => matchersOf(each.slice(1)));
     const barredFolders = barred.filter(({ pattern }) => pattern.endsWith('/**'));

@@ -62,6 +62,8 @@ it.each([
     ['src/', 'src/b.js src/deep/c.js'],
     ['!src/*', 'a.js chart.js/x.css src/deep/c.js vendor/v.js'],
     ['/*.js', 'a.js'],
+    ['*.css *.js !src !vendor', 'a.js chart.js/x.css'],
+    ['*.css;b.js', 'chart.js/x.css src/b.js'],
     ['!*.js', 'chart.js/x.css'],
 ])('keeps to the glob %s', async (glob, expected) => {
     const all = ['a.js', 'src/b.js', 'src/deep/c.js', 'vendor/v.js', 'chart.js/x.css'];
