@@ -51,7 +51,7 @@ export async function readContent(
 ): Promise<Content> {
     try {
         if (isRemote) return await download(source, path, isUnwanted);
-        return source.readListed?.(path, facts.size) ?? (await source.read(path, MAX_FILE_BYTES)).bytes;
+        return source.readListed?.(path, facts) ?? (await source.read(path, MAX_FILE_BYTES)).bytes;
     } catch (error) {
         return isFailure(error, 'too-large') ? TOO_LARGE : reasonToSkip(error);
     }

@@ -68,8 +68,8 @@ export interface FileSource {
     realPath(path: string): Promise<string>;
     /** Rejects with `not-a-file` or `too-large` before reading. */
     read(path: string, maxBytes: number): Promise<{ facts: FileFacts; bytes: Uint8Array }>;
-    /** A quicker way for each of many small files that were just listed. Null leaves the file to `read`. */
-    readListed?(path: string, size: number): Uint8Array | null;
+    /** A quicker way for each of many small files, by the very facts that `list` gave. Null leaves the file to `read`. */
+    readListed?(path: string, facts: FileFacts): Uint8Array | null;
 
     // These four never replace anything, and reject with `exists`. The core clears up after one that fails.
     createFile(path: string, bytes: Uint8Array): Promise<void>;

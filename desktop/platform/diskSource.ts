@@ -1,24 +1,23 @@
-import { closeSync, constants, openSync, readSync } from 'node:fs';
+import { constants } from 'node:fs';
 import { chmod, lstat, mkdir, open, rm, stat, symlink } from 'node:fs/promises';
 import { assertReadable, fileFailure } from '@text-editor/core/sources/fileFailure';
 import type { FileSource } from '@text-editor/core/sources/fileSource';
 import { parentPath } from '@text-editor/core/sources/paths';
 import { fill, renameToFreeName, syncPath, withFile } from './durable';
-import { describe, describeAll, factsOf, followLinks } from './inspect';
+import { describe, factsOf, followLinks } from './inspect';
+import { listFolder, readListed } from './listedFiles';
 import { openReader, receive } from './pieces';
 import { toRaw } from './rawPaths';
 import { saveWays } from './saveWays';
 import { concerning, hasCode } from './systemFailure';
 import { runTool } from './tools';
 
-const MAX_BLOCKING_BYTES = 512 * 1024;
-
 /** This computer's files, by their real paths. */
 export function createDiskSource(home: string): FileSource {
     return {
         saveWays,
         home: async () => home,
-        list: (folder) => concerning(folder, () => describeAll(folder)),
+        list: (folder) => concerning(folder, () => listFolder(folder)),
         stat: (path) => concerning(path, () => describe(path)),
         realPath: (path) => concerning(path, () => followLinks(path)),
         read: (path, maxBytes) => concerning(path, () => read(path, maxBytes)),
@@ -45,22 +44,6 @@ async function read(path: string, maxBytes: number): ReturnType<FileSource['read
         const { buffer, byteOffset, length } = await file.readFile();
         return { facts, bytes: new Uint8Array(buffer, byteOffset, length) };
     });
-}
-
-/** Blocks, since handing a small file's calls to another thread takes several times as long as making them. */
-function readListed(path: string, size: number): Uint8Array | null {
-    if (size > MAX_BLOCKING_BYTES) return null;
-    let file: number | undefined;
-    try {
-        file = openSync(toRaw(path), constants.O_RDONLY | constants.O_NONBLOCK);
-        // The spare byte shows a file that has grown.
-        const bytes = new Uint8Array(size + 1);
-        return readSync(file, bytes, 0, size + 1, 0) === size ? bytes.subarray(0, size) : null;
-    } catch {
-        return null;
-    } finally {
-        if (file !== undefined) closeSync(file);
-    }
 }
 
 async function copy(from: string, to: string): Promise<void> {
