@@ -8,6 +8,7 @@ import type { SearchQuery } from '../search/searchQuery';
 import { type EditList, editsForAll } from '../search/textEdits';
 import { decodeFile, type DecodeOptions, decodeText } from '../text/decodeFile';
 import type { Encoding } from '../text/encodings';
+import { assertEncodingIsSure } from './doubtfulEncoding';
 import { editedBytes } from './editedBytes';
 import type { GrepHit } from './grepService';
 import { hitsIn } from './hits';
@@ -57,11 +58,21 @@ export function editsInText({ query, count, text }: Replacing & { text: string }
     return edits;
 }
 
+/** `encoding` is the one that the search read it in, whatever the settings say by now. */
 export function replaceInFile(
-    { bytes, options, ...replacing }: Replacing & { bytes: Uint8Array; options: DecodeOptions },
+    {
+        bytes,
+        options,
+        encoding,
+        ...replacing
+    }: Replacing & { bytes: Uint8Array; options: DecodeOptions; encoding?: Encoding },
     compilePcre: PcreCompiler,
 ): { bytes: Uint8Array } {
-    const file = decodeFile(bytes, options);
+    let file = decodeFile(bytes, options);
+    if (encoding && encoding !== file.format.encoding) file = decodeFile(bytes, { ...options, chosen: encoding });
     const edits = editsInText({ ...replacing, text: file.text.toString() }, compilePcre);
-    return { bytes: editedBytes(file, changeSetOf(edits, file.text.length)) };
+    const changes = changeSetOf(edits, file.text.length);
+    const edited = editedBytes(file, changes);
+    assertEncodingIsSure(file, changes, edits.inserts);
+    return { bytes: edited };
 }

@@ -1,3 +1,4 @@
+import type { ChangeSet, Text } from '@codemirror/state';
 import type { WindowContext } from '../createWindowServices';
 import type { DocumentParts } from '../documents/documentParts';
 import type { OpenDocument } from '../documents/openDocument';
@@ -9,9 +10,9 @@ export interface OpenFile {
     parts: DocumentParts;
 }
 
-export type FindOpenFile = (realPath: string) => OpenFile | undefined;
+export type FindOpenFile = (realPath: string) => OpenFile[];
 
-/** Finds the document that stands for a file, under whichever name it was opened. Of two, this window's counts. */
+/** Finds the documents that stand for a file, under whichever name it was opened. This window's comes first. */
 export async function openFilesIn(context: WindowContext, place: FileLocation): Promise<FindOpenFile> {
     const open = [...new Set([context.documents, ...context.everyWindow])].flatMap(({ parts }) =>
         parts.tabs
@@ -22,11 +23,17 @@ export async function openFilesIn(context: WindowContext, place: FileLocation): 
     const realPaths = await context.visit(place, 'read', ({ source }) =>
         Promise.all(open.map(({ document: { fileRef } }) => source.realPath(fileRef.path).catch(() => fileRef.path))),
     );
-    return (realPath) => open.find((file, index) => realPaths[index] === realPath && isStillOpen(file));
+    return (realPath) => open.filter((file, index) => realPaths[index] === realPath && isStillOpen(file));
 }
 
 /** A restored tab that has not read its file yet has no text of its own. */
-export const ifLoaded = (file: OpenFile | undefined): OpenFile | undefined =>
-    file?.document.loaded ? file : undefined;
+export const loadedOf = (tabs: OpenFile[]): OpenFile[] => tabs.filter(({ document }) => document.loaded);
+
+export function editTabsHolding(text: Text, tabs: OpenFile[], changes: ChangeSet): void {
+    for (const { document, parts } of tabs.filter((tab) => isStillOpen(tab) && tab.document.buffer.text.eq(text))) {
+        document.editFromOutside(changes);
+        parts.changed();
+    }
+}
 
 export const isStillOpen = ({ document, parts }: OpenFile): boolean => parts.tabs.has(document.id);

@@ -41,6 +41,27 @@ describe('in files', () => {
         expect(run.contents()).toEqual({ changed: 'foo!', latin: 'foo caf\xe9', fine: 'foo', later: 'mine' });
     });
 
+    it('writes in a guessed encoding only what a wrong guess cannot garble', async () => {
+        const prose = '設定ファイルを保存してから、サーバーを再起動してください。';
+        const tree = {
+            koi: encoded('# сервер\nhost=old\n', 'koi8-r'),
+            jis: encoded('設定 host=old\n', 'iso-2022-jp'),
+            sure: encoded(`${prose}old`, 'shift_jis'),
+        };
+        const run = await startGrep(tree);
+        expect((await (await run.search('old')).replace('новый')).left).toEqual({
+            koi: expect.stringMatching(/^It may not be in windows-1251/),
+            jis: expect.stringMatching(/^It looks like iso-2022-jp/),
+        });
+        expect(run.contents()).toEqual({ ...tree, sure: encoded(`${prose}новый`, 'shift_jis') });
+        await (await run.search('old')).replace('new');
+        expect(run.read('koi')).toBe(encoded('# сервер\nhost=new\n', 'koi8-r'));
+
+        run.write('latin', 'caf\xe9');
+        await (await run.search('café')).replace('thé');
+        expect(run.read('latin')).toBe('th\xe9');
+    });
+
     it('replaces once in a file with several names, but in each of two equal files', async () => {
         const run = await startGrep({ a: 'foo', twin: 'foo' });
         linkSync(run.path('a'), run.path('hard'));
@@ -110,6 +131,21 @@ describe('in an open document', () => {
         await (await other.search('one')).replace('two');
         await run.undo();
         expect([await other.text(id), run.read('b'), await other.grep.undoableFiles()]).toEqual(['foo', 'two', 1]);
+    });
+
+    it('edits and restores every window’s tab that has the text, and reports one that has other text', async () => {
+        const run = await startGrep({ same: 'foo', typed: 'foo' });
+        const other = await run.newWindow();
+        const own = [await run.open('same'), await run.open('typed')];
+        const theirs = [await other.open('same'), await other.open('typed')];
+        const texts = () => Promise.all([...own.map(run.text), ...theirs.map(other.text)]);
+        await other.edit(theirs[1], { from: 3, insert: '!' });
+        const { left } = await (await run.search('foo')).replace('bar');
+        expect(left).toEqual({ typed: 'Its tab in another window has other text' });
+        expect(await texts()).toEqual(['bar', 'bar', 'bar', 'foo!']);
+        await other.documents.save(theirs[0]);
+        expect(await run.undo()).toEqual({ restoredFiles: 2, left: {} });
+        expect([await texts(), run.read('same')]).toEqual([['foo', 'foo', 'foo', 'foo!'], 'foo']);
     });
 
     it('edits a restored tab that has not been shown yet', async () => {

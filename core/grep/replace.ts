@@ -8,7 +8,7 @@ import type { SearchQuery } from '../search/searchQuery';
 import { versionOf } from '../sources/version';
 import type { WorkerSession } from '../worker/worker';
 import { MAX_FILE_BYTES, type ReplaceReport } from './grepService';
-import { isStillOpen, type OpenFile, openFilesIn } from './openFiles';
+import { editTabsHolding, isStillOpen, type OpenFile, openFilesIn } from './openFiles';
 import type { Listed } from './search';
 import type { KeepCopy, UndoCopies } from './undoCopies';
 
@@ -51,11 +51,15 @@ export class Replace {
         for (const file of files) {
             try {
                 if (this.halt) throw new Failure('cancelled', this.halt);
-                const open = findOpen(file.realPath);
-                if (!(await (open ? this.inDocument(file, open, keep) : this.inFile(file, keep)))) continue;
+                const [open, ...others] = findOpen(file.realPath);
+                for (const { document, parts } of open ? [open, ...others] : [])
+                    await parts.inTurn(document, async () => document.loaded || parts.reader.reload(document));
+                if (!(await (open ? this.inDocument(file, open, others, keep) : this.inFile(file, keep)))) continue;
                 report.changedFiles++;
                 report.matches += file.count;
                 if (open) report.openFiles++;
+                if (others.some(({ document }) => !open?.document.buffer.text.eq(document.buffer.text)))
+                    report.left.push({ path: file.fileRef.path, reason: 'Its tab in another window has other text' });
             } catch (error) {
                 if (endsTheRun(error)) this.halt ??= messageOf(error);
                 report.left.push({ path: file.fileRef.path, reason: this.halt ?? messageOf(error) });
@@ -76,11 +80,12 @@ export class Replace {
         if (old.version === this.written.get(version)) return false;
         if (old.version !== version) throw changed();
 
-        const options = { ...(await documents.parts.reader.decoding())(fileRef), chosen: encoding };
+        const options = (await documents.parts.reader.decoding())(fileRef);
         const { bytes } = await this.session.run('replaceInFile', {
             query: this.query,
             count,
             options,
+            encoding,
             bytes: old.bytes,
         });
         const after = await versionOf(platform, bytes);
@@ -99,10 +104,9 @@ export class Replace {
         return true;
     }
 
-    private async inDocument(listed: Listed, open: OpenFile, keep: KeepCopy): Promise<boolean> {
+    private async inDocument(listed: Listed, open: OpenFile, others: OpenFile[], keep: KeepCopy): Promise<boolean> {
         const { platform } = this.context;
-        const { document, parts } = open;
-        await parts.inTurn(document, async () => document.loaded || parts.reader.reload(document));
+        const { document } = open;
         const { text, dirty, version, base } = document.buffer;
         const isAsRead = !dirty && version === listed.version && base.format.encoding === listed.encoding;
         if (!isAsRead && !listed.text?.eq(text)) throw changed();
@@ -125,8 +129,7 @@ export class Replace {
             await this.copies.remove(key);
             throw changed();
         }
-        document.editFromOutside(changes);
-        parts.changed();
+        editTabsHolding(text, [open, ...others], changes);
         return true;
     }
 }

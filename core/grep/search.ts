@@ -13,7 +13,7 @@ import type { WorkerSession } from '../worker/worker';
 import { type GlobFilter, globFilter } from './globFilter';
 import type { Subject } from './grepJobs';
 import { type FileHits, type GrepRequest, MAX_FILE_BYTES, MAX_HITS, type Skipped } from './grepService';
-import { type FindOpenFile, ifLoaded, openFilesIn } from './openFiles';
+import { type FindOpenFile, loadedOf, openFilesIn } from './openFiles';
 import { createPacer } from './pacer';
 import { batchesOf, readAll, readContent, TOO_LARGE } from './reading';
 import { type Found, walk } from './walk';
@@ -120,7 +120,7 @@ export class Search {
         findOpen: FindOpenFile,
         options: DecodeOptions,
     ): Promise<Candidate | []> {
-        const buffer = ifLoaded(findOpen(file.realPath))?.document.buffer;
+        const buffer = loadedOf(findOpen(file.realPath))[0]?.document.buffer;
         if ((buffer?.text.length ?? file.facts.size) > MAX_FILE_BYTES) return this.skip(file.path, TOO_LARGE);
         if (buffer) {
             const { text, dirty, version, base } = buffer;

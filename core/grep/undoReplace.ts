@@ -5,7 +5,7 @@ import { messageOf } from '../failure';
 import { BrokenSeal } from '../storage/sealed';
 import { editedBytes } from './editedBytes';
 import type { GrepService, Skipped } from './grepService';
-import { type FindOpenFile, ifLoaded, type OpenFile, openFilesIn } from './openFiles';
+import { type FindOpenFile, loadedOf, type OpenFile, openFilesIn } from './openFiles';
 import { createPacer } from './pacer';
 import { endsTheRun, hashOfText } from './replace';
 import type { UndoCopies, UndoCopy } from './undoCopies';
@@ -27,9 +27,9 @@ export async function undoReplace(copies: UndoCopies, context: WindowContext): R
             path = file.path;
             if (halt) throw halt;
             // One replace is all in one place.
-            const open = ifLoaded((findOpen ??= await openFilesIn(context, file))(realPath));
+            const tabs = loadedOf((findOpen ??= await openFilesIn(context, file))(realPath));
             const changes = inverse && ChangeSet.fromJSON(JSON.parse(inverse));
-            if (await (changes ? restoreText(copy, changes, open, context) : restoreFile(copy, open, context)))
+            if (await (changes ? restoreText(copy, changes, tabs, context) : restoreFile(copy, tabs, context)))
                 restoredFiles++;
             else left.push({ path, reason: 'Changed since the replace' });
             await copies.remove(key);
@@ -43,15 +43,11 @@ export async function undoReplace(copies: UndoCopies, context: WindowContext): R
 }
 
 /** This and those below resolve to false if the file or its text is no longer what the replace left. */
-async function restoreFile(
-    { note, bytes }: UndoCopy,
-    open: OpenFile | undefined,
-    context: WindowContext,
-): Promise<boolean> {
+async function restoreFile({ note, bytes }: UndoCopy, tabs: OpenFile[], context: WindowContext): Promise<boolean> {
     if (!bytes) return false;
-    if (open?.document.dirty) throw new Error('It has unsaved changes in a tab');
+    if (tabs.some(({ document }) => document.dirty)) throw new Error('It has unsaved changes in a tab');
     if ((await context.files.store(note.file, bytes, { version: note.after })).outcome !== 'stored') return false;
-    if (open) await catchUp(open);
+    for (const tab of tabs) await catchUp(tab);
     return true;
 }
 
@@ -62,10 +58,22 @@ function catchUp({ document, parts }: OpenFile): Promise<void> {
 async function restoreText(
     copy: UndoCopy,
     inverse: ChangeSet,
-    open: OpenFile | undefined,
+    tabs: OpenFile[],
     context: WindowContext,
 ): Promise<boolean> {
-    if (!open) return restoreSaved(copy, inverse, context);
+    if (tabs.length === 0) return restoreSaved(copy, inverse, context);
+    const outcomes: boolean[] = [];
+    for (const tab of tabs) outcomes.push(await restoreTab(copy, inverse, tab, context));
+    // The first is the one that was searched. The others may never have had its text.
+    return outcomes[0]!;
+}
+
+async function restoreTab(
+    copy: UndoCopy,
+    inverse: ChangeSet,
+    open: OpenFile,
+    context: WindowContext,
+): Promise<boolean> {
     const { document, parts } = open;
     const { text, dirty } = document.buffer;
     const hash = await hashOfText(context.platform, text);
