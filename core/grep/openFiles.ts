@@ -26,6 +26,19 @@ export async function openFilesIn(context: WindowContext, place: FileLocation): 
     return (realPath) => open.filter((file, index) => realPaths[index] === realPath && isStillOpen(file));
 }
 
+/** As `openFilesIn`, for a long run of changes, during which the user may open one of its files. */
+export function followOpenFiles(
+    context: WindowContext,
+    place: FileLocation,
+): (realPath: string) => Promise<OpenFile[]> {
+    let known: { ids: string; find: FindOpenFile } | undefined;
+    return async (realPath) => {
+        const ids = [...context.everyWindow].flatMap(({ parts }) => parts.tabs.all().map(({ id }) => id)).join();
+        if (known?.ids !== ids) known = { ids, find: await openFilesIn(context, place) };
+        return known.find(realPath);
+    };
+}
+
 /** A restored tab that has not read its file yet has no text of its own. */
 export const loadedOf = (tabs: OpenFile[]): OpenFile[] => tabs.filter(({ document }) => document.loaded);
 

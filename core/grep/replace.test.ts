@@ -148,6 +148,18 @@ describe('in an open document', () => {
         expect([await texts(), run.read('same')]).toEqual([['foo', 'foo', 'foo', 'foo!'], 'foo']);
     });
 
+    it('edits one that is opened while the replace is under way', async () => {
+        const run = await startGrep({ a: 'foo', b: 'foo' });
+        const { write } = run.platform.undo;
+        let id;
+        run.platform.undo.write = async (...args) => {
+            id ??= await run.open('b');
+            return write(...args);
+        };
+        await (await run.search('foo')).replace('bar');
+        expect([await run.text(id), run.contents()]).toEqual(['bar', { a: 'bar', b: 'foo' }]);
+    });
+
     it('edits a restored tab that has not been shown yet', async () => {
         const run = await startGrep({ a: 'foo' });
         const id = await run.open('a');

@@ -8,7 +8,7 @@ import type { SearchQuery } from '../search/searchQuery';
 import { versionOf } from '../sources/version';
 import type { WorkerSession } from '../worker/worker';
 import { MAX_FILE_BYTES, type ReplaceReport } from './grepService';
-import { editTabsHolding, isStillOpen, type OpenFile, openFilesIn } from './openFiles';
+import { editTabsHolding, followOpenFiles, isStillOpen, type OpenFile } from './openFiles';
 import type { Listed } from './search';
 import type { KeepCopy, UndoCopies } from './undoCopies';
 
@@ -46,12 +46,12 @@ export class Replace {
         await this.session.run('editsInText', { query: this.query, count: 0, text: '' }).catch((error: unknown) => {
             if (!this.halt) throw error;
         });
-        const findOpen = await openFilesIn(this.context, files[0].fileRef);
+        const findOpen = followOpenFiles(this.context, files[0].fileRef);
         const keep = await this.copies.begin();
         for (const file of files) {
             try {
                 if (this.halt) throw new Failure('cancelled', this.halt);
-                const [open, ...others] = findOpen(file.realPath);
+                const [open, ...others] = await findOpen(file.realPath);
                 for (const { document, parts } of open ? [open, ...others] : [])
                     await parts.inTurn(document, async () => document.loaded || parts.reader.reload(document));
                 if (!(await (open ? this.inDocument(file, open, others, keep) : this.inFile(file, keep)))) continue;

@@ -5,7 +5,7 @@ import { messageOf } from '../failure';
 import { BrokenSeal } from '../storage/sealed';
 import { editedBytes } from './editedBytes';
 import type { GrepService, Skipped } from './grepService';
-import { type FindOpenFile, loadedOf, type OpenFile, openFilesIn } from './openFiles';
+import { followOpenFiles, loadedOf, type OpenFile } from './openFiles';
 import { createPacer } from './pacer';
 import { endsTheRun, hashOfText } from './replace';
 import type { UndoCopies, UndoCopy } from './undoCopies';
@@ -14,7 +14,7 @@ import type { UndoCopies, UndoCopy } from './undoCopies';
 export async function undoReplace(copies: UndoCopies, context: WindowContext): ReturnType<GrepService['undoReplace']> {
     let restoredFiles = 0;
     const left: Skipped[] = [];
-    let findOpen: FindOpenFile | undefined;
+    let findOpen: ReturnType<typeof followOpenFiles> | undefined;
     let halt: Error | undefined;
     const pace = createPacer();
     await copies.prune();
@@ -27,7 +27,7 @@ export async function undoReplace(copies: UndoCopies, context: WindowContext): R
             path = file.path;
             if (halt) throw halt;
             // One replace is all in one place.
-            const tabs = loadedOf((findOpen ??= await openFilesIn(context, file))(realPath));
+            const tabs = loadedOf(await (findOpen ??= followOpenFiles(context, file))(realPath));
             const changes = inverse && ChangeSet.fromJSON(JSON.parse(inverse));
             if (await (changes ? restoreText(copy, changes, tabs, context) : restoreFile(copy, tabs, context)))
                 restoredFiles++;
