@@ -105,7 +105,8 @@ test('a capped search says so, and its results wait while one of them is open', 
     await fromMenu(app, 'Grep');
     await replaceButton(app).click();
     await expect(app.page.getByRole('dialog')).toContainText('only the listed matches will change');
-    await dialogButton(app, 'Replace').click();
+    // The second tap falls on a result, which must not open.
+    await dialogButton(app, 'Replace').dblclick();
     await expectSaid(app, 'Replaced 5,000 matches in 1 file.');
     expect(app.read('site/many.txt')).toBe('a bar\n'.repeat(5000) + 'a foo\n'.repeat(10));
 });

@@ -8,7 +8,7 @@ import { ListCell } from '@/components/ui/ListCell';
 import { Text } from '@/components/ui/Text';
 import { GUTTER, TOUCH_TARGET } from '@/constants/theme';
 import { useOpenFile } from '@/hooks/useOpenFile';
-import { changeResults, type Results } from './grepState';
+import { changeResults, type Results, useGrep } from './grepState';
 import { pathFrom } from './grepWords';
 import { FileHeading, HitRow, SkippedHeading, SkippedRow } from './resultRows';
 import { useFolderOnShow } from './useShowGrep';
@@ -45,12 +45,15 @@ export function ResultList({ root, summary, results, skipped }: Props): ReactNod
     const change = (changes: Partial<Results>): void => results && changeResults(results.searchId, () => changes);
 
     function toggle(fileId: string): void {
+        if (useGrep.getState().writing) return;
         const deselected = new Set(results?.deselected);
         if (!deselected.delete(fileId)) deselected.add(fileId);
         change({ deselected });
     }
 
     async function open(file: FileRef, { line, col }: GrepHit): Promise<void> {
+        // The second tap of a double one on Replace lands here.
+        if (useGrep.getState().writing) return;
         change({ topRow: list.current?.getFirstVisibleIndex() });
         if (await openFile(file, { goTo: { line, col } })) useFolderOnShow.setState({ folder: root });
     }
