@@ -64,7 +64,7 @@ test('a chat sends only what was typed and attached, and Insert is one undo step
 
     await app.button('Attach selection').click();
     await app.button('Remove selection').click();
-    await app.button('Send').click();
+    await app.button('Send').dblclick();
     await expect.poll(sent).toEqual(Array(2).fill([{ role: 'user', content: 'Fix it' }]));
     await app.button('Cancel request').click();
     await expect(field(app, 'Message')).toHaveValue('Fix it');
@@ -99,4 +99,8 @@ test('a chat sends only what was typed and attached, and Insert is one undo step
     await app.button('Discard').click();
     await send(app, 'Afresh');
     await expect.poll(() => sent()[3]).toEqual([{ role: 'user', content: 'Afresh' }]);
+    server.requests[3].response.end(completion(`First\n~~~\n${'code\n'.repeat(80)}~~~`));
+    await expect(app.button('Insert')).toBeAttached();
+    await expect(log.getByText('Afresh')).not.toBeInViewport();
+    await expect(log.getByText('First')).toBeInViewport();
 });

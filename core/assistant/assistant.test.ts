@@ -2,13 +2,13 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createServices } from '../createServices';
 import { messageOf } from '../failure';
 import { createMemoryPlatform } from '../testing/memoryPlatform';
-import type { ChatMessage } from './assistantService';
+import type { ChatTurn } from './assistantService';
 import { parseEndpoint } from './endpoint';
 import { replyParts } from './replyParts';
 import { completion, startChatServer } from './testing/chatServer';
 
 const KEY = 'test-key/0123+456789';
-const HELLO: ChatMessage[] = [{ role: 'user', text: 'Hello' }];
+const HELLO: ChatTurn[] = [{ role: 'user', text: 'Hello' }];
 
 async function serve() {
     const server = await startChatServer();
@@ -51,7 +51,7 @@ describe('a request', () => {
         const { server, assistant } = await start();
         server.answer(completion('Ça va', 'length'));
         const reply = await assistant.ask([
-            { role: 'user', text: 'Fix', attachment: 'héllo 😀' },
+            { role: 'user', text: 'Fix', attachment: 'héllo 😀', id: '1', createdAt: 'now', docId: 'd' },
             { role: 'assistant', text: 'How?', cutShort: false },
             { role: 'user', text: 'Well', attachment: '' },
         ]);

@@ -1,10 +1,19 @@
-export interface ChatMessage {
+/** What passes between the user and the model. */
+export interface ChatTurn {
     role: 'user' | 'assistant';
     text: string;
     /** The selection that the user attached. */
     attachment?: string;
     /** The model stopped at its length limit. */
     cutShort?: boolean;
+}
+
+/** A turn as the chat keeps it. These fields are never sent. */
+export interface ChatMessage extends ChatTurn {
+    id: string;
+    createdAt: string;
+    /** The document that the attachment came from. */
+    docId?: string;
 }
 
 export const MAX_ATTACHMENT_LENGTH = 200_000;
@@ -35,6 +44,6 @@ export interface AssistantService {
     configure(form: SetupForm): Promise<SetupProblem | null>;
     removeKey(): Promise<void>;
     /** Resolves to the reply. Without a key it sends nothing, and resolves to null. It cancels an earlier request. */
-    ask(chat: ChatMessage[]): Promise<ChatMessage | null>;
+    ask(chat: ChatTurn[]): Promise<ChatTurn | null>;
     cancel(): Promise<void>;
 }

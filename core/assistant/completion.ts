@@ -1,7 +1,7 @@
 import type { AxiosInstance, AxiosResponse, GenericAbortSignal } from 'axios';
 import { z } from 'zod';
 import { Failure, messageOf } from '../failure';
-import type { ChatMessage, SetupForm } from './assistantService';
+import type { ChatTurn, SetupForm } from './assistantService';
 
 const MAX_ANSWER_BYTES = 4 * 1024 * 1024;
 const MAX_ERROR_LENGTH = 4000;
@@ -19,9 +19,9 @@ const errorSchema = z.object({ error: z.object({ message: z.string().min(1) }) }
 export async function complete(
     http: AxiosInstance,
     { endpoint, model, key }: SetupForm,
-    chat: ChatMessage[],
+    chat: ChatTurn[],
     signal: GenericAbortSignal,
-): Promise<ChatMessage> {
+): Promise<ChatTurn> {
     const messages = chat.map(({ role, text, attachment }) => ({
         role,
         content: [text, attachment].filter(Boolean).join('\n\n'),
@@ -47,7 +47,7 @@ export async function complete(
     }
 }
 
-function replyIn({ status, statusText, headers, data }: AxiosResponse<string>): ChatMessage {
+function replyIn({ status, statusText, headers, data }: AxiosResponse<string>): ChatTurn {
     const heading = `HTTP ${status} ${statusText}`.trim();
     if (status >= 300 && status < 400 && headers.location) {
         throw new Error(`${heading}\nThe endpoint redirects to ${headers.location}. Redirects are not followed.`);

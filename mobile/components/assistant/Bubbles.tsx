@@ -1,7 +1,7 @@
 import type { ChatMessage } from '@text-editor/core/assistant/assistantService';
 import { replyParts } from '@text-editor/core/assistant/replyParts';
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Chip } from '@/components/editor/Chip';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
@@ -23,11 +23,16 @@ export function Question({ message: { text, attachment } }: { message: ChatMessa
     );
 }
 
-export function Reply({ message, onInsert }: { message: ChatMessage; onInsert: (text: string) => void }): ReactNode {
+interface ReplyProps extends Pick<ViewProps, 'onLayout'> {
+    message: ChatMessage;
+    onInsert: (text: string) => void;
+}
+
+export function Reply({ message, onInsert, onLayout }: ReplyProps): ReactNode {
     const { colors } = useTheme();
     const parts = useMemo(() => replyParts(message.text), [message]);
     return (
-        <View style={styles.reply}>
+        <View style={styles.reply} onLayout={onLayout}>
             {parts.map(({ text, code }, index) =>
                 code ? (
                     <View key={index} style={[styles.code, { backgroundColor: colors.card }]}>

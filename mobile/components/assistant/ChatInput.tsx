@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { submitOnWebEnter } from '@/components/ui/submitOnWebEnter';
 import { TextField } from '@/components/ui/TextField';
 import { Attachment } from './Attachment';
 import { canSend, useChat } from './chatState';
+
+const DOUBLE_TAP_MS = 500;
 
 interface Props {
     onAttach: () => void;
@@ -48,13 +50,23 @@ export function ChatInput({ onAttach, onSend, onCancel }: Props): ReactNode {
                     style={styles.field}
                 />
                 {waiting ? (
-                    <IconButton icon="stop" label="Cancel request" variant="filled" onPress={onCancel} />
+                    <CancelButton onPress={onCancel} />
                 ) : (
                     <IconButton icon="up" label="Send" variant="filled" disabled={!canSend(chat)} onPress={onSend} />
                 )}
             </View>
         </View>
     );
+}
+
+/** It takes the place of Send, so it lets the second tap of a double tap pass. */
+function CancelButton({ onPress }: { onPress: () => void }): ReactNode {
+    const [ready, setReady] = useState(false);
+    useEffect(() => {
+        const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
+        return () => clearTimeout(timer);
+    }, []);
+    return <IconButton icon="stop" label="Cancel request" variant="filled" disabled={!ready} onPress={onPress} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useRef } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { ActivityIndicator, type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ask, attempt } from '@/components/ui/overlays';
@@ -15,12 +15,13 @@ import { attach, send, startNewChat, useChat } from './chatState';
 import { editSetup } from './editSetup';
 
 interface Props {
+    docId: string;
     selectedText: () => Promise<string>;
     /** With the text to insert, if any. */
     onClose: (text: string | null) => void;
 }
 
-export function ChatSheet({ selectedText, onClose }: Props): ReactNode {
+export function ChatSheet({ docId, selectedText, onClose }: Props): ReactNode {
     const { assistant } = useServices();
     const { colors } = useTheme();
     const navigation = useNavigation();
@@ -29,7 +30,18 @@ export function ChatSheet({ selectedText, onClose }: Props): ReactNode {
     const error = useChat((chat) => chat.error);
     const list = useRef<ScrollView>(null);
     const empty = messages.length === 0 && !asked;
-    const showEnd = (): void => list.current?.scrollToEnd({ animated: false });
+    const replyTop = useRef(0);
+
+    /** A reply is read from its start, however long it is. */
+    function showLatest(): void {
+        if (asked || error) list.current?.scrollToEnd({ animated: false });
+        else list.current?.scrollTo({ y: replyTop.current, animated: false });
+    }
+
+    function placeReply({ nativeEvent }: LayoutChangeEvent): void {
+        replyTop.current = nativeEvent.layout.y;
+        showLatest();
+    }
 
     async function offerSettings(): Promise<void> {
         const message = 'Nothing was sent. Add your endpoint and key in Settings. Your message stays here.';
@@ -64,16 +76,21 @@ export function ChatSheet({ selectedText, onClose }: Props): ReactNode {
                 role="log"
                 keyboardShouldPersistTaps="handled"
                 keyboardDismissMode="interactive"
-                onLayout={showEnd}
-                onContentSizeChange={showEnd}
+                onLayout={() => (asked || error) && showLatest()}
+                onContentSizeChange={showLatest}
                 contentContainerStyle={styles.messages}
             >
                 {empty && <EmptyState title="Ask about your text" message="Only what you type and attach is sent." />}
-                {messages.map((message, index) =>
+                {messages.map((message) =>
                     message.role === 'user' ? (
-                        <Question key={index} message={message} />
+                        <Question key={message.id} message={message} />
                     ) : (
-                        <Reply key={index} message={message} onInsert={onClose} />
+                        <Reply
+                            key={message.id}
+                            message={message}
+                            onInsert={onClose}
+                            onLayout={message === messages.at(-1) ? placeReply : undefined}
+                        />
                     ),
                 )}
                 {asked && <Question message={asked} />}
@@ -91,7 +108,7 @@ export function ChatSheet({ selectedText, onClose }: Props): ReactNode {
                 ) : null}
             </ScrollView>
             <ChatInput
-                onAttach={() => void selectedText().then(attach)}
+                onAttach={() => void selectedText().then((text) => attach(text, docId))}
                 onSend={() => void send(assistant, () => void offerSettings())}
                 onCancel={() => void attempt(() => assistant.cancel())}
             />

@@ -1,6 +1,7 @@
 import {
     type AssistantService,
     type ChatMessage,
+    type ChatTurn,
     MAX_ATTACHMENT_LENGTH,
 } from '@text-editor/core/assistant/assistantService';
 import { isFailure, messageOf } from '@text-editor/core/failure';
@@ -13,6 +14,7 @@ interface ChatState {
     draft: string;
     /** Empty for none, as is the error. */
     attachment: string;
+    attachedFrom?: string;
     error: string;
 }
 
@@ -22,21 +24,30 @@ export const useChat = create<ChatState>(() => ({ messages: [], asked: null, dra
 export const canSend = ({ asked, draft, attachment }: ChatState): boolean =>
     !asked && (draft.trim() !== '' || attachment !== '');
 
-export function attach(selection: string): void {
+let lastId = 0;
+
+const stamped = (turn: ChatTurn): ChatMessage => ({
+    ...turn,
+    id: String(++lastId),
+    createdAt: new Date().toISOString(),
+});
+
+export function attach(selection: string, docId: string): void {
     if (selection === '') {
         useChat.setState({ error: 'Nothing is selected. Close the chat, select some text, and come back.' });
     } else if (selection.length > MAX_ATTACHMENT_LENGTH) {
         useChat.setState({ error: `Select at most ${MAX_ATTACHMENT_LENGTH.toLocaleString('en')} characters.` });
     } else {
-        useChat.setState({ attachment: selection, error: '' });
+        useChat.setState({ attachment: selection, attachedFrom: docId, error: '' });
     }
 }
 
 /** A message that gets no reply goes back into the input. */
 export async function send(assistant: AssistantService, onNoKey: () => void): Promise<void> {
     if (!canSend(useChat.getState())) return;
-    const { messages, draft, attachment } = useChat.getState();
-    const asked: ChatMessage = { role: 'user', text: draft.trim(), attachment };
+    const { messages, draft, attachment, attachedFrom } = useChat.getState();
+    const docId = attachment ? attachedFrom : undefined;
+    const asked = { ...stamped({ role: 'user', text: draft.trim(), attachment }), docId };
     useChat.setState({ asked, draft: '', attachment: '', error: '' });
 
     let error = '';
@@ -45,7 +56,7 @@ export async function send(assistant: AssistantService, onNoKey: () => void): Pr
     });
     const now = useChat.getState();
     if (now.asked !== asked) return;
-    if (reply) return useChat.setState({ messages: [...messages, asked, reply], asked: null });
+    if (reply) return useChat.setState({ messages: [...messages, asked, stamped(reply)], asked: null });
     useChat.setState({ asked: null, draft: [draft, now.draft].filter(Boolean).join('\n'), attachment, error });
     if (reply === null) onNoKey();
 }
