@@ -15,6 +15,7 @@ import { DraggableTab, type StripMotion, type TabDrag } from './DraggableTab';
 import { useScrollLock } from './dragPointer';
 import { folderHint } from './folderHint';
 import { TabFace } from './TabFace';
+import { tabName } from './tabName';
 
 const INSET = 8;
 /** So much of a neighbour stays in view, as a sign that there are more. A drag this near an end scrolls. */
@@ -94,7 +95,7 @@ export function TabStrip({ actions }: { actions: EditorActions }): ReactNode {
                     >
                         {(gesture) => (
                             <TabFace
-                                name={fileRef.name}
+                                name={tabName(files, index)}
                                 folder={folderHint(fileRef, files)}
                                 server={servers[index] ?? null}
                                 sudo={fileRef.sudo !== undefined}

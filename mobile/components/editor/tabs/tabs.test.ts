@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { folderHint } from './folderHint';
+import { tabName } from './tabName';
 import { dropIndex, sidestep } from './tabOrder';
 
 test.each([
@@ -27,4 +28,9 @@ test('namesakes are told apart by the fewest folders', () => {
         name: path.split('/').at(-1),
     }));
     expect(files.map((file) => folderHint(file, files))).toEqual(['a/src', 'b/src', 'test', 'local', null]);
+});
+
+test('later tabs on one file are numbered, and its namesakes are not', () => {
+    const files = ['/a', '/b/a', '/a', '/a'].map((id) => ({ id, name: 'a' }));
+    expect(files.map((_, index) => tabName(files, index))).toEqual(['a', 'a', 'a · 2', 'a · 3']);
 });
