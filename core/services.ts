@@ -56,6 +56,8 @@ export type ServiceEvent =
     | { type: 'terminalOutput'; output: TerminalOutput }
     | { type: 'grep'; progress: GrepProgress }
     | { type: 'editRequest'; terminalId: string; request: EditRequest }
+    /** Something changed in this window that its user did not ask for. */
+    | { type: 'notice'; message: string }
     /** Work in the background failed, such as writing a draft. */
     | { type: 'problem'; message: string };
 

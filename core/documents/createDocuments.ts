@@ -88,14 +88,16 @@ export function createDocuments(shared: SharedDocuments, emit: Emit): WindowDocu
         return result;
     }
 
-    function closeInto({ parts: { tabs: heir } }: WindowDocuments): void {
-        for (const document of tabs.all().filter(({ dirty }) => dirty)) {
+    function closeInto({ parts: { tabs: heir } }: WindowDocuments): OpenDocument[] {
+        const unsaved = tabs.all().filter(({ dirty }) => dirty);
+        for (const document of unsaved) {
             heir.add(document);
             heir.closeCleanTwins(document);
         }
         everyWindow.delete(window);
         recovery.closeWindow(tabs);
         changed();
+        return unsaved;
     }
 
     const service: DocumentService = {

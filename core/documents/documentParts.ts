@@ -27,6 +27,6 @@ export interface WindowDocuments {
     parts: DocumentParts;
     /** Tells the window's screens of its state, if that has changed. */
     publish(): void;
-    /** Ends this window. Its tabs with unsaved changes go to the other. */
-    closeInto(heir: WindowDocuments): void;
+    /** Ends this window. Its tabs with unsaved changes go to the other, and are returned. */
+    closeInto(heir: WindowDocuments): OpenDocument[];
 }

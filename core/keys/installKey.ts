@@ -26,7 +26,8 @@ export function createKeyInstaller(
             const { publicKey, needsExport } = keys.get(keyId);
             if (needsExport) throw new Failure('invalid-input', 'There is no keychain here. Export the key first.');
             const byKey = { authMethod: 'key', keyId, keyFile: null } as const;
-            const tryKey = (): Promise<TestResult> => logins.service.test({ id, form: { ...book.get(id), ...byKey } });
+            const tryKey = (): Promise<TestResult> =>
+                logins.service.test({ id, form: { ...book.get(id), ...byKey } }, id);
 
             const former = book.get(id);
             if (former.authMethod === 'key' && former.keyId === keyId) {

@@ -36,14 +36,15 @@ export function createLogins(context: LoginContext): Logins {
     const prompts = new Prompts(publish, randomId);
     const timing = { ...TIMING, ...context.timing };
     const pool = new LoginPool({ network: platform.network, keyRing, pins, prompts, timing, report }, book, publish);
-    let lastTest: Attempt | undefined;
+    const lastTests = new Map<string | undefined, Attempt>();
 
     const service: LoginService = {
         answer: (id, answer) => prompts.answer(id, answer),
-        async test({ id, form, password }) {
+        async test({ id, form, password }, asker) {
             const fields = checked(connectionFormSchema, form);
-            lastTest?.cancel();
-            const attempt = (lastTest = new Attempt(fields, true));
+            lastTests.get(asker)?.cancel();
+            const attempt = new Attempt(fields, true);
+            lastTests.set(asker, attempt);
             try {
                 await pool.tryOut(routeOf(book, id, fields), attempt, password);
                 return { ok: true };
@@ -52,7 +53,7 @@ export function createLogins(context: LoginContext): Logins {
                 return { ok: false, server, step, message };
             }
         },
-        cancelTest: async () => lastTest?.cancel(),
+        cancelTest: async (asker) => lastTests.get(asker)?.cancel(),
         pinnedHosts: () => pins.all(),
         forgetHost: (host, port) => pins.set({ host, port }, null),
         checkLinks: async () => pool.check(),

@@ -3,6 +3,8 @@ import { type AddressInfo, createServer, type Socket } from 'node:net';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { freePort, type SshServer, startOpenSsh } from '../../testing/servers';
 import type { ConnectionForm } from '../connections/connection';
+import { createMemoryPlatform } from '../testing/memoryPlatform';
+import { createWindows } from '../windows/createWindows';
 import { forThisTest, startLogins } from './testing/startLogins';
 
 let server: SshServer;
@@ -82,4 +84,17 @@ test('cancelling a test withdraws its prompt', async () => {
     app.user = () => void app.logins.cancelTest();
     expect(await app.logins.test({ form: await app.form() })).toMatchObject({ message: 'The login was cancelled.' });
     expect(app.state.prompts).toEqual([]);
+});
+
+test("one window's test neither replaces nor cancels another's", async () => {
+    const windows = await createWindows(createMemoryPlatform());
+    const [one, two] = [(await windows.join(() => {})).services, (await windows.join(() => {})).services];
+    const draft = { form: await (await startLogins(server)).form(), password: server.password };
+    const [first, second] = [one.logins.test(draft), two.logins.test(draft)];
+    await two.logins.cancelTest();
+    expect(await second).toMatchObject({ message: 'The login was cancelled.' });
+
+    await expect.poll(async () => (await one.servers.state()).prompts).toMatchObject([{ kind: 'trust' }]);
+    await one.logins.answer((await one.servers.state()).prompts[0].id, { values: [] });
+    expect(await first).toEqual({ ok: true });
 });

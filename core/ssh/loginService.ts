@@ -42,9 +42,9 @@ export interface PinnedHost {
 export interface LoginService {
     /** Null cancels the login. */
     answer(promptId: string, answer: PromptAnswer | null): Promise<void>;
-    /** Logs in afresh with the form as it stands. */
-    test(draft: ConnectionDraft): Promise<TestResult>;
-    cancelTest(): Promise<void>;
+    /** Logs in afresh with the form as it stands. It ends the earlier test of the same `asker`, and no other. */
+    test(draft: ConnectionDraft, asker?: string): Promise<TestResult>;
+    cancelTest(asker?: string): Promise<void>;
     pinnedHosts(): Promise<PinnedHost[]>;
     forgetHost(host: string, port: number): Promise<void>;
     /** Checks every link now, and retries those that are down: the app came to the front, or the network changed. */

@@ -109,6 +109,9 @@ test("a closed window's unsaved tabs go to the oldest left, and stay in recovery
     await waitOutGrace();
 
     expect(await two.texts()).toEqual(['a2', 'a1', 'b1']);
+    expect(two.events.filter(({ type }) => type === 'notice')).toEqual([
+        { type: 'notice', message: 'A window closed with unsaved changes to 2 files. They are now open here.' },
+    ]);
     expect(await (await restart()).texts()).toEqual(['a2', 'a1', 'b1']);
 });
 

@@ -2,10 +2,13 @@ import { createSharedServices } from '../createSharedServices';
 import { createWindowServices } from '../createWindowServices';
 import { createDocuments } from '../documents/createDocuments';
 import type { WindowDocuments } from '../documents/documentParts';
+import type { OpenDocument } from '../documents/openDocument';
 import { loadSharedDocuments } from '../documents/sharedDocuments';
 import type { Platform } from '../platform';
 import { createQueue } from '../queue';
 import type { Emit, Services } from '../services';
+import { quotedName } from '../sources/fileFailure';
+import type { LoginService } from '../ssh/loginService';
 import type { Timer } from '../ssh/timing';
 import type { Storage } from '../storage/storedRecord';
 import { Outlet } from './outlet';
@@ -44,6 +47,16 @@ interface AppWindow {
     grace?: Timer;
 }
 
+function describeMove(moved: OpenDocument[]): string {
+    const files = moved.length === 1 ? quotedName(moved[0]!.fileRef.path) : `${moved.length} files`;
+    return `A window closed with unsaved changes to ${files}. They are now open here.`;
+}
+
+/** A window's connection test is ended by that window alone. */
+function withOwnTest(logins: LoginService, asker: string): LoginService {
+    return { ...logins, test: (draft) => logins.test(draft, asker), cancelTest: () => logins.cancelTest(asker) };
+}
+
 /** Puts the core together on a runtime's platform, with all that the last run left behind in the first window. */
 export async function createWindows(platform: Platform): Promise<Windows> {
     const firstOutlet = new Outlet();
@@ -64,7 +77,13 @@ export async function createWindows(platform: Platform): Promise<Windows> {
         const own = await createWindowServices({ ...shared, documents, emit, onClose: (stop) => stops.push(stop) });
         // A page asks for its workspace once its screens are listening.
         const state: typeof own.documents.state = () => (outlet.ready(), own.documents.state());
-        const services = { ...board.add(outlet, shared.services), ...own, documents: { ...own.documents, state } };
+        const services = {
+            ...board.add(outlet, shared.services),
+            ...own,
+            documents: { ...own.documents, state },
+            logins: withOwnTest(shared.services.logins, platform.randomId()),
+        };
+        stops.push(() => void services.logins.cancelTest());
         const window = { outlet, documents, services, stops };
         windows.add(window);
         return window;
@@ -77,7 +96,8 @@ export async function createWindows(platform: Platform): Promise<Windows> {
         for (const window of windows) {
             if (window.outlet.connected || window.grace !== undefined) continue;
             windows.delete(window);
-            window.documents.closeInto(heir.documents);
+            const moved = window.documents.closeInto(heir.documents);
+            if (moved.length > 0) heir.outlet.emit({ type: 'notice', message: describeMove(moved) });
             board.remove(window.outlet, heir.outlet);
             for (const stop of window.stops) stop();
         }

@@ -1,7 +1,7 @@
 import type { Emit, ServiceEvent } from '../services';
 
 /** These are told once. All other events describe a state, which a new page asks for. */
-const ONE_OFF: ServiceEvent['type'][] = ['problem', 'editRequest'];
+const ONE_OFF: ServiceEvent['type'][] = ['problem', 'notice', 'editRequest'];
 
 /** Takes events to a window's page, which comes and goes as it reloads. */
 export class Outlet {

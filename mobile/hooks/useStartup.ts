@@ -29,6 +29,8 @@ function mirror(event: ServiceEvent): void {
             return queueEditRequest(event.request);
         case 'grep':
             return addGrepProgress(event.progress);
+        case 'notice':
+            return toast(event.message);
         case 'problem':
             return toast(event.message, { failed: true });
     }
