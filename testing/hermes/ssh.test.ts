@@ -1,6 +1,7 @@
 import { appendFileSync, chownSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { ChangeSet } from '@codemirror/state';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { LOOP_CHECK } from '../../core/preview/previewService';
 import { forThisTest, userOf } from '../../core/ssh/testing/startLogins';
 import { freePort, type OpenSshOptions, runProgram, startOpenSsh, startRelay } from '../servers';
 import { openShell, PATIENCE_MS, saveConnection } from './scenes';
@@ -98,6 +99,26 @@ describe.skipIf(!canRunHermes)('SSH on Hermes (needs an x86-64 machine for the V
             () => expect(phone.servers.terminals[0].reason).toMatch(/refused the connection/),
             PATIENCE_MS,
         );
+    });
+
+    test('previews a page with the files that it names', async () => {
+        const { server, phone } = await start();
+        const connectionId = await saveConnection(phone, server);
+        const site = {
+            'a.md': `# ${TEXT}\n\n<link rel="stylesheet" href="a&period;css"><script>for (;;);</script>`,
+            'a.css': 'h1 { background: url(a.png) }',
+            'a.png': 'picture',
+        };
+        for (const [name, text] of Object.entries(site)) writeFileSync(`${server.home}/${name}`, text);
+        const { documents, preview } = phone.services;
+        const page = { source: 'sftp', connectionId, path: `${server.home}/a.md` } as const;
+        const { id } = (await documents.open(page)) as { id: string };
+
+        const { html, missing } = await preview.render(id, true);
+        expect(missing).toEqual([]);
+        expect(html).toContain(`>${TEXT}</h1>`);
+        expect(html).toContain(LOOP_CHECK);
+        expect(decodeURIComponent(html)).toContain(`url("data:image/png;base64,${btoa('picture')}")`);
     });
 
     test('greps a folder by a glob, replaces and undoes', async () => {

@@ -1,5 +1,6 @@
 // Only what React Native, Expo and the app's newer Hermes provide, so that code which needs more fails here too.
 import { AbortController, AbortSignal } from 'abort-controller/dist/abort-controller';
+import { toByteArray } from 'base64-js';
 import { TextDecoder } from 'expo/src/winter/TextDecoder';
 import { host, reportFault } from './host';
 
@@ -17,6 +18,7 @@ for (const prototype of [Array.prototype, String.prototype, Object.getPrototypeO
 Object.assign(globalThis, {
     AbortController,
     AbortSignal,
+    atob: (text: string) => Array.from(toByteArray(text), (byte) => String.fromCharCode(byte)).join(''),
     process: { env: {} },
     TextDecoder,
     TextEncoder: class {
