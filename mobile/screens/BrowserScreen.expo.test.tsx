@@ -91,3 +91,15 @@ test('HTML can send only well-formed reports', async () => {
     expect(web().source.html).toMatch(/^<!doctype html><script>.*<p>$/);
     expect(web().onShouldStartLoadWithRequest({ url: FIRST })).toBe(false);
 });
+
+test('a double tap on View source does not cancel it', async () => {
+    await browse();
+    browser.editSource.mockReturnValueOnce(new Promise(() => {}));
+    await press('View source → edit');
+    browser.cancel.mockClear();
+    await press('Cancel');
+    expect(browser.cancel).not.toHaveBeenCalled();
+    await act(async () => jest.advanceTimersByTime(500));
+    await press('Cancel');
+    expect(browser.cancel).toHaveBeenCalled();
+});

@@ -7,6 +7,18 @@ import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import type { Visits } from './useVisits';
 
+const DOUBLE_TAP_MS = 500;
+
+/** It appears under the finger, so it lets the second half of a double tap go by. */
+function CancelButton({ onPress }: { onPress(): void }): ReactNode {
+    const [ready, setReady] = useState(false);
+    useEffect(() => {
+        const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
+        return () => clearTimeout(timer);
+    }, []);
+    return <Button label="Cancel" disabled={!ready} onPress={onPress} />;
+}
+
 export function SourceButton({ url, startUrl }: Pick<Visits, 'url' | 'startUrl'>): ReactNode {
     const { colors } = useTheme();
     const { browser } = useServices();
@@ -32,7 +44,7 @@ export function SourceButton({ url, startUrl }: Pick<Visits, 'url' | 'startUrl'>
         return (
             <View style={styles.fetching}>
                 <ActivityIndicator aria-label="Fetching the source" color={colors.supporting} />
-                <Button label="Cancel" onPress={cancel} />
+                <CancelButton onPress={cancel} />
             </View>
         );
     }
