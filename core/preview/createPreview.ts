@@ -1,6 +1,6 @@
 import type { DocumentInfo, DocumentService } from '../documents/documentService';
 import { Failure } from '../failure';
-import { createQueue } from '../queue';
+import { createQueue, type Queue } from '../queue';
 import { type FileLocation, locationId } from '../sources/fileRef';
 import { joinPath, parentPath } from '../sources/paths';
 import { markdownToHtml } from '../text/markdown/markdownToHtml';
@@ -18,7 +18,8 @@ export interface PreviewContext {
 }
 
 export function createPreview({ files, documents, randomId }: PreviewContext): PreviewService {
-    const renders = createQueue();
+    /** By folder, so that a slow server holds up only its own pages. */
+    const renders = new Map<string, Queue>();
     let kept: { folderId: string; connected: boolean; assets: Assets } | undefined;
 
     async function tabOf(id: string): Promise<DocumentInfo & { folder: FileLocation }> {
@@ -52,9 +53,11 @@ export function createPreview({ files, documents, randomId }: PreviewContext): P
     }
 
     return {
-        render: (id, fresh) =>
-            renders.run(async () => {
-                const { folder, language } = await tabOf(id);
+        async render(id, fresh) {
+            const { folder, language } = await tabOf(id);
+            const folderId = locationId(folder);
+            if (!renders.has(folderId)) renders.set(folderId, createQueue());
+            return renders.get(folderId)!.run(async () => {
                 const text = await textOf(id, PREVIEW_LIMITS.text);
                 if (text.length > PREVIEW_LIMITS.text) {
                     throw new Failure('too-large', `The text is over ${PREVIEW_LIMITS.text / 1e6} million characters.`);
@@ -64,7 +67,8 @@ export function createPreview({ files, documents, randomId }: PreviewContext): P
                 // A script that never ends can stop the editor, so the drafts are written before it runs.
                 if (language !== 'markdown' && MAY_RUN_SCRIPT.test(text)) await documents.flush().catch(() => {});
                 return { ...page, secret: randomId() };
-            }),
+            });
+        },
 
         async locate(id, address) {
             const { folder } = await tabOf(id);

@@ -39,6 +39,10 @@ export async function inlineFiles(html: string, assets: Assets): Promise<{ html:
             if (address.startsWith('//')) return `https:${address}`;
             if (/^(?:http|file):/i.test(address)) missing.set(address, 'Only https addresses are loaded.');
             if (address === '' || address.startsWith('#') || isAbsoluteAddress(address)) return written;
+            if (kind === 'other') {
+                missing.set(address, 'Frames, sound, video and SVG sprites are not loaded from files.');
+                return NOTHING;
+            }
             return inline(address, kind, folder, importers).catch((error: unknown) => {
                 missing.set(address, messageOf(error));
                 return NOTHING;

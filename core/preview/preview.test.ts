@@ -153,3 +153,27 @@ test('each limit is enforced and named', async () => {
     await run.edit(id, { from: 0, insert: 'x'.repeat(PREVIEW_LIMITS.text) });
     await expect(render()).rejects.toThrow('over 2 million characters');
 });
+
+test('frames, video and sprites from files are listed as missing, and the rest are left as they are', async () => {
+    const left = '<svg><use href="#own"/></svg><iframe src="https://example.com/"></iframe>';
+    const { render } = await start({
+        '/site/index.html': `<iframe src=nav.html></iframe><video><source src=a.mp4></video><use href="i.svg#a"/>${left}`,
+        '/site/nav.html': 'private',
+    });
+    const { plain, reasons } = await render();
+    expect(Object.keys(reasons)).toEqual(['nav.html', 'a.mp4', 'i.svg#a']);
+    expect(plain).toContain(left);
+    expect(plain).not.toContain('private');
+});
+
+test('a picture that is slow to arrive does not hold up the preview of another folder', async () => {
+    const { run, files, preview, render } = await start({
+        '/slow/index.html': '<img src="a.png">',
+        '/slow/a.png': 'picture',
+        '/notes/a.html': '<h1>Notes</h1>',
+    });
+    files.read.mockReturnValueOnce(new Promise(() => {}));
+    void render();
+    await vi.waitFor(() => expect(files.read).toHaveBeenCalled());
+    expect((await preview.render(await run.open('/notes/a.html'), true)).html).toBe('<h1>Notes</h1>');
+});

@@ -4,8 +4,8 @@ import { loadCssParser, loadHtmlParser } from './loadParsers.cjs';
 /** `media` is a picture or a font. */
 export type Kind = 'style' | 'script' | 'media';
 
-/** Gives the address to use in place of one that a page names. */
-export type Replace = (address: string, kind: Kind) => Promise<string>;
+/** Gives the address to use in place of one that a page names. An `other` is of no kind that is loaded. */
+export type Replace = (address: string, kind: Kind | 'other') => Promise<string>;
 
 interface Patch {
     from: number;
@@ -14,6 +14,7 @@ interface Patch {
 }
 
 const PICTURE_ATTRIBUTE = /^(?:(?:img|input) src|video poster|image (?:xlink:)?href|(?:body|table|td|th) background)$/;
+const OTHER_ATTRIBUTE = /^(?:(?:i?frame|embed|video|audio|source|track) src|object data|use (?:xlink:)?href)$/;
 /** The page's own policy would refuse data addresses, and a refresh would leave the page. */
 const DROPPED_HEADER = /^\s*(?:content-security-policy|refresh)\s*$/i;
 /** An address may hold commas, as a data address does, but ends at white space. */
@@ -73,6 +74,7 @@ export function rewriteHtml(html: string, replace: Replace): Promise<string> {
         if (name === 'srcset') return rewriteSrcset(value, fromBase);
         if (place === 'script src') return fromBase(value, 'script');
         if (place === 'link href' && /\bstylesheet\b/i.test(rel)) return fromBase(value, 'style');
+        if (OTHER_ATTRIBUTE.test(place)) return fromBase(value, 'other');
         return PICTURE_ATTRIBUTE.test(place) ? fromBase(value, 'media') : null;
     }
 
