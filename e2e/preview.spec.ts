@@ -21,10 +21,12 @@ test('acceptance check 8: a heading edited beside its preview shows there, with 
     await app.edit({
         'site/style.css': 'h1 { color: rgb(0, 128, 0) }',
         'site/index.html': `<link rel="stylesheet" href="style.css"><input autofocus><div style="height: 3000px"></div>
-<script>document.querySelector('input').focus()</script><h1>Hello`,
+<script>document.querySelector('input').focus(); document.cookie = 'a=1'; localStorage.setItem('a', 1);
+document.title = [localStorage.getItem('a'), localStorage.length, sessionStorage.getItem('a')]</script><h1>Hello`,
     });
     await fromMenu(app, 'Preview');
     await expect(heading(app)).toHaveCSS('color', 'rgb(0, 128, 0)');
+    expect(await heading(app).evaluate(() => document.title)).toBe('1,1,');
     await page.locator(FRAME).hover();
     await page.mouse.wheel(0, 600);
     await expect.poll(() => scrolled(app)).toBeGreaterThan(200);
@@ -97,7 +99,7 @@ test('a page reaches no other file, nor the app or its host', async ({ app, page
             tried(() => parent.document.title),
             tried(() => top.location.href),
             tried(() => parent.frames[0].document.title),
-            tried(() => localStorage.length),
+            tried(() => indexedDB.open('a')),
             tried(() => void (top.location = 'about:blank')),
             open('about:blank') ? 'done' : 'refused',
         ];

@@ -50,6 +50,18 @@ const guide = ({ secret, scroll }: Dress): string => `(() => {
         report({ type: 'scroll', x: scrollX, y: scrollY });
     });
 
+    // The real ones throw in a page that has no origin, which would end its script at the first line that uses one.
+    class PassingStorage {
+        get length() { return Object.keys(this).length; }
+        key(index) { return Object.keys(this)[index] ?? null; }
+        getItem(key) { return Object.keys(this).includes(String(key)) ? String(this[key]) : null; }
+        setItem(key, value) { this[key] = String(value); }
+        removeItem(key) { delete this[key]; }
+        clear() { for (const key of Object.keys(this)) delete this[key]; }
+    }
+    for (const name of ['localStorage', 'sessionStorage']) Object.defineProperty(window, name, { value: new PassingStorage() });
+    Object.defineProperty(document, 'cookie', { get: () => '', set() {} });
+
     let turns = 0;
     let busySince = null;
     window.${LOOP_CHECK} = () => {
