@@ -1,4 +1,3 @@
-import type { Rendering } from '@text-editor/core/preview/previewService';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PageReport } from '@/components/page/foreignHtml';
@@ -6,12 +5,13 @@ import { ForeignView } from '@/components/page/ForeignView';
 import { useTheme } from '@/hooks/useTheme';
 import { dressPage } from './dressPage';
 import { markdownStyle } from './markdownStyle';
+import type { NextPage } from './useRendering';
 
 /** A page that has not said that it is drawn is shown anyway after this long. */
 const PATIENCE_MS = 3000;
 
 interface Props {
-    rendering: Rendering;
+    rendering: NextPage;
     markdown: boolean;
     onLink(address: string): void;
     onFocusTaken(): void;
@@ -22,26 +22,30 @@ interface Page {
     key: number;
     secret: string;
     html: string;
+    due: NextPage['due'];
 }
 
-/** Each new page loads under the last one, and takes its place once it is drawn and scrolled. */
+/** Each new page loads under the last one, and takes its place once it is drawn, scrolled and due. */
 export function PreviewPages(props: Props): ReactNode {
     const { rendering, markdown, onLink, onFocusTaken, onLoopStopped } = props;
-    const { html, secret } = rendering;
+    const { html, secret, due } = rendering;
     const theme = useTheme();
     const style = markdown ? markdownStyle(theme) : undefined;
     const scroll = useRef({ x: 0, y: 0 });
     const count = useRef(0);
     const [{ shown, loading }, setPages] = useState<{ shown?: Page; loading?: Page }>({});
-    const reveal = (page: Page): void => setPages((pages) => (pages.loading === page ? { shown: page } : pages));
+    const reveal = (page: Page): void =>
+        void page.due.then((wanted) =>
+            setPages((pages) => (wanted && pages.loading === page ? { shown: page } : pages)),
+        );
 
     useEffect(() => {
         const dressed = dressPage(html, { secret, scroll: scroll.current, markdownStyle: style });
-        const page = { key: ++count.current, secret, html: dressed };
+        const page = { key: ++count.current, secret, html: dressed, due };
         setPages((pages) => ({ shown: pages.shown, loading: page }));
         const timer = setTimeout(() => reveal(page), PATIENCE_MS);
         return () => clearTimeout(timer);
-    }, [html, secret, style]);
+    }, [html, secret, due, style]);
 
     function hear(page: Page, report: PageReport): void {
         if (report.type === 'link') {
