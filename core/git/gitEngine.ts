@@ -1,0 +1,85 @@
+import type { FileLocation } from '../sources/fileRef';
+
+export interface Repository {
+    id: string;
+    /** The work tree, in Local. */
+    localPath: string;
+    /** Never holds a name or password. */
+    remoteUrl: string;
+    branch: string;
+    /** The key of its name and password in secure storage. */
+    credentialRef: string | null;
+}
+
+export interface GitCredentials {
+    username: string;
+    /** Or a token. */
+    password: string;
+}
+
+export interface FileChange {
+    /** Relative to the work tree. */
+    path: string;
+    change: 'modified' | 'added' | 'deleted' | 'conflicted';
+    /** `partly`: it has changed again since it was staged. */
+    staged: 'no' | 'partly' | 'yes';
+}
+
+export interface GitStatus {
+    branch: string;
+    changes: FileChange[];
+    /** Commits that the remote lacked at the last pull or push. */
+    unpushed: number;
+    /** A pull is waiting for its conflicts to be resolved and committed. */
+    merging: boolean;
+}
+
+/** Two versions of a file for Compare, decoded as opening it would. A side that does not exist is empty. */
+export type FilePair = { left: string; right: string } | 'binary';
+
+export interface Commit {
+    id: string;
+    message: string;
+    author: string;
+    /** ISO 8601. */
+    date: string;
+}
+
+export interface GitProgress {
+    phase: string;
+    /** From 0 to 1, where it is known. */
+    share: number | null;
+}
+
+/**
+ * Real Git repositories in Local, by their id. A call that the server refuses for its credentials rejects with
+ * `permission-denied`. Clone, pull and push report by `git` events. A call that fails leaves the repository as it was.
+ */
+export interface GitEngine {
+    repositories(): Promise<Repository[]>;
+    /** Makes a new folder of this name in `folder`. HTTPS only, but for loopback. */
+    clone(url: string, credentials: GitCredentials | null, folder: FileLocation, name: string): Promise<Repository>;
+    setCredentials(id: string, credentials: GitCredentials): Promise<void>;
+    /** Drops it from the list, with its credentials. Its folder stays. */
+    forget(id: string): Promise<void>;
+    /** Stops a clone, pull or push, which rejects with `cancelled`. */
+    cancel(): Promise<void>;
+
+    status(id: string): Promise<GitStatus>;
+    /** The last commit beside the work tree; for a conflict, our version beside theirs. */
+    diff(id: string, path: string): Promise<FilePair>;
+    /** Staging a conflicted file marks it resolved, and is refused while it holds conflict markers. */
+    stage(id: string, paths: string[], staged: boolean): Promise<void>;
+    /** Resolves a conflict with one side, whole. */
+    resolve(id: string, path: string, side: 'ours' | 'theirs'): Promise<void>;
+    /** The author comes from the settings `gitAuthorName` and `gitAuthorEmail`. */
+    commit(id: string, message: string): Promise<void>;
+
+    pull(id: string): Promise<'up-to-date' | 'pulled' | 'conflicts'>;
+    push(id: string): Promise<'up-to-date' | 'pushed' | 'pull-first'>;
+    /** Those here and those on the remote, by their plain names. */
+    branches(id: string): Promise<string[]>;
+    checkout(id: string, branch: string): Promise<void>;
+    /** Newest first. */
+    log(id: string, count: number): Promise<Commit[]>;
+}

@@ -1,0 +1,24 @@
+import type { Socket } from './network';
+
+export interface Certificate {
+    /** The SHA-256 of the whole certificate, as `openssl x509 -fingerprint` prints it: `AB:CD:…`. */
+    fingerprint: string;
+    subject: string;
+    issuer: string;
+    /** ISO 8601. */
+    expiresAt: string;
+    /** Why it does not verify for the host, for the user. Null if it does. */
+    problem: string | null;
+}
+
+export interface Secured {
+    /** Its `end` sends TLS's own closing message, which FTP servers wait for. */
+    socket: Socket;
+    /** The caller must judge it before sending anything. */
+    certificate: Certificate;
+    /** Secures another socket by resuming this session. Rejects unless the same server is at its other end. */
+    resume(socket: Socket): Promise<Socket>;
+}
+
+/** Runs TLS 1.2 or later over a connected socket, which may have carried clear text before. */
+export type Secure = (socket: Socket, host: string) => Promise<Secured>;
