@@ -9,8 +9,8 @@ import type { EarlierVersion } from '@text-editor/core/versions/versionService';
 export type CompareSide =
     { file: FileLocation; earlier?: { version: EarlierVersion; encoding: Encoding } } | { documentId: string };
 
-/** What Files shows: a folder, the start path of a connection, or the list of connections. */
-export type FilesView = { folder: FileLocation } | { startOf: string } | { connections: true };
+/** What Files shows: a folder, the start path of a connection, or the list of one kind of source. */
+export type FilesView = { folder: FileLocation } | { startOf: string } | { drives: true } | { connections: true };
 
 export type TabRoutes = {
     Files: FilesView | undefined;

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { addressLabel } from '@text-editor/core/connections/address';
 import { type Connection, connectionName } from '@text-editor/core/connections/connection';
 import { type FileLocation, locationId } from '@text-editor/core/sources/fileRef';
-import type { ReactNode } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { ConnectionList } from '@/components/connections/ConnectionList';
 import type { Place } from '@/components/files/folderTrail';
 import { FolderView } from '@/components/files/FolderView';
@@ -19,6 +19,7 @@ import type { TabRoutes } from '@/navigation/routes';
 
 export function FilesScreen({ route: { params }, navigation }: BottomTabScreenProps<TabRoutes, 'Files'>): ReactNode {
     const home = useHome();
+    const showFiles = useShowFiles();
     const folder = params ? ('folder' in params ? params.folder : undefined) : home;
     const connection = useConnection(params && 'startOf' in params ? params.startOf : folder?.connectionId);
     const onVisit = (next: FileLocation): void => navigation.replaceParams({ folder: next });
@@ -34,17 +35,23 @@ export function FilesScreen({ route: { params }, navigation }: BottomTabScreenPr
         );
     }
     if (connection) return <Connecting key={connection.id} connection={connection} onVisit={onVisit} />;
-    return <Connections home={home} onVisit={onVisit} />;
+    if (params && 'drives' in params) return <SourcePage shown="Cloud drives" home={home} />;
+    return (
+        <SourcePage shown="Connections" home={home}>
+            <ConnectionList newType="SFTP" onOpen={({ id }) => showFiles({ startOf: id })} />
+        </SourcePage>
+    );
 }
 
-function Connections({ home, onVisit }: Omit<Place, 'folder'>): ReactNode {
+/** The list of one kind of source, under the switcher. */
+function SourcePage({ children, ...switcher }: PropsWithChildren<ComponentProps<typeof SourceSwitcher>>): ReactNode {
     const showFiles = useShowFiles();
-    useAndroidBack(() => onVisit(home));
+    useAndroidBack(() => showFiles({ folder: switcher.home }));
     return (
         <Page grouped>
             <Header large title="Files" />
-            <SourceSwitcher shown="Connections" home={home} />
-            <ConnectionList newType="SFTP" onOpen={({ id }) => showFiles({ startOf: id })} />
+            <SourceSwitcher {...switcher} />
+            {children}
         </Page>
     );
 }

@@ -4,10 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { Segmented } from '@/components/ui/Segmented';
 import { GUTTER } from '@/constants/theme';
 import { useShowFiles } from '@/hooks/useShowFiles';
+import type { FilesView } from '@/navigation/routes';
 
-const SOURCES = ['Local', 'Connections'] as const;
+/** What each source shows first, in the switcher's order. */
+const VIEWS = {
+    Local: (home) => ({ folder: home }),
+    'Cloud drives': () => ({ drives: true }),
+    Connections: () => ({ connections: true }),
+} satisfies Record<string, (home: FileLocation) => FilesView>;
 
-export function SourceSwitcher({ shown, home }: { shown: (typeof SOURCES)[number]; home: FileLocation }): ReactNode {
+type Source = keyof typeof VIEWS;
+const SOURCES = Object.keys(VIEWS) as Source[];
+
+export function SourceSwitcher({ shown, home }: { shown: Source; home: FileLocation }): ReactNode {
     const showFiles = useShowFiles();
     return (
         <View style={styles.bar}>
@@ -16,7 +25,7 @@ export function SourceSwitcher({ shown, home }: { shown: (typeof SOURCES)[number
                 label="Source"
                 options={SOURCES}
                 value={shown}
-                onChange={(source) => showFiles(source === 'Local' ? { folder: home } : { connections: true })}
+                onChange={(source) => showFiles(VIEWS[source](home))}
             />
         </View>
     );
