@@ -1,6 +1,14 @@
 /** A connected socket as a Node-style duplex stream, which is what the protocol libraries take. */
 export interface Socket {
     on(event: 'data', listener: (bytes: Uint8Array) => void): void;
+    on(event: 'error', listener: (error: Error) => void): void;
+    on(event: 'end' | 'close' | 'drain', listener: () => void): void;
+    /** False asks the writer to wait for `drain`. */
+    write(bytes: Uint8Array, written?: (error?: Error | null) => void): boolean;
+    /** Sends what is queued, then closes. On a phone that ends reading too. */
+    end(): void;
+    pause(): void;
+    resume(): void;
     destroy(): void;
 }
 

@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 import type { KeyFiles } from './keys/keyService';
 import type { Network } from './network';
 import type { FileSource } from './sources/fileSource';
+import type { Secure } from './tls';
 import type { Worker } from './worker/worker';
 
 /** Small records that are private to the user. `set` is all or nothing. */
@@ -43,6 +44,7 @@ export interface Platform {
     keyFiles?: KeyFiles;
     worker: Worker;
     network: Network;
+    secure: Secure;
     /**
      * Loads on the first call. It keeps no cookies, takes no proxy from the environment, and answers with a redirect
      * rather than following it. For bytes, send a `Uint8Array`, ask for `arraybuffer`, and wrap that in a `Uint8Array`.

@@ -1,3 +1,4 @@
+import { Failure } from './failure';
 import type { Socket } from './network';
 
 export interface Certificate {
@@ -22,3 +23,13 @@ export interface Secured {
 
 /** Runs TLS 1.2 or later over a connected socket, which may have carried clear text before. */
 export type Secure = (socket: Socket, host: string) => Promise<Secured>;
+
+export const anotherServer = (): Failure =>
+    new Failure('other', 'The data connection showed another certificate than the server did, so it was refused.');
+
+export const closedInHandshake = (): Failure =>
+    new Failure('unreachable', 'The server closed the connection while encryption was being set up.');
+
+/** `cause` is the TLS library's own word for it. */
+export const failedHandshake = (cause: string): Failure =>
+    new Failure('other', `Encryption with TLS 1.2 or later could not be set up (${cause}).`);

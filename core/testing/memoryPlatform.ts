@@ -1,4 +1,5 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { secure } from '../../desktop/platform/secure';
 import { createHttp } from '../http/createHttp';
 import { compilePcre } from '../../pages/regex/testing/engine';
 import type { BlobStore, Platform, RecordStore } from '../platform';
@@ -70,6 +71,7 @@ export function createMemoryPlatform({ ignoreCase = false, keychain = true } = {
         },
         worker: createWorker(({ replied }) => ({ send: (request) => replied(doJob(request, compilePcre)), end() {} })),
         network: { ...loopbackNetwork },
+        secure,
         http: createHttp(),
         sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
         randomId: randomUUID,

@@ -8,6 +8,7 @@ import { openSecrets } from './keychain';
 import { keyFilesOn } from './keyFiles';
 import { network } from './network';
 import { openPrivateFolder } from './privateFolder';
+import { secure } from './secure';
 import { concerning } from './systemFailure';
 import { createThreadWorker } from './threadWorker';
 
@@ -27,6 +28,7 @@ export async function createPlatform(dataDir: string): Promise<Platform> {
         keyFiles: keyFilesOn(localFiles),
         worker: createThreadWorker(),
         network,
+        secure,
         http: createHttp(),
         sha256: async (bytes) => sha256(bytes),
         randomId: randomUUID,

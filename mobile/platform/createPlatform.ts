@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Failure } from '@text-editor/core/failure';
 import type { Platform } from '@text-editor/core/platform';
 import { createHash, randomFillSync, randomUUID } from 'react-native-quick-crypto';
 import { http } from './http';
@@ -17,6 +18,7 @@ export async function createPlatform(): Promise<Platform> {
         ...openSecureStores(),
         worker: pageWorker,
         network,
+        secure: () => Promise.reject(new Failure('other', 'FTPS is not available on phones.')),
         http,
         drafts: await openBlobFolder('/drafts'),
         journal: await openBlobFolder('/journal'),
