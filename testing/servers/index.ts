@@ -7,3 +7,4 @@ export { locate, programsEnv, runProgram } from './programs';
 export { type Direction, type Relay, startRelay } from './relay';
 export { type Samba, type SambaOptions, startSamba } from './samba';
 export { freePort, type HostKeyType, type SshServer } from './sshServer';
+export { startVsftpd, type Vsftpd, type VsftpdOptions } from './vsftpd';

@@ -1,7 +1,9 @@
 import { canSwitchUsers } from './machine';
 import { programsRoot } from './programs';
+import { vsftpdRoot } from './vsftpd';
 import { sambaEnv } from './samba';
 
 programsRoot();
+vsftpdRoot();
 sambaEnv();
 if (!canSwitchUsers) console.log('Tests of sudo, file owners, codes and expired passwords need root, and are skipped.');

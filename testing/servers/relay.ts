@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
+import { type AddressInfo, connect, createServer, type Server, type Socket } from 'node:net';
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { HOST } from './sshServer';
 
@@ -8,6 +8,12 @@ export type Direction = 'toServer' | 'toClient';
 /** How much may be under way in one direction before the sender is held back, as by a TCP window. */
 const WINDOW_BYTES = 4 << 20;
 
+/** For a protocol that opens further connections: the server's loopback address, and the ports to mirror as they are. */
+export interface Mirror {
+    host: string;
+    ports: number[];
+}
+
 /** A link to a loopback port that can be made slow, cut or silent. */
 export class Relay {
     port = 0;
@@ -15,14 +21,17 @@ export class Relay {
     readonly bytes: Record<Direction, number> = { toServer: 0, toClient: 0 };
     /** Connections accepted so far. */
     connections = 0;
-    private readonly listener = createServer({ allowHalfOpen: true, noDelay: true }, (client) => this.join(client));
+    private listeners: Server[] = [];
     private readonly sockets = new Set<Socket>();
     private budget: Record<Direction, number> = { toServer: Infinity, toClient: Infinity };
     private oneWayMs = 0;
     private pieceSize = Infinity;
     private silence?: { ended: Promise<void>; end(): void };
 
-    constructor(private readonly target: number) {}
+    constructor(
+        private readonly target: number,
+        private readonly mirror: Mirror = { host: HOST, ports: [] },
+    ) {}
 
     /** Connections whose client end is still open. */
     get openConnections(): number {
@@ -48,7 +57,7 @@ export class Relay {
 
     /** Stops listening, so that new connections are refused. Open ones go on until `drop`. */
     refuse(): void {
-        if (this.listener.listening) this.listener.close();
+        for (const listener of this.listeners.splice(0)) listener.close();
     }
 
     /** Delivers exactly this many more bytes in one direction, then drops every connection, once. */
@@ -66,9 +75,9 @@ export class Relay {
         this.silence = undefined;
         this.pieceSize = Infinity;
         this.budget = { toServer: Infinity, toClient: Infinity };
-        if (this.listener.listening) return;
-        await once(this.listener.listen(this.port, HOST), 'listening');
-        this.port = (this.listener.address() as AddressInfo).port;
+        if (this.listeners.length > 0) return;
+        this.port = await this.listen(this.port, this.target);
+        for (const port of this.mirror.ports) await this.listen(port, port);
     }
 
     async stop(): Promise<void> {
@@ -77,9 +86,16 @@ export class Relay {
         await nextTurn();
     }
 
-    private join(client: Socket): void {
+    private async listen(port: number, target: number): Promise<number> {
+        const listener = createServer({ allowHalfOpen: true, noDelay: true }, (client) => this.join(client, target));
+        this.listeners.push(listener);
+        await once(listener.listen(port, HOST), 'listening');
+        return (listener.address() as AddressInfo).port;
+    }
+
+    private join(client: Socket, port: number): void {
         this.connections++;
-        const server = connect({ host: HOST, port: this.target, allowHalfOpen: true, noDelay: true });
+        const server = connect({ host: this.mirror.host, port, allowHalfOpen: true, noDelay: true });
         this.carry(client, server, 'toServer');
         this.carry(server, client, 'toClient');
     }
