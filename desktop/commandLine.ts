@@ -21,7 +21,8 @@ export async function readCommandLine(args: string[], cwd: string): Promise<Invo
         .argument(
             '[TARGET...]',
             'FILE[:LINE[:COLUMN]] to edit, a folder to show in Files, ssh://USER@HOST[:PORT] for a terminal, ' +
-                'or sftp://USER@HOST[:PORT]/PATH for a file or folder on a server',
+                'or sftp://, ftp://, ftps:// or smb://USER@HOST[:PORT]/PATH for a file or folder on a server ' +
+                '(for SMB the share comes first)',
         )
         .option('--no-window', 'print the address without opening a window')
         .option('--port <N>', 'the loopback port to listen on; 0 picks a free one', parsePort, 0)
@@ -41,7 +42,9 @@ async function resolveTarget(argument: string, cwd: string): Promise<Target> {
     if (isServerUrl(argument)) return { kind: 'server', ...parseServerUrl(argument) };
     const scheme = /^([a-z][a-z\d+.-]*):\/\//i.exec(argument)?.[1];
     if (scheme)
-        throw new Error(`Cannot open ${scheme}:// addresses. Give a file, a folder, or an ssh:// or sftp:// address.`);
+        throw new Error(
+            `Cannot open ${scheme}:// addresses. Give a file, a folder, or an ssh://, sftp://, ftp://, ftps:// or smb:// address.`,
+        );
 
     // A file that is really named "notes:12" wins over line 12 of "notes".
     const named = (await kindOf(path.resolve(cwd, argument))) ? { path: argument } : splitCursor(argument);

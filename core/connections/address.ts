@@ -1,26 +1,27 @@
 import { Failure, messageOf } from '../failure';
 import { tidyPath } from '../sources/paths';
-import { addressSchema, checked, type ConnectionType, type ServerAddress, SSH_PORT } from './connection';
+import { addressSchema, checked, type ServerAddress } from './connection';
+import { CONNECTION_TYPES, type ConnectionType, sourceOf, usesSsh, usualPort } from './protocols';
 
 /** The parts that an address names. */
 export type PartialAddress = Pick<ServerAddress, 'host'> & Partial<ServerAddress>;
 
-/** What an `ssh://` or `sftp://` address names. */
+/** What an address names whose scheme is a connection type. */
 export interface ServerUrl<Address = ServerAddress> {
     type: ConnectionType;
     server: Address;
-    /** Absolute and tidy. Only `sftp://` has one. */
+    /** Absolute and tidy. `ssh://` has none, and that of `smb://` starts with the share. */
     path?: string;
 }
 
-const SERVER_URL = /^(ssh|sftp):\/\/([^/]*)(.*)$/is;
+const SERVER_URL = /^(ssh|sftp|ftps?|smb):\/\/([^/]*)(.*)$/is;
 
 export function isServerUrl(text: string): boolean {
     return SERVER_URL.test(text);
 }
 
 function typeOf(url: string): ConnectionType {
-    return /^sftp/i.test(url) ? 'SFTP' : 'SSH';
+    return CONNECTION_TYPES.find((type) => url.toUpperCase().startsWith(`${type}:`)) ?? 'SSH';
 }
 
 /** NaN unless the text is all digits. */
@@ -45,15 +46,20 @@ function unescaped(text: string): string {
     }
 }
 
+/** A semicolon follows the domain in SMB, and starts parameters, such as a fingerprint, in SSH. */
+function userIn(type: ConnectionType, text: string): string {
+    if (type === 'SMB') return text.replace(';', '\\');
+    return usesSsh({ type }) ? text.replace(/;.*/s, '') : text;
+}
+
 /** The server's parts are not checked. */
 export function splitUrl(url: string): ServerUrl<PartialAddress> {
     const type = typeOf(url);
     const [, , authority = '', tail = ''] = SERVER_URL.exec(url) ?? [];
     if (type === 'SSH' && tail.length > 1) throw new Failure('invalid-input', 'Nothing may follow the host and port.');
     const { host, username, ...rest } = splitAuthority(authority);
-    // Parameters, such as a fingerprint, may follow the user name after a semicolon.
-    const user = username && { username: unescaped(username.replace(/;.*/s, '')) };
-    const path = type === 'SFTP' && unescaped(tail);
+    const user = username && { username: unescaped(userIn(type, username)) };
+    const path = type !== 'SSH' && unescaped(tail);
     if (path && path.includes('\0')) throw new Failure('invalid-input', 'A path cannot contain a null character.');
     return { type, server: { ...rest, ...user, host: unescaped(host) }, ...(path && { path: tidyPath(path) }) };
 }
@@ -67,19 +73,28 @@ export function splitAddress(text: string): PartialAddress {
 export function parseServerUrl(url: string): ServerUrl {
     try {
         const { server, ...rest } = splitUrl(url);
-        return { ...rest, server: checked(addressSchema, { port: SSH_PORT, username: '', ...server }) };
+        return { ...rest, server: checked(addressSchema, { port: usualPort(rest), username: '', ...server }) };
     } catch (error) {
-        const form = typeOf(url) === 'SSH' ? 'ssh://user@host[:port]' : 'sftp://user@host[:port]/path';
+        const type = typeOf(url);
+        const tail = type === 'SSH' ? '' : `${type === 'SMB' ? '/share' : ''}/path`;
+        const form = `${type.toLowerCase()}://user@host[:port]${tail}`;
         throw new Failure('invalid-input', `Cannot open this address as ${form}. ${messageOf(error)}`);
     }
 }
 
 /** Leaves out the usual port. */
-export function hostLabel({ host, port }: Pick<ServerAddress, 'host' | 'port'>): string {
-    if (port === SSH_PORT) return host;
+export function hostLabel({ type, host, port }: Omit<ServerAddress, 'username'>): string {
+    if (port === usualPort({ type })) return host;
     return host.includes(':') ? `[${host}]:${port}` : `${host}:${port}`;
 }
 
+/** It names any protocol but SSH. */
 export function addressLabel(address: ServerAddress): string {
-    return `${address.username}@${hostLabel(address)}`;
+    const scheme = usesSsh(address) ? '' : `${sourceOf(address)}://`;
+    return `${scheme}${address.username}@${hostLabel(address)}`;
+}
+
+/** The same for every spelling of the host. Stored data holds it, so its form must stay. */
+export function accountLabel(address: ServerAddress): string {
+    return addressLabel({ ...address, host: address.host.toLowerCase() });
 }

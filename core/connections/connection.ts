@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { Failure } from '../failure';
 import { ENCODING_IDS } from '../text/encodings';
+import { CONNECTION_TYPES, type ConnectionType, sourceOf, SSH_PORT, usesSsh } from './protocols';
 
-export const CONNECTION_TYPES = ['SSH', 'SFTP'] as const;
-/** Both give files and terminals over one login. The type says which of them a new connection leads to. */
-export type ConnectionType = (typeof CONNECTION_TYPES)[number];
-export const SSH_PORT = 22;
+export type { ConnectionType };
 
 const PORT_RULE = 'Enter a port from 1 to 65535.';
 const HOST_NAME = /^[^\s\p{Cc}\p{Cf}@/\\:[\]?#%,]+$/u;
@@ -37,16 +35,23 @@ const fieldsSchema = z.object({
     encoding: z.enum(ENCODING_IDS),
     /** Runs shells in tmux, where the server has it. */
     keepShell: z.boolean(),
+    /** FTPS starts with TLS, instead of asking for it after the greeting. */
+    implicitTls: z.boolean(),
 });
 
 export const addressSchema = fieldsSchema.pick({ host: true, port: true, username: true });
 
 /** What the user fills in. The form and the service both check against it. */
-export const connectionFormSchema = fieldsSchema.refine(
-    ({ authMethod, keyId, keyFile }) => authMethod !== 'key' || Boolean(keyId ?? keyFile),
-    // Also while other fields are wrong, so that all errors show at once.
-    { path: ['keyId'], error: 'Choose a key.', when: () => true },
-);
+export const connectionFormSchema = fieldsSchema
+    .refine(
+        ({ authMethod, keyId, keyFile }) => authMethod !== 'key' || Boolean(keyId ?? keyFile),
+        // Also while other fields are wrong, so that all errors show at once.
+        { path: ['keyId'], error: 'Choose a key.', when: () => true },
+    )
+    .refine((form) => usesSsh(form) || (form.authMethod === 'password' && form.jumpId === null), {
+        path: ['type'],
+        error: 'Only SSH and SFTP can use a key or a jump host.',
+    });
 
 export type ConnectionForm = z.infer<typeof connectionFormSchema>;
 
@@ -71,9 +76,11 @@ export const BLANK_CONNECTION: ConnectionForm = {
     startPath: '',
     encoding: 'utf-8',
     keepShell: false,
+    implicitTls: false,
 };
 
-export type ServerAddress = Pick<Connection, 'host' | 'port' | 'username'>;
+/** Without a type, it is reached over SSH. */
+export type ServerAddress = Pick<Connection, 'host' | 'port' | 'username'> & Partial<Pick<Connection, 'type'>>;
 
 export function connectionName({ name, username, host }: ConnectionForm): string {
     return name || `${username}@${host}`;
@@ -83,8 +90,10 @@ export function sortedByName(connections: Connection[]): Connection[] {
     return [...connections].sort((one, other) => connectionName(one).localeCompare(connectionName(other)));
 }
 
+/** One account, by one protocol: FTP and FTPS never count as the same. */
 export function sameServer(one: ServerAddress, other: ServerAddress): boolean {
     return (
+        sourceOf(one) === sourceOf(other) &&
         one.host.toLowerCase() === other.host.toLowerCase() &&
         one.port === other.port &&
         one.username === other.username

@@ -16,7 +16,7 @@ export interface ConnectionService {
     /** Copies the password too. */
     duplicate(id: string): Promise<Connection>;
     hasPassword(id: string): Promise<boolean>;
-    /** The saved connection to this server, of any type, or else a new one of this type that asks for its password. */
+    /** The saved connection to this server by this type's protocol, or else a new one of this type that asks for its password. */
     forAddress(address: ServerAddress, type?: ConnectionType): Promise<Connection>;
     /** Adds those of the hosts and their jump hosts that are not saved yet, and resolves to how many that was. */
     importHosts(hosts: ConfigHost[], choices: ImportChoices): Promise<number>;

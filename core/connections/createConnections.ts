@@ -16,6 +16,7 @@ import {
 } from './connection';
 import type { ConnectionBook, ConnectionDraft, ConnectionService } from './connectionService';
 import { findImported, type ImportChoices, importedForm } from './importedForm';
+import { impliesTls, usesSsh } from './protocols';
 import type { ConfigHost } from './sshConfig';
 
 /** Looser than the form: a field that is missing takes its default, and one that is unknown is kept. */
@@ -61,9 +62,21 @@ export async function createConnections(
         publish({ connections });
     }
 
-    function checkJump(jumpId: string | null, id: string): void {
+    function refuseIfJumpHost(id: string): void {
+        const behind = connections.filter(({ jumpId }) => jumpId === id).map(connectionName);
+        if (behind.length > 0) {
+            throw new Failure('invalid-input', `This is the jump host of ${behind.join(', ')}. Change that first.`);
+        }
+    }
+
+    function checkJump(fields: ConnectionForm, id: string): void {
+        const { jumpId } = fields;
+        if (!usesSsh(fields)) refuseIfJumpHost(id);
         if (jumpId !== null && !connections.some((each) => each.id === jumpId)) {
             throw new Failure('invalid-input', 'The jump host has been deleted. Choose another.');
+        }
+        if (jumpId !== null && !usesSsh(get(jumpId))) {
+            throw new Failure('invalid-input', 'A jump host must be an SSH or SFTP connection.');
         }
         if (passesThrough(connections, jumpId, id)) {
             throw new Failure('invalid-input', 'The jump host is itself reached through this connection.');
@@ -85,7 +98,7 @@ export async function createConnections(
         const fields = checked(connectionFormSchema, form);
         const former = id === undefined ? undefined : get(id);
         const identity = former ?? { id: storage.randomId(), createdAt: new Date().toISOString() };
-        checkJump(fields.jumpId, identity.id);
+        checkJump(fields, identity.id);
         if (former) checkMove(former, fields);
 
         // A password belongs to one account on one server. A new one gets a new name, so a failed save changes nothing.
@@ -107,10 +120,7 @@ export async function createConnections(
 
     async function remove(id: string): Promise<void> {
         const { secretRef } = get(id);
-        const behind = connections.filter(({ jumpId }) => jumpId === id).map(connectionName);
-        if (behind.length > 0) {
-            throw new Failure('invalid-input', `This is the jump host of ${behind.join(', ')}. Change that first.`);
-        }
+        refuseIfJumpHost(id);
         if (secretRef) await secrets.remove(secretRef);
         await commit(connections.filter((each) => each.id !== id));
         for (const listener of removalListeners) listener(id);
@@ -135,9 +145,10 @@ export async function createConnections(
             hasPassword: async (id) => (await passwordOf(id)) !== null,
             forAddress: (address, type = 'SSH') =>
                 changes.run(async () => {
-                    const matches = connections.filter((each) => sameServer(each, address));
+                    const server = { ...address, type };
+                    const matches = connections.filter((each) => sameServer(each, server));
                     const known = matches.find(({ jumpId }) => jumpId === null) ?? matches[0];
-                    return known ?? save({ form: { ...BLANK_CONNECTION, ...address, type } });
+                    return known ?? save({ form: { ...BLANK_CONNECTION, ...server, implicitTls: impliesTls(server) } });
                 }),
             importHosts: (hosts, choices) =>
                 changes.run(async () => {

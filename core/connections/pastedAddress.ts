@@ -2,7 +2,7 @@ import { isServerUrl, parsePort, type PartialAddress, type ServerUrl, splitAddre
 import { addressSchema } from './connection';
 import { splitWords } from './words';
 
-export interface PastedAddress extends PartialAddress, Partial<Pick<ServerUrl, 'type' | 'path'>> {
+export interface PastedAddress extends PartialAddress, Pick<ServerUrl, 'path'> {
     keyFile?: string;
     /** The command named a jump host or a proxy. */
     indirect?: boolean;
@@ -50,7 +50,7 @@ function readAddress(text: string): PastedAddress {
     return { ...server, ...rest };
 }
 
-/** Reads `user@host:port`, an `ssh://` or `sftp://` address or an `ssh` command. Null for anything else. */
+/** Reads `user@host:port`, an address with a scheme or an `ssh` command. Null for anything else. */
 export function readPastedAddress(text: string): PastedAddress | null {
     const command = /^(?:\$\s+)?ssh\s+(.*)$/s.exec(text.trim())?.[1];
     try {

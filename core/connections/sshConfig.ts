@@ -1,7 +1,8 @@
 import { Failure, messageOf } from '../failure';
 import { parsePort, type PartialAddress, splitAddress } from './address';
 import { type ConfigBlock, readBlocks } from './configBlocks';
-import { addressSchema, checked, SSH_PORT } from './connection';
+import { addressSchema, checked } from './connection';
+import { SSH_PORT } from './protocols';
 
 /** A server as an OpenSSH config describes it. */
 export interface ConfigHost {

@@ -1,4 +1,4 @@
-import { addressLabel } from '../connections/address';
+import { accountLabel } from '../connections/address';
 import type { Connection } from '../connections/connection';
 import type { ConnectionBook } from '../connections/connectionService';
 import { Failure, isFailure } from '../failure';
@@ -19,7 +19,7 @@ function hopsTo(id: string | null | undefined, find: (id: string) => Connection 
 
 /** Where a file's connection leads now. The jump hosts count: the same address behind another is another machine. */
 export function originOf(file: FileLocation, find: (id: string) => Connection | undefined): string | null {
-    const hops = hopsTo(file.connectionId, find).map((hop) => addressLabel({ ...hop, host: hop.host.toLowerCase() }));
+    const hops = hopsTo(file.connectionId, find).map(accountLabel);
     return hops.join(' via ') || null;
 }
 

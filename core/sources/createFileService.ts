@@ -1,3 +1,5 @@
+import type { Connection } from '../connections/connection';
+import { sourceOf } from '../connections/protocols';
 import { Failure } from '../failure';
 import { childPath } from './destination';
 import { quotedName } from './fileFailure';
@@ -16,11 +18,11 @@ const ALL_MODE_BITS = 0o7777;
 export interface FileServiceParts {
     visit: Visit;
     transfers: Transfers;
-    startPath(connectionId: string): string;
+    connection(id: string): Connection;
     onMoved(from: FileLocation, to: FileLocation): void;
 }
 
-export function createFileService({ visit, transfers, startPath, onMoved }: FileServiceParts): FileService {
+export function createFileService({ visit, transfers, connection, onMoved }: FileServiceParts): FileService {
     /** Waits for the saves under way, so that a file is not seen in the middle of one. */
     const settled: Visit = (location, access, work) =>
         visit(location, access, (site, path) => site.saves.drained().then(() => work(site, path)));
@@ -68,9 +70,9 @@ export function createFileService({ visit, transfers, startPath, onMoved }: File
         resolve,
         async home(connectionId) {
             if (connectionId === undefined) return resolve({ source: 'local', path: '/' }, '~');
-            const start = startPath(connectionId);
+            const { type, startPath: start } = connection(connectionId);
             return resolve(
-                { source: 'sftp', connectionId, path: '/' },
+                { source: sourceOf({ type }), connectionId, path: '/' },
                 /^(\/|~\/|~$)/.test(start) ? start : `~/${start}`,
             );
         },

@@ -29,13 +29,13 @@ export function createFiles(platform: Platform, access: ServerAccess & { publish
     const local: Site = { source, sha256, randomId, journal: journalOf({}), isRemote: false, saves: createQueue() };
     const repaired = repairFiles(local);
     const servers = createServers({ ...access, sha256, randomId, journalOf });
-    const visit = createVisit({ use: (_, work) => repaired.then(() => work(local)) }, servers.get);
+    const visit = createVisit({ use: (_, work) => repaired.then(() => work(local)) }, servers.placeOf);
     const moveListeners: Parameters<DocumentFiles['onMoved']>[0][] = [];
 
     const service = createFileService({
         visit,
         transfers: createTransfers(access.publish, randomId),
-        startPath: (connectionId) => access.book.get(connectionId).startPath,
+        connection: (id) => access.book.get(id),
         onMoved: (from, to) => moveListeners.forEach((tell) => tell(from, to)),
     });
 
@@ -60,7 +60,7 @@ export function createFiles(platform: Platform, access: ServerAccess & { publish
             }),
         onMoved: (listener) => void moveListeners.push(listener),
         isReachable: ({ source, connectionId }) =>
-            source === 'local' || (connectionId !== undefined && servers.get(connectionId).isUp()),
+            source === 'local' || (connectionId !== undefined && servers.isUp(source, connectionId)),
         onReachable: servers.onReachable,
         keepOpen: servers.keepOpen,
     };

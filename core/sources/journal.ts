@@ -19,6 +19,8 @@ const noteSchema = z.object({
     path: z.string(),
     written: z.number(),
     connectionId: z.string().optional(),
+    /** For FTP, FTPS and SMB: where the connection led. */
+    server: z.string().optional(),
     sudo: z.boolean().optional(),
     /** With `unconfirmed`: the version that the save started from, if any, and the one that it sent. */
     base: z.string().optional(),
@@ -29,7 +31,7 @@ const noteSchema = z.object({
 
 export type Note = z.infer<typeof noteSchema> & { id: string };
 export type Change = Pick<Note, 'kind' | 'path' | 'base' | 'saving' | 'uncut'>;
-export type Scope = Pick<Note, 'connectionId' | 'sudo'>;
+export type Scope = Pick<Note, 'connectionId' | 'server' | 'sudo'>;
 
 /** The content of a file before and after a write in place. */
 export interface Versions {
@@ -101,7 +103,8 @@ export function createJournals(store: BlobStore, sealedStore: BlobStore): (scope
             async notes() {
                 await loaded;
                 return [...notes.values()].filter(
-                    ({ connectionId, sudo }) => connectionId === scope.connectionId && !sudo === !scope.sudo,
+                    ({ connectionId, server, sudo }) =>
+                        connectionId === scope.connectionId && server === scope.server && !sudo === !scope.sudo,
                 );
             },
         };

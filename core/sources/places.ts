@@ -1,5 +1,5 @@
 import { Failure } from '../failure';
-import type { FileEntry, FileLocation, FileRef } from './fileRef';
+import type { FileEntry, FileLocation, FileRef, SourceKind } from './fileRef';
 import { locationId } from './fileRef';
 import type { FileFacts } from './fileSource';
 import { baseName, tidyPath } from './paths';
@@ -14,14 +14,17 @@ export type Visit = <T>(
     work: (site: Site, path: string) => Promise<T>,
 ) => Promise<T>;
 
-export function createVisit(local: Place, serverOf: (connectionId: string) => Place): Visit {
+export function createVisit(local: Place, serverOf: (source: SourceKind, connectionId: string) => Place): Visit {
     return async (location, access, work) => {
         const { source, connectionId, sudo } = location;
         const path = checkedPath(location);
         const atPath = (site: Site): ReturnType<typeof work> => work(site, path);
         if (source === 'local') return local.use(false, atPath);
-        if (source !== 'sftp' || connectionId === undefined) throw notConnected();
-        return serverOf(connectionId).use(sudo === 'reading' || (sudo === 'saving' && access === 'write'), atPath);
+        if (connectionId === undefined) throw notConnected();
+        return serverOf(source, connectionId).use(
+            sudo === 'reading' || (sudo === 'saving' && access === 'write'),
+            atPath,
+        );
     };
 }
 

@@ -1,4 +1,5 @@
 import type { ServerAddress } from '../connections/connection';
+import { usesSsh } from '../connections/protocols';
 import { codeOf, Failure, type FailureCode, messageOf } from '../failure';
 import type { LoginStep } from './loginService';
 import type { Timer } from './timing';
@@ -24,10 +25,10 @@ export class Attempt {
 
     /** `mayAsk` is false for a reconnect that the user did not ask for. */
     constructor(
-        { host, port, username }: ServerAddress,
+        { type, host, port, username }: ServerAddress,
         public mayAsk: boolean,
     ) {
-        this.server = { host, port, username };
+        this.server = { host, port, username, ...(!usesSsh({ type }) && { type }) };
         this.cancelled.catch(() => {});
     }
 

@@ -1,14 +1,13 @@
 import { Failure, isFailure } from '../failure';
 import type { Attempt } from './attempt';
 import type { AuthExchange, AuthReply } from './authExchange';
-import type { Credentials } from './credentials';
+import { type Credentials, MAX_REFUSALS } from './credentials';
 import type { ServerQuestion } from './loadClient.cjs';
 import type { Timing } from './timing';
 
 type Method = 'none' | 'publickey' | 'keyboard-interactive' | 'password';
 type Verdict = Extract<AuthReply, { kind: 'success' | 'failure' }>;
 
-const MAX_REFUSALS = 3;
 const MAX_ROUNDS = 12;
 /** Strict, because "One-time password:" and "Password and code:" must never get the account's password. */
 const ACCOUNT_PASSWORD = /^\s*(\S+'s |(enter )?(your |login |unix |ldap )?)password( for \S+?)?\s*:?\s*$/i;

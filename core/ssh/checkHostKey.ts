@@ -1,12 +1,29 @@
 import { Failure } from '../failure';
+import type { Certificate } from '../tls';
 import type { Attempt } from './attempt';
-import type { HostKey } from './loginService';
+import { CERTIFICATE, type HostKey } from './loginService';
 import type { Pins } from './pins';
 import type { Ask, Prompts } from './prompts';
 
+interface Trust {
+    pins: Pins;
+    prompts: Prompts;
+}
+
+/** One that does not verify is treated as a host key. */
+export async function checkCertificate(
+    trust: Trust,
+    attempt: Attempt,
+    certificate: Certificate,
+    ask: Ask,
+): Promise<void> {
+    if (certificate.problem === null) return;
+    await checkHostKey(trust, attempt, { type: CERTIFICATE, fingerprint: certificate.fingerprint, certificate }, ask);
+}
+
 /** Resolves only if the key is pinned for this server, asking the user about a server that has no pin. */
 export async function checkHostKey(
-    { pins, prompts }: { pins: Pins; prompts: Prompts },
+    { pins, prompts }: Trust,
     attempt: Attempt,
     offered: HostKey,
     ask: Ask,
@@ -30,7 +47,7 @@ export async function checkHostKey(
     const trusted = pinned.map(({ fingerprint }) => fingerprint).join(', ');
     throw new Failure(
         'permission-denied',
-        `The host key of ${attempt.place} has changed, so the login was blocked. ` +
+        `The ${offered.certificate ? 'certificate' : 'host key'} of ${attempt.place} has changed, so the login was blocked. ` +
             `You trusted ${trusted}, and it now offers ${offered.fingerprint}.`,
     );
 }

@@ -4,18 +4,22 @@ import type { Link, Links, LinkStatus } from './link';
 import type { LoginPool } from './loginPool';
 import type { Prompts } from './prompts';
 import { type Route, routeOf } from './route';
-import { NOT_CONNECTED, type SharedLogin } from './sharedLogin';
+import { NOT_CONNECTED, type LiveLogin, type SharedLogin } from './sharedLogin';
 
-export function createLinks(pool: LoginPool, book: ConnectionBook, prompts: Prompts): Links {
+export function createLinks<Session extends LiveLogin>(
+    pool: LoginPool<Session>,
+    book: ConnectionBook,
+    prompts: Prompts,
+): Links<Session> {
     const removalListeners = new Set<(id: string) => void>();
     book.onRemoved((id) => [...removalListeners].forEach((listener) => listener(id)));
 
-    function share(connectionId: string): Link {
-        const listeners: ((status: LinkStatus) => void)[] = [];
-        let status = NOT_CONNECTED;
-        let held: { login: SharedLogin; release(): void } | null = null;
+    function share(connectionId: string): Link<Session> {
+        const listeners: ((status: LinkStatus<Session>) => void)[] = [];
+        let status: LinkStatus<Session> = NOT_CONNECTED;
+        let held: { login: SharedLogin<Session>; release(): void } | null = null;
 
-        function setStatus(next: LinkStatus): void {
+        function setStatus(next: LinkStatus<Session>): void {
             status = next;
             for (const listener of listeners) listener(next);
         }
@@ -31,7 +35,7 @@ export function createLinks(pool: LoginPool, book: ConnectionBook, prompts: Prom
         }
 
         /** Looks the connection up afresh, since it may have been edited to lead elsewhere. */
-        function join(): { login: SharedLogin; route: Route } {
+        function join(): { login: SharedLogin<Session>; route: Route } {
             const route = routeOf(book, connectionId);
             const login = pool.loginFor(route);
             if (login !== held?.login) {

@@ -1,41 +1,63 @@
 import { checked, connectionFormSchema } from '../connections/connection';
 import type { ConnectionBook } from '../connections/connectionService';
+import { usesSsh } from '../connections/protocols';
 import type { KeyRing } from '../keys/keyService';
 import type { Platform } from '../platform';
 import type { Publish } from '../serversState';
+import type { FileLogin } from '../sources/fileServer/fileLogin';
+import { type FileLoginTools, logInToFiles } from '../sources/fileServer/logInToFiles';
 import type { AskSudoPassword } from '../sources/serverCommands';
 import { Attempt } from './attempt';
 import { createLinks } from './createLinks';
 import type { Links } from './link';
+import { logIn } from './logIn';
 import { LoginPool } from './loginPool';
 import type { LoginService } from './loginService';
 import { Pins } from './pins';
 import { Prompts } from './prompts';
 import { routeOf } from './route';
+import type { Session } from './session';
 import { TIMING, type Timing } from './timing';
 
 export interface LoginContext {
-    platform: Pick<Platform, 'network' | 'hostKeys' | 'randomId'>;
+    platform: Pick<Platform, 'network' | 'secure' | 'hostKeys' | 'randomId' | 'randomBytes'>;
     book: ConnectionBook;
     keyRing: KeyRing;
     publish: Publish;
     report(message: string): void;
     timing?: Partial<Timing>;
+    clients?: FileLoginTools['clients'];
 }
 
 export interface Logins {
     service: LoginService;
     links: Links;
+    /** Those of FTP, FTPS and SMB connections. */
+    fileLinks: Links<FileLogin>;
     askSudoPassword(connectionId: string): AskSudoPassword;
 }
 
 export function createLogins(context: LoginContext): Logins {
-    const { platform, book, keyRing, publish, report } = context;
+    const { platform, book, keyRing, publish, report, clients = {} } = context;
     const randomId = (): string => platform.randomId();
     const pins = new Pins({ store: platform.hostKeys, randomId, report });
     const prompts = new Prompts(publish, randomId);
     const timing = { ...TIMING, ...context.timing };
-    const pool = new LoginPool({ network: platform.network, keyRing, pins, prompts, timing, report }, book, publish);
+    const { network, secure, randomBytes } = platform;
+    const tools = { network, secure, randomBytes, clients, keyRing, pins, prompts, timing, report };
+    const count = (): void => publish({ openLinks: pool.openLinks + filePool.openLinks });
+    const pool = new LoginPool<Session>(
+        { serves: usesSsh, logIn: (...how) => logIn(tools, ...how) },
+        timing,
+        book,
+        count,
+    );
+    const filePool = new LoginPool<FileLogin>(
+        { serves: (form) => !usesSsh(form), logIn: (attempt, sources) => logInToFiles(tools, attempt, sources) },
+        timing,
+        book,
+        count,
+    );
     const lastTests = new Map<string | undefined, Attempt>();
 
     const service: LoginService = {
@@ -46,7 +68,7 @@ export function createLogins(context: LoginContext): Logins {
             const attempt = new Attempt(fields, true);
             lastTests.set(asker, attempt);
             try {
-                await pool.tryOut(routeOf(book, id, fields), attempt, password);
+                await (usesSsh(fields) ? pool : filePool).tryOut(routeOf(book, id, fields), attempt, password);
                 return { ok: true };
             } catch (error) {
                 const { server, step, message } = attempt.failure(error);
@@ -56,11 +78,12 @@ export function createLogins(context: LoginContext): Logins {
         cancelTest: async (asker) => lastTests.get(asker)?.cancel(),
         pinnedHosts: () => pins.all(),
         forgetHost: (host, port) => pins.set({ host, port }, null),
-        checkLinks: async () => pool.check(),
+        checkLinks: async () => [pool, filePool].forEach((each) => each.check()),
     };
     return {
         service,
         links: createLinks(pool, book, prompts),
+        fileLinks: createLinks(filePool, book, prompts),
         askSudoPassword: (connectionId) => async (refused) => prompts.askSudoPassword(book.get(connectionId), refused),
     };
 }

@@ -1,7 +1,9 @@
 import type { ConnectionForm } from '../connections/connection';
-import { Failure } from '../failure';
+import { Failure, messageOf } from '../failure';
 import type { KeyRing } from '../keys/keyService';
 import type { Ask, Question } from './prompts';
+
+export const MAX_REFUSALS = 3;
 
 /** What one server's login keeps for its reconnects. It is never stored. */
 export interface LoginMemory {
@@ -98,7 +100,13 @@ export class Credentials {
     }
 
     /** Call when the login has succeeded. */
-    async keep(): Promise<void> {
+    keep(report: (message: string) => void): Promise<void> {
+        return this.store().catch((error: unknown) =>
+            report(`Could not update the saved password. ${messageOf(error)}`),
+        );
+    }
+
+    private async store(): Promise<void> {
         const { memory, saved, refused } = this.sources;
         const password = this.replacement ?? this.current;
         if (password === undefined) return;

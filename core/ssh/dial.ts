@@ -12,7 +12,7 @@ const NO_ROUTE = /E(HOST|NET)UNREACH|ENETDOWN|no route|unreachable/i;
 export async function dial(network: Network, attempt: Attempt, limit: number): Promise<Socket> {
     const dialling = network.dial(attempt.server.host, attempt.server.port);
     const opened = dialling.socket.catch((error: SshError) => {
-        throw explain(error, attempt);
+        throw explainDialError(error, attempt);
     });
     try {
         // The first load is slow on a phone, so it shares the wait for the network.
@@ -24,7 +24,7 @@ export async function dial(network: Network, attempt: Attempt, limit: number): P
     }
 }
 
-function explain(error: SshError, attempt: Attempt): Failure {
+export function explainDialError(error: SshError, attempt: Attempt): Failure {
     if (error instanceof Failure) return error;
     const cause = `${error.code} ${error.message}`;
     const unreachable = (message: string): Failure => new Failure('unreachable', message);

@@ -1,4 +1,3 @@
-import { messageOf } from '../failure';
 import type { KeyRing } from '../keys/keyService';
 import type { Network } from '../network';
 import type { Attempt } from './attempt';
@@ -19,7 +18,7 @@ export interface LoginTools {
     pins: Pins;
     prompts: Prompts;
     timing: Timing;
-    report(message: string): void;
+    report: (message: string) => void;
 }
 
 /** Logs in to a jump host if need be, and resolves to the network beyond it. */
@@ -57,9 +56,7 @@ export async function logIn(
             await checkHostKey(tools, attempt, key, ask);
             attempt.step = 'login';
             await new Authentication(exchange, credentials, attempt, timing).run();
-            await credentials.keep().catch((error: unknown) => {
-                tools.report(`Could not update the saved password. ${messageOf(error)}`);
-            });
+            await credentials.keep(tools.report);
             if (transport.failure) throw transport.failure;
             return new Session(transport, attempt.place, timing.tick);
         } catch (error) {

@@ -1,32 +1,48 @@
 import type { ConnectionBook } from '../connections/connectionService';
-import type { Publish } from '../serversState';
+import { type ConnectionForm, connectionName } from '../connections/connection';
+import { Failure } from '../failure';
 import type { Attempt } from './attempt';
 import type { CredentialSources } from './credentials';
-import { type Jump, logIn, type LoginTools } from './logIn';
 import { type Route, savedPassword } from './route';
-import type { Session } from './session';
-import { SharedLogin } from './sharedLogin';
+import { type LiveLogin, SharedLogin } from './sharedLogin';
+import type { Timing } from './timing';
+
+export interface Protocol<Session> {
+    serves(form: ConnectionForm): boolean;
+    /** `jump` logs in to the jump host. */
+    logIn(
+        attempt: Attempt,
+        sources: CredentialSources,
+        jump?: (attempt: Attempt) => Promise<Session>,
+    ): Promise<Session>;
+}
 
 /** The logins in use, one for each route. */
-export class LoginPool {
-    private readonly logins = new Map<string, SharedLogin>();
+export class LoginPool<Session extends LiveLogin> {
+    /** Those that are up or being retried. */
+    openLinks = 0;
+    private readonly logins = new Map<string, SharedLogin<Session>>();
     /** Outlives the logins, so that opening another terminal does not try a refused password again. */
     private readonly refused = new Map<string, Set<string>>();
-    private openLinks = 0;
 
     constructor(
-        private readonly tools: LoginTools,
+        private readonly protocol: Protocol<Session>,
+        private readonly timing: Timing,
         private readonly book: ConnectionBook,
-        private readonly publish: Publish,
+        private readonly onCount: () => void,
     ) {}
 
     /** The caller must hold it at once. */
-    loginFor(route: Route): SharedLogin {
+    loginFor(route: Route): SharedLogin<Session> {
+        if (!this.protocol.serves(route.form)) {
+            const { form } = route;
+            throw new Failure('invalid-input', `${connectionName(form)} uses ${form.type}, which cannot do this.`);
+        }
         const existing = this.logins.get(route.key);
         if (existing) return existing;
         const releaseJump = this.holdJump(route);
-        const login = new SharedLogin(route, {
-            timing: this.tools.timing,
+        const login = new SharedLogin<Session>(route, {
+            timing: this.timing,
             logIn: (current, attempt, memory) => this.logIn(current, attempt, { memory }),
             onStatus: () => this.count(),
             onEnd: () => {
@@ -69,12 +85,14 @@ export class LoginPool {
         const refused = this.refused.get(key) ?? new Set();
         this.refused.set(key, refused);
         const saved = savedPassword(this.book, route);
-        const through: Jump | undefined = jump ? ({ mayAsk }) => this.loginFor(jump).connect(jump, mayAsk) : undefined;
-        return logIn(this.tools, attempt, { form, refused, saved, ...sources }, through);
+        const through = jump ? ({ mayAsk }: Attempt) => this.loginFor(jump).connect(jump, mayAsk) : undefined;
+        return this.protocol.logIn(attempt, { form, refused, saved, ...sources }, through);
     }
 
     private count(): void {
         const open = [...this.logins.values()].filter(({ status }) => ['up', 'retrying'].includes(status.state));
-        if (open.length !== this.openLinks) this.publish({ openLinks: (this.openLinks = open.length) });
+        if (open.length === this.openLinks) return;
+        this.openLinks = open.length;
+        this.onCount();
     }
 }

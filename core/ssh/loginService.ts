@@ -1,11 +1,17 @@
 import type { ServerAddress } from '../connections/connection';
 import type { ConnectionDraft } from '../connections/connectionService';
+import type { Certificate } from '../tls';
+
+/** The `type` of a pinned TLS certificate. */
+export const CERTIFICATE = 'TLS certificate';
 
 export interface HostKey {
-    /** As in `ssh-ed25519`. */
+    /** As in `ssh-ed25519`, or `CERTIFICATE`. */
     type: string;
-    /** As OpenSSH prints it: `SHA256:…`. */
+    /** As OpenSSH prints it, `SHA256:…`, or OpenSSL for a certificate. */
     fingerprint: string;
+    /** For the user to judge. A pin does not keep it. */
+    certificate?: Certificate;
 }
 
 /** A question that a login is waiting on. It waits without a time limit. */

@@ -18,7 +18,7 @@ function isAt({ host, port }: Place): (pin: PinnedHost) => boolean {
     return (pin) => pin.host === host.toLowerCase() && pin.port === port;
 }
 
-/** The host keys that the user has trusted, by host and port. */
+/** The host keys and certificates that the user has trusted, by host and port. */
 export class Pins {
     private readonly record: StoredRecord<PinnedHost[]>;
     private readonly queue = createQueue();
@@ -51,7 +51,12 @@ export class Pins {
     set(place: Place, key: HostKey | null): Promise<void> {
         return this.queue.run(async () => {
             const hosts = (await this.load()).filter((pin) => !isAt(place)(pin));
-            if (key) hosts.push({ host: place.host.toLowerCase(), port: place.port, keys: [key] });
+            if (key)
+                hosts.push({
+                    host: place.host.toLowerCase(),
+                    port: place.port,
+                    keys: [{ type: key.type, fingerprint: key.fingerprint }],
+                });
             await explaining('save', this.record.save(hosts));
             this.hosts = hosts;
         });

@@ -1,5 +1,6 @@
 import { type ConnectionForm, connectionName } from '../connections/connection';
 import type { ConnectionBook } from '../connections/connectionService';
+import { usesSsh } from '../connections/protocols';
 import { Failure } from '../failure';
 import type { SavedPassword } from './credentials';
 
@@ -15,13 +16,15 @@ export interface Route {
 
 export function routeOf(book: ConnectionBook, id: string | undefined, form: ConnectionForm = book.get(id!)): Route {
     const follow = (id: string | undefined, form: ConnectionForm, passed: (string | undefined)[]): Route => {
-        const { jumpId, username, host, port } = form;
+        const { jumpId, username, host, port, type, implicitTls, encoding } = form;
         const seen = [...passed, id];
         if (jumpId !== null && seen.includes(jumpId)) {
             throw new Failure('invalid-input', `The jump hosts of ${connectionName(form)} lead round in a loop.`);
         }
         const jump = jumpId === null ? null : follow(jumpId, book.get(jumpId), seen);
-        return { id, form, jump, key: (jump?.key ?? '') + JSON.stringify([username, host.toLowerCase(), port]) };
+        const manner = usesSsh(form) ? [] : [type, implicitTls, encoding];
+        const key = (jump?.key ?? '') + JSON.stringify([username, host.toLowerCase(), port, ...manner]);
+        return { id, form, jump, key };
     };
     return follow(id, form, []);
 }

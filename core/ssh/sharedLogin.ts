@@ -3,14 +3,20 @@ import { Attempt } from './attempt';
 import type { LoginMemory } from './credentials';
 import type { LinkStatus } from './link';
 import type { Route } from './route';
-import type { Session } from './session';
 import type { Timer, Timing } from './timing';
 
-export const NOT_CONNECTED: LinkStatus = { state: 'stopped', reason: 'Not connected.' };
+export const NOT_CONNECTED: LinkStatus<never> = { state: 'stopped', reason: 'Not connected.' };
 
-export type Holder = (status: LinkStatus) => void;
+/** A login by any protocol. */
+export interface LiveLogin {
+    transport: { onClose(listener: (failure: Failure) => void): void; logOut(): void };
+    /** Closes the transport unless the server answers soon. */
+    probe(): void;
+}
 
-export interface LoginOwner {
+export type Holder<Session> = (status: LinkStatus<Session>) => void;
+
+export interface LoginOwner<Session> {
     timing: Timing;
     logIn(route: Route, attempt: Attempt, memory: LoginMemory): Promise<Session>;
     onStatus(): void;
@@ -18,9 +24,9 @@ export interface LoginOwner {
 }
 
 /** The one login to a server, kept alive for as long as anything holds it. */
-export class SharedLogin {
-    status = NOT_CONNECTED;
-    private readonly holders = new Set<Holder>();
+export class SharedLogin<Session extends LiveLogin> {
+    status: LinkStatus<Session> = NOT_CONNECTED;
+    private readonly holders = new Set<Holder<Session>>();
     private readonly memory: LoginMemory = {};
     private session: Session | null = null;
     private pending: { attempt: Attempt; session: Promise<Session> } | null = null;
@@ -30,11 +36,11 @@ export class SharedLogin {
 
     constructor(
         private route: Route,
-        private readonly owner: LoginOwner,
+        private readonly owner: LoginOwner<Session>,
     ) {}
 
     /** Returns a function that lets go. */
-    hold(holder: Holder): () => void {
+    hold(holder: Holder<Session>): () => void {
         clearTimeout(this.lingerTimer);
         this.holders.add(holder);
         return () => {
@@ -134,7 +140,7 @@ export class SharedLogin {
         this.owner.onEnd();
     }
 
-    private setStatus(status: LinkStatus): void {
+    private setStatus(status: LinkStatus<Session>): void {
         this.status = status;
         this.owner.onStatus();
         // A holder may itself change the status, and the others must then not hear the older one last.

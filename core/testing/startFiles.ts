@@ -12,6 +12,7 @@ const noServers = (): never => {
 
 export const NO_ACCESS = {
     links: { share: noServers, promptTurn: noServers },
+    fileLinks: { share: noServers, promptTurn: noServers },
     book: { get: noServers },
     askSudoPassword: noServers,
     publish() {},

@@ -1,11 +1,11 @@
 import { addressLabel, isServerUrl, parseServerUrl } from '@text-editor/core/connections/address';
+import { sourceOf } from '@text-editor/core/connections/protocols';
 import { isFailure } from '@text-editor/core/failure';
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import type { Target } from '@text-editor/core/targets/target';
 import { useEffect, useEffectEvent } from 'react';
 import { Linking } from 'react-native';
 import { create } from 'zustand';
-import { serverAt } from '@/components/files/folderTrail';
 import { ask, attempt } from '@/components/ui/overlays';
 import { useOpenFile } from './useOpenFile';
 import { useOpenTerminal } from './useOpenTerminal';
@@ -50,12 +50,12 @@ export function useTargets(): void {
 
     async function connect({ type, server, path, unconfirmed }: Extract<Target, { kind: 'server' }>): Promise<void> {
         const wanted = type === 'SSH' ? 'a terminal' : (path ?? 'the files');
-        const message = `A link asks to log in as ${addressLabel(server)} and open ${wanted}.`;
+        const message = `A link asks to log in as ${addressLabel({ ...server, type })} and open ${wanted}.`;
         if (unconfirmed && !(await ask({ title: 'Connect to this server?', message, actions: ['Connect'] }))) return;
         const { id } = await connections.forAddress(server, type);
         if (type === 'SSH') return openTerminal(id);
         if (path === undefined) return showFiles({ startOf: id });
-        const location = serverAt(id, path);
+        const location = { source: sourceOf({ type }), connectionId: id, path };
         if (await isFolder(location)) showFiles({ folder: location });
         else await openFile(location, { create: true });
     }

@@ -1,20 +1,27 @@
 import type { ConnectionBook } from '../../connections/connectionService';
+import { sourceOf } from '../../connections/protocols';
 import { Failure } from '../../failure';
 import type { Links } from '../../ssh/link';
 import type { TerminalInfo } from '../../terminal/terminalService';
+import type { FileLocation } from '../fileRef';
+import { FileServerPlace, type FileServerTools } from '../fileServer/fileServerPlace';
 import type { DocumentFiles } from '../fileService';
 import type { RemoteFs } from '../remoteFs';
 import type { CommandResult, RunCommand } from '../serverCommands';
 import { runOnServer } from '../shell/runOnServer';
+import type { Place } from '../site';
 import { adaptedLinks, makingRoom } from './makingRoom';
 import { Server, type ServerTools } from './server';
 
-export interface ServerAccess extends Pick<ServerTools, 'links' | 'askSudoPassword'> {
+export interface ServerAccess
+    extends Pick<ServerTools, 'links' | 'askSudoPassword'>, Pick<FileServerTools, 'fileLinks'> {
     book: Pick<ConnectionBook, 'get'>;
 }
 
 export interface Servers extends Pick<DocumentFiles, 'onReachable' | 'keepOpen'> {
-    get(connectionId: string): Server;
+    /** Throws unless the connection is still of the location's kind. */
+    placeOf(source: FileLocation['source'], connectionId: string): Place;
+    isUp(source: FileLocation['source'], connectionId: string): boolean;
     runCommand: RunCommand;
     /** The links that terminals should use: where a server limits sessions, idle file sessions make room for these. */
     terminalLinks: Links;
@@ -22,16 +29,46 @@ export interface Servers extends Pick<DocumentFiles, 'onReachable' | 'keepOpen'>
     followTerminals(terminals: TerminalInfo[]): void;
 }
 
-export function createServers(given: Omit<ServerTools, 'pushy' | 'onReachable'>): Servers {
+export function createServers(given: ServerAccess & Omit<ServerTools, 'pushy' | 'onReachable'>): Servers {
     const servers = new Map<string, Server>();
+    const fileServers = new Map<string, FileServerPlace>();
     const listeners: ((connectionId: string) => void)[] = [];
     const pushyLogins = new WeakMap<RemoteFs, RemoteFs>();
-    const tools: ServerTools = { ...given, pushy, onReachable: (id) => listeners.forEach((tell) => tell(id)) };
+    const tools: ServerTools & FileServerTools = {
+        ...given,
+        pushy,
+        onReachable: (id) => listeners.forEach((tell) => tell(id)),
+    };
 
     function get(connectionId: string): Server {
         const server = servers.get(connectionId) ?? new Server(connectionId, tools);
         servers.set(connectionId, server);
         return server;
+    }
+
+    function fileServer(connectionId: string): FileServerPlace {
+        const server = fileServers.get(connectionId) ?? new FileServerPlace(connectionId, tools);
+        fileServers.set(connectionId, server);
+        return server;
+    }
+
+    function placeOf(source: FileLocation['source'], connectionId: string): Server | FileServerPlace {
+        const { type } = given.book.get(connectionId);
+        if (sourceOf({ type }) !== source) {
+            throw new Failure(
+                'unreachable',
+                `This was on ${source.toUpperCase()}, but its connection now uses ${type}.`,
+            );
+        }
+        return source === 'sftp' ? get(connectionId) : fileServer(connectionId);
+    }
+
+    function isUp(source: FileLocation['source'], connectionId: string): boolean {
+        try {
+            return placeOf(source, connectionId).link.isUp();
+        } catch {
+            return false;
+        }
     }
 
     function pushy(remote: RemoteFs): RemoteFs {
@@ -43,7 +80,8 @@ export function createServers(given: Omit<ServerTools, 'pushy' | 'onReachable'>)
 
     function holdOnly(hold: 'tabs' | 'terminal', connectionIds: string[]): void {
         for (const id of new Set([...servers.keys(), ...connectionIds])) {
-            get(id).setHold(hold, connectionIds.includes(id));
+            // Both, since a connection's type can change under its tabs. The share of the wrong kind holds nothing.
+            for (const { link } of [get(id), fileServer(id)]) link.setHold(hold, connectionIds.includes(id));
         }
     }
 
@@ -59,7 +97,7 @@ export function createServers(given: Omit<ServerTools, 'pushy' | 'onReachable'>)
                 stop = running.cancel;
                 resolve(await running.result);
             };
-            get(connectionId).withLogin(start).catch(reject);
+            get(connectionId).link.withLogin(start).catch(reject);
         });
         function cancel(): void {
             isCancelled = true;
@@ -69,7 +107,8 @@ export function createServers(given: Omit<ServerTools, 'pushy' | 'onReachable'>)
     };
 
     return {
-        get,
+        placeOf,
+        isUp,
         runCommand,
         terminalLinks: adaptedLinks(given.links, pushy),
         onReachable: (listener) => void listeners.push(listener),

@@ -53,7 +53,7 @@ export async function startLogins(
     const { service: connections, book } = await createConnections(storage, platform.secrets, publish);
     const { service: keys, ring: keyRing } = await createKeys(platform, storage, publish);
     const context = { platform, book, keyRing, publish, report, timing: { linger: 0, ...timing } };
-    const { service: logins, links, askSudoPassword } = createLogins(context);
+    const { service: logins, links, fileLinks, askSudoPassword } = createLogins(context);
 
     /** A form for the server. Give a relay's `port` to go through it. */
     async function form(changes: Partial<ConnectionForm> = {}): Promise<ConnectionForm> {
@@ -77,7 +77,19 @@ export async function startLogins(
     }
 
     const kinds = () => run.asked.map(({ kind }) => kind);
-    const parts = { platform, storage, publish, problems, connections, book, keys, logins, links, askSudoPassword };
+    const parts = {
+        platform,
+        storage,
+        publish,
+        problems,
+        connections,
+        book,
+        keys,
+        logins,
+        links,
+        fileLinks,
+        askSudoPassword,
+    };
     return Object.assign(run, parts, { form, save, share, kinds });
 }
 

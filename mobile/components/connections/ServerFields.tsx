@@ -1,4 +1,4 @@
-import { CONNECTION_TYPES } from '@text-editor/core/connections/connection';
+import { CONNECTION_TYPES } from '@text-editor/core/connections/protocols';
 import { readPastedAddress } from '@text-editor/core/connections/pastedAddress';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';

@@ -24,7 +24,7 @@ export function toValues({ authMethod, port, keyFile, ...rest }: ConnectionForm)
 }
 
 export function toForm(values: FormValues): ConnectionForm {
-    const { name, type, host, username, jumpId, startPath, encoding, keepShell, way } = values;
+    const { name, type, host, username, jumpId, startPath, encoding, keepShell, implicitTls, way } = values;
     return {
         name,
         type,
@@ -32,6 +32,7 @@ export function toForm(values: FormValues): ConnectionForm {
         startPath,
         encoding,
         keepShell,
+        implicitTls,
         host: host.trim(),
         port: parsePort(values.port),
         username: username.trim(),

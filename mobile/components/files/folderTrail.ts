@@ -6,10 +6,6 @@ export function locationAt({ source, connectionId }: FileLocation, path: string)
     return { source, ...(connectionId !== undefined && { connectionId }), path };
 }
 
-export function serverAt(connectionId: string, path: string): FileLocation {
-    return { source: 'sftp', connectionId, path };
-}
-
 export function parentOf(location: FileLocation): FileLocation {
     return locationAt(location, parentPath(location.path));
 }

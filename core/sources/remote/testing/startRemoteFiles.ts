@@ -51,6 +51,7 @@ export async function startRemoteFiles(
         const shown: Transfer[][] = [];
         const files = createFiles(platform, {
             links: { ...logins.links, share: logins.share },
+            fileLinks: logins.fileLinks,
             book: logins.book,
             askSudoPassword: logins.askSudoPassword,
             publish: ({ transfers }) => void shown.push(transfers!),
