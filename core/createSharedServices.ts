@@ -1,4 +1,5 @@
 import { createChecks } from './checks/createChecks';
+import { createCloud, type Drives } from './cloud/createCloud';
 import type { ConnectionBook } from './connections/connectionService';
 import { createConnections } from './connections/createConnections';
 import { createDiagnostics, type Note } from './diagnostics/createDiagnostics';
@@ -58,14 +59,21 @@ export async function createSharedServices(platform: Platform, storage: Storage,
         service: files,
         documentFiles,
         visit,
+        journalOf,
+        transfers,
         runCommand,
         terminalLinks,
         followTerminals,
-    } = createFiles(platform, {
-        ...logins,
-        book: connections.book,
-        publish,
-    });
+    } = createFiles(
+        platform,
+        {
+            ...logins,
+            book: connections.book,
+            publish,
+        },
+        (): Drives => cloud.drives,
+    );
+    const cloud = await createCloud({ platform, storage, publish, journalOf, transfers });
     const terminals = await createTerminals({
         storage,
         book: connections.book,
@@ -83,6 +91,7 @@ export async function createSharedServices(platform: Platform, storage: Storage,
     const services: SharedServices = {
         files,
         checks: checks.service,
+        cloud: cloud.service,
         versions: versions.service,
         settings,
         diagnostics,

@@ -37,6 +37,8 @@ export interface Platform {
     /** Copies of what a replace across files changed. */
     undo: BlobStore;
     localFiles: FileSource;
+    /** A folder from the system's picker, as a source whose `/` it is. Absent where any folder is a Local one. */
+    openPickedFolder?(address: string): FileSource;
     secrets: SecretStore;
     /** Pinned host keys. Unlike secrets, they always last. */
     hostKeys: RecordStore;

@@ -1,4 +1,5 @@
 import type { CheckReport } from './checks/checkService';
+import type { DriveInfo } from './cloud/cloudService';
 import type { Connection } from './connections/connection';
 import type { KeyInfo } from './keys/keyService';
 import type { Transfer } from './sources/fileService';
@@ -10,6 +11,7 @@ export interface ServersState {
     /** By the file's `locationId`. */
     checks: Record<string, CheckReport>;
     connections: Connection[];
+    drives: DriveInfo[];
     keys: KeyInfo[];
     /** Oldest first. */
     prompts: LoginPrompt[];
@@ -24,6 +26,7 @@ export type Publish = (changes: Partial<ServersState>) => void;
 export const NO_SERVERS: ServersState = {
     checks: {},
     connections: [],
+    drives: [],
     keys: [],
     prompts: [],
     terminals: [],

@@ -1,6 +1,7 @@
 import type { AssistantService } from './assistant/assistantService';
 import type { BrowserService } from './browser/browserService';
 import type { CheckService } from './checks/checkService';
+import type { CloudService } from './cloud/cloudService';
 import type { ConnectionService } from './connections/connectionService';
 import type { DiagnosticsService } from './diagnostics/diagnosticsService';
 import type { DocumentService, WorkspaceState } from './documents/documentService';
@@ -34,6 +35,7 @@ export interface WindowServices {
 export interface SharedServices {
     files: FileService;
     checks: CheckService;
+    cloud: CloudService;
     versions: VersionService;
     settings: SettingsService;
     diagnostics: DiagnosticsService;

@@ -1,6 +1,7 @@
 import type { ConnectionBook } from '../connections/connectionService';
 import type { Platform } from '../platform';
 import type { SettingsService } from '../settings/settings';
+import { isOnServer } from '../sources/fileRef';
 import type { DocumentFiles } from '../sources/fileService';
 import { sealed } from '../storage/sealed';
 import type { Storage } from '../storage/storedRecord';
@@ -52,7 +53,9 @@ export async function loadSharedDocuments(context: DocumentsContext): Promise<Sh
 
     function publish(): void {
         const documents = [...everyWindow].flatMap(({ parts }) => parts.tabs.all());
-        const ids = [...new Set(documents.flatMap(({ fileRef }) => fileRef.connectionId ?? []))].sort();
+        const ids = [
+            ...new Set(documents.flatMap(({ fileRef }) => (isOnServer(fileRef) && fileRef.connectionId) || [])),
+        ].sort();
         if (ids.join() !== kept) files.keepOpen(ids);
         kept = ids.join();
         for (const window of everyWindow) window.publish();

@@ -1,3 +1,4 @@
+import type { Drives } from '../cloud/createCloud';
 import type { Platform } from '../platform';
 import { createQueue } from '../queue';
 import type { Publish } from '../serversState';
@@ -10,17 +11,23 @@ import { createServers, type ServerAccess, type Servers } from './remote/createS
 import { repairFiles } from './repair';
 import type { Site } from './site';
 import { storeFile } from './storeFile';
-import { createTransfers } from './transfers';
+import { createTransfers, type Transfers } from './transfers';
 import { Conflict, versionOf } from './version';
 
 export interface Files extends Pick<Servers, 'runCommand' | 'terminalLinks' | 'followTerminals'> {
     service: FileService;
     documentFiles: DocumentFiles;
     visit: Visit;
+    journalOf: ReturnType<typeof createJournals>;
+    transfers: Transfers;
 }
 
 /** Call once per platform: each place first repairs what the last run left unfinished, and its calls wait for that. */
-export function createFiles(platform: Platform, access: ServerAccess & { publish: Publish }): Files {
+export function createFiles(
+    platform: Platform,
+    access: ServerAccess & { publish: Publish },
+    drives?: () => Drives,
+): Files {
     const { localFiles: source, sha256, randomId } = platform;
     const journalOf = createJournals(
         platform.journal,
@@ -29,12 +36,15 @@ export function createFiles(platform: Platform, access: ServerAccess & { publish
     const local: Site = { source, sha256, randomId, journal: journalOf({}), isRemote: false, saves: createQueue() };
     const repaired = repairFiles(local);
     const servers = createServers({ ...access, sha256, randomId, journalOf });
-    const visit = createVisit({ use: (_, work) => repaired.then(() => work(local)) }, servers.placeOf);
+    const visit = createVisit({ use: (_, work) => repaired.then(() => work(local)) }, (source, id) =>
+        source === 'cloud' && drives ? drives().get(id) : servers.placeOf(source, id),
+    );
+    const transfers = createTransfers(access.publish, randomId);
     const moveListeners: Parameters<DocumentFiles['onMoved']>[0][] = [];
 
     const service = createFileService({
         visit,
-        transfers: createTransfers(access.publish, randomId),
+        transfers,
         connection: (id) => access.book.get(id),
         onMoved: (from, to) => moveListeners.forEach((tell) => tell(from, to)),
     });
@@ -60,11 +70,13 @@ export function createFiles(platform: Platform, access: ServerAccess & { publish
             }),
         onMoved: (listener) => void moveListeners.push(listener),
         isReachable: ({ source, connectionId }) =>
-            source === 'local' || (connectionId !== undefined && servers.isUp(source, connectionId)),
-        onReachable: servers.onReachable,
+            source === 'local' ||
+            source === 'cloud' ||
+            (connectionId !== undefined && servers.isUp(source, connectionId)),
+        onReachable: (listener) => [servers, drives?.()].forEach((places) => places?.onReachable(listener)),
         keepOpen: servers.keepOpen,
     };
 
     const { runCommand, terminalLinks, followTerminals } = servers;
-    return { service, documentFiles, visit, runCommand, terminalLinks, followTerminals };
+    return { service, documentFiles, visit, journalOf, transfers, runCommand, terminalLinks, followTerminals };
 }

@@ -4,6 +4,7 @@ export type SourceKind = (typeof SOURCE_KINDS)[number];
 /** Where a file or folder is, whether or not it exists. */
 export interface FileLocation {
     source: SourceKind;
+    /** A saved connection's id, or for `cloud` an account's. */
     connectionId?: string;
     /** Absolute within its source, with `/` between names. */
     path: string;
@@ -33,4 +34,9 @@ export interface FileEntry extends FileRef {
 
 export function locationId({ source, connectionId = '', path }: FileLocation): string {
     return `${source}:${connectionId}:${path}`;
+}
+
+/** False for Local and for cloud drives. */
+export function isOnServer({ source, connectionId }: FileLocation): boolean {
+    return source !== 'cloud' && connectionId !== undefined;
 }

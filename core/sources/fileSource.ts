@@ -50,6 +50,8 @@ export interface SaveWays {
     copyOver?(request: SwapRequest): Promise<FileFacts | null>;
     /** Present where those two can stop halfway. The core notes that state, and finishes a file that it finds so. */
     halfway?: Halfway;
+    /** True where `overwrite` may empty the file first, so that a crash leaves only a beginning of the content. */
+    cutsFirst?: boolean;
     /** Writes over an existing file from its start, then cuts it to length. */
     overwrite(path: string, bytes: Uint8Array): Promise<FileFacts>;
 }

@@ -1,3 +1,4 @@
+import type { CloudProvider } from '../cloud/cloudProvider';
 import type { Platform } from '../platform';
 import type { Queue } from '../queue';
 import type { FileSource } from './fileSource';
@@ -11,9 +12,11 @@ export interface Site extends Pick<Platform, 'sha256' | 'randomId'> {
     isRemote: boolean;
     /** One at a time, so that of two saves of a file the second sees the first. */
     saves: Queue;
+    /** Present where a provider checks the version and saves. */
+    write?: CloudProvider['write'];
 }
 
-/** Local, or one connection. */
+/** Local, one connection, or one cloud drive. */
 export interface Place {
     /** Starts `work` once the place is reached and repaired. The site belongs to one login, and fails with it. */
     use<T>(sudo: boolean, work: (site: Site) => Promise<T>): Promise<T>;

@@ -6,6 +6,7 @@ import { Conflict, versionOf } from './version';
 
 /** As `saveFile`, but what an earlier save wrote before its reply was lost is no conflict, even after a restart. */
 export async function storeFile(site: Site, path: string, bytes: Uint8Array, expected: Expectation): Promise<Saved> {
+    if (site.write) return site.write(path, bytes, expected);
     const { journal } = site;
     const saving = await versionOf(site, bytes);
     if (!site.isRemote) return saveFile(site, path, bytes, expected, saving);

@@ -17,7 +17,7 @@ export async function writeInPlace(site: Site, path: string, versions: Versions)
     } catch (error) {
         try {
             const found = await readBack(source, path, versions);
-            if (found && isOurs(found, versions) && !equal(found, versions.before)) {
+            if (found && isOurs(source, found, versions) && !equal(found, versions.before)) {
                 await overwrite(source, path, versions.before);
             }
         } catch {
@@ -33,7 +33,8 @@ export async function writeInPlace(site: Site, path: string, versions: Versions)
 /** Finishes a write that was cut short, or undoes it if it still cannot be done. Anyone else's content is left. */
 export async function repairInPlace(source: FileSource, path: string, versions: Versions): Promise<void> {
     const found = await readBack(source, path, versions);
-    if (!found || equal(found, versions.before) || equal(found, versions.after) || !isOurs(found, versions)) return;
+    if (!found || equal(found, versions.before) || equal(found, versions.after) || !isOurs(source, found, versions))
+        return;
     await overwrite(source, path, versions.after).catch(() => overwrite(source, path, versions.before));
 }
 
@@ -54,8 +55,8 @@ async function readBack(source: FileSource, path: string, { before, after }: Ver
 }
 
 /** Byte by byte, since a disk that loses power may have stored the blocks in any order. */
-function isOurs(found: Uint8Array, { before, after }: Versions): boolean {
-    const hasOurLength = found.length >= before.length || found.length === after.length;
+function isOurs({ saveWays }: FileSource, found: Uint8Array, { before, after }: Versions): boolean {
+    const hasOurLength = saveWays?.cutsFirst || found.length >= before.length || found.length === after.length;
     return hasOurLength && found.every((byte, index) => byte === after[index] || byte === before[index]);
 }
 

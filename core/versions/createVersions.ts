@@ -2,7 +2,7 @@ import type { ConnectionBook } from '../connections/connectionService';
 import { type FailureCode, isFailure, messageOf } from '../failure';
 import type { Platform } from '../platform';
 import { createQueue } from '../queue';
-import type { FileLocation } from '../sources/fileRef';
+import { type FileLocation, isOnServer } from '../sources/fileRef';
 import type { DocumentFiles, Expectation, LoadedFile, StoreResult } from '../sources/fileService';
 import type { Storage } from '../storage/storedRecord';
 import { decodeFile } from '../text/decodeFile';
@@ -103,7 +103,7 @@ export function createVersions(context: VersionsContext): { service: VersionServ
 
     inBackground(() => shelf.load());
     files.onMoved((from, to) => {
-        if (from.connectionId) inBackground(() => shelf.relocate((file) => afterMove(file, from, to)));
+        if (isOnServer(from)) inBackground(() => shelf.relocate((file) => afterMove(file, from, to)));
     });
     context.book.onRemoved((id) =>
         inBackground(() => shelf.relocate((file) => (file.connectionId === id ? null : file))),
@@ -114,8 +114,8 @@ export function createVersions(context: VersionsContext): { service: VersionServ
     return {
         files: {
             ...files,
-            load: (file, maxBytes) => (file.connectionId ? load : files.load)(file, maxBytes),
-            store: (file, bytes, expected) => (file.connectionId ? store : files.store)(file, bytes, expected),
+            load: (file, maxBytes) => (isOnServer(file) ? load : files.load)(file, maxBytes),
+            store: (file, bytes, expected) => (isOnServer(file) ? store : files.store)(file, bytes, expected),
         },
         service: {
             list: (file) => queue.run(async () => shelf.list(named(file))),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { ConnectionBook } from '../connections/connectionService';
 import { Origins } from '../documents/origins';
 import { Failure } from '../failure';
-import { type FileLocation, locationId, SOURCE_KINDS } from '../sources/fileRef';
+import { type FileLocation, isOnServer, locationId, SOURCE_KINDS } from '../sources/fileRef';
 import { isWithin } from '../sources/paths';
 
 export const serverFileSchema = z.object({
@@ -18,7 +18,8 @@ export type ServerFile = z.infer<typeof serverFileSchema>;
 
 export function serverFile(book: Pick<ConnectionBook, 'get'>, file: FileLocation): ServerFile {
     const { source, connectionId, path } = file;
-    if (!connectionId) throw new Failure('invalid-input', 'This works only for a file on a server.');
+    if (!connectionId || !isOnServer(file))
+        throw new Failure('invalid-input', 'This works only for a file on a server.');
     return { source, connectionId, path, server: new Origins(book).of(file) ?? '' };
 }
 
