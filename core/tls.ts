@@ -33,3 +33,18 @@ export const closedInHandshake = (): Failure =>
 /** `cause` is the TLS library's own word for it. */
 export const failedHandshake = (cause: string): Failure =>
     new Failure('other', `Encryption with TLS 1.2 or later could not be set up (${cause}).`);
+
+/** From an `X509Certificate`, Node's or quick-crypto's, which puts each part of a name on a line. */
+export function describeCertificate(
+    { fingerprint256, subject = '', issuer = '' }: { fingerprint256: string; subject?: string; issuer?: string },
+    expiry: Date,
+    problem: string | null,
+): Certificate {
+    return {
+        fingerprint: fingerprint256,
+        subject: subject.split('\n').join(', '),
+        issuer: issuer.split('\n').join(', '),
+        expiresAt: expiry.toISOString(),
+        problem,
+    };
+}

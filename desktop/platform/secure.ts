@@ -1,9 +1,14 @@
-import type { X509Certificate } from 'node:crypto';
 import { isIP } from 'node:net';
 import type { Duplex } from 'node:stream';
 import { connect, type TLSSocket } from 'node:tls';
 import type { Socket } from '@text-editor/core/network';
-import { anotherServer, closedInHandshake, failedHandshake, type Secure } from '@text-editor/core/tls';
+import {
+    anotherServer,
+    closedInHandshake,
+    describeCertificate,
+    failedHandshake,
+    type Secure,
+} from '@text-editor/core/tls';
 
 const UNKNOWN_ISSUER = 'It is not signed by an authority that this device trusts.';
 const PROBLEMS: Record<string, string> = {
@@ -29,7 +34,7 @@ export const secure: Secure = async (socket, host) => {
     }
     return {
         socket: control,
-        certificate: { ...describe(shown), problem: problemOf(control) },
+        certificate: describeCertificate(shown, new Date(shown.validTo), problemOf(control)),
         async resume(other) {
             const data = start(other, host, session);
             await handshake(data);
@@ -63,15 +68,6 @@ function handshake(socket: TLSSocket): Promise<void> {
             reject(reason ? failedHandshake(reason) : closedInHandshake());
         });
     });
-}
-
-function describe({ fingerprint256, subject = '', issuer = '', validTo }: X509Certificate) {
-    return {
-        fingerprint: fingerprint256,
-        subject: subject.replaceAll('\n', ', '),
-        issuer: issuer.replaceAll('\n', ', '),
-        expiresAt: new Date(validTo).toISOString(),
-    };
 }
 
 function problemOf({ authorized, authorizationError }: TLSSocket): string | null {

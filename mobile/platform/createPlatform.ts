@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Failure } from '@text-editor/core/failure';
 import type { Platform } from '@text-editor/core/platform';
 import { createHash, randomFillSync, randomUUID } from 'react-native-quick-crypto';
 import { http } from './http';
@@ -8,6 +7,7 @@ import { pageWorker } from './pageWorker';
 import { openBlobFolder } from './storage/blobFolder';
 import { openDeviceSource } from './storage/deviceSource';
 import { openSecureStores } from './storage/secureStores';
+import { secure } from './tls/secure';
 
 export async function createPlatform(): Promise<Platform> {
     return {
@@ -18,7 +18,7 @@ export async function createPlatform(): Promise<Platform> {
         ...openSecureStores(),
         worker: pageWorker,
         network,
-        secure: () => Promise.reject(new Failure('other', 'FTPS is not available on phones.')),
+        secure,
         http,
         drafts: await openBlobFolder('/drafts'),
         journal: await openBlobFolder('/journal'),

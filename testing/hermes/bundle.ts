@@ -19,8 +19,8 @@ const likeTheApp: Plugin = {
             const substitute = substituteFor(name, importer);
             return substitute && bundler.resolve(substitute, { kind, resolveDir });
         });
-        bundler.onLoad({ filter: /node_modules.ssh2.+\.js$/ }, async ({ path: filename }) => {
-            const options = { ...STANDALONE, filename, sourceType: 'script' as const, plugins: [bindGlobals] };
+        bundler.onLoad({ filter: /node_modules.(ssh2|lemon-tls).+\.js$/ }, async ({ path: filename }) => {
+            const options = { ...STANDALONE, filename, sourceType: 'unambiguous' as const, plugins: [bindGlobals] };
             return { contents: (await transformAsync(await readFile(filename, 'utf8'), options)).code };
         });
         // esbuild reads the `browser` map in a package.json, where Metro would prefer the `react-native` one.

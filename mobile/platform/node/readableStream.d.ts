@@ -7,7 +7,12 @@ declare module 'readable-stream' {
         destroy(error?: Error): this;
         on(event: 'data', listener: (bytes: Uint8Array) => void): this;
         on(event: 'error', listener: (error: Error) => void): this;
-        on(event: 'connect', listener: () => void): this;
+        read(byteCount: 0): null;
+        write(bytes: Uint8Array, written?: (error?: Error | null) => void): boolean;
+        end(): this;
+        pause(): this;
+        resume(): this;
+        on(event: 'connect' | 'end' | 'close' | 'drain', listener: () => void): this;
         emit(event: 'connect'): boolean;
     }
 }

@@ -26,4 +26,17 @@ const SUBSTITUTES = new Map(
     }),
 );
 
-exports.substituteFor = (name, importer) => (NODE_PACKAGES.test(importer) ? SUBSTITUTES.get(name) : undefined);
+const LEMON_TLS = /node_modules[\\/]lemon-tls[\\/]/;
+
+/** lemon-tls needs more of `crypto` than ssh2 may see. */
+const TLS_SUBSTITUTES = new Map([
+    ...SUBSTITUTES,
+    ['crypto', 'react-native-quick-crypto'],
+    ['events', 'events'],
+    ...['dgram', 'fs', 'path'].map((name) => [name, shim('unused.cjs')]),
+]);
+
+exports.substituteFor = (name, importer) => {
+    if (LEMON_TLS.test(importer)) return TLS_SUBSTITUTES.get(name.replace(/^node:/, ''));
+    return NODE_PACKAGES.test(importer) ? SUBSTITUTES.get(name) : undefined;
+};

@@ -2,11 +2,19 @@
 import { pow } from '@noble/curves/abstract/modular.js';
 import { ed25519, x25519 } from '@noble/curves/ed25519.js';
 import { p256 } from '@noble/curves/nist.js';
-import { bytesToHex, bytesToNumberBE, concatBytes, hexToBytes, numberToVarBytesBE } from '@noble/curves/utils.js';
+import {
+    bytesToHex,
+    bytesToNumberBE,
+    concatBytes,
+    hexToBytes,
+    numberToBytesBE,
+    numberToVarBytesBE,
+} from '@noble/curves/utils.js';
 import { base64 } from '@scure/base';
 import { fillRandomly, HASHES, viewOf } from './digests';
 
 const PEM = 1;
+const PSS_PADDING = 6;
 const X25519_SPKI = hexToBytes('302a300506032b656e032100');
 const X25519_PKCS8 = hexToBytes('302e020100300506032b656e04220420');
 const DIGEST_INFO = {
@@ -19,16 +27,16 @@ const randomSecret = () => fillRandomly(new Uint8Array(32));
 const toBuffer = (value: bigint) => numberToVarBytesBE(value).buffer;
 
 /** The contents of each DER value in a row. */
-function valuesIn(der: Uint8Array): Uint8Array[] {
+export function valuesIn(der: Uint8Array): Uint8Array[] {
     if (der.length === 0) return [];
     const start = der[1] < 0x80 ? 2 : 2 + der[1] - 0x80;
     const end = start + (der[1] < 0x80 ? der[1] : Number(bytesToNumberBE(der.subarray(2, start))));
     return [der.slice(start, end), ...valuesIn(der.subarray(end))];
 }
 
-const fieldsOf = (sequence: Uint8Array) => valuesIn(valuesIn(sequence)[0]);
+export const fieldsOf = (sequence: Uint8Array) => valuesIn(valuesIn(sequence)[0]);
 
-class KeyHandle {
+export class KeyHandle {
     der: Uint8Array;
     /** The PEM heading, such as `RSA PRIVATE`. */
     heading = '';
@@ -67,7 +75,7 @@ class Signature {
         return toBuffer(pow(this.padded(modulus), exponent, modulus));
     }
 
-    verify(key: KeyHandle, buffer: ArrayBuffer): boolean {
+    verify(key: KeyHandle, buffer: ArrayBuffer, padding?: number): boolean {
         const [type, signature] = [key.getAsymmetricKeyType(), viewOf(buffer)];
         // ssh2's check for Ed25519 verifies with the private key.
         if (key.heading === 'PRIVATE') return bytesToHex(viewOf(this.sign(key))) === bytesToHex(signature);
@@ -75,7 +83,20 @@ class Signature {
         if (type === 'ed25519') return ed25519.verify(signature, this.data, publicKey);
         if (type === 'ec') return p256.verify(signature, this.data, publicKey, ECDSA);
         const [modulus, exponent] = fieldsOf(publicKey).map(bytesToNumberBE);
-        return pow(bytesToNumberBE(signature), exponent, modulus) === this.padded(modulus);
+        const signed = pow(bytesToNumberBE(signature), exponent, modulus);
+        if (padding === PSS_PADDING) return this.matchesPss(numberToBytesBE(signed, signature.length));
+        return signed === this.padded(modulus);
+    }
+
+    /** RFC 8017, 9.1.2, for a salt as long as the hash. Only the hash is compared. */
+    private matchesPss(encoded: Uint8Array): boolean {
+        const hash = HASHES[this.hash];
+        const size = hash.outputLen;
+        const claimed = encoded.slice(-size - 1, -1);
+        const blocks = Array.from({ length: encoded.length / size + 1 }, (_, index) => numberToBytesBE(index, 4));
+        const mask = concatBytes(...blocks.map((counter) => hash(concatBytes(claimed, counter))));
+        const salt = encoded.map((byte, index) => byte ^ mask[index]).slice(-2 * size - 1, -size - 1);
+        return bytesToHex(hash(concatBytes(new Uint8Array(8), hash(this.data), salt))) === bytesToHex(claimed);
     }
 
     private padded(modulus: bigint): bigint {
@@ -99,6 +120,9 @@ export const KEY_OBJECTS = {
     ECDH: (secret = randomSecret()) => ({
         init() {},
         generateKeys: () => p256.getPublicKey(secret, false).buffer,
+        getPublicKey: () => p256.getPublicKey(secret, false).buffer,
+        getPrivateKey: () => secret.slice().buffer,
+        setPrivateKey: (key: ArrayBuffer) => void (secret = viewOf(key).slice()),
         computeSecret: (theirs: ArrayBuffer) => p256.getSharedSecret(secret, viewOf(theirs)).slice(1).buffer,
     }),
     DiffieHellman(secret = bytesToNumberBE(randomSecret())) {

@@ -4,6 +4,7 @@ import { createHash, randomUUID } from 'react-native-quick-crypto';
 import { createServices } from '../../../core/createServices';
 import type { Platform } from '../../../core/platform';
 import { network } from '../../../mobile/platform/network/network';
+import { secure } from '../../../mobile/platform/tls/secure';
 import { type Outline, outlineOf } from '../calls';
 import { api, host } from './host';
 import { emitNativeEvent } from './reactNative';
@@ -18,6 +19,7 @@ api.device = {
             // A session cannot cross to the test, so its jobs go one by one.
             worker: { run, start: () => ({ run, isIdle: () => false, stop() {} }) },
             network,
+            secure,
             sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
             randomId: () => randomUUID(),
         };

@@ -2,13 +2,14 @@
 import { Buffer } from '@craftzdog/react-native-buffer';
 import { equalBytes } from '@noble/ciphers/utils.js';
 import { hmac } from '@noble/hashes/hmac.js';
+import { CertificateHandle } from './certificate';
 import { CIPHERS, createCipher } from './ciphers';
 import { fillRandomly, HASHES, viewOf } from './digests';
 import { KEY_OBJECTS } from './keys';
 
-function hashObject() {
-    let state;
+function hashObject(state?) {
     return {
+        copy: () => hashObject(state.clone()),
         getSupportedHashAlgorithms: () => ['SHA1', 'SHA2-256', 'SHA2-384', 'SHA2-512'],
         createHash: (name: string) => void (state = HASHES[name].create()),
         createHmac: (name: string, key: ArrayBuffer) => void (state = hmac.create(HASHES[name], viewOf(key))),
@@ -19,6 +20,7 @@ function hashObject() {
 
 const OBJECTS = {
     ...KEY_OBJECTS,
+    X509CertificateHandle: () => new CertificateHandle(),
     Hash: hashObject,
     Hmac: hashObject,
     Cipher: () => ({
