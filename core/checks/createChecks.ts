@@ -111,6 +111,7 @@ export async function createChecks(
     }
 
     async function afterSave(file: FileLocation): Promise<void> {
+        if (file.source !== 'sftp') return;
         const choice = choiceOf(file);
         if (choice?.check) return run(file, choice.check);
         const check = !choice && !reports.has(locationId(file)) && suggestionFor(file);

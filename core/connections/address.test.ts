@@ -10,9 +10,14 @@ test.each([
     ['ssh://deploy@[fe80::1%25en0]', 'deploy@fe80::1%en0'],
     ['ssh://CORP%5Cweb%20team%40hq@example.org', 'CORP\\web team@hq@example.org'],
     ['ssh://deploy;fingerprint=ssh-rsa-c1-b1@example.org', 'deploy@example.org'],
+    ['ftp://deploy@example.org:21/a', 'ftp://deploy@example.org'],
+    ['FTPS://web;1@example.org:990', 'ftps://web;1@example.org:990'],
+    ['smb://CORP;ann@nas/docs', 'smb://CORP\\ann@nas'],
+    ['smb://CORP%5Cann@nas:22', 'smb://CORP\\ann@nas:22'],
     ['ssh://deploy:s3c@r:et%@example.org', 'deploy@example.org'],
 ])('%s is %s', (url, label) => {
-    expect(addressLabel(parseServerUrl(url).server)).toBe(label);
+    const { server, type } = parseServerUrl(url);
+    expect(addressLabel({ ...server, type })).toBe(label);
 });
 
 test.each([
@@ -58,6 +63,8 @@ test.each([
     ['$ ssh example.org -vp2222 -l deploy ls -l /', { username: 'deploy', host: 'example.org', port: 2222 }],
     ['ssh -i "my key.pem" \\\n -o Port=2222 -L 80:a:80 web', { host: 'web', port: 2222, keyFile: 'my key.pem' }],
     ['ssh -J gate deploy@web', { username: 'deploy', host: 'web', indirect: true }],
+    ['ftps://deploy@web:990/www', { username: 'deploy', host: 'web', port: 990, type: 'FTPS', path: '/www' }],
+    ['\\\\nas\\team docs\\2024', { host: 'nas', type: 'SMB', path: '/team docs/2024' }],
     ['ssh -p', null],
     ['deploy@', null],
     ['example.org:http', null],

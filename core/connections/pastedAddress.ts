@@ -10,6 +10,7 @@ export interface PastedAddress extends PartialAddress, Pick<ServerUrl, 'path'> {
 
 /** Any flags, then an option of ssh(1) that takes a value, with the value if it is attached. */
 const VALUED_OPTION = /^-[46AaCfGgKkMNnqsTtVvXxYy]*([BbcDEeFIiJLlmOoPpQRSWw])(.*)$/;
+const WINDOWS_PATH = /^\\\\([^\\]+)(\\.*)?$/;
 const LONG_NAMES: Record<string, string> = {
     port: 'p',
     user: 'l',
@@ -45,17 +46,21 @@ function readCommand(words: string[]): PastedAddress {
 }
 
 function readAddress(text: string): PastedAddress {
+    const [, host, path] = WINDOWS_PATH.exec(text) ?? [];
+    if (host) return { type: 'SMB', host, ...(path && { path: path.replaceAll('\\', '/') }) };
     if (!isServerUrl(text)) return splitAddress(text);
     const { server, ...rest } = splitUrl(text);
     return { ...server, ...rest };
 }
 
-/** Reads `user@host:port`, an address with a scheme or an `ssh` command. Null for anything else. */
+/** Reads `user@host:port`, an address with a scheme, `\\host\share` or an `ssh` command. Null for anything else. */
 export function readPastedAddress(text: string): PastedAddress | null {
     const command = /^(?:\$\s+)?ssh\s+(.*)$/s.exec(text.trim())?.[1];
     try {
         const address = command ? readCommand(splitWords(command.replace(/\\\s*\n/g, ' '))) : readAddress(text.trim());
-        const plausible = addressSchema.partial().safeParse(address).success && (command || !/\s/.test(text.trim()));
+        const plausible =
+            addressSchema.partial().safeParse(address).success &&
+            (command || address.type === 'SMB' || !/\s/.test(text.trim()));
         return plausible ? address : null;
     } catch {
         return null;

@@ -81,9 +81,9 @@ export class LoginPool<Session extends LiveLogin> {
         attempt: Attempt,
         sources: Pick<CredentialSources, 'memory'> & Partial<CredentialSources>,
     ): Promise<Session> {
-        const { form, key, jump } = route;
-        const refused = this.refused.get(key) ?? new Set();
-        this.refused.set(key, refused);
+        const { form, account, jump } = route;
+        const refused = this.refused.get(account) ?? new Set();
+        this.refused.set(account, refused);
         const saved = savedPassword(this.book, route);
         const through = jump ? ({ mayAsk }: Attempt) => this.loginFor(jump).connect(jump, mayAsk) : undefined;
         return this.protocol.logIn(attempt, { form, refused, saved, ...sources }, through);

@@ -1,6 +1,6 @@
 import { type ConnectionForm, connectionName } from '../connections/connection';
 import type { ConnectionBook } from '../connections/connectionService';
-import { usesSsh } from '../connections/protocols';
+import { sourceOf, usesSsh } from '../connections/protocols';
 import { Failure } from '../failure';
 import type { SavedPassword } from './credentials';
 
@@ -11,30 +11,31 @@ export interface Route {
     form: ConnectionForm;
     jump: Route | null;
     /** The same for routes that lead to one user on one server by the same way. */
+    account: string;
+    /** The same for routes that can share a login. */
     key: string;
 }
 
 export function routeOf(book: ConnectionBook, id: string | undefined, form: ConnectionForm = book.get(id!)): Route {
     const follow = (id: string | undefined, form: ConnectionForm, passed: (string | undefined)[]): Route => {
-        const { jumpId, username, host, port, type, implicitTls, encoding } = form;
+        const { jumpId, username, host, port, implicitTls, encoding } = form;
         const seen = [...passed, id];
         if (jumpId !== null && seen.includes(jumpId)) {
             throw new Failure('invalid-input', `The jump hosts of ${connectionName(form)} lead round in a loop.`);
         }
         const jump = jumpId === null ? null : follow(jumpId, book.get(jumpId), seen);
-        const manner = usesSsh(form) ? [] : [type, implicitTls, encoding];
-        const key = (jump?.key ?? '') + JSON.stringify([username, host.toLowerCase(), port, ...manner]);
-        return { id, form, jump, key };
+        const account = (jump?.account ?? '') + JSON.stringify([sourceOf(form), username, host.toLowerCase(), port]);
+        return { id, form, jump, account, key: usesSsh(form) ? account : `${account} ${implicitTls} ${encoding}` };
     };
     return follow(id, form, []);
 }
 
 /** Null unless the route's connection is saved, and still leads to the same place. */
-export function savedPassword(book: ConnectionBook, { id, key }: Route): SavedPassword | null {
+export function savedPassword(book: ConnectionBook, { id, account }: Route): SavedPassword | null {
     if (id === undefined) return null;
     const isUnchanged = (): boolean => {
         try {
-            return routeOf(book, id).key === key;
+            return routeOf(book, id).account === account;
         } catch {
             return false;
         }

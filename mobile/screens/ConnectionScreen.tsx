@@ -62,7 +62,7 @@ export function ConnectionScreen({ route }: StaticScreenProps<RootRoutes['Connec
         const connection = await attempt(() => connections.save(draft));
         if (!connection) return setSaving(false);
         stored.current = true;
-        if (id === undefined && connection.type === 'SFTP') return showFiles({ startOf: connection.id });
+        if (id === undefined && connection.type !== 'SSH') return showFiles({ startOf: connection.id });
         if (id === undefined) await openTerminal(connection.id);
         if (navigation.isFocused()) navigation.goBack();
     }

@@ -35,7 +35,8 @@ export function KnownHostsScreen(): ReactNode {
     async function forget(pinned: PinnedHost): Promise<void> {
         const confirmed = await ask({
             title: `Forget ${hostLabel(pinned)}?`,
-            message: 'The next login will ask you to trust its key, and cannot warn you if that has changed.',
+            message:
+                'The next login will ask you to trust its key or certificate, and cannot warn you if that has changed.',
             actions: ['Forget'],
             destructive: 'Forget',
         });
@@ -59,7 +60,7 @@ export function KnownHostsScreen(): ReactNode {
                 {hosts?.length === 0 && (
                     <EmptyState
                         title="No known hosts"
-                        message="A server’s key is pinned here when you first trust it."
+                        message="A server’s key or certificate is pinned here when you first trust it."
                     />
                 )}
                 {hosts?.map((pinned) => (

@@ -69,10 +69,13 @@ async function open(
     let control: Dialling | undefined;
     /** Told as it is, whatever the client makes of it. */
     let ownError: unknown;
-    const own = <T>(work: Promise<T>): Promise<T> =>
-        attempt.wait(work).catch((error: unknown) => {
-            throw (ownError = error);
-        });
+    let asking: Promise<unknown> | undefined;
+
+    function own<T>(question: Promise<T>): Promise<T> {
+        const answer = attempt.wait(question);
+        asking = answer.catch((error: unknown) => (ownError = error));
+        return answer;
+    }
 
     function dial(...place: [string, number]): Dialling {
         const dialling = tools.network.dial(...place);
@@ -111,6 +114,8 @@ async function open(
         // A cancelled login is still under way.
         opening.then((session) => session.close()).catch(() => {});
         control?.socket.then((socket) => socket.destroy()).catch(() => {});
+        // If the server hung up on a question, its answer is still good for a new connection.
+        await asking;
         const cause = ownError ?? error;
         control?.cancel();
         throw cause;

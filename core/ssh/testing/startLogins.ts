@@ -7,7 +7,7 @@ import { createKeys } from '../../keys/createKeys';
 import { NO_SERVERS, type Publish } from '../../serversState';
 import type { Channel, RemoteFs } from '../../sources/remoteFs';
 import { createMemoryPlatform } from '../../testing/memoryPlatform';
-import { createLogins } from '../createLogins';
+import { createLogins, type LoginContext } from '../createLogins';
 import type { LoginPrompt, PromptAnswer } from '../loginService';
 import type { Timing } from '../timing';
 
@@ -34,7 +34,11 @@ export async function forThisTest<T extends { stop(): Promise<void> }>(starting:
 /** Real connections, keys and logins on a memory platform, with a `user` at the prompts. Call it inside a test. */
 export async function startLogins(
     server: SshServer,
-    { platform = createMemoryPlatform(), timing = {} as Partial<Timing> } = {},
+    {
+        platform = createMemoryPlatform(),
+        timing = {} as Partial<Timing>,
+        clients = undefined as LoginContext['clients'],
+    } = {},
 ) {
     const problems: string[] = [];
     const report = (message: string) => void problems.push(message);
@@ -52,7 +56,7 @@ export async function startLogins(
     };
     const { service: connections, book } = await createConnections(storage, platform.secrets, publish);
     const { service: keys, ring: keyRing } = await createKeys(platform, storage, publish);
-    const context = { platform, book, keyRing, publish, report, timing: { linger: 0, ...timing } };
+    const context = { platform, book, keyRing, publish, report, clients, timing: { linger: 0, ...timing } };
     const { service: logins, links, fileLinks, askSudoPassword } = createLogins(context);
 
     /** A form for the server. Give a relay's `port` to go through it. */

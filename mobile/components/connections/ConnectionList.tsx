@@ -5,6 +5,7 @@ import {
     type ConnectionType,
     sortedByName,
 } from '@text-editor/core/connections/connection';
+import { usesSsh } from '@text-editor/core/connections/protocols';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { counted } from '@/components/files/fileWords';
@@ -25,7 +26,7 @@ import { importConfig } from './importConfig';
 
 interface Props {
     onOpen: (connection: Connection) => void;
-    /** The type with which the form for a new connection starts. */
+    /** The type with which the form for a new connection starts. With SSH, only those that have terminals are listed. */
     newType?: ConnectionType;
     /** Scrolls with the list, above it. */
     children?: ReactNode;
@@ -46,13 +47,13 @@ export function ConnectionList({ onOpen, newType = 'SSH', children }: Props): Re
     const openTerminal = useOpenTerminal();
     const services = useServices();
     const connections = useServers((state) => state.connections);
-    const sorted = sortedByName(connections);
+    const sorted = sortedByName(newType === 'SSH' ? connections.filter(usesSsh) : connections);
     const edit = (id?: string): void => navigation.navigate('Connection', { id, type: newType });
 
     async function remove(connection: Connection): Promise<void> {
         const confirmed = await ask({
             title: `Delete ${connectionName(connection)}?`,
-            message: `${tabsWarning(connection)}Its saved password is deleted too, and its terminals are closed.`,
+            message: `${tabsWarning(connection)}Its saved password is deleted too${usesSsh(connection) ? ', and its terminals are closed' : ''}.`,
             actions: ['Delete'],
             destructive: 'Delete',
         });
@@ -61,7 +62,9 @@ export function ConnectionList({ onOpen, newType = 'SSH', children }: Props): Re
 
     const menuOf = (connection: Connection): MenuItem[] => [
         { label: 'Browse files', icon: 'files', onSelect: () => showFiles({ startOf: connection.id }) },
-        { label: 'Open terminal', icon: 'terminal', onSelect: () => openTerminal(connection.id) },
+        ...(usesSsh(connection)
+            ? [{ label: 'Open terminal', icon: 'terminal' as const, onSelect: () => openTerminal(connection.id) }]
+            : []),
         { label: 'Edit', icon: 'rename', startsGroup: true, onSelect: () => edit(connection.id) },
         {
             label: 'Duplicate',

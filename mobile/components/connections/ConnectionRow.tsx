@@ -1,5 +1,6 @@
 import { addressLabel } from '@text-editor/core/connections/address';
 import { type Connection, connectionName } from '@text-editor/core/connections/connection';
+import { usesSsh } from '@text-editor/core/connections/protocols';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -19,6 +20,8 @@ interface Props {
 export function ConnectionRow({ connection, jump, menu, onPress }: Props): ReactNode {
     const name = connectionName(connection);
     const route = addressLabel(connection) + (jump ? ` via ${connectionName(jump)}` : '');
+    // The address of any other type begins with it.
+    const detail = usesSsh(connection) ? `${connection.type} · ${route}` : route;
     return (
         <View>
             <Touchable feedback="fill" aria-label={name} accessibilityHint={route} onPress={onPress} style={styles.row}>
@@ -28,7 +31,7 @@ export function ConnectionRow({ connection, jump, menu, onPress }: Props): React
                         {name}
                     </Text>
                     <Text variant="caption" tone="supporting" numberOfLines={2}>
-                        {route === name ? connection.type : route}
+                        {route === name ? connection.type : detail}
                     </Text>
                 </View>
             </Touchable>

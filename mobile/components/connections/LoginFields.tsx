@@ -1,3 +1,4 @@
+import { usesSsh } from '@text-editor/core/connections/protocols';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Group } from '@/components/ui/Group';
@@ -6,7 +7,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { FieldBlock } from './FieldBlock';
-import { HAS_KEY_FILES, type LoginWay } from './formValues';
+import { HAS_KEY_FILES, type LoginWay, wayOf } from './formValues';
 import { KeyRow } from './KeyRow';
 import type { FormState } from './useConnectionForm';
 import { useKeepsSecrets } from './useKeepsSecrets';
@@ -17,18 +18,20 @@ const NO_KEYCHAIN = 'This computer has no keychain, so passwords and keys are ke
 
 export function LoginFields({ form: { values, errors, passwordSaved, change } }: { form: FormState }): ReactNode {
     const keepsSecrets = useKeepsSecrets();
-    const { way } = values;
+    const way = wayOf(values);
     return (
         <Group note={keepsSecrets || way === 'keyFile' ? undefined : NO_KEYCHAIN}>
-            <Row label="Log in with">
-                <Segmented
-                    label="Log in with"
-                    options={WAYS}
-                    labelOf={(option) => WAY_LABELS[option]}
-                    value={way}
-                    onChange={(option) => change({ way: option })}
-                />
-            </Row>
+            {usesSsh(values) && (
+                <Row label="Log in with">
+                    <Segmented
+                        label="Log in with"
+                        options={WAYS}
+                        labelOf={(option) => WAY_LABELS[option]}
+                        value={way}
+                        onChange={(option) => change({ way: option })}
+                    />
+                </Row>
+            )}
             {way === 'password' && (
                 <FieldBlock>
                     <TextField

@@ -1,5 +1,6 @@
 import { addressLabel } from '@text-editor/core/connections/address';
 import { connectionName, passesThrough } from '@text-editor/core/connections/connection';
+import { usesSsh } from '@text-editor/core/connections/protocols';
 import { encodingLabel, ENCODINGS } from '@text-editor/core/text/encodings';
 import type { ReactNode } from 'react';
 import { Group } from '@/components/ui/Group';
@@ -16,11 +17,16 @@ interface Props {
     form: FormState;
 }
 
+const SHELL_NOTE = 'Where the server has tmux, a kept shell and its program outlast a dropped link.';
+const SHARE_NOTE = 'The start path begins with the name of the share.';
 const NO_JUMP = { id: '', label: 'None' };
 
-export function OptionFields({ id, form: { values, change } }: Props): ReactNode {
+export function OptionFields({ id, form: { values, errors, change } }: Props): ReactNode {
     const connections = useServers((state) => state.connections);
+    const ssh = usesSsh(values);
+    const smb = values.type === 'SMB';
     const jumps = connections
+        .filter(usesSsh)
         .filter((each) => id === undefined || !passesThrough(connections, each.id, id))
         .map((each) => ({ id: each.id, label: connectionName(each), detail: addressLabel(each) }));
     const jump = jumps.find((each) => each.id === values.jumpId) ?? NO_JUMP;
@@ -36,24 +42,27 @@ export function OptionFields({ id, form: { values, change } }: Props): ReactNode
     }
 
     return (
-        <Group note="Where the server has tmux, a kept shell and its program outlast a dropped link.">
+        <Group note={ssh ? SHELL_NOTE : smb ? SHARE_NOTE : undefined}>
             <FieldBlock>
                 <TextField
                     label="Start path"
-                    placeholder="Home folder"
+                    placeholder={smb ? '/share/folder' : 'Home folder'}
+                    error={errors.startPath}
                     value={values.startPath}
                     onChangeText={(startPath) => change({ startPath })}
                 />
             </FieldBlock>
-            <Row label="Jump host" value={jump.label} onPress={() => void chooseJump()} />
+            {ssh && <Row label="Jump host" value={jump.label} onPress={() => void chooseJump()} />}
             <Row label="Encoding" value={encodingLabel(values.encoding)} onPress={() => void chooseEncoding()} />
-            <Row label="Keep my shell running">
-                <Switch
-                    label="Keep my shell running"
-                    value={values.keepShell}
-                    onChange={(keepShell) => change({ keepShell })}
-                />
-            </Row>
+            {ssh && (
+                <Row label="Keep my shell running">
+                    <Switch
+                        label="Keep my shell running"
+                        value={values.keepShell}
+                        onChange={(keepShell) => change({ keepShell })}
+                    />
+                </Row>
+            )}
         </Group>
     );
 }

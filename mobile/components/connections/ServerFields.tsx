@@ -1,4 +1,4 @@
-import { CONNECTION_TYPES } from '@text-editor/core/connections/protocols';
+import { CONNECTION_TYPES, usesSsh } from '@text-editor/core/connections/protocols';
 import { readPastedAddress } from '@text-editor/core/connections/pastedAddress';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
@@ -6,10 +6,13 @@ import { Group } from '@/components/ui/Group';
 import { toast } from '@/components/ui/overlays';
 import { Row } from '@/components/ui/Row';
 import { Segmented } from '@/components/ui/Segmented';
+import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { FieldBlock } from './FieldBlock';
 import { fromPasted } from './formValues';
 import type { FormState } from './useConnectionForm';
+
+const DOMAIN_HINT = 'For an account in a domain, give the username as DOMAIN\\name or name@domain.';
 
 /** React Native has no paste event, but a key puts in one character at a time. */
 function cameAtOnce(before: string, after: string): boolean {
@@ -29,19 +32,37 @@ export function ServerFields({ form: { values, errors, change } }: { form: FormS
     }
 
     return (
-        <Group>
-            <Row label="Type">
+        <Group note={values.type === 'SMB' ? DOMAIN_HINT : undefined}>
+            <FieldBlock>
                 <Segmented
+                    stretched
                     label="Type"
                     options={CONNECTION_TYPES}
                     value={values.type}
                     onChange={(type) => change({ type })}
                 />
-            </Row>
+                {values.type === 'FTP' && (
+                    <Text variant="small" tone="danger" aria-live="polite">
+                        Plain FTP is not encrypted: anyone on the way can read your password and files. Use FTPS or SFTP
+                        if the server has either.
+                    </Text>
+                )}
+            </FieldBlock>
+            {values.type === 'FTPS' && (
+                <Row label="TLS">
+                    <Segmented
+                        label="TLS"
+                        options={[false, true]}
+                        labelOf={(implicit) => (implicit ? 'Implicit' : 'Explicit')}
+                        value={values.implicitTls}
+                        onChange={(implicitTls) => change({ implicitTls })}
+                    />
+                </Row>
+            )}
             <FieldBlock>
                 <TextField
                     label="Host"
-                    placeholder="Name, address or ssh command"
+                    placeholder={usesSsh(values) ? 'Name, address or ssh command' : 'Name or address'}
                     inputMode="url"
                     autoFocus={values.host === ''}
                     value={values.host}

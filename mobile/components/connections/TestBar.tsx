@@ -1,5 +1,6 @@
 import { addressLabel } from '@text-editor/core/connections/address';
 import type { ConnectionDraft } from '@text-editor/core/connections/connectionService';
+import { usesSsh } from '@text-editor/core/connections/protocols';
 import { isFailure, messageOf } from '@text-editor/core/failure';
 import type { LoginService, LoginStep } from '@text-editor/core/ssh/loginService';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -26,13 +27,20 @@ const FAILED_STEPS: Record<LoginStep, string> = {
     login: 'Login failed',
 };
 
+const FAILED_FILE_SERVER_STEPS = {
+    ...FAILED_STEPS,
+    handshake: 'Handshake failed',
+    'host-key': 'Certificate check failed',
+};
+
 async function runTest(logins: LoginService, draft: ConnectionDraft): Promise<Outcome | null> {
     try {
         const result = await logins.test(draft);
         if (result.ok) return { ok: true, title: `Logged in as ${addressLabel(draft.form)}` };
+        const titles = usesSsh(result.server) ? FAILED_STEPS : FAILED_FILE_SERVER_STEPS;
         return {
             ok: false,
-            title: `${FAILED_STEPS[result.step]} for ${addressLabel(result.server)}`,
+            title: `${titles[result.step]} for ${addressLabel(result.server)}`,
             message: result.message,
         };
     } catch (error) {

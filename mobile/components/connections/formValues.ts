@@ -1,6 +1,7 @@
 import { parsePort } from '@text-editor/core/connections/address';
 import { type ConnectionForm, connectionFormSchema } from '@text-editor/core/connections/connection';
 import type { PastedAddress } from '@text-editor/core/connections/pastedAddress';
+import { impliesTls, usesSsh, usualPort } from '@text-editor/core/connections/protocols';
 import { Platform } from 'react-native';
 
 export const HAS_KEY_FILES = Platform.OS === 'web';
@@ -23,16 +24,29 @@ export function toValues({ authMethod, port, keyFile, ...rest }: ConnectionForm)
     return { ...rest, way, port: `${port}`, keyFile: keyFile ?? '' };
 }
 
+export function wayOf(values: FormValues): LoginWay {
+    return usesSsh(values) ? values.way : 'password';
+}
+
+/** A port that was the usual one follows the type. */
+export function withChanges(values: FormValues, changes: Partial<FormValues>): FormValues {
+    const changed = { ...values, ...changes };
+    const follows = changes.port === undefined && values.port === `${usualPort(values)}`;
+    return follows ? { ...changed, port: `${usualPort(changed)}` } : changed;
+}
+
 export function toForm(values: FormValues): ConnectionForm {
-    const { name, type, host, username, jumpId, startPath, encoding, keepShell, implicitTls, way } = values;
+    const { name, type, host, username, startPath, encoding } = values;
+    const ssh = usesSsh(values);
+    const way = wayOf(values);
     return {
         name,
         type,
-        jumpId,
+        jumpId: ssh ? values.jumpId : null,
         startPath,
         encoding,
-        keepShell,
-        implicitTls,
+        keepShell: ssh && values.keepShell,
+        implicitTls: type === 'FTPS' && values.implicitTls,
         host: host.trim(),
         port: parsePort(values.port),
         username: username.trim(),
@@ -51,7 +65,7 @@ export function errorsOf(form: ConnectionForm): FormErrors {
 export function fromPasted({ host, port, username, keyFile, type, path }: PastedAddress): Partial<FormValues> {
     return {
         host,
-        ...(type && { type }),
+        ...(type && { type, implicitTls: impliesTls({ type, port }) }),
         ...(path && { startPath: path }),
         ...(port && { port: `${port}` }),
         ...(username && { username }),

@@ -8,7 +8,7 @@ import type { ConnectionDraft } from '@text-editor/core/connections/connectionSe
 import { useEffect, useState } from 'react';
 import { attempt } from '@/components/ui/overlays';
 import { useServices } from '@/hooks/useServices';
-import { errorsOf, type FormErrors, type FormValues, toForm, toValues } from './formValues';
+import { errorsOf, type FormErrors, type FormValues, toForm, toValues, wayOf, withChanges } from './formValues';
 
 export interface FormState {
     values: FormValues;
@@ -28,7 +28,7 @@ const differ = (one: FormValues, other: FormValues): boolean => JSON.stringify(o
 
 export function useConnectionForm(saved: Connection | undefined, type: ConnectionType = 'SSH'): FormState {
     const { connections } = useServices();
-    const [initial] = useState(() => toValues(saved ?? { ...BLANK_CONNECTION, type }));
+    const [initial] = useState(() => (saved ? toValues(saved) : withChanges(toValues(BLANK_CONNECTION), { type })));
     const [{ values, revision }, setEntry] = useState({ values: initial, revision: 0 });
     const [checked, setChecked] = useState(false);
     const [hasPassword, setHasPassword] = useState(false);
@@ -43,7 +43,7 @@ export function useConnectionForm(saved: Connection | undefined, type: Connectio
         values.password === undefined &&
         sameServer(saved, form) &&
         saved.authMethod === form.authMethod;
-    const typedPassword = (values.way === 'password' && values.password) || '';
+    const typedPassword = (wayOf(values) === 'password' && values.password) || '';
 
     return {
         values,
@@ -53,7 +53,7 @@ export function useConnectionForm(saved: Connection | undefined, type: Connectio
         revision,
         change: (changes) =>
             setEntry((former) => {
-                const changed = { ...former.values, ...changes };
+                const changed = withChanges(former.values, changes);
                 return differ(changed, former.values) ? { values: changed, revision: former.revision + 1 } : former;
             }),
         check() {

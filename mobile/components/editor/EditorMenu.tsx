@@ -41,11 +41,10 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactNode {
     };
 
     const onServer: MenuItem[] = document?.fileRef.connectionId
-        ? [
-              { label: 'Roll back', icon: 'history', onSelect: () => actions.rollBackOf(document.id) },
-              { label: 'Check after saving', icon: 'select', onSelect: actions.editCheck },
-          ]
+        ? [{ label: 'Roll back', icon: 'history', onSelect: () => actions.rollBackOf(document.id) }]
         : [];
+    if (document?.fileRef.source === 'sftp')
+        onServer.push({ label: 'Check after saving', icon: 'select', onSelect: actions.editCheck });
 
     const items: MenuItem[] = [
         item('save', 'save'),

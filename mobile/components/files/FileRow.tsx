@@ -30,7 +30,10 @@ export function FileRow({ entry, onPress, disabled, selected, menu }: Props): Re
     const description = describeEntry(entry);
     const onServer = entry.connectionId !== undefined;
     const link = entry.linkTarget && `Link to ${entry.linkTarget}`;
-    const access = onServer && entry.mode !== undefined && `Mode ${octalMode(entry.mode)}, owner ${entry.owner}`;
+    const access =
+        onServer &&
+        entry.mode !== undefined &&
+        `Mode ${octalMode(entry.mode)}${entry.owner ? `, owner ${entry.owner}` : ''}`;
     const row = (
         <Touchable
             feedback="fill"

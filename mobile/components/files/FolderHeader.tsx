@@ -1,3 +1,4 @@
+import { usesSsh } from '@text-editor/core/connections/protocols';
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import type { ReactNode } from 'react';
 import { shortcutText } from '@/components/editor/shortcutKeys';
@@ -62,15 +63,16 @@ export function FolderHeader({ folder, home, onVisit, listing, actions, onSelect
     if (connection) {
         travel.push({ label: 'Start folder', icon: 'home', onSelect: () => showFiles({ startOf: connection.id }) });
     }
-    const terminal: MenuItem[] = connection
-        ? [
-              {
-                  label: 'Terminal here',
-                  icon: 'terminal',
-                  onSelect: () => openTerminal(connection.id, { folder: folder.path }),
-              },
-          ]
-        : [];
+    const terminal: MenuItem[] =
+        connection && usesSsh(connection)
+            ? [
+                  {
+                      label: 'Terminal here',
+                      icon: 'terminal',
+                      onSelect: () => openTerminal(connection.id, { folder: folder.path }),
+                  },
+              ]
+            : [];
     const more: MenuItem[] = [
         ...terminal,
         { label: 'Grep', icon: 'grep', shortcut: shortcutText('grep'), onSelect: () => showGrep(folder) },

@@ -10,15 +10,16 @@ import { SwitchLine } from './SwitchLine';
 export function ChangedKeyDialog({ prompt, onAnswer }: PromptProps<'changed-key'>): ReactNode {
     const [replacing, setReplacing] = useState(false);
     const [verified, setVerified] = useState(false);
+    const { certificate } = prompt.offered;
     const replace = replacing ? (
         <Button label="Replace" destructive disabled={!verified} onPress={() => onAnswer({ values: [] })} />
     ) : (
-        <Button label="Replace key…" destructive onPress={() => setReplacing(true)} />
+        <Button label={certificate ? 'Replace…' : 'Replace key…'} destructive onPress={() => setReplacing(true)} />
     );
     return (
         <Dialog
-            title="Host key has changed"
-            message={`The login to ${hostLabel(prompt.server)} was blocked before any secret was sent. Either the server was reinstalled, or someone is posing as it.`}
+            title={`${certificate ? 'Certificate' : 'Host key'} has changed`}
+            message={`The login to ${hostLabel(prompt.server)} was blocked before any secret was sent. Either ${certificate ? 'the certificate was renewed' : 'the server was reinstalled'}, or someone is posing as ${certificate ? 'the server' : 'it'}.`}
             onClose={() => onAnswer(null)}
             buttons={[<Button label="Cancel" variant="filled" onPress={() => onAnswer(null)} />, replace]}
         >

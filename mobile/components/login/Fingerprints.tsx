@@ -1,4 +1,5 @@
 import type { HostKey } from '@text-editor/core/ssh/loginService';
+import type { Certificate } from '@text-editor/core/tls';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
@@ -8,8 +9,13 @@ interface Props {
     keys: HostKey[];
 }
 
+function factsOf({ subject, issuer, expiresAt, problem }: Certificate): string[] {
+    const facts = [`Issued to: ${subject}`, `Issued by: ${issuer}`, `Valid until: ${expiresAt.slice(0, 10)}`];
+    return problem ? [...facts, problem] : facts;
+}
+
 export function Fingerprints({ label, keys }: Props): ReactNode {
-    return keys.map(({ type, fingerprint }) => (
+    return keys.map(({ type, fingerprint, certificate }) => (
         <View key={fingerprint} style={styles.key}>
             <Text variant="label" tone="supporting">
                 {label ? `${label} (${type})` : type}
@@ -17,6 +23,12 @@ export function Fingerprints({ label, keys }: Props): ReactNode {
             <Text variant="code" selectable>
                 {fingerprint}
             </Text>
+            {certificate &&
+                factsOf(certificate).map((fact) => (
+                    <Text key={fact} variant="small" selectable numberOfLines={4}>
+                        {fact}
+                    </Text>
+                ))}
         </View>
     ));
 }

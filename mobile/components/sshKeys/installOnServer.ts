@@ -1,11 +1,12 @@
 import { connectionName } from '@text-editor/core/connections/connection';
+import { usesSsh } from '@text-editor/core/connections/protocols';
 import type { KeyInfo } from '@text-editor/core/keys/keyService';
 import type { Services } from '@text-editor/core/services';
 import { choose, toast } from '@/components/ui/overlays';
 import { useServers } from '@/hooks/useServers';
 
 export async function installOnServer(keys: Services['keys'], key: KeyInfo): Promise<void> {
-    const { connections } = useServers.getState();
+    const connections = useServers.getState().connections.filter(usesSsh);
     if (connections.length === 0) return toast('Add a connection first, in Terminal.', { failed: true });
     const connection = await choose({
         title: 'Install on server',
