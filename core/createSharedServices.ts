@@ -5,6 +5,7 @@ import { createConnections } from './connections/createConnections';
 import { createDiagnostics, type Note } from './diagnostics/createDiagnostics';
 import { watchFailures, watchSpeed } from './diagnostics/watch';
 import type { WindowDocuments } from './documents/documentParts';
+import { createGit } from './git/createGit';
 import { createKeys } from './keys/createKeys';
 import { createKeyInstaller } from './keys/installKey';
 import type { Platform } from './platform';
@@ -99,6 +100,7 @@ export async function createSharedServices(platform: Platform, storage: Storage,
         keys: { ...keys.service, ...createKeyInstaller(keys, connections.book, logins) },
         logins: logins.service,
         terminals,
+        git: createGit({ platform, storage, settings, files: documentFiles, visit, emit }),
         servers: { state: async () => servers, isReachable: async (location) => documentFiles.isReachable(location) },
     };
     return {

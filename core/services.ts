@@ -5,6 +5,7 @@ import type { CloudService } from './cloud/cloudService';
 import type { ConnectionService } from './connections/connectionService';
 import type { DiagnosticsService } from './diagnostics/diagnosticsService';
 import type { DocumentService, WorkspaceState } from './documents/documentService';
+import type { GitEngine, GitProgress } from './git/gitEngine';
 import type { GrepProgress, GrepService } from './grep/grepService';
 import type { KeyInstaller, KeyService } from './keys/keyService';
 import type { PreviewService } from './preview/previewService';
@@ -43,6 +44,7 @@ export interface SharedServices {
     keys: KeyService & KeyInstaller;
     logins: LoginService;
     terminals: TerminalService;
+    git: GitEngine;
     servers: {
         state(): Promise<ServersState>;
         /** False if reaching the place would start a login. */
@@ -57,6 +59,7 @@ export type ServiceEvent =
     | { type: 'servers'; changes: Partial<ServersState> }
     | { type: 'terminalOutput'; output: TerminalOutput }
     | { type: 'grep'; progress: GrepProgress }
+    | { type: 'git'; progress: GitProgress }
     | { type: 'editRequest'; terminalId: string; request: EditRequest }
     /** Something changed in this window that its user did not ask for. */
     | { type: 'notice'; message: string }

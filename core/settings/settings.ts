@@ -23,6 +23,8 @@ export const settingsSchema = z.object({
     showHiddenFiles: z.boolean().default(false),
     sortFilesBy: z.enum(['name', 'modified', 'size']).default('name'),
     sortFilesDescending: z.boolean().default(false),
+    gitAuthorName: z.string().default(''),
+    gitAuthorEmail: z.string().default(''),
     /** Whether the local diagnostics log is kept. */
     analytics: z.boolean().default(true),
 });

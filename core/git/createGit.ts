@@ -1,0 +1,157 @@
+import { Failure, messageOf } from '../failure';
+import type { Platform } from '../platform';
+import { createQueue, type Queue } from '../queue';
+import type { Emit } from '../services';
+import type { SettingsService } from '../settings/settings';
+import { fileFailure, quotedName } from '../sources/fileFailure';
+import type { DocumentFiles } from '../sources/fileService';
+import { isWithin, joinPath, nameProblem } from '../sources/paths';
+import type { Visit } from '../sources/places';
+import type { Storage } from '../storage/storedRecord';
+import { listBranches, switchBranch } from './branches';
+import { diff, resolve, stage, unstage } from './changes';
+import { commitStaged, countUnpushed, readLog } from './commits';
+import type { GitCredentials, GitEngine, Repository } from './gitEngine';
+import { parseRemote } from './remoteAddress';
+import { mergeHead, openRepo, type Repo } from './repo';
+import { RepositoryList } from './repositoryList';
+import { listChanges } from './status';
+import { clone, pull, push } from './sync';
+import { type Remote, stopIfCancelled, withoutSecrets } from './transport';
+
+interface Parts {
+    platform: Platform;
+    storage: Storage;
+    settings: SettingsService;
+    files: Pick<DocumentFiles, 'onMoved'>;
+    visit: Visit;
+    emit: Emit;
+}
+
+export function createGit({ platform, storage, settings, files, visit, emit }: Parts): GitEngine {
+    const list = new RepositoryList(storage, platform.secrets);
+    const queues = new Map<string, Queue>();
+    /** Shared by every transfer since the last cancel, also those that wait their turn. */
+    let transfers: AbortController | undefined;
+    /** Reading a pack is slow and takes memory, so only the last repository's are kept. */
+    let packs: { id: string; cache: object } | undefined;
+
+    files.onMoved((from, to) => {
+        if (from.source !== 'local' || to.source !== 'local') return;
+        const follow = (each: Repository): Repository =>
+            isWithin(from.path, each.localPath)
+                ? { ...each, localPath: to.path + each.localPath.slice(from.path.length) }
+                : each;
+        list.change((all) => (all.length ? all.map(follow) : all)).catch((error) => storage.report(messageOf(error)));
+    });
+
+    function inTurn<T>(id: string, work: (repository: Repository) => Promise<T>): Promise<T> {
+        if (!queues.has(id)) queues.set(id, createQueue());
+        return queues.get(id)!.run(async () => work(await list.find(id)));
+    }
+
+    function inRepo<T>(id: string, work: (repo: Repo, repository: Repository) => Promise<T>): Promise<T> {
+        return inTurn(id, (repository) =>
+            visit({ source: 'local', path: repository.localPath }, 'write', async (site, root) => {
+                if (packs?.id !== id) packs = { id, cache: {} };
+                const repo = openRepo(site, root, packs.cache);
+                if (!(await site.source.stat(root))) throw fileFailure('not-found', root);
+                if (!(await site.source.stat(repo.at.gitdir))) {
+                    throw new Failure('not-found', `${quotedName(root)} is no longer a Git repository.`);
+                }
+                return work(repo, repository).catch((error: unknown) => {
+                    packs = undefined;
+                    throw asFailure(error);
+                });
+            }),
+        );
+    }
+
+    /** Call it as the transfer is asked for, so that a cancel reaches it. */
+    function prepareTransfer() {
+        const { signal } = (transfers ??= new AbortController());
+        return async <T>(url: string, credentials: GitCredentials | null, work: (remote: Remote) => Promise<T>) => {
+            const report: Remote['report'] = (progress) => emit({ type: 'git', progress });
+            const remote = { url, credentials, signal, report, http: platform.http() };
+            return work(remote).catch((error: unknown) => {
+                stopIfCancelled(remote);
+                const failure = asFailure(error);
+                throw new Failure(failure.code, withoutSecrets(remote, failure.message));
+            });
+        };
+    }
+
+    function withRemote<T>(id: string, work: (repo: Repo, remote: Remote) => Promise<T>): Promise<T> {
+        const transfer = prepareTransfer();
+        return inRepo(id, async (repo, repository) =>
+            transfer(repository.remoteUrl, await list.credentialsOf(repository), (remote) => work(repo, remote)),
+        );
+    }
+
+    return {
+        repositories: () => list.all(),
+        async clone(address, given, folder, name) {
+            const transfer = prepareTransfer();
+            const { url, credentials } = parseRemote(address, given);
+            const problem =
+                folder.source === 'local' ? nameProblem(name) : 'A repository can only be cloned into Local.';
+            if (problem) throw new Failure('invalid-input', problem);
+            return visit(folder, 'write', async (site, parent) => {
+                const [id, localPath] = [platform.randomId(), joinPath(parent, name)];
+                const branch = await transfer(url, credentials, (remote) => clone(site, localPath, remote));
+                try {
+                    for (const gone of await list.all()) if (gone.localPath === localPath) await list.remove(gone.id);
+                    const credentialRef = credentials && (await list.keepCredentials(id, credentials));
+                    const repository = { id, localPath, remoteUrl: url, branch, credentialRef };
+                    await list.change((all) => [...all, repository]);
+                    return repository;
+                } catch (error) {
+                    await Promise.allSettled([site.source.remove(localPath), list.remove(id)]);
+                    throw error;
+                }
+            });
+        },
+        setCredentials: (id, credentials) =>
+            inTurn(id, async () => list.update(id, { credentialRef: await list.keepCredentials(id, credentials) })),
+        forget: (id) => inTurn(id, () => list.remove(id)),
+        async cancel() {
+            transfers?.abort();
+            transfers = undefined;
+        },
+
+        status: (id) =>
+            inRepo(id, async (repo, repository) => {
+                const branch = (await repo.git.currentBranch(repo.at)) || 'HEAD';
+                if (branch !== repository.branch) await list.update(id, { branch });
+                const [changes, unpushed] = [await listChanges(repo), await countUnpushed(repo, branch)];
+                return { branch, changes, unpushed, merging: (await mergeHead(repo)) !== null };
+            }),
+        diff: (id, path) => inRepo(id, async (repo) => diff(repo, path, await settings.get())),
+        stage: (id, paths, staged) => inRepo(id, (repo) => (staged ? stage : unstage)(repo, paths)),
+        resolve: (id, path, side) => inRepo(id, (repo) => resolve(repo, path, side)),
+        commit: (id, message) => inRepo(id, async (repo) => commitStaged(repo, await settings.get(), message)),
+
+        pull: (id) => withRemote(id, async (repo, remote) => pull(repo, remote, await settings.get())),
+        push: (id) => withRemote(id, push),
+        branches: (id) => inRepo(id, listBranches),
+        checkout: (id, branch) =>
+            inRepo(id, async (repo) => {
+                await repo.site.saves.run(() => switchBranch(repo, branch));
+                await list.update(id, { branch });
+            }),
+        log: (id, count) => inRepo(id, (repo) => readLog(repo, count)),
+    };
+}
+
+function asFailure(error: unknown): Failure {
+    if (error instanceof Failure) return error;
+    switch ((error as { code?: string }).code) {
+        case 'SmartHttpError':
+        case 'EmptyServerResponseError':
+            return new Failure('other', 'The server at this address does not answer as a Git repository.');
+        case 'UnsafeFilepathError':
+            return new Failure('invalid-input', `The repository holds an unsafe name. ${messageOf(error)}`);
+        default:
+            return new Failure('other', messageOf(error));
+    }
+}

@@ -1,0 +1,105 @@
+import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import type { PromiseFsClient } from 'isomorphic-git';
+import { Failure, isFailure } from '../failure';
+import { fileFailure } from '../sources/fileFailure';
+import { isWithin, joinPath, tidyPath } from '../sources/paths';
+import { putInPlace, withScratch } from '../sources/scratch';
+import type { Site } from '../sources/site';
+
+const NODE_CODES: Partial<Record<string, string>> = { 'not-found': 'ENOENT', exists: 'EEXIST', 'not-a-file': 'EISDIR' };
+
+/** What isomorphic-git takes for Node's `fs`. */
+export interface GitFolder extends PromiseFsClient {
+    promises: PromiseFsClient['promises'] & { writeFile(path: string, content: Uint8Array | string): Promise<void> };
+}
+
+/** The library gets `.git` and nothing else, so it cannot touch the work tree. Each write is all or nothing. */
+export function openGitFolder(site: Site, gitdir: string): GitFolder {
+    const { source } = site;
+
+    function confined<Rest extends unknown[], T>(call: (path: string, ...rest: Rest) => Promise<T>) {
+        return async (path: string, ...rest: Rest): Promise<T> => {
+            try {
+                if (!isWithin(gitdir, tidyPath(path))) throw fileFailure('permission-denied', path);
+                return await call(tidyPath(path), ...rest);
+            } catch (error) {
+                const code = error instanceof Failure && NODE_CODES[error.code];
+                throw code ? Object.assign(new Error(error.message), { code }) : error;
+            }
+        };
+    }
+
+    async function readFile(path: string, options?: string | { encoding?: string }): Promise<Uint8Array | string> {
+        const { bytes } = await source.read(path, Infinity);
+        return (typeof options === 'string' ? options : options?.encoding) ? utf8toStringLoose(bytes) : bytes;
+    }
+
+    async function writeFile(path: string, content: Uint8Array | string): Promise<void> {
+        // The phone's native module takes no subclass of Uint8Array, nor a view of part of a buffer.
+        const bytes = typeof content === 'string' ? utf8fromStringLoose(content) : new Uint8Array(content);
+        if (await source.stat(path)) return replaceFile(site, path, (staged) => source.createFile(staged, bytes));
+        const temporary = joinPath(gitdir, `tmp_${site.randomId()}`);
+        try {
+            await source.createFile(temporary, bytes);
+            await source.rename(temporary, path);
+        } catch (error) {
+            await source.remove(temporary).catch(() => {});
+            throw error;
+        }
+    }
+
+    const stat = confined(async (path) => {
+        const facts = await source.stat(path);
+        if (!facts) throw fileFailure('not-found', path);
+        const isFolder = facts.kind === 'folder';
+        return {
+            ...statsOf(isFolder ? 0o40000 : 0o100644, facts),
+            isDirectory: () => isFolder,
+            isFile: () => !isFolder,
+            isSymbolicLink: () => false,
+        };
+    });
+
+    async function readdir(path: string): Promise<string[]> {
+        return (await source.list(path)).map(({ name }) => name);
+    }
+
+    async function rmdir(path: string): Promise<void> {
+        if ((await readdir(path)).length === 0) await source.remove(path);
+    }
+
+    const noLinks = confined((path) => Promise.reject(fileFailure('not-a-file', path)));
+    return {
+        promises: {
+            readFile: confined(readFile),
+            writeFile: confined(writeFile),
+            mkdir: confined((path) => source.createFolder(path)),
+            unlink: confined((path) => source.remove(path)),
+            readdir: confined(readdir),
+            rmdir: confined(rmdir),
+            stat,
+            lstat: stat,
+            readlink: noLinks,
+            symlink: noLinks,
+        },
+    };
+}
+
+/** Puts what `make` creates in the place of a file or link, which it never follows. */
+export function replaceFile(site: Site, path: string, make: (staged: string) => Promise<void>): Promise<void> {
+    return withScratch(site, path, async (scratch) => {
+        await make(scratch.staged);
+        await putInPlace(site.source, path, scratch, true);
+    });
+}
+
+export function statsOf(mode: number, { size, modified } = { size: 0, modified: 0 }): Record<string, number> {
+    return { mode, size, mtimeMs: modified, ctimeMs: modified, dev: 0, ino: 0, uid: 0, gid: 0 };
+}
+
+export function unlessMissing<T>(look: Promise<T>): Promise<T | null> {
+    return look.catch((error: unknown) => {
+        if (isFailure(error, 'not-found') || (error as { code?: string }).code === 'NotFoundError') return null;
+        throw error;
+    });
+}

@@ -1,0 +1,56 @@
+import { Failure } from '../failure';
+import { joinPath } from '../sources/paths';
+import type { Site } from '../sources/site';
+import { type GitFolder, openGitFolder, unlessMissing } from './gitFolder';
+import { loadGit } from './loadGit.cjs';
+
+export const REMOTE = 'origin';
+
+/** A repository, for the length of one operation. */
+export interface Repo {
+    site: Site;
+    /** The work tree. */
+    root: string;
+    git: ReturnType<typeof loadGit>;
+    /** What every call to the library takes. */
+    at: { fs: GitFolder; dir: string; gitdir: string; cache: object };
+}
+
+/** `cache` is where the library keeps the packs that it has read. */
+export function openRepo(site: Site, root: string, cache: object = {}): Repo {
+    const gitdir = joinPath(root, '.git');
+    return { site, root, git: loadGit(), at: { fs: openGitFolder(site, gitdir), dir: root, gitdir, cache } };
+}
+
+export const localRef = (branch: string): string => `refs/heads/${branch}`;
+export const remoteRef = (branch: string): string => `refs/remotes/${REMOTE}/${branch}`;
+
+/** Null where the ref has no commit. */
+export function commitAt({ git, at }: Repo, ref: string): Promise<string | null> {
+    return unlessMissing(git.resolveRef({ ...at, ref }));
+}
+
+export function setRef({ git, at }: Repo, ref: string, value: string): Promise<void> {
+    return git.writeRef({ ...at, ref, value, symbolic: value.startsWith('refs/'), force: true });
+}
+
+export async function currentBranch({ git, at }: Repo): Promise<string> {
+    const branch = await git.currentBranch(at);
+    if (!branch) throw new Failure('invalid-input', 'No branch is checked out. Choose a branch first.');
+    return branch;
+}
+
+/** The other side of a merge that is still to be committed. */
+export async function mergeHead(repo: Repo): Promise<string | null> {
+    const theirs = await commitAt(repo, 'MERGE_HEAD');
+    if (!theirs) return null;
+    // A crash just after the commit leaves the file behind.
+    const { commit } = await repo.git.readCommit({ ...repo.at, oid: (await commitAt(repo, 'HEAD'))! });
+    return commit.parent.includes(theirs) ? null : theirs;
+}
+
+export function refusalNaming(problem: string, paths: string[], advice: string): Failure {
+    const shown = paths.slice(0, 10).map((path) => `“${path}”`);
+    const more = paths.length > shown.length ? ` and ${paths.length - shown.length} more` : '';
+    return new Failure('invalid-input', `${problem} ${shown.join(', ')}${more}. ${advice}`);
+}

@@ -1,0 +1,106 @@
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import type { Ignore } from 'ignore';
+import { isRealFolder } from '../sources/destination';
+import type { FileFacts } from '../sources/fileSource';
+import { joinPath } from '../sources/paths';
+import type { FileChange } from './gitEngine';
+import { unlessMissing } from './gitFolder';
+import { loadIgnore } from './loadGit.cjs';
+import { commitAt, type Repo } from './repo';
+import { foldersAbove, isSame, isWorkTreeName, MODES, pathsOf, readSnapshot } from './snapshot';
+import { type Staging, withStaging } from './staging';
+import { isTrackable, WorkTree } from './workTree';
+
+/** A file younger than this can change again and keep its time, on a disk that counts in seconds or in two. */
+const SETTLED_MS = 3000;
+
+/** The patterns of one folder, whose path is `prefix`. */
+interface Rules {
+    prefix: string;
+    patterns: Ignore;
+}
+
+export function listChanges(repo: Repo): Promise<FileChange[]> {
+    return withStaging(repo, async (staging) => {
+        const settled = Date.now() - SETTLED_MS;
+        const tree = new WorkTree(repo);
+        const head = await readSnapshot(repo, await commitAt(repo, 'HEAD'));
+        const onDisk = await scan(repo, staging);
+
+        async function isUnstaged(path: string): Promise<boolean> {
+            const [staged, facts] = [staging.files.get(path), onDisk.get(path)];
+            if (staged?.mode === MODES.submodule) return false;
+            if (!staged || !facts) return Boolean(staged ?? facts);
+            if (tree.modeOf(facts, staged) !== staged.mode) return true;
+            if (staging.vouchesFor(path, facts)) return false;
+            if (!isSame(await tree.read(path, staged), staged)) return true;
+            // A link's facts are those of its target.
+            if (facts.modified < settled && facts.linkTarget === undefined) staging.set(path, staged, facts);
+            return false;
+        }
+
+        const changes: FileChange[] = [];
+        for (const path of pathsOf(head, staging.files, staging.conflicts, onDisk)) {
+            if (staging.conflicts.has(path)) {
+                changes.push({ path, change: 'conflicted', staged: 'no' });
+                continue;
+            }
+            const isStaged = !isSame(head.get(path), staging.files.get(path));
+            const hasMore = await isUnstaged(path);
+            if (!isStaged && !hasMore) continue;
+            const exists = hasMore ? onDisk.has(path) : staging.files.has(path);
+            const change = !exists ? 'deleted' : head.has(path) ? 'modified' : 'added';
+            changes.push({ path, change, staged: !isStaged ? 'no' : hasMore ? 'partly' : 'yes' });
+        }
+        return changes;
+    });
+}
+
+/** The files that are tracked or not ignored, outside submodules and other nested repositories. */
+async function scan({ site: { source }, root, at }: Repo, staging: Staging): Promise<Map<string, FileFacts>> {
+    const found = new Map<string, FileFacts>();
+    const files = pathsOf(staging.files, staging.conflicts);
+    const folders = new Set(files.flatMap(foldersAbove));
+    const tracked = new Set([...files, ...folders]);
+
+    async function readRules(prefix: string, file: string): Promise<Rules> {
+        const patterns = loadIgnore()({ ignorecase: false, allowRelativePaths: true });
+        const read = await unlessMissing(source.read(file, Infinity));
+        return { prefix, patterns: patterns.add(read ? utf8toStringLoose(read.bytes) : '') };
+    }
+
+    /** `outer` is null inside an ignored folder. */
+    async function walk(prefix: string, outer: Rules[] | null): Promise<void> {
+        const entries = await source.list(prefix ? joinPath(root, prefix.slice(0, -1)) : root);
+        const names = new Set(entries.map(({ name }) => name));
+        if (prefix && names.has('.git') && !folders.has(prefix.slice(0, -1))) return;
+        const hasOwn = entries.some((each) => each.name === '.gitignore' && each.kind === 'file' && !each.linkTarget);
+        const rules =
+            outer && hasOwn ? [await readRules(prefix, joinPath(root, `${prefix}.gitignore`)), ...outer] : outer;
+
+        for (const entry of entries.filter(({ name }) => isWorkTreeName(name))) {
+            // Apple's disks can list a name decomposed that was written composed.
+            const composed = tracked.has(prefix + entry.name) ? entry.name : entry.name.normalize();
+            const path = prefix + (tracked.has(prefix + composed) && !names.has(composed) ? composed : entry.name);
+            if (staging.known(path)?.mode === MODES.submodule) continue;
+            if (isRealFolder(entry)) {
+                const inner = isIgnored(rules, `${path}/`) ? null : rules;
+                if (inner || folders.has(path)) await walk(`${path}/`, inner);
+            } else if (isTrackable(entry) && (staging.known(path) || !isIgnored(rules, path))) {
+                found.set(path, entry);
+            }
+        }
+    }
+
+    await walk('', [await readRules('', joinPath(at.gitdir, 'info/exclude'))]);
+    return found;
+}
+
+/** The innermost folder that has a say decides. */
+function isIgnored(rules: Rules[] | null, path: string): boolean {
+    for (const { prefix, patterns } of rules ?? []) {
+        const { ignored, unignored } = patterns.test(path.slice(prefix.length));
+        if (ignored || unignored) return ignored;
+    }
+    return !rules;
+}
