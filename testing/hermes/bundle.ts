@@ -19,7 +19,7 @@ const likeTheApp: Plugin = {
             const substitute = substituteFor(name, importer);
             return substitute && bundler.resolve(substitute, { kind, resolveDir });
         });
-        bundler.onLoad({ filter: /node_modules.(ssh2|lemon-tls).+\.js$/ }, async ({ path: filename }) => {
+        bundler.onLoad({ filter: /node_modules.(ssh2|isomorphic-git|lemon-tls).+\.js$/ }, async ({ path: filename }) => {
             const options = { ...STANDALONE, filename, sourceType: 'unambiguous' as const, plugins: [bindGlobals] };
             return { contents: (await transformAsync(await readFile(filename, 'utf8'), options)).code };
         });

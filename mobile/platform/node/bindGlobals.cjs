@@ -1,5 +1,5 @@
 // A Babel plugin that gives libraries Node's globals as imports. Real globals would make others think they are in Node.
-const PACKAGES = /node_modules[\\/](ssh2|lemon-tls)[\\/]/;
+const PACKAGES = /node_modules[\\/](ssh2|isomorphic-git|lemon-tls)[\\/]/;
 
 const BINDINGS = {
     Buffer: "const { Buffer } = require('buffer');",
