@@ -32,7 +32,8 @@ async function finishSave(site: Site, { path, saving, uncut }: Note): Promise<vo
     await ways.overwrite(path, ways.halfway.intended(bytes, parseInt(saving)));
 }
 
-async function repair({ source, journal }: Site, { id, kind, path }: Note): Promise<void> {
+async function repair(site: Site, { id, kind, path }: Note): Promise<void> {
+    const { source, journal } = site;
     switch (kind) {
         case 'scratch':
             return clearScratch(source, path, scratchFor(path, id));
@@ -42,7 +43,7 @@ async function repair({ source, journal }: Site, { id, kind, path }: Note): Prom
             return;
         case 'overwrite': {
             const versions = await journal.versions(id);
-            if (versions) await repairInPlace(source, path, versions);
+            if (versions) await repairInPlace(site, path, versions);
         }
     }
 }

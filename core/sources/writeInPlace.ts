@@ -18,7 +18,7 @@ export async function writeInPlace(site: Site, path: string, versions: Versions)
         try {
             const found = await readBack(source, path, versions);
             if (found && isOurs(source, found, versions) && !equal(found, versions.before)) {
-                await overwrite(source, path, versions.before);
+                await undo(site, path, versions);
             }
         } catch {
             const when = site.isRemote ? 'on reconnecting' : 'when the app next starts';
@@ -31,11 +31,24 @@ export async function writeInPlace(site: Site, path: string, versions: Versions)
 }
 
 /** Finishes a write that was cut short, or undoes it if it still cannot be done. Anyone else's content is left. */
-export async function repairInPlace(source: FileSource, path: string, versions: Versions): Promise<void> {
+export async function repairInPlace(site: Site, path: string, versions: Versions): Promise<void> {
+    const { source } = site;
     const found = await readBack(source, path, versions);
     if (!found || equal(found, versions.before) || equal(found, versions.after) || !isOurs(source, found, versions))
         return;
-    await overwrite(source, path, versions.after).catch(() => overwrite(source, path, versions.before));
+    await overwrite(source, path, versions.after).catch((error: unknown) => {
+        if (isFailure(error, 'unreachable')) throw error;
+        return undo(site, path, versions);
+    });
+}
+
+async function undo(site: Site, path: string, { before, after }: Versions): Promise<void> {
+    const { source, journal } = site;
+    const id = site.randomId();
+    // The start of the old content is ours only once we have begun to put it back: anyone may cut a file's end off.
+    if (source.saveWays?.cutsFirst) await noteFirst(site, id, 'overwrite', path, { before: after, after: before });
+    await overwrite(source, path, before);
+    await journal.drop(id);
 }
 
 function overwrite({ saveWays }: FileSource, path: string, bytes: Uint8Array): Promise<FileFacts> {
@@ -55,8 +68,9 @@ async function readBack(source: FileSource, path: string, { before, after }: Ver
 }
 
 /** Byte by byte, since a disk that loses power may have stored the blocks in any order. */
-function isOurs({ saveWays }: FileSource, found: Uint8Array, { before, after }: Versions): boolean {
-    const hasOurLength = saveWays?.cutsFirst || found.length >= before.length || found.length === after.length;
+function isOurs(source: FileSource, found: Uint8Array, { before, after }: Versions): boolean {
+    if (source.saveWays?.cutsFirst) return equal(found, after.subarray(0, found.length));
+    const hasOurLength = found.length >= before.length || found.length === after.length;
     return hasOurLength && found.every((byte, index) => byte === after[index] || byte === before[index]);
 }
 
