@@ -141,7 +141,7 @@ async function sendFile(
 }
 
 /** Some disks have no modes, and refuse them. */
-async function keepMode(source: FileSource, path: string, mode: number | undefined): Promise<void> {
+export async function keepMode(source: FileSource, path: string, mode: number | undefined): Promise<void> {
     if (mode === undefined) return;
     await source.setMode?.(path, mode).catch((error: unknown) => {
         if (isFailure(error, 'unreachable')) throw error;

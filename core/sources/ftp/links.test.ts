@@ -1,0 +1,115 @@
+import { randomBytes } from 'node:crypto';
+import { readFileSync, statSync, writeFileSync } from 'node:fs';
+import { describe, expect, test, vi } from 'vitest';
+import { canSwitchUsers, startVsftpd } from '../../../testing/servers';
+import { Failure } from '../../failure';
+import { forThisTest } from '../../ssh/testing/startLogins';
+import { bytesOf } from '../../testing/startFiles';
+import { repairFiles } from '../repair';
+import { storeFile } from '../storeFile';
+import { versionOf } from '../version';
+import { connect, digest, startFtp } from './testing/startFtp';
+
+const fails = (work: Promise<unknown>, code: string) => expect(work).rejects.toMatchObject({ code });
+
+describe.each(['none', 'explicit'] as const)('a bad link, with TLS %s', { timeout: 60_000 }, (tls) => {
+    const start = async (changes = {}) => {
+        const server = await forThisTest(startVsftpd({ tls, relayed: true }));
+        return { relay: server.relay, ...(await startFtp(server, { tls, ...changes })) };
+    };
+
+    test('a save that is cut anywhere leaves one whole version after the repair', async () => {
+        const { relay, newSite, given, at } = await start();
+        const [before, after] = [randomBytes(300_000), randomBytes(200_000)];
+        for (const bytes of [10, 400, 3000, 6000, 50_000, 199_000]) {
+            const site = await newSite();
+            given('a', before, 0o640);
+            relay.cutAfter(bytes, 'toServer');
+            await fails(storeFile(site, at('a'), after, { version: await versionOf(site, before) }), 'unreachable');
+            await repairFiles(await newSite());
+            expect((bytes < 50_000 ? [before, after] : [after]).map(digest)).toContain(digest(readFileSync(at('a'))));
+            expect(statSync(at('a')).mode & 0o777).toBe(0o640);
+        }
+    });
+
+    test('the repair leaves what someone else wrote, even the start of the old content', async () => {
+        const { relay, site, newSite, given, at, text } = await start();
+        given('a', 'one\ntwo\n');
+        relay.cutAfter(50_000, 'toServer');
+        await expect(storeFile(site, at('a'), randomBytes(99_000), 'any')).rejects.toThrow('repaired on reconnecting');
+        const next = await newSite();
+        // This waits for the lock of the upload that was cut.
+        await next.source.read(at('a'), 99_000);
+        writeFileSync(at('a'), 'one\n');
+        await repairFiles(next);
+        expect(text('a')).toBe('one\n');
+    });
+
+    test('a download that is cut is no file, and ends the session', async () => {
+        const { relay, source, given } = await start();
+        const path = given('a', randomBytes(500_000));
+        relay.cutAfter(200_000, 'toClient');
+        await fails(source.read(path, 500_000), 'unreachable');
+        expect(await source.ended).toMatch(/closed|broke/);
+        await fails(source.home(), 'unreachable');
+    });
+
+    test('replies may come a byte at a time, and silence times out', async () => {
+        const { relay, source, given } = await start({ timeoutMs: 1500 });
+        relay.oneByteAtATime();
+        expect((await source.read(given('a', 'abc'), 3)).bytes).toEqual(bytesOf('abc'));
+        relay.goSilent();
+        await expect(source.list('/')).rejects.toThrow(/No answer from 127.0.0.1 port \d+ in 1.5 s/);
+    });
+});
+
+test('an idle connection that the server closes ends with its words', async () => {
+    const session = await connect(await forThisTest(startVsftpd({ idleSeconds: 1 })));
+    expect(await session.ended).toContain('421 Timeout');
+});
+
+test('only a wrong password counts as one', async () => {
+    const server = await forThisTest(startVsftpd({ tls: 'explicit' }));
+    await fails(connect({ ...server, password: 'wrong' }, { tls: 'explicit' }), 'permission-denied');
+    await expect(connect(server)).rejects.toMatchObject({
+        code: 'other',
+        message: expect.stringContaining('encryption'),
+    });
+});
+
+test('no name or password is sent without encryption and trust', async () => {
+    const [plain, secured] = await Promise.all([startVsftpd(), startVsftpd({ tls: 'explicit' })].map(forThisTest));
+    const password = vi.fn();
+    const trust = vi.fn().mockRejectedValue(new Failure('cancelled', 'Not trusted.'));
+    await expect(connect(plain, { tls: 'explicit', password })).rejects.toThrow('does not offer encryption');
+    await fails(connect(plain, { tls: 'implicit', password }), 'other');
+    await fails(connect(secured, { tls: 'explicit', password, trust }), 'cancelled');
+    expect(trust).toHaveBeenCalledWith(expect.objectContaining({ fingerprint: secured.fingerprint }));
+    expect(password).not.toHaveBeenCalled();
+    expect(plain.log() + secured.log()).not.toContain('"USER');
+});
+
+test('a server that will not encrypt transfers is refused', async () => {
+    const server = await forThisTest(startVsftpd({ tls: 'explicit', config: ['cmds_denied=PROT'] }));
+    await expect(connect(server, { tls: 'explicit' })).rejects.toThrow('refused to encrypt transfers');
+});
+
+test('data goes to the control connection’s host, whatever PASV names', async () => {
+    // The relayed server names its own address, which the test's network does not know.
+    const server = await forThisTest(startVsftpd({ relayed: true, config: ['cmds_denied=EPSV'] }));
+    const { source, given } = await startFtp(server);
+    expect((await source.read(given('a', 'abc'), 3)).bytes).toEqual(bytesOf('abc'));
+    expect(server.log()).toContain('(127,0,0,2,');
+});
+
+test.skipIf(!canSwitchUsers)('a full disk gives the old content back', async () => {
+    const setUp = ['mkdir small', 'mount -t tmpfs -o size=64k,mode=777 none small'];
+    const server = await forThisTest(startVsftpd({ setUp }));
+    const { site, source } = await startFtp(server);
+    const path = `${server.home}/small/a`;
+    await source.createFile(path, bytesOf('old'));
+    for (const size of [100_000, 9_000_000]) {
+        await expect(storeFile(site, path, randomBytes(size), 'any')).rejects.toThrow('451 Failure writing');
+        expect((await source.read(path, 9)).bytes).toEqual(bytesOf('old'));
+    }
+});

@@ -1,0 +1,57 @@
+import { joinBytes } from '../../text/bytes';
+import { assertReadable, quotedName } from '../fileFailure';
+import type { FileFacts, Reader } from '../fileSource';
+import { forEachPiece } from '../readers';
+import { connectData, download, passivePort } from './data';
+import type { Wire } from './logIn';
+import { sizeOf, stat } from './looking';
+import { refusal } from './refusals';
+
+/** A file's facts and a port for its content, in one round trip where that can be done. */
+export async function prepare(wire: Wire, path: string): Promise<[FileFacts | null, number]> {
+    const offers = wire.offers;
+    const [port, facts] = await Promise.all([wire.control.pipelines ? passivePort(wire) : null, stat(wire, path)]);
+    // A server listens on one port at a time, and `stat` may have needed one for a listing.
+    return [facts, port !== null && wire.offers === offers + 1 ? port : await passivePort(wire)];
+}
+
+/** Its `next` gives null only once the content is known to be whole. The wire is free again when that is so. */
+export async function openContent(wire: Wire, path: string, maxBytes: number): Promise<Reader & { facts: FileFacts }> {
+    const [facts, port] = await prepare(wire, path);
+    assertReadable(path, facts, maxBytes);
+    const content = await download(wire, await connectData(wire, port), `RETR ${wire.names.path(path)}`);
+    let size = 0;
+    return {
+        facts,
+        close: () => content.close(),
+        async next() {
+            const piece = await content.next();
+            if ((size += piece?.length ?? 0) > maxBytes) {
+                content.close();
+                await content.outcome();
+                assertReadable(path, { ...facts, size }, maxBytes);
+            }
+            if (piece) return piece;
+            const reply = await content.outcome();
+            if (!reply.isDone) throw refusal(wire, reply, path);
+            // The server reports success once it has sent everything, whether or not that arrived.
+            if (size < facts.size && size !== (await sizeOf(wire, path)))
+                throw wire.control.lose(`Only ${size} of the ${facts.size} bytes of ${quotedName(path)} arrived.`);
+            return null;
+        },
+    };
+}
+
+export async function read(
+    wire: Wire,
+    path: string,
+    maxBytes: number,
+): Promise<{ facts: FileFacts; bytes: Uint8Array }> {
+    const content = await openContent(wire, path, maxBytes);
+    const pieces: Uint8Array[] = [];
+    await forEachPiece(content, (piece) => pieces.push(piece));
+    const joined = joinBytes(pieces);
+    // A plain array, where a socket may have given a Buffer.
+    const bytes = new Uint8Array(joined.buffer, joined.byteOffset, joined.length);
+    return { facts: { ...content.facts, size: bytes.length }, bytes };
+}

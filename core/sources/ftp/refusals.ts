@@ -1,0 +1,26 @@
+import { Failure } from '../../failure';
+import { fileFailure, otherFailure } from '../fileFailure';
+import type { Reply } from './control';
+import type { Wire } from './logIn';
+
+const CAUSES = [
+    ['disk-full', /^(452|552)|no space|disk full|quota/i],
+    ['read-only', /read-only/i],
+    ['not-found', /no such|not found|cannot find|not exist/i],
+    // Many servers give no cause. The callers have ruled out a missing file or folder.
+    ['permission-denied', /^(530|532|550|553)/],
+] as const;
+
+/** The usual words for the cause, followed by the server's. */
+export function refusal({ control }: Wire, reply: Reply, path: string): Failure {
+    const words = control.words(reply);
+    const code = CAUSES.find(([, pattern]) => pattern.test(words))?.[0];
+    if (!code) return otherFailure(path, words);
+    return new Failure(code, `${fileFailure(code, path).message} The server said: ${words}`);
+}
+
+/** Rejects unless the server carries the command out, or asks for its second half. */
+export async function demand(wire: Wire, verb: string, path: string): Promise<void> {
+    const reply = await wire.control.ask(`${verb} ${wire.names.path(path)}`);
+    if (reply.code >= 400) throw refusal(wire, reply, path);
+}

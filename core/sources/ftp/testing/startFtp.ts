@@ -1,0 +1,68 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { chmodSync, chownSync, mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
+import { onTestFinished } from 'vitest';
+import { secure } from '../../../../desktop/platform/secure';
+import type { Vsftpd } from '../../../../testing/servers';
+import { createQueue } from '../../../queue';
+import { loopbackNetwork } from '../../../testing/loopbackNetwork';
+import { createMemoryPlatform } from '../../../testing/memoryPlatform';
+import type { FileServerLogin } from '../../fileServer/fileServer';
+import { createJournals } from '../../journal';
+import type { Site } from '../../site';
+import { openFtp } from '../openFtp';
+
+export const digest = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');
+
+/** A session that ends with the test. */
+export async function connect(
+    server: Pick<Vsftpd, 'host' | 'port' | 'username' | 'password'>,
+    changes: Partial<FileServerLogin> = {},
+) {
+    const session = await openFtp({
+        ...server,
+        network: loopbackNetwork,
+        secure,
+        randomBytes,
+        encoding: 'utf-8',
+        tls: 'none',
+        timeoutMs: 15_000,
+        trust: async () => {},
+        password: async () => server.password,
+        ...changes,
+    });
+    onTestFinished(() => session.close());
+    return session;
+}
+
+/** A session, with an empty folder of the user's. Names are relative to that. */
+export async function startFtp(server: Vsftpd, changes: Partial<FileServerLogin> = {}) {
+    const folder = mkdtempSync(`${server.home}/files`);
+    chownSync(folder, server.uid, server.gid);
+    const at = (name: string) => `${folder}/${name}`;
+
+    function given(name: string, content: string | Uint8Array, mode = 0o644): string {
+        writeFileSync(at(name), content);
+        chownSync(at(name), server.uid, server.gid);
+        chmodSync(at(name), mode);
+        return at(name);
+    }
+
+    const { journal: store, sha256, randomId } = createMemoryPlatform();
+    const journal = createJournals(store, store)({ connectionId: 'ftp' });
+    /** Another login, with the same journal. */
+    async function newSite() {
+        const source = await connect(server, changes);
+        return { source, journal, sha256, randomId, isRemote: true, saves: createQueue() } satisfies Site;
+    }
+
+    const site = await newSite();
+    return {
+        site,
+        source: site.source,
+        newSite,
+        folder,
+        at,
+        given,
+        text: (name: string) => readFileSync(at(name), 'utf8'),
+    };
+}

@@ -1,0 +1,46 @@
+import { Failure } from '../../failure';
+import { isRealFolder } from '../destination';
+import { fileFailure, quotedName } from '../fileFailure';
+import type { FileFacts, FileSource } from '../fileSource';
+import { baseName, isPlainName, joinPath, parentPath } from '../paths';
+import { existingFacts } from '../saveFile';
+import { unlessBarred } from '../scratch';
+import { keepMode } from '../transfer';
+import type { Wire } from './logIn';
+import { list, realFolder, stat } from './looking';
+import { demand, refusal } from './refusals';
+
+export async function remove(wire: Wire, path: string): Promise<void> {
+    // First as a file, since some servers list a link to a folder as a folder.
+    const reply = await wire.control.ask(`DELE ${wire.names.path(path)}`);
+    if (reply.isDone) return;
+    const facts = await stat(wire, path);
+    if (!facts) throw fileFailure('not-found', path);
+    const [real, parent] = await Promise.all([realFolder(wire, path), realFolder(wire, parentPath(path))]);
+    const leadsElsewhere = real && parent && real.toLowerCase() !== joinPath(parent, baseName(path)).toLowerCase();
+    if (!isRealFolder(facts) || leadsElsewhere) throw refusal(wire, reply, path);
+    for (const { name } of (await unlessBarred(list(wire, path))) ?? []) {
+        if (isPlainName(name)) await remove(wire, joinPath(path, name));
+    }
+    await demand(wire, 'RMD', path);
+}
+
+/** FTP has no copy, so the content comes here and goes back. */
+export async function copy(source: FileSource, from: string, to: string): Promise<void> {
+    async function copyItem(origin: string, path: string, { kind, linkTarget, mode }: FileFacts): Promise<void> {
+        if (linkTarget !== undefined)
+            throw new Failure('not-a-file', `${quotedName(origin)} is a link, which FTP cannot copy.`);
+        if (kind === 'folder') {
+            await source.createFolder(path);
+            await keepMode(source, path, mode === undefined ? mode : mode | 0o700);
+            for (const entry of (await source.list(origin)).filter(({ name }) => isPlainName(name)))
+                await copyItem(joinPath(origin, entry.name), joinPath(path, entry.name), entry);
+        } else {
+            const content = await source.openReader(origin);
+            await source.receive(path, content, mode).finally(() => content.close());
+        }
+        await keepMode(source, path, mode);
+    }
+
+    await copyItem(from, to, await existingFacts(source, from));
+}
