@@ -6,6 +6,7 @@ import type { Platform } from '../platform';
 import type { Publish } from '../serversState';
 import type { FileLogin } from '../sources/fileServer/fileLogin';
 import { type FileLoginTools, logInToFiles } from '../sources/fileServer/logInToFiles';
+import { openFtp } from '../sources/ftp/openFtp';
 import type { AskSudoPassword } from '../sources/serverCommands';
 import { Attempt } from './attempt';
 import { createLinks } from './createLinks';
@@ -38,7 +39,7 @@ export interface Logins {
 }
 
 export function createLogins(context: LoginContext): Logins {
-    const { platform, book, keyRing, publish, report, clients = {} } = context;
+    const { platform, book, keyRing, publish, report, clients = { ftp: openFtp } } = context;
     const randomId = (): string => platform.randomId();
     const pins = new Pins({ store: platform.hostKeys, randomId, report });
     const prompts = new Prompts(publish, randomId);
