@@ -20,6 +20,8 @@ export interface Reply {
 export class Control {
     /** Whether commands may be sent before the earlier ones are answered. */
     pipelines = false;
+    /** Added to the time limit while the server may be busy with bytes that have left our sight. */
+    graceMs = 0;
     failure: Failure | null = null;
     readonly ended: Promise<string>;
     private announceEnd: (reason: string) => void = () => {};
@@ -49,18 +51,14 @@ export class Control {
         socket.on('error', (error) => lose(`The connection to ${this.place} broke (${messageOf(error)}).`));
         for (const event of ['end', 'close'] as const)
             socket.on(event, () => lose(`${this.place} closed the connection.`));
-        this.own(socket);
     }
 
-    /** Has the socket end with this connection. Returns a way to end it sooner. */
-    own(socket: Pick<Socket, 'destroy'>): () => void {
-        const destroy = (): void => {
-            this.onEnd.delete(destroy);
-            socket.destroy();
-        };
-        if (this.failure) destroy();
-        else this.onEnd.add(destroy);
-        return destroy;
+    /** Has `close` called when this connection ends. Returns a way to call it sooner. */
+    own(close: () => void): () => void {
+        const closeOnce = (): void => void (this.onEnd.delete(closeOnce) && close());
+        this.onEnd.add(closeOnce);
+        if (this.failure) closeOnce();
+        return closeOnce;
     }
 
     /** Resolves to the final reply, which may be a refusal. */
@@ -85,11 +83,11 @@ export class Control {
         }
     }
 
-    noteLife(graceMs = 0): void {
+    noteLife(): void {
         clearTimeout(this.timer);
         if (this.waits === 0) return;
         const giveUp = (): Failure => this.lose(`No answer from ${this.place} in ${this.timeoutMs / 1000} s.`);
-        this.timer = setTimeout(giveUp, this.timeoutMs + graceMs);
+        this.timer = setTimeout(giveUp, this.timeoutMs + this.graceMs);
     }
 
     /** The server's own words, for a message. */

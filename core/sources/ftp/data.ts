@@ -55,17 +55,21 @@ interface Transfer {
 
 function begin(wire: Wire, raw: Socket, command: string): Transfer {
     const { control } = wire;
-    const close = control.own(raw);
+    let socket = raw;
+    const close = control.own(() => socket.destroy());
     let onStart = (): void => {};
     const started = new Promise<void>((resolve) => (onStart = resolve));
     const final = control.send(command, onStart);
     const refused = final.then((reply) => (reply.isDone ? new Promise<never>(() => {}) : null));
-    const secured = wire.protect(raw).catch(async (error: unknown) => {
-        // A server that refuses may close the data connection first.
-        if (isFailure(error, 'unreachable') && !(await final).isDone) return null;
-        control.lose(messageOf(error));
-        throw error;
-    });
+    const secured = wire.protect(raw).then(
+        (outer) => (socket = outer),
+        async (error: unknown) => {
+            // A server that refuses may close the data connection first.
+            if (isFailure(error, 'unreachable') && !(await final).isDone) return null;
+            control.lose(messageOf(error));
+            throw error;
+        },
+    );
     return { close, final, started, refused, ready: control.watch(Promise.race([secured, refused])) };
 }
 
@@ -126,7 +130,7 @@ export async function download(wire: Wire, raw: Socket, command: string): Promis
 /** Sends the command at once. Resolves to the final reply, and to how many bytes it should stand for. */
 export async function upload(wire: Wire, raw: Socket, command: string, content: Reader): Promise<[Reply, number]> {
     const { control } = wire;
-    const { close, final, started, refused, ready } = begin(wire, raw, command);
+    const { close, final, started, ready } = begin(wire, raw, command);
     let isAnswered = false;
     const answered = final.then(() => void (isAnswered = true));
     answered.catch(() => {});
@@ -144,16 +148,16 @@ export async function upload(wire: Wire, raw: Socket, command: string, content: 
             }
         }
         // Some servers take a connection that ends before they have begun for a failed one.
-        if (size === 0) await control.watch(Promise.race([started, refused, answered]));
+        if (size === 0) await control.watch(Promise.race([started, answered]));
         const wasCut = isAnswered;
         socket?.end();
-        const graceMs = Math.min(size, UNSEEN.bytes) / UNSEEN.bytesPerMs;
-        const waiting = control.watch(final);
-        control.noteLife(graceMs);
-        const reply = await waiting;
+        control.graceMs = Math.min(size, UNSEEN.bytes) / UNSEEN.bytesPerMs;
+        control.noteLife();
+        const reply = await control.watch(final);
         if (DATA_LINK_FAILED.includes(reply.code) || (wasCut && reply.isDone)) throw brokenLink(wire, reply);
         return [reply, size];
     } finally {
+        control.graceMs = 0;
         close();
         // The next command must not overtake the reply to a transfer that was given up.
         await control.watch(answered).catch(() => {});

@@ -85,12 +85,13 @@ function dial(login: FileServerLogin, control: Control, port: number): Promise<S
 }
 
 async function greet(login: FileServerLogin, control: Control): Promise<{ greeting: Reply; secured?: Secured }> {
-    const socket = await dial(login, control, login.port);
-    control.own(socket);
+    let socket = await dial(login, control, login.port);
+    // Always the outer socket: Node crashes if the one under TLS is destroyed first.
+    control.own(() => socket.destroy());
     async function encrypt(): Promise<Secured> {
         control.use(null);
         const secured = await control.watch(login.secure(socket, login.host));
-        control.use(secured.socket);
+        control.use((socket = secured.socket));
         return secured;
     }
 

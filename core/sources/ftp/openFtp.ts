@@ -35,7 +35,7 @@ export const openFtp: OpenFileServer = async (given) => {
         const opening = queue.drained().then(async () => {
             if (wire.control.failure) throw wire.control.failure;
             const other = (await logIn(login)).wire;
-            void other.control.ended.then(wire.control.own({ destroy: () => close(other) }));
+            void other.control.ended.then(wire.control.own(() => close(other)));
             return other;
         });
         queue.run(async () => (await opening).control.ended).catch(() => {});

@@ -16,7 +16,7 @@ const OTHERS_BITS = 0o066;
 export async function overwrite(wire: Wire, path: string, bytes: Uint8Array): Promise<FileFacts> {
     const [old, port] = await prepare(wire, path);
     assertReadable(path, old, Infinity);
-    const facts = await store(wire, port, path, piecesOf(bytes));
+    const facts = await store(wire, port, path, piecesOf(bytes), wire.control.pipelines);
     if (old.mode === undefined || facts.mode === old.mode) return facts;
     // Some servers put a new file in the old one's place, and a write clears the set-user bit.
     const isRestored = (await wire.control.ask(`${chmod(old.mode)} ${wire.names.path(path)}`)).isDone;
@@ -67,12 +67,16 @@ function chmod(mode: number): string {
     return `SITE CHMOD ${mode.toString(8).padStart(3, '0')}`;
 }
 
-async function store(wire: Wire, port: number, path: string, content: Reader): Promise<FileFacts> {
+/** `statsEarly` saves a round trip, but has the time limit run while `content` is waited for. */
+async function store(wire: Wire, port: number, path: string, content: Reader, statsEarly = false): Promise<FileFacts> {
     const command = `STOR ${wire.names.path(path)}`;
-    const [reply, size] = await upload(wire, await connectData(wire, port), command, content);
+    const sending = upload(wire, await connectData(wire, port), command, content);
+    const early = statsEarly ? stat(wire, path) : null;
+    await Promise.allSettled([sending, early]);
+    const [reply, size] = await sending;
     if (!reply.isDone) throw refusal(wire, reply, path);
     // To a server, a data connection that was cut looks like the end of the file.
-    const facts = await stat(wire, path);
+    const facts = await (early ?? stat(wire, path));
     if (!facts) throw otherFailure(path, 'the server took it, but does not show it.');
     if (facts.size < size)
         throw wire.control.lose(`Only ${facts.size} of the ${size} bytes of ${quotedName(path)} arrived.`);
