@@ -3,8 +3,9 @@ const path = require('node:path');
 
 const shim = (file) => path.join(__dirname, file);
 
-/** Only these packages get substitutes, so a Node import anywhere else still fails the build. */
-const NODE_PACKAGES = /node_modules[\\/](ssh2|isomorphic-git|asn1|safer-buffer|readable-stream)[\\/]/;
+/** Only these get substitutes, so a Node import anywhere else still fails the build. */
+const NODE_PACKAGES =
+    /node_modules[\\/](ssh2|isomorphic-git|asn1|safer-buffer|readable-stream)[\\/]|smb[\\/]loadCrypto\.cjs$/;
 
 const SUBSTITUTES = new Map(
     Object.entries({

@@ -1,0 +1,38 @@
+// The bodies of the replies about files.
+import type { FileFacts } from '../fileSource';
+import { isPlainName } from '../paths';
+import { type Fields, malformed } from './fields';
+import type { Reply } from './messages';
+import type { Handle } from './requests';
+
+const FOLDER = 0x10;
+const ENTRY_BYTES = 64;
+
+export type Entry = FileFacts & { name: string };
+
+function factsFrom(attributes: number, size: number, modified: number): FileFacts {
+    return attributes & FOLDER ? { kind: 'folder', size: 0, modified } : { kind: 'file', size, modified };
+}
+
+/** The replies to a create and to a close have these in the same places. */
+export const factsOf = (reply: Reply): FileFacts => factsFrom(reply.u32(120), reply.u64(112), reply.time(88));
+export const handleOf = (created: Reply): Handle => created.bytes(128, 16).slice();
+export const countOf = (written: Reply): number => written.u32(68);
+export const outputOf = (reply: Reply): Fields => reply.part(reply.u16(66), reply.u32(68));
+
+export function contentOf(reply: Reply, asked: number): Uint8Array {
+    if (reply.u32(68) > asked) throw malformed();
+    return reply.bytes(reply.u16(66) & 0xff, reply.u32(68));
+}
+
+export function entriesOf(reply: Reply): Entry[] {
+    const entries: Entry[] = [];
+    for (let rest = outputOf(reply); ;) {
+        const next = rest.u32(0);
+        const entry = rest.part(0, next || undefined);
+        const name = entry.text(ENTRY_BYTES, entry.u32(60));
+        if (isPlainName(name)) entries.push({ name, ...factsFrom(entry.u32(56), entry.u64(40), entry.time(24)) });
+        if (!next) return entries;
+        rest = rest.part(next);
+    }
+}
