@@ -7,6 +7,7 @@ import type { Publish } from '../serversState';
 import type { FileLogin } from '../sources/fileServer/fileLogin';
 import { type FileLoginTools, logInToFiles } from '../sources/fileServer/logInToFiles';
 import { openFtp } from '../sources/ftp/openFtp';
+import { openSmb } from '../sources/smb/openSmb';
 import type { AskSudoPassword } from '../sources/serverCommands';
 import { Attempt } from './attempt';
 import { createLinks } from './createLinks';
@@ -39,7 +40,7 @@ export interface Logins {
 }
 
 export function createLogins(context: LoginContext): Logins {
-    const { platform, book, keyRing, publish, report, clients = { ftp: openFtp } } = context;
+    const { platform, book, keyRing, publish, report, clients = { ftp: openFtp, smb: openSmb } } = context;
     const randomId = (): string => platform.randomId();
     const pins = new Pins({ store: platform.hostKeys, randomId, report });
     const prompts = new Prompts(publish, randomId);

@@ -22,6 +22,8 @@ export interface Tree {
     isEncrypted: boolean;
 }
 
+export const SERVER: Tree = { id: 0, isEncrypted: false };
+
 interface Call {
     request: Request;
     tree: Tree;

@@ -3,7 +3,7 @@ import { equalBytes } from '@noble/ciphers/utils.js';
 import { Failure } from '../../failure';
 import { joinBytes } from '../../text/bytes';
 import { aligned, malformed, u16, u32, u8, utf16, zeros } from './fields';
-import { CREDIT_BYTES, type Link, type Tree } from './link';
+import { CREDIT_BYTES, type Link, SERVER, type Tree } from './link';
 import { COMMAND, DIALECT, FLAG, type Reply, type Request } from './messages';
 import { answerChallenge, type Credentials, NTLM_GREETING } from './ntlm';
 import { AES_128_CCM, type Cipher, CIPHERS, Protection } from './protection';
@@ -20,7 +20,6 @@ const SESSION = { guestOrAnonymous: 0x3, encrypted: 0x4 };
 const DISK_SHARE = 1;
 const ENCRYPTED_SHARE = 0x8000;
 const VALIDATE_NEGOTIATION = 0x14_0204;
-const SERVER: Tree = { id: 0, isEncrypted: false };
 
 export interface Terms {
     dialect: number;

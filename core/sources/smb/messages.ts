@@ -13,6 +13,7 @@ export const COMMAND = {
     write: 9,
     lock: 10,
     control: 11,
+    echo: 13,
     list: 14,
     query: 16,
     set: 17,

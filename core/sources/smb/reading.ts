@@ -3,10 +3,10 @@ import { joinBytes, NO_BYTES } from '../../text/bytes';
 import { assertReadable } from '../fileFailure';
 import type { FileFacts, Reader } from '../fileSource';
 import { forEachPiece } from '../readers';
-import { CREDIT_BYTES } from './link';
+import { CREDIT_BYTES, SERVER } from './link';
 import type { Reply } from './messages';
 import { contentOf, entriesOf, type Entry, factsOf } from './replies';
-import { CHAINED, close, nextEntries, read } from './requests';
+import { CHAINED, close, ECHO, nextEntries, read } from './requests';
 import type { Shares } from './shares';
 import { accepted, STATUS } from './statuses';
 
@@ -14,7 +14,11 @@ import { accepted, STATUS } from './statuses';
 export const PIECES_AHEAD = 16;
 
 export async function stat(shares: Shares, path: string): Promise<FileFacts | null> {
-    if (path === '/') return { kind: 'folder', size: 0, modified: 0 };
+    if (path === '/') {
+        // This call is how an idle link is probed, so it must reach the server.
+        await shares.link.send(SERVER, ECHO);
+        return { kind: 'folder', size: 0, modified: 0 };
+    }
     try {
         return factsOf((await (await shares.at(path)).open('look', close(CHAINED))).opened);
     } catch (error) {

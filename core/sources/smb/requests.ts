@@ -33,6 +33,8 @@ const PURPOSES = {
 
 export type Purpose = keyof typeof PURPOSES;
 
+export const ECHO: Request = { command: COMMAND.echo, body: [u16(4, 0)] };
+
 export function create(name: string, purpose: Purpose): Request {
     const [access, ...rest] = PURPOSES[purpose];
     const text = utf16(name);
