@@ -19,10 +19,13 @@ const likeTheApp: Plugin = {
             const substitute = substituteFor(name, importer);
             return substitute && bundler.resolve(substitute, { kind, resolveDir });
         });
-        bundler.onLoad({ filter: /node_modules.(ssh2|isomorphic-git|lemon-tls).+\.js$/ }, async ({ path: filename }) => {
-            const options = { ...STANDALONE, filename, sourceType: 'unambiguous' as const, plugins: [bindGlobals] };
-            return { contents: (await transformAsync(await readFile(filename, 'utf8'), options)).code };
-        });
+        bundler.onLoad(
+            { filter: /node_modules.(ssh2|isomorphic-git|lemon-tls).+\.js$/ },
+            async ({ path: filename }) => {
+                const options = { ...STANDALONE, filename, sourceType: 'unambiguous' as const, plugins: [bindGlobals] };
+                return { contents: (await transformAsync(await readFile(filename, 'utf8'), options)).code };
+            },
+        );
         // esbuild reads the `browser` map in a package.json, where Metro would prefer the `react-native` one.
         bundler.onLoad({ filter: /@exodus.+\.browser\.js$/ }, async ({ path: filename }) => ({
             contents: await readFile(filename.replace(/browser\.js$/, 'native.js')),

@@ -1,5 +1,6 @@
 // Steps that tests on the VM share.
-import { readFileSync } from 'node:fs';
+import { chownSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { ChangeSet } from '@codemirror/state';
 import { expect, vi } from 'vitest';
 import { BLANK_CONNECTION, type ConnectionForm } from '../../core/connections/connection';
 import type { KeyInfo } from '../../core/keys/keyService';
@@ -9,6 +10,7 @@ import type { Phone } from './startPhone';
 
 /** For `vi.waitFor`. Cryptography in JavaScript, without a JIT, is slow. */
 export const PATIENCE_MS = 60_000;
+export const TEXT = 'héllo 日本語 🙂';
 
 /** Resolves to the connection's id. */
 export async function saveConnection({ services }: Phone, server: SshServer, changes: Partial<ConnectionForm> = {}) {
@@ -32,4 +34,27 @@ export async function openShell(phone: Phone, connectionId: string): Promise<Scr
     await vi.waitFor(() => expect(screen.info().atPrompt || screen.info().reason).toBeTruthy(), PATIENCE_MS);
     expect(screen.info()).toMatchObject({ state: 'open', reason: null });
     return screen;
+}
+
+/** Lists, opens, changes and saves a file in the server's home. Resolves to its entry in the list. */
+export async function editFile(phone: Phone, server: { home: string }, connectionId: string) {
+    const { files, documents } = phone.services;
+    const path = `${server.home}/${TEXT}.txt`;
+    const content = `${TEXT}\n`.repeat(2000);
+    writeFileSync(path, content, { mode: 0o640 });
+    chownSync(path, statSync(server.home).uid, statSync(server.home).gid);
+
+    const entries = await files.list(await files.home(connectionId));
+    const entry = entries.find((each) => each.path === path)!;
+    expect(entry).toMatchObject({ kind: 'file', mode: 0o640 });
+
+    const { id } = (await documents.open(entry)) as { id: string };
+    const { generation, revision, length } = await documents.head(id);
+    expect(await documents.slice(id, 0, length)).toBe(content);
+
+    const changes = JSON.stringify(ChangeSet.of({ from: 0, insert: '✓' }, length));
+    await documents.edit(id, { generation, revision: revision + 1, changes });
+    expect(await documents.save(id)).toEqual({ outcome: 'saved' });
+    expect(readFileSync(path, 'utf8')).toBe(`✓${content}`);
+    return entry;
 }
