@@ -2,6 +2,7 @@ import { isFailure } from '../../failure';
 import { joinBytes, NO_BYTES } from '../../text/bytes';
 import { assertReadable } from '../fileFailure';
 import type { FileFacts, Reader } from '../fileSource';
+import { isPlainName } from '../paths';
 import { forEachPiece } from '../readers';
 import { CREDIT_BYTES, SERVER } from './link';
 import type { Reply } from './messages';
@@ -27,7 +28,14 @@ export async function stat(shares: Shares, path: string): Promise<FileFacts | nu
     }
 }
 
-export async function list(shares: Shares, path: string): Promise<Entry[]> {
+export async function list(shares: Shares, path: string): Promise<(FileFacts & { name: string })[]> {
+    return childrenAmong(await entriesIn(shares, path)).map(({ name, facts }) => ({ name, ...facts }));
+}
+
+export const childrenAmong = (entries: Entry[]): Entry[] => entries.filter(({ name }) => isPlainName(name));
+
+/** With `.` and `..`, where the server gives them. */
+export async function entriesIn(shares: Shares, path: string): Promise<Entry[]> {
     const folder = await shares.at(path);
     const length = Math.min(CREDIT_BYTES, folder.pieceBytes);
     // The second request finds the end of a small folder in the same round trip.

@@ -1,14 +1,18 @@
 // The bodies of the replies about files.
 import type { FileFacts } from '../fileSource';
-import { isPlainName } from '../paths';
 import { type Fields, malformed } from './fields';
 import type { Reply } from './messages';
 import type { Handle } from './requests';
 
 const FOLDER = 0x10;
-const ENTRY_BYTES = 64;
+const ENTRY_BYTES = 80;
 
-export type Entry = FileFacts & { name: string };
+export interface Entry {
+    name: string;
+    /** Tells files on one disk apart. Null where the server has none. */
+    id: string | null;
+    facts: FileFacts;
+}
 
 function factsFrom(attributes: number, size: number, modified: number): FileFacts {
     return attributes & FOLDER ? { kind: 'folder', size: 0, modified } : { kind: 'file', size, modified };
@@ -31,7 +35,8 @@ export function entriesOf(reply: Reply): Entry[] {
         const next = rest.u32(0);
         const entry = rest.part(0, next || undefined);
         const name = entry.text(ENTRY_BYTES, entry.u32(60));
-        if (isPlainName(name)) entries.push({ name, ...factsFrom(entry.u32(56), entry.u64(40), entry.time(24)) });
+        const id = entry.u64(72) ? `${entry.u32(76)}:${entry.u32(72)}` : null;
+        entries.push({ name, id, facts: factsFrom(entry.u32(56), entry.u64(40), entry.time(24)) });
         if (!next) return entries;
         rest = rest.part(next);
     }

@@ -13,7 +13,7 @@ const SHARING = { read: 0x1, all: 0x7 };
 const DISPOSITION = { existing: 1, new: 2 };
 const OPTION = { folder: 0x1, writeThrough: 0x2, file: 0x40, linkItself: 0x20_0000 };
 const INFO = { file: 1, security: 3 };
-const FILE_INFO = { directory: 1, rename: 10, deletion: 13, length: 20 };
+const FILE_INFO = { rename: 10, deletion: 13, length: 20, entriesWithIds: 38 };
 const DACL = 4;
 const IMPERSONATION = 2;
 const WITH_FACTS = 1;
@@ -61,7 +61,7 @@ export function lockAll(handle: Handle): Request {
 }
 
 export function nextEntries(handle: Handle, length: number): Request {
-    const body = [u16(33), u8(FILE_INFO.directory, 0), u32(0), handle, u16(96, 2), u32(length), utf16('*')];
+    const body = [u16(33), u8(FILE_INFO.entriesWithIds, 0), u32(0), handle, u16(96, 2), u32(length), utf16('*')];
     return { command: COMMAND.list, body, load: length };
 }
 
