@@ -1,5 +1,7 @@
 /** A connected socket as a Node-style duplex stream, which is what the protocol libraries take. */
 export interface Socket {
+    /** Which of its name's addresses was reached, where that is known. */
+    readonly remoteAddress?: string;
     on(event: 'data', listener: (bytes: Uint8Array) => void): void;
     on(event: 'error', listener: (error: Error) => void): void;
     on(event: 'end' | 'close' | 'drain', listener: () => void): void;

@@ -8,4 +8,5 @@ export { locate, programsEnv, runProgram } from './programs';
 export { type Direction, type Relay, startRelay } from './relay';
 export { type Samba, type SambaOptions, startSamba } from './samba';
 export { freePort, type HostKeyType, type SshServer } from './sshServer';
-export { startVsftpd, type Vsftpd, type VsftpdOptions } from './vsftpd';
+export { startProftpd } from './proftpd';
+export { type FtpServer, startVsftpd, type Vsftpd, type VsftpdOptions } from './vsftpd';

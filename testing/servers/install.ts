@@ -1,9 +1,11 @@
 import { canSwitchUsers } from './machine';
+import { proftpdRoot } from './proftpd';
 import { programsRoot } from './programs';
 import { vsftpdRoot } from './vsftpd';
 import { sambaEnv } from './samba';
 
 programsRoot();
 vsftpdRoot();
+if (canSwitchUsers) proftpdRoot();
 sambaEnv();
 if (!canSwitchUsers) console.log('Tests of sudo, file owners, codes and expired passwords need root, and are skipped.');

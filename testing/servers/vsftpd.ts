@@ -24,11 +24,15 @@ export interface VsftpdOptions extends Pick<AccountOptions, 'setUp'> {
     config?: string[];
 }
 
-/** There is no chroot, so `home` has the same path inside and out. Without root the user is `ftp`, who cannot chmod. */
-export interface Vsftpd extends Account {
+export interface FtpServer extends Account {
     host: string;
     /** The relay's, if there is one. */
     port: number;
+    stop(): Promise<void>;
+}
+
+/** There is no chroot, so `home` has the same path inside and out. Without root the user is `ftp`, who cannot chmod. */
+export interface Vsftpd extends FtpServer {
     /** Of the certificate: its SHA-256 as `AB:CD:…`. */
     readonly fingerprint: string;
     certificateFile: string;
@@ -36,7 +40,6 @@ export interface Vsftpd extends Account {
     log(): string;
     /** Ends all connections, and listens again on the same port. */
     restart(options?: { certificate?: 'new' }): Promise<void>;
-    stop(): Promise<void>;
 }
 
 export const vsftpdRoot = (): string => programsRoot(['vsftpd', 'openssl']);

@@ -4,6 +4,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { canSwitchUsers, startVsftpd } from '../../../testing/servers';
 import { Failure } from '../../failure';
 import { forThisTest } from '../../ssh/testing/startLogins';
+import { loopbackNetwork } from '../../testing/loopbackNetwork';
 import { bytesOf } from '../../testing/startFiles';
 import { repairFiles } from '../repair';
 import { storeFile } from '../storeFile';
@@ -95,10 +96,12 @@ test('a server that will not encrypt transfers is refused', async () => {
 });
 
 test('data goes to the control connection’s host, whatever PASV names', async () => {
-    // The relayed server names its own address, which the test's network does not know.
+    // Behind the relay, the server names an address of its own.
     const server = await forThisTest(startVsftpd({ relayed: true, config: ['cmds_denied=EPSV'] }));
-    const { source, given } = await startFtp(server);
+    const dial = vi.fn((_: string, port: number) => loopbackNetwork.dial(server.host, port));
+    const { source, given } = await startFtp(server, { host: 'files.test', network: { dial } });
     expect((await source.read(given('a', 'abc'), 3)).bytes).toEqual(bytesOf('abc'));
+    expect(dial.mock.calls.map(([host]) => host)).toEqual(['files.test', server.host]);
     expect(server.log()).toContain('(127,0,0,2,');
 });
 

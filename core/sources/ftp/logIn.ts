@@ -35,7 +35,10 @@ export async function logIn(login: FileServerLogin): Promise<{ wire: Wire; home:
     const names = new Names(login.encoding);
     const control = new Control(`${login.host} port ${login.port}`, login.timeoutMs, names);
     try {
-        const { greeting, secured } = await greet(login, control);
+        const socket = await dial(login, control, login.port);
+        // A name may have several addresses, and only this one is listening for data.
+        const host = socket.remoteAddress ?? login.host;
+        const { greeting, secured } = await greet(login, control, socket);
         await authenticate(login, control, names);
         const isVsftpd = /vsFTPd/.test(greeting.message);
         control.pipelines = isVsftpd;
@@ -57,8 +60,8 @@ export async function logIn(login: FileServerLogin): Promise<{ wire: Wire; home:
             hasMlsd: has('MLS[TD]'),
             passive: 'EPSV',
             offers: 0,
-            dial: (port) => dial(login, control, port),
-            protect: async (socket) => (secured ? secured.resume(socket) : socket),
+            dial: (port) => dial({ ...login, host }, control, port),
+            protect: async (data) => (secured ? secured.resume(data) : data),
         };
         return { wire, home: folderIn(folder, names) ?? '/' };
     } catch (error) {
@@ -84,8 +87,11 @@ function dial(login: FileServerLogin, control: Control, port: number): Promise<S
     });
 }
 
-async function greet(login: FileServerLogin, control: Control): Promise<{ greeting: Reply; secured?: Secured }> {
-    let socket = await dial(login, control, login.port);
+async function greet(
+    login: FileServerLogin,
+    control: Control,
+    socket: Socket,
+): Promise<{ greeting: Reply; secured?: Secured }> {
     // Always the outer socket: Node crashes if the one under TLS is destroyed first.
     control.own(() => socket.destroy());
     async function encrypt(): Promise<Secured> {

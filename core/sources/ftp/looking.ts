@@ -14,6 +14,7 @@ import { refusal } from './refusals';
 
 const MAX_LISTING_BYTES = 64 * 2 ** 20;
 const MAX_LINKS = 40;
+const LINK_MODE = 0o777;
 /** In a larger folder, the rest of the files keep the times that LIST gave. */
 const MAX_EXACT_TIMES = 500;
 const ZONE_STEP_MS = 15 * 60 * 1000;
@@ -100,8 +101,9 @@ async function entryAt(wire: Wire, path: string): Promise<Entry | undefined> {
         const { code, message } = await control.ask(`MLST ${wirePath}`);
         const facts = /^ ?(\S+;) /m.exec(message)?.[1];
         if (code === 550) return undefined;
-        if (facts)
-            return [parseEntry(`${facts.replace(/type=[cp]dir/i, 'type=dir')} ${wireName}`, names)].find(isWanted);
+        const entry = facts && parseEntry(`${facts.replace(/type=[cp]dir/i, 'type=dir')} ${wireName}`, names);
+        // ProFTPD gives a link its target's type, but its own size and mode.
+        if (entry && isWanted(entry) && entry.mode !== LINK_MODE && entry.linkTarget !== '') return entry;
     } else if (wire.isVsftpd && !/[*?{},]/.test(wireName)) {
         // The braces make it a pattern, so that a folder is described and not listed. Links never match.
         const { message } = await control.ask(`STAT ${joinPath(names.path(folder), `{${wireName}}`)}`);
@@ -114,14 +116,29 @@ async function entryAt(wire: Wire, path: string): Promise<Entry | undefined> {
     return (await unlessBarred(entriesOf(wire, folder)))?.find(isWanted);
 }
 
-/** Null if the folder cannot be entered. It is entered first because LIST takes a path for a pattern or for options. */
+/** Null if the folder cannot be entered. */
 async function entriesOf(wire: Wire, folder: string): Promise<Entry[] | null> {
+    const entries = await listing(wire, folder, wire.hasMlsd ? 'MLSD' : 'LIST -a');
+    if (!wire.hasMlsd || !entries?.some(({ linkTarget }) => linkTarget === '')) return entries;
+    const links = await linksIn(wire, folder);
+    const linked = new Set(links.map(({ name }) => name));
+    return [...entries.filter(({ name }) => !linked.has(name)), ...links];
+}
+
+/** MLSD may leave out a link's target, and a broken link altogether. */
+export async function linksIn(wire: Wire, folder: string): Promise<Entry[]> {
+    const entries = await listing(wire, folder, 'LIST -a').catch(unlessLost);
+    return entries?.filter(({ linkTarget }) => linkTarget) ?? [];
+}
+
+/** The folder is entered first, because LIST takes a path for a pattern or for options. */
+async function listing(wire: Wire, folder: string, command: 'MLSD' | 'LIST -a'): Promise<Entry[] | null> {
     const { control, names } = wire;
     const [entered, port] = await Promise.all([control.ask(`CWD ${names.path(folder)}`), passivePort(wire)]);
     if (!entered.isDone) return null;
-    let { text, reply } = await fetchListing(wire, port, wire.hasMlsd ? 'MLSD' : 'LIST -a', folder);
+    let { text, reply } = await fetchListing(wire, port, command, folder);
     // A server that knows no options looks for a file named -a.
-    if (text === '' && !wire.isVsftpd && !(wire.hasMlsd && reply.isDone))
+    if (text === '' && !wire.isVsftpd && !(command === 'MLSD' && reply.isDone))
         ({ text, reply } = await fetchListing(wire, await passivePort(wire), 'LIST', folder));
     if (/failed to open directory/.test(reply.message)) throw fileFailure('permission-denied', folder);
     if (!reply.isDone) throw refusal(wire, reply, folder);

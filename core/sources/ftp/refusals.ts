@@ -8,7 +8,7 @@ const CAUSES = [
     ['read-only', /read-only/i],
     ['not-found', /no such|not found|cannot find|not exist/i],
     // Many servers give no cause. The callers have ruled out a missing file or folder.
-    ['permission-denied', /^(530|532|550|553)/],
+    ['permission-denied', /^(530|532|550|553)(?!.*(invalid|not empty))/i],
 ] as const;
 
 /** The usual words for the cause, followed by the server's. */

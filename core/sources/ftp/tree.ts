@@ -7,7 +7,7 @@ import { existingFacts } from '../saveFile';
 import { unlessBarred } from '../scratch';
 import { keepMode } from '../transfer';
 import type { Wire } from './logIn';
-import { list, realFolder, stat } from './looking';
+import { linksIn, list, realFolder, stat } from './looking';
 import { demand, refusal } from './refusals';
 
 export async function remove(wire: Wire, path: string): Promise<void> {
@@ -22,7 +22,12 @@ export async function remove(wire: Wire, path: string): Promise<void> {
     for (const { name } of (await unlessBarred(list(wire, path))) ?? []) {
         if (isPlainName(name)) await remove(wire, joinPath(path, name));
     }
-    await demand(wire, 'RMD', path);
+    await demand(wire, 'RMD', path).catch(async (error: unknown) => {
+        const unlisted = (await linksIn(wire, path)).filter(({ name }) => isPlainName(name));
+        if (unlisted.length === 0) throw error;
+        for (const { name } of unlisted) await demand(wire, 'DELE', joinPath(path, name));
+        await demand(wire, 'RMD', path);
+    });
 }
 
 /** FTP has no copy, so the content comes here and goes back. */

@@ -12,7 +12,7 @@ interface NativeSockets extends NativeModule {
 }
 
 export interface SocketListeners {
-    connect(): void;
+    connect(event: { connection?: { remoteAddress?: string } }): void;
     data(event: { data: string }): void;
     written(event: { msgId: number; err?: string | null }): void;
     end(): void;

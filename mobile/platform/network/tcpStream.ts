@@ -17,6 +17,7 @@ let nextId = 0;
 
 /** A native TCP socket as a Node stream. Write to it only after `connect`. */
 export class TcpStream extends Duplex {
+    remoteAddress?: string;
     private readonly id = nextId++;
     private readonly native = nativeSockets();
     private readonly stopListening: () => void;
@@ -31,7 +32,7 @@ export class TcpStream extends Duplex {
     constructor(host: string, port: number) {
         super({ allowHalfOpen: false, highWaterMark: BUFFERED_BYTES });
         this.stopListening = listen(this.id, {
-            connect: () => this.onConnect(),
+            connect: ({ connection }) => this.onConnect(connection?.remoteAddress),
             data: ({ data }) => this.onData(toByteArray(data)),
             written: ({ msgId, err }) => (err ? this.fail(err) : this.onWritten(msgId)),
             end: () => this.onEnd(),
@@ -76,7 +77,8 @@ export class TcpStream extends Duplex {
         done(error);
     }
 
-    private onConnect(): void {
+    private onConnect(remoteAddress?: string): void {
+        this.remoteAddress = remoteAddress;
         this.link = 'open';
         if (this.destroyed) return this.close();
         this.native.setNoDelay(this.id, true);

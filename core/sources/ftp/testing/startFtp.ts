@@ -2,7 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { chmodSync, chownSync, mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
 import { onTestFinished } from 'vitest';
 import { secure } from '../../../../desktop/platform/secure';
-import type { Vsftpd } from '../../../../testing/servers';
+import type { FtpServer } from '../../../../testing/servers';
 import { createQueue } from '../../../queue';
 import { loopbackNetwork } from '../../../testing/loopbackNetwork';
 import { createMemoryPlatform } from '../../../testing/memoryPlatform';
@@ -15,7 +15,7 @@ export const digest = (bytes: Uint8Array) => createHash('sha256').update(bytes).
 
 /** A session that ends with the test. */
 export async function connect(
-    server: Pick<Vsftpd, 'host' | 'port' | 'username' | 'password'>,
+    server: Pick<FtpServer, 'host' | 'port' | 'username' | 'password'>,
     changes: Partial<FileServerLogin> = {},
 ) {
     const session = await openFtp({
@@ -35,7 +35,7 @@ export async function connect(
 }
 
 /** A session, with an empty folder of the user's. Names are relative to that. */
-export async function startFtp(server: Vsftpd, changes: Partial<FileServerLogin> = {}) {
+export async function startFtp(server: FtpServer, changes: Partial<FileServerLogin> = {}) {
     const folder = mkdtempSync(`${server.home}/files`);
     chownSync(folder, server.uid, server.gid);
     const at = (name: string) => `${folder}/${name}`;
