@@ -27,6 +27,7 @@ export const ON_DEVICE = { id: 'drive-on-device', displayName: 'On-device drive'
 export interface PickedFolder {
     /** What the system's picker gave: a URI on a phone, a path on desktop. */
     address: string;
+    /** Empty where the system does not tell it. */
     name: string;
 }
 

@@ -10,6 +10,8 @@ import { folderProvider } from './folderProvider';
 import { grantFor, openFolder } from './folders';
 import { type Drive, runOnDrive } from './runOnDrive';
 
+const OTHER_FOLDER = 'This is not the folder that the drive had. Choose that one, or connect this as a new drive.';
+
 /** How the file services reach the drives. */
 export interface Drives {
     get(id: string): Place;
@@ -87,10 +89,9 @@ export async function createCloud(parts: CloudParts): Promise<{ service: CloudSe
                 const { account, token } = await grantFor(platform, folder);
                 const { id } = account;
                 if (again !== undefined && again !== id) {
-                    const message = `“${account.displayName}” is not the folder that this drive had. Choose that one`;
-                    throw new Failure('invalid-input', `${message}, or connect this one as a new drive.`);
+                    throw new Failure('invalid-input', OTHER_FOLDER);
                 }
-                const drive = await open(account, token);
+                const drive = await open(find(id) ?? account, token);
                 await runOnDrive(drive, transfers, async () => {});
                 await secrets.set(account.tokenRef, token);
                 opened.set(id, Promise.resolve(drive));

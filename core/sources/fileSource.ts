@@ -50,8 +50,8 @@ export interface SaveWays {
     copyOver?(request: SwapRequest): Promise<FileFacts | null>;
     /** Present where those two can stop halfway. The core notes that state, and finishes a file that it finds so. */
     halfway?: Halfway;
-    /** True where `overwrite` may empty the file first, so that a crash leaves only a beginning of the content. */
-    cutsFirst?: boolean;
+    /** Whether `overwrite` empties the file first, so that a crash leaves only a beginning of the content. */
+    cutsFirst?: boolean | 'perhaps';
     /** Writes over an existing file from its start, then cuts it to length. */
     overwrite(path: string, bytes: Uint8Array): Promise<FileFacts>;
 }

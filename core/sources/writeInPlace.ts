@@ -69,7 +69,9 @@ async function readBack(source: FileSource, path: string, { before, after }: Ver
 
 /** Byte by byte, since a disk that loses power may have stored the blocks in any order. */
 function isOurs(source: FileSource, found: Uint8Array, { before, after }: Versions): boolean {
-    if (source.saveWays?.cutsFirst) return equal(found, after.subarray(0, found.length));
+    const cutsFirst = source.saveWays?.cutsFirst;
+    if (cutsFirst && equal(found, after.subarray(0, found.length))) return true;
+    if (cutsFirst === true) return false;
     const hasOurLength = found.length >= before.length || found.length === after.length;
     return hasOurLength && found.every((byte, index) => byte === after[index] || byte === before[index]);
 }

@@ -6,7 +6,9 @@ const ODD_NAMES = [
     ...['-rf', ' edges ', 'back\\slash', 'two\nlines', 'c:', '$&`x`', '.hidden', `${'é'.repeat(126)}.md`],
 ];
 
-export function savingContract(test: FilesTest, expect: Runner['expect']) {
+export function savingContract(test: FilesTest, expect: Runner['expect'], refusedNames: string[] = []) {
+    const names = ODD_NAMES.filter((name) => !refusedNames.includes(name));
+
     test('replaces the content exactly, shorter, longer or empty', async ({ given, edit, tree, load, at }) => {
         await given({ a: 'alpha beta gamma\n' });
         for (const text of ['ok\n', 'long '.repeat(1000), '']) {
@@ -20,13 +22,13 @@ export function savingContract(test: FilesTest, expect: Runner['expect']) {
     test('creates, saves, copies and moves files of any name', async (files) => {
         const { at, tree } = files;
         await files.given({ copies: null, moved: null });
-        for (const name of ODD_NAMES) {
+        for (const name of names) {
             expect((await files.createFile(at(''), name, bytesOf('new'), 'fail')).name).toBe(name);
             await files.edit(name, name);
             await files.copy(at(name), at('copies'), name, 'fail');
             await files.move(at(name), at('moved'), name, 'fail');
         }
-        const expected = ['copies', 'moved'].flatMap((folder) => ODD_NAMES.map((name) => [`${folder}/${name}`, name]));
+        const expected = ['copies', 'moved'].flatMap((folder) => names.map((name) => [`${folder}/${name}`, name]));
         expect(await tree()).toEqual({ copies: null, moved: null, ...Object.fromEntries(expected) });
     });
 

@@ -6,6 +6,7 @@ import { network } from './network/network';
 import { pageWorker } from './pageWorker';
 import { openBlobFolder } from './storage/blobFolder';
 import { openDeviceSource } from './storage/deviceSource';
+import { openPickedFolder } from './storage/pickedFolder';
 import { openSecureStores } from './storage/secureStores';
 import { secure } from './tls/secure';
 
@@ -25,6 +26,7 @@ export async function createPlatform(): Promise<Platform> {
         versions: await openBlobFolder('/versions'),
         undo: await openBlobFolder('/undo'),
         localFiles: await openDeviceSource(),
+        openPickedFolder,
         sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
         randomId: () => randomUUID(),
         randomBytes: (count) => randomFillSync(new Uint8Array(count)),

@@ -9,9 +9,57 @@ import { localUri, nameIn } from './uris';
 /** Entries described between two chances for the screen to respond: the module's calls are synchronous. */
 const BATCH = 200;
 
+interface Looks {
+    /** The module tells a folder's time only after measuring all that it holds, which is too slow in a drive. */
+    measuresFolders: boolean;
+}
+
 /** The user's folder on the phone. Its files have no modes or links, so the core saves by exchanging them. */
 export async function openDeviceSource(): Promise<FileSource> {
     await concerning('/', () => new Directory(localUri('/')).create({ intermediates: true, idempotent: true }));
+    return sourceAt(localUri, { measuresFolders: true });
+}
+
+/** A folder whose items have file URIs. */
+export function sourceAt(uriOf: (path: string) => string, looks: Looks): FileSource {
+    function find(path: string): File | Directory | null {
+        const directory = new Directory(uriOf(path));
+        if (directory.exists) return directory;
+        const file = new File(uriOf(path));
+        return file.exists ? file : null;
+    }
+
+    function existing(path: string): File | Directory {
+        const item = find(path);
+        if (!item) throw fileFailure('not-found', path);
+        return item;
+    }
+
+    /** Checked here, since the module would put a folder inside one that has the name already. */
+    function freeUri(path: string): string {
+        if (find(path)) throw fileFailure('exists', path);
+        if (!(find(parentPath(path)) instanceof Directory)) throw fileFailure('not-found', path);
+        return uriOf(path);
+    }
+
+    function counterpart(item: File | Directory, path: string): File | Directory {
+        return item instanceof File ? new File(freeUri(path)) : new Directory(freeUri(path));
+    }
+
+    function stat(path: string): FileFacts | null {
+        const item = find(path);
+        return item && factsOf(item, looks);
+    }
+
+    function list(folder: string): ReturnType<FileSource['list']> {
+        const directory = existing(folder);
+        if (directory instanceof File) throw fileFailure('not-found', folder);
+        return describeItems(
+            directory.list().map((item) => [nameIn(item.uri), item]),
+            (item) => factsOf(item, looks),
+        );
+    }
+
     return {
         home: async () => '/',
         realPath: async (path) => path,
@@ -21,7 +69,7 @@ export async function openDeviceSource(): Promise<FileSource> {
             concerning(path, async () => {
                 const facts = stat(path);
                 assertReadable(path, facts, maxBytes);
-                return { facts, bytes: await new File(localUri(path)).bytes() };
+                return { facts, bytes: await new File(uriOf(path)).bytes() };
             }),
         createFile: (path, bytes) => concerning(path, () => writeNew(freeUri(path), bytes)),
         createFolder: (path) => concerning(path, () => new Directory(freeUri(path)).create()),
@@ -40,53 +88,25 @@ export async function openDeviceSource(): Promise<FileSource> {
         openReader: (path) =>
             concerning(path, () => {
                 assertReadable(path, stat(path), Infinity);
-                return openReader(path);
+                return openReader(path, uriOf(path));
             }),
         receive: (path, content) => concerning(path, () => receive(freeUri(path), content)),
     };
 }
 
-function find(path: string): File | Directory | null {
-    const directory = new Directory(localUri(path));
-    if (directory.exists) return directory;
-    const file = new File(localUri(path));
-    return file.exists ? file : null;
-}
-
-function existing(path: string): File | Directory {
-    const item = find(path);
-    if (!item) throw fileFailure('not-found', path);
-    return item;
-}
-
-/** Checked here, since the module would put a folder inside one that has the name already. */
-function freeUri(path: string): string {
-    if (find(path)) throw fileFailure('exists', path);
-    if (!(find(parentPath(path)) instanceof Directory)) throw fileFailure('not-found', path);
-    return localUri(path);
-}
-
-function counterpart(item: File | Directory, path: string): File | Directory {
-    return item instanceof File ? new File(freeUri(path)) : new Directory(freeUri(path));
-}
-
-function stat(path: string): FileFacts | null {
-    const item = find(path);
-    return item && factsOf(item);
-}
-
-function factsOf(item: File | Directory): FileFacts {
-    const { size = 0, modificationTime } = item.info();
+export function factsOf(item: File | Directory, { measuresFolders }: Looks): FileFacts {
+    const { size = 0, modificationTime } = item instanceof File || measuresFolders ? item.info() : {};
     const modified = modificationTime ?? 0;
     return item instanceof File ? { kind: 'file', size, modified } : { kind: 'folder', size: 0, modified };
 }
 
-async function list(folder: string): ReturnType<FileSource['list']> {
-    const directory = existing(folder);
-    if (directory instanceof File) throw fileFailure('not-found', folder);
+export async function describeItems(
+    items: [name: string, item: File | Directory][],
+    describe: (item: File | Directory) => FileFacts,
+): ReturnType<FileSource['list']> {
     const entries = [];
-    for (const [index, item] of directory.list().entries()) {
-        if (item.exists) entries.push({ name: nameIn(item.uri), ...factsOf(item) });
+    for (const [index, [name, item]] of items.entries()) {
+        if (item.exists) entries.push({ name, ...describe(item) });
         if (index % BATCH === BATCH - 1) await new Promise((resolve) => setTimeout(resolve));
     }
     return entries;

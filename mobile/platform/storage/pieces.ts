@@ -2,10 +2,9 @@ import type { Reader } from '@text-editor/core/sources/fileSource';
 import { forEachPiece, PIECE_BYTES } from '@text-editor/core/sources/readers';
 import { File, FileMode } from 'expo-file-system';
 import { concerning, writeNew } from './nativeFiles';
-import { localUri } from './uris';
 
-export function openReader(path: string): Reader {
-    const handle = new File(localUri(path)).open(FileMode.ReadOnly);
+export function openReader(path: string, uri: string): Reader {
+    const handle = new File(uri).open(FileMode.ReadOnly);
     return {
         next: () =>
             concerning(path, () => {

@@ -5,15 +5,9 @@ import { bytesOf, startFiles } from '@text-editor/core/testing/startFiles';
 import { createPlatform } from '../createPlatform';
 import { device } from './testing/nativeFileSystem';
 
-// Only the native half is replaced, so the package's own handling of addresses is tested too.
-jest.mock('expo-modules-core', () => {
-    const actual = jest.requireActual('expo-modules-core');
-    const { nativeModule } = require('./testing/nativeFileSystem');
-    return {
-        ...actual,
-        requireNativeModule: (name) => (name === 'FileSystem' ? nativeModule : actual.requireNativeModule(name)),
-    };
-});
+jest.mock('expo-modules-core', () =>
+    require('./testing/nativeFileSystem').withNativeFileSystem(jest.requireActual('expo-modules-core')),
+);
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./testing/nativeSecureStore').nativeModule);
 jest.mock('../network/network', () => ({}));
 jest.mock('@text-editor/core/sources/remote/createServers', () => ({ createServers: () => ({}) }));

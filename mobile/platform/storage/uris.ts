@@ -7,7 +7,12 @@ import { Platform } from 'react-native';
  * Names are encoded here because Expo leaves in characters, such as `[` and `|`, that Android then rejects.
  */
 export function storageUri(path: string): string {
-    return storageRoot() + tidyPath(path).split('/').map(encodeURIComponent).join('/');
+    return uriBelow(storageRoot(), path);
+}
+
+/** `folder` is a file URI. */
+export function uriBelow(folder: string, path: string): string {
+    return folder.replace(/\/$/, '') + tidyPath(path).split('/').map(encodeURIComponent).join('/');
 }
 
 /** The address of a Local file, whose `/` is the user's folder. */
@@ -24,5 +29,5 @@ export function nameIn(uri: string): string {
 let root: string | undefined;
 
 function storageRoot(): string {
-    return (root ??= Paths.document.uri.replace(/\/$/, ''));
+    return (root ??= Paths.document.uri);
 }

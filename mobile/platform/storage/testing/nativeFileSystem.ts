@@ -6,6 +6,18 @@ import { Platform } from 'react-native';
 const isIos = Platform.OS === 'ios';
 const CONTAINER = '/app/files';
 
+/** The one folder outside the app that the system's picker offers. */
+export const DRIVE = '/drive/Notes';
+const TREE = 'content://provider/tree/';
+
+export const drive = {
+    isGranted: false,
+    /** The user dismisses the picker. */
+    isDeclined: false,
+    /** On Android, the path behind each opaque id. Null for a provider whose ids are paths. */
+    ids: null as string[] | null,
+};
+
 export const device = {
     /** Null for a folder. */
     items: new Map<string, Uint8Array | null>(),
@@ -14,13 +26,26 @@ export const device = {
     stepsLeft: Infinity,
     reset() {
         Object.assign(device, { items: new Map([[CONTAINER, null]]), capacity: Infinity, stepsLeft: Infinity });
+        Object.assign(drive, { isGranted: false, isDeclined: false, ids: null });
     },
 };
 
 const freeBytes = () =>
     [...device.items.values()].reduce((free, bytes) => free - (bytes?.length ?? 0), device.capacity);
 const tree = (path: string) => [...device.items].filter(([other]) => isWithin(path, other));
-const uriOf = (path: string) => `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+const children = (folder: string) => [...device.items].filter(([path]) => parentPath(path) === folder);
+const isDocument = (path: string) => !isIos && isWithin(DRIVE, path);
+const isBarred = (path: string) => isWithin(DRIVE, path) && !drive.isGranted;
+
+function idOf(path: string) {
+    if (drive.ids && !drive.ids.includes(path)) drive.ids.push(path);
+    return encodeURIComponent(drive.ids ? `doc=${drive.ids.indexOf(path)}` : `primary:${path.slice(1)}`);
+}
+
+function uriOf(path: string) {
+    if (isDocument(path)) return `${TREE}${idOf(DRIVE)}/document/${idOf(path)}`;
+    return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}
 
 function step(change: () => unknown) {
     if (device.stepsLeft-- <= 0) throw new Error('The app has died.');
@@ -30,11 +55,16 @@ function step(change: () => unknown) {
 function pathOf(uri: string) {
     // java.net.URI rejects these, and both systems would cut the path at `?` or `#`.
     if (/[^\w\-.~!$&'()*+,;=:@/%]/.test(uri)) throw new Error(`Illegal character in path: ${uri}`);
+    if (uri.startsWith(TREE)) {
+        const id = decodeURIComponent(uri.slice(TREE.length).split('/')[2]!);
+        return drive.ids ? drive.ids[Number(id.slice('doc='.length))]! : id.replace('primary:', '/');
+    }
     const path = decodeURIComponent(uri.replace(/^file:\/\/|\/$/g, ''));
     return isIos ? path.normalize('NFD') : path;
 }
 
 function requireParent(path: string) {
+    if (isBarred(path)) throw new Error('Missing permission');
     if (device.items.get(parentPath(path)) !== null) throw new Error('No such file or directory');
 }
 
@@ -65,7 +95,13 @@ abstract class Item {
     }
 
     info() {
-        return this.exists ? { exists: true, size: this.size, modificationTime: 1.7e12 } : { exists: false };
+        if (!this.exists) return { exists: false };
+        return {
+            exists: true,
+            size: this.size,
+            modificationTime: 1.7e12,
+            files: children(this.path).map(([path]) => baseName(path)),
+        };
     }
 
     delete() {
@@ -74,6 +110,7 @@ abstract class Item {
     }
 
     destination(to: Item, overwrite = false) {
+        if (isDocument(this.path)) throw new Error('This method cannot be used with content URIs');
         const path = to instanceof FileSystemDirectory && to.exists ? joinPath(to.path, baseName(this.path)) : to.path;
         requireParent(path);
         if (device.items.has(path) && !overwrite) throw new Error('Destination already exists');
@@ -104,7 +141,7 @@ abstract class Item {
 
 class FileSystemFile extends Item {
     get exists() {
-        return !!device.items.get(this.path);
+        return !!device.items.get(this.path) && !isBarred(this.path);
     }
 
     create() {
@@ -114,12 +151,18 @@ class FileSystemFile extends Item {
     }
 
     write(bytes: Uint8Array) {
+        if (isDocument(this.path)) {
+            // A provider need not truncate for the mode "w".
+            const rest = device.items.get(this.path)!.subarray(bytes.length);
+            return step(() => device.items.set(this.path, new Uint8Array(Buffer.concat([bytes, rest]))));
+        }
         // Android makes one call to `FileChannel.write` and ignores how much it wrote. iOS speaks the user's language.
         if (!write(this.path, bytes) && isIos) throw new Error('Das Volume ist voll.');
     }
 
     open(mode: string) {
         if (!this.exists) throw new Error('No such file');
+        if (mode === 'wt') step(() => device.items.set(this.path, new Uint8Array()));
         const content = () => device.items.get(this.path)!;
         let offset = 0;
         return {
@@ -144,7 +187,7 @@ class FileSystemFile extends Item {
 
 class FileSystemDirectory extends Item {
     get exists() {
-        return device.items.get(this.path) === null;
+        return device.items.get(this.path) === null && !isBarred(this.path);
     }
 
     create(options?: { idempotent?: boolean }) {
@@ -154,10 +197,28 @@ class FileSystemDirectory extends Item {
         step(() => device.items.set(this.path, null));
     }
 
+    createFile(name: string, type: string | null) {
+        return this.add(type === 'application/octet-stream' ? name : `${name}.txt`, new Uint8Array());
+    }
+
+    createDirectory(name: string) {
+        return this.add(name, null);
+    }
+
+    add(name: string, content: Uint8Array | null) {
+        if (name.includes('\\')) throw new Error('child name must be a single path segment');
+        let path = joinPath(this.path, name);
+        while (device.items.has(path)) path += ' (1)';
+        requireParent(path);
+        step(() => device.items.set(path, content));
+        return { uri: uriOf(path) };
+    }
+
     listAsRecords() {
-        return tree(this.path)
-            .filter(([path]) => parentPath(path) === this.path)
-            .map(([path, bytes]) => ({ isDirectory: !bytes, uri: uriOf(path) + (bytes ? '' : '/') }));
+        return children(this.path).map(([path, bytes]) => ({
+            isDirectory: !bytes,
+            uri: uriOf(path) + (bytes ? '' : '/'),
+        }));
     }
 }
 
@@ -165,7 +226,23 @@ export const nativeModule = {
     FileSystemFile,
     FileSystemDirectory,
     documentDirectory: `${uriOf(CONTAINER)}/`,
+    async pickDirectoryAsync() {
+        if (drive.isDeclined)
+            throw new Error(`${isIos ? 'File picking' : 'The file picker'} was cancelled by the user`);
+        device.items.set(DRIVE, null);
+        drive.isGranted = true;
+        return { uri: `${uriOf(DRIVE)}/` };
+    },
     get availableDiskSpace() {
         return freeBytes();
     },
 };
+
+/** For `jest.mock` of expo-modules-core. Only the native half is replaced, so the package's own code is tested too. */
+export function withNativeFileSystem(actual: { requireNativeModule(name: string): unknown }) {
+    return {
+        ...actual,
+        requireNativeModule: (name: string) =>
+            name === 'FileSystem' ? nativeModule : actual.requireNativeModule(name),
+    };
+}
