@@ -3,6 +3,7 @@ import { addressLabel } from '@text-editor/core/connections/address';
 import { type Connection, connectionName } from '@text-editor/core/connections/connection';
 import { type FileLocation, locationId } from '@text-editor/core/sources/fileRef';
 import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
+import { DriveList } from '@/components/cloud/DriveList';
 import { ConnectionList } from '@/components/connections/ConnectionList';
 import type { Place } from '@/components/files/folderTrail';
 import { FolderView } from '@/components/files/FolderView';
@@ -13,6 +14,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useConnection } from '@/hooks/useConnection';
+import { useDrive } from '@/hooks/useDrive';
 import { useHome } from '@/hooks/useHome';
 import { useShowFiles } from '@/hooks/useShowFiles';
 import type { TabRoutes } from '@/navigation/routes';
@@ -22,11 +24,12 @@ export function FilesScreen({ route: { params }, navigation }: BottomTabScreenPr
     const showFiles = useShowFiles();
     const folder = params ? ('folder' in params ? params.folder : undefined) : home;
     const connection = useConnection(params && 'startOf' in params ? params.startOf : folder?.connectionId);
+    const drive = useDrive(folder);
     const onVisit = (next: FileLocation): void => navigation.replaceParams({ folder: next });
 
     if (!home) return <Page>{null}</Page>;
-    // The folder of a connection that has been deleted gives way to the list.
-    if (folder && (folder.source === 'local' || connection)) {
+    // The folder of a deleted connection or a disconnected drive gives way to the list.
+    if (folder && (folder.source === 'local' || connection || drive)) {
         return (
             <Page>
                 {/* A filter, a selection and a scroll position belong to one folder. */}
@@ -35,7 +38,13 @@ export function FilesScreen({ route: { params }, navigation }: BottomTabScreenPr
         );
     }
     if (connection) return <Connecting key={connection.id} connection={connection} onVisit={onVisit} />;
-    if (params && 'drives' in params) return <SourcePage shown="Cloud drives" home={home} />;
+    if ((params && 'drives' in params) || folder?.source === 'cloud') {
+        return (
+            <SourcePage shown="Cloud drives" home={home}>
+                <DriveList />
+            </SourcePage>
+        );
+    }
     return (
         <SourcePage shown="Connections" home={home}>
             <ConnectionList newType="SFTP" onOpen={({ id }) => showFiles({ startOf: id })} />

@@ -34,7 +34,7 @@ export function SideButton({ label, side, onPress }: Props): ReactNode {
     const detail = stored?.earlier
         ? versionTime(stored.earlier.version)
         : stored?.file.connectionId
-          ? 'On the server now'
+          ? `On the ${stored.file.source === 'cloud' ? 'drive' : 'server'} now`
           : (describe(path, document) ?? label);
 
     return (

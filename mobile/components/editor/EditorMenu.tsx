@@ -1,3 +1,4 @@
+import { isOnServer } from '@text-editor/core/sources/fileRef';
 import { shortcutById, type ShortcutId } from '@text-editor/pages/shared/shortcuts';
 import type { ReactNode } from 'react';
 import { usePreviewItem } from '@/components/preview/previewState';
@@ -40,9 +41,10 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactNode {
         onSelect: actions.toggleStacked,
     };
 
-    const onServer: MenuItem[] = document?.fileRef.connectionId
-        ? [{ label: 'Roll back', icon: 'history', onSelect: () => actions.rollBackOf(document.id) }]
-        : [];
+    const onServer: MenuItem[] =
+        document && isOnServer(document.fileRef)
+            ? [{ label: 'Roll back', icon: 'history', onSelect: () => actions.rollBackOf(document.id) }]
+            : [];
     if (document?.fileRef.source === 'sftp')
         onServer.push({ label: 'Check after saving', icon: 'select', onSelect: actions.editCheck });
 

@@ -65,7 +65,7 @@ export function StatusBar({ actions }: { actions: EditorActions }): ReactNode {
     const encoding = formatLabel(document);
     return (
         <View role="toolbar" aria-label="Status bar" {...keepFocus}>
-            {document.origin && <ServerLine document={document} />}
+            {document.fileRef.source !== 'local' && <ServerLine document={document} />}
             <View style={styles.bar}>
                 {dirty && <DirtyMark />}
                 <View style={styles.facts}>

@@ -1,4 +1,4 @@
-import type { FileEntry } from '@text-editor/core/sources/fileRef';
+import { type FileEntry, isOnServer } from '@text-editor/core/sources/fileRef';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -28,7 +28,7 @@ export function FileRow({ entry, onPress, disabled, selected, menu }: Props): Re
     const { colors } = useTheme();
     const selectable = selected !== undefined;
     const description = describeEntry(entry);
-    const onServer = entry.connectionId !== undefined;
+    const onServer = isOnServer(entry);
     const link = entry.linkTarget && `Link to ${entry.linkTarget}`;
     const access =
         onServer &&

@@ -12,6 +12,7 @@ import type { MenuItem } from '@/components/ui/menuItems';
 import { askText } from '@/components/ui/overlays';
 import { useChangeSettings } from '@/hooks/useChangeSettings';
 import { useConnection } from '@/hooks/useConnection';
+import { useDrive } from '@/hooks/useDrive';
 import type { Listing } from '@/hooks/useListing';
 import { useOpenTerminal } from '@/hooks/useOpenTerminal';
 import { useServices } from '@/hooks/useServices';
@@ -34,6 +35,7 @@ export function FolderHeader({ folder, home, onVisit, listing, actions, onSelect
     const settings = useSettings();
     const changeSettings = useChangeSettings();
     const connection = useConnection(folder.connectionId);
+    const drive = useDrive(folder);
     const showFiles = useShowFiles();
     const openTerminal = useOpenTerminal();
     const showGrep = useShowGrep();
@@ -88,7 +90,7 @@ export function FolderHeader({ folder, home, onVisit, listing, actions, onSelect
         <Header
             large={atHome}
             title={atHome ? 'Files' : folderName(folder, home)}
-            subtitle={connection && describeServer(connection)}
+            subtitle={connection ? describeServer(connection) : folder.path === '/' ? undefined : drive?.displayName}
             leading={
                 !atHome &&
                 canGoUp(folder, home) && (

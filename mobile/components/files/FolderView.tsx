@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import type { FileEntry } from '@text-editor/core/sources/fileRef';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { DriveNotice } from '@/components/cloud/DriveNotice';
 import { useAsGrepRoot } from '@/components/grep/useShowGrep';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -55,10 +56,11 @@ export function FolderView(place: Place): ReactNode {
 
     const select = (chosen: FileEntry[]): void => setSelectedIds(new Set(chosen.map(({ id }) => id)));
     const endSelection = (): void => setSelectedIds(null);
-    const showConnections = (): void => showFiles({ connections: true });
+    const onDrive = folder.source === 'cloud';
+    const showSources = (): void => showFiles(onDrive ? { drives: true } : { connections: true });
     function leave(): void {
         if (canGoUp(folder, home)) onVisit(parentOf(folder));
-        else if (connection) showConnections();
+        else if (connection || onDrive) showSources();
         else onVisit(home);
     }
     useAndroidBack(selectedIds ? endSelection : atHome ? undefined : leave);
@@ -124,14 +126,19 @@ export function FolderView(place: Place): ReactNode {
                     {...place}
                     refreshing={listing.loading && Boolean(entries)}
                     leading={
-                        connection && (
-                            <Touchable aria-label="Connections" onPress={showConnections} style={styles.servers}>
-                                <Icon name="server" tone="accent" />
+                        (connection || onDrive) && (
+                            <Touchable
+                                aria-label={onDrive ? 'Cloud drives' : 'Connections'}
+                                onPress={showSources}
+                                style={styles.servers}
+                            >
+                                <Icon name={onDrive ? 'cloud' : 'server'} tone="accent" />
                             </Touchable>
                         )
                     }
                 />
             )}
+            <DriveNotice location={folder} onConnected={listing.reload} />
             <StaleNotice listing={listing} />
             {sorted.length > 0 && <FilterField value={filter} onChange={setFilter} />}
             <EntryList

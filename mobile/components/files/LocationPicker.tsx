@@ -1,3 +1,4 @@
+import { driveRoot } from '@text-editor/core/cloud/cloudService';
 import { type FileEntry, type FileLocation, locationId } from '@text-editor/core/sources/fileRef';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { GUTTER } from '@/constants/theme';
 import { useConnection } from '@/hooks/useConnection';
+import { driveOf, useDrive } from '@/hooks/useDrive';
 import { useHome } from '@/hooks/useHome';
 import { useListing } from '@/hooks/useListing';
 import { useServers } from '@/hooks/useServers';
@@ -30,6 +32,7 @@ export type PickerStart = FileLocation | { startOf: string };
 interface Props {
     title: string;
     start?: PickerStart;
+    localOnly?: boolean;
     /** Without it, only folders can be tapped. */
     onPickFile?: (file: FileEntry) => void;
     /** Controls that choose the folder on show, which is null during a login. With them, the user can make a folder. */
@@ -46,6 +49,7 @@ export function LocationPicker(props: Props): ReactNode {
 function FolderSheet({
     title,
     start,
+    localOnly,
     home,
     onPickFile,
     renderFooter,
@@ -53,11 +57,12 @@ function FolderSheet({
 }: Props & { home: FileLocation }): ReactNode {
     const { files } = useServices();
     const settings = useSettings();
-    const anyServer = useServers(({ connections }) => connections.length > 0);
+    const anyOther = useServers(({ connections, drives }) => connections.length + drives.length > 0);
     const [wanted, setWanted] = useState(start ?? home);
     const connectionId = 'startOf' in wanted ? wanted.startOf : wanted.connectionId;
     const connection = useConnection(connectionId);
-    const deleted = connectionId !== undefined && !connection;
+    const drive = useDrive('startOf' in wanted ? undefined : wanted);
+    const deleted = connectionId !== undefined && !connection && !drive;
     const folder = deleted ? home : 'startOf' in wanted ? null : wanted;
 
     const listing = useListing(folder ?? home);
@@ -72,11 +77,13 @@ function FolderSheet({
     }
 
     async function switchSource(): Promise<void> {
-        const id = await chooseSource(connection?.id);
-        if (id !== null) setWanted(id ? { startOf: id } : home);
+        const id = await chooseSource((connection ?? drive)?.id);
+        if (id === null) return;
+        const root = driveRoot(id);
+        setWanted(driveOf(root) ? root : id ? { startOf: id } : home);
     }
 
-    const sourceName = connection ? describeServer(connection) : 'Local';
+    const sourceName = connection ? describeServer(connection) : (drive?.displayName ?? 'Local');
     return (
         <Sheet
             tall
@@ -96,7 +103,7 @@ function FolderSheet({
             }
             footer={renderFooter?.(folder, entries)}
         >
-            {anyServer && (
+            {anyOther && !localOnly && (
                 <Button
                     label={sourceName}
                     aria-label={`Source: ${sourceName}`}

@@ -7,6 +7,7 @@ import { attempt } from '@/components/ui/overlays';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { GUTTER } from '@/constants/theme';
+import { driveOf } from '@/hooks/useDrive';
 import { useOpenFile } from '@/hooks/useOpenFile';
 import { useServers } from '@/hooks/useServers';
 import { useServices } from '@/hooks/useServices';
@@ -26,6 +27,7 @@ export function RecentFiles({ home, entries }: Props): ReactNode {
     const { files, documents } = useServices();
     const { colors } = useTheme();
     const connections = useServers((servers) => servers.connections);
+    const drives = useServers((servers) => servers.drives);
     const openFile = useOpenFile();
     // The list changes as a file opens, and must not hold that up.
     const recent = useDeferredValue(useWorkspace(({ recentFiles }) => recentFiles));
@@ -38,10 +40,12 @@ export function RecentFiles({ home, entries }: Props): ReactNode {
         void Promise.all(local.map((file) => idIfGone(file).catch(() => []))).then((ids) => setGoneIds(ids.flat()));
     }, [files, entries]);
 
-    /** Null once the file's connection is deleted. */
+    /** Null once the file's connection is deleted, or its drive disconnected. */
     function placeOf(file: FileRef): string | null {
         const folder = folderName(parentOf(file), home);
         if (file.source === 'local') return folder;
+        const drive = driveOf(file, { drives });
+        if (drive) return parentOf(file).path === '/' ? folder : `${drive.displayName} · ${folder}`;
         const connection = connections.find(({ id }) => id === file.connectionId);
         return connection ? `${connectionName(connection)} · ${folder}` : null;
     }

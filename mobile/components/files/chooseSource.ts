@@ -13,9 +13,12 @@ function serverOptions(): Option<string>[] {
     }));
 }
 
-/** Resolves to a connection's id, which is empty for Local. */
+/** Resolves to a drive's or a connection's id, which is empty for Local. */
 export function chooseSource(selected = ''): Promise<string | null> {
-    return choose({ title: 'Source', options: [{ id: '', label: 'Local' }, ...serverOptions()], selected });
+    const drives = useServers
+        .getState()
+        .drives.map(({ id, displayName, path }) => ({ id, label: displayName, detail: path, group: 'Cloud drives' }));
+    return choose({ title: 'Source', options: [{ id: '', label: 'Local' }, ...drives, ...serverOptions()], selected });
 }
 
 /** Asks only if there are several. */

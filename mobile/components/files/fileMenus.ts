@@ -1,16 +1,15 @@
 import type { Settings } from '@text-editor/core/settings/settings';
-import type { FileEntry, FileLocation } from '@text-editor/core/sources/fileRef';
+import { type FileEntry, type FileLocation, isOnServer } from '@text-editor/core/sources/fileRef';
 import type { MenuItem } from '@/components/ui/menuItems';
 import type { FileActions } from './useFileActions';
 
 export function addMenu(folder: FileLocation, actions: FileActions): MenuItem[] {
-    const bringing: MenuItem[] =
-        folder.source === 'local'
-            ? [{ label: 'Import', icon: 'import', onSelect: actions.importFiles }]
-            : [
-                  { label: 'Upload', icon: 'upload', onSelect: actions.importFiles },
-                  { label: 'Upload from Local', icon: 'files', onSelect: actions.uploadHere },
-              ];
+    const bringing: MenuItem[] = !isOnServer(folder)
+        ? [{ label: 'Import', icon: 'import', onSelect: actions.importFiles }]
+        : [
+              { label: 'Upload', icon: 'upload', onSelect: actions.importFiles },
+              { label: 'Upload from Local', icon: 'files', onSelect: actions.uploadHere },
+          ];
     return [
         { label: 'New file', icon: 'newFile', onSelect: actions.newFile },
         { label: 'New folder', icon: 'newFolder', onSelect: actions.newFolder },
@@ -25,7 +24,7 @@ export function entryMenu(
     actions: FileActions,
     { anyServer, select }: { anyServer: boolean; select: () => void },
 ): MenuItem[] {
-    const local = entry.source === 'local';
+    const local = !isOnServer(entry);
     return [
         { label: 'Select', icon: 'select', onSelect: select },
         ...only(local && anyServer, { label: 'Upload', icon: 'upload', onSelect: () => actions.upload([entry]) }),

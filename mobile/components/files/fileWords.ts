@@ -35,7 +35,8 @@ export function formatDate(iso: string, now = new Date()): string {
 /** The line under an entry's name. */
 export function describeEntry({ kind, size, modifiedAt, linkTarget }: FileEntry): string {
     const what = { file: formatSize(size), folder: 'Folder', other: linkTarget ? 'Broken link' : 'Special file' }[kind];
-    return `${what} · ${formatDate(modifiedAt)}`;
+    // A source gives the time 0 for one that it does not know.
+    return Date.parse(modifiedAt) === 0 ? what : `${what} · ${formatDate(modifiedAt)}`;
 }
 
 /** With its address, since a name alone can outlive the server that it was given to. */

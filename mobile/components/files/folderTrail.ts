@@ -1,5 +1,6 @@
 import { type FileLocation, locationId } from '@text-editor/core/sources/fileRef';
 import { baseName, parentPath } from '@text-editor/core/sources/paths';
+import { driveOf } from '@/hooks/useDrive';
 
 /** Another path on the same source. */
 export function locationAt({ source, connectionId }: FileLocation, path: string): FileLocation {
@@ -19,7 +20,7 @@ export function sameSource(a: FileLocation, b: FileLocation): boolean {
 }
 
 export function folderName(folder: FileLocation, home: FileLocation): string {
-    return samePlace(folder, home) ? 'Local' : baseName(folder.path) || '/';
+    return samePlace(folder, home) ? 'Local' : baseName(folder.path) || (driveOf(folder)?.displayName ?? '/');
 }
 
 /** The folders down to this one: from home if it lies there, else from the root. */

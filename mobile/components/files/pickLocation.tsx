@@ -11,6 +11,7 @@ interface PickerOptions {
     title: string;
     /** What to show first, if not Local. */
     start?: PickerStart;
+    localOnly?: boolean;
 }
 
 export function pickFile(options: PickerOptions): Promise<FileEntry | null> {

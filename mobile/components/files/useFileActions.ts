@@ -5,6 +5,7 @@ import type { FileEntry, FileLocation } from '@text-editor/core/sources/fileRef'
 import { MAX_READ_BYTES } from '@text-editor/core/sources/saveFile';
 import { ask, attempt, toast } from '@/components/ui/overlays';
 import { useConnection } from '@/hooks/useConnection';
+import { driveOf } from '@/hooks/useDrive';
 import { folderChanged } from '@/hooks/useListing';
 import { useOpenFile } from '@/hooks/useOpenFile';
 import { useServices } from '@/hooks/useServices';
@@ -98,8 +99,9 @@ export function useFileActions(folder: FileLocation): FileActions {
 
     async function remove(entries: FileEntry[]): Promise<boolean> {
         const hasFolder = entries.some(({ kind, linkTarget }) => kind === 'folder' && !linkTarget);
+        const owner = connection ? connectionName(connection) : driveOf(folder)?.displayName;
         const answer = await ask({
-            title: `Delete ${named(entries)}${connection ? ` from ${connectionName(connection)}` : ''}?`,
+            title: `Delete ${named(entries)}${owner ? ` from ${owner}` : ''}?`,
             message: `${hasFolder ? 'A folder is deleted with everything in it. ' : ''}This cannot be undone.`,
             actions: ['Delete'],
             destructive: 'Delete',

@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useConnection } from '@/hooks/useConnection';
+import { driveOf } from '@/hooks/useDrive';
 import { useHome } from '@/hooks/useHome';
 import { useServices } from '@/hooks/useServices';
 import { moveRoot } from './grepFlows';
@@ -30,7 +31,7 @@ export function GrepHeader({ root }: { root: FileLocation }): ReactNode {
     return (
         <Header
             title="Grep"
-            subtitle={connection && describeServer(connection)}
+            subtitle={connection ? describeServer(connection) : driveOf(root)?.displayName}
             leading={<IconButton icon="back" label="Back" variant="tonal" onPress={() => navigation.goBack()} />}
             trailing={
                 <Touchable aria-label={`Root folder: ${name}`} onPress={() => void chooseRoot()} style={styles.root}>

@@ -72,6 +72,7 @@ export const ICONS = {
     outdent: { symbol: 'arrow.left.to.line', glyph: 'keyboard-tab-reverse' },
     terminal: { symbol: 'terminal', glyph: 'console-line' },
     browser: { symbol: 'globe', glyph: 'web' },
+    cloud: { symbol: 'cloud', glyph: 'cloud-outline' },
     server: { symbol: 'server.rack', glyph: 'server' },
     assistant: { symbol: 'sparkles', glyph: 'creation-outline' },
     attach: { symbol: 'paperclip', glyph: 'paperclip' },

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { DriveNotice } from '@/components/cloud/DriveNotice';
 import { useKeepsSecrets } from '@/components/connections/useKeepsSecrets';
 import { useServers } from '@/hooks/useServers';
 import { focusedDocument, useWorkspace } from '@/hooks/useWorkspace';
@@ -17,6 +18,7 @@ function FleetingDraftNotice(): ReactNode {
 export function RemoteNotices({ actions }: { actions: EditorActions }): ReactNode {
     const document = useWorkspace(focusedDocument);
     const connections = useServers((servers) => servers.connections);
+    if (document?.fileRef.source === 'cloud') return <DriveNotice location={document.fileRef} />;
     if (!document?.origin) return null;
 
     const { origin, upload, fileRef } = document;

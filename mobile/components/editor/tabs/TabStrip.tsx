@@ -5,6 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { keepFocus } from '@/components/keys/keepFocus';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { attempt } from '@/components/ui/overlays';
+import { driveOf } from '@/hooks/useDrive';
 import { useServers } from '@/hooks/useServers';
 import { useServices } from '@/hooks/useServices';
 import { useWorkspace } from '@/hooks/useWorkspace';
@@ -35,7 +36,8 @@ export function TabStrip({ actions }: { actions: EditorActions }): ReactNode {
 
     const tabs = workspace.tabIds.flatMap((id) => documents[id] ?? []);
     const files = tabs.map(({ fileRef }) => fileRef);
-    const servers = tabs.map((document) => serverOf(document, connections));
+    const drives = useServers((servers) => servers.drives);
+    const servers = tabs.map((tab) => driveOf(tab.fileRef, { drives })?.displayName ?? serverOf(tab, connections));
     const widths = tabs.map(({ id }) => widthById[id] ?? 0);
     const selected = tabs.findIndex(({ id }) => id === focusedTabId(workspace));
     const start = widths.slice(0, selected).reduce((sum, width) => sum + width, INSET);

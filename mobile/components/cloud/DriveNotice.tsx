@@ -1,0 +1,26 @@
+import type { FileLocation } from '@text-editor/core/sources/fileRef';
+import type { ReactNode } from 'react';
+import { Chip } from '@/components/editor/Chip';
+import { NoticeBar } from '@/components/editor/remote/NoticeBar';
+import { useDrive } from '@/hooks/useDrive';
+import { useServices } from '@/hooks/useServices';
+import { connectDrive } from './connectDrive';
+
+/** Asks for a location's drive again, for as long as it is out of reach or disconnected. */
+export function DriveNotice({ location, onConnected }: { location: FileLocation; onConnected?(): unknown }): ReactNode {
+    const { cloud } = useServices();
+    const drive = useDrive(location);
+    if (location.source !== 'cloud' || (drive && !drive.lost)) return null;
+
+    const message = drive
+        ? `The folder of “${drive.displayName}” is out of reach.`
+        : 'This file’s drive is disconnected.';
+    async function connect(): Promise<void> {
+        if (await connectDrive(cloud, location.connectionId)) onConnected?.();
+    }
+    return (
+        <NoticeBar label="Drive notice" message={message}>
+            <Chip label="Connect again" onPress={() => void connect()} />
+        </NoticeBar>
+    );
+}

@@ -1,0 +1,1 @@
+export { pickFolderInSystem as pickDriveFolder } from '@/platform/storage/pickedFolder';
