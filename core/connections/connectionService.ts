@@ -16,8 +16,8 @@ export interface ConnectionService {
     /** Copies the password too. */
     duplicate(id: string): Promise<Connection>;
     hasPassword(id: string): Promise<boolean>;
-    /** The saved connection to this server by this type's protocol, or else a new one of this type that asks for its password. */
-    forAddress(address: ServerAddress, type?: ConnectionType): Promise<Connection>;
+    /** The saved connection to this server by this type's protocol, or else a new one of this type that asks for its password and, for SMB, starts in the share of `path`. */
+    forAddress(address: ServerAddress, type?: ConnectionType, path?: string): Promise<Connection>;
     /** Adds those of the hosts and their jump hosts that are not saved yet, and resolves to how many that was. */
     importHosts(hosts: ConfigHost[], choices: ImportChoices): Promise<number>;
     /** False where there is no keychain, so that secrets last only until the app exits. */

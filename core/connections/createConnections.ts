@@ -16,7 +16,7 @@ import {
 } from './connection';
 import type { ConnectionBook, ConnectionDraft, ConnectionService } from './connectionService';
 import { findImported, type ImportChoices, importedForm } from './importedForm';
-import { impliesTls, usesSsh } from './protocols';
+import { impliesTls, shareOf, usesSsh } from './protocols';
 import type { ConfigHost } from './sshConfig';
 
 /** Looser than the form: a field that is missing takes its default, and one that is unknown is kept. */
@@ -143,12 +143,16 @@ export async function createConnections(
             remove: (id) => changes.run(() => remove(id)),
             duplicate: (id) => changes.run(() => duplicate(id)),
             hasPassword: async (id) => (await passwordOf(id)) !== null,
-            forAddress: (address, type = 'SSH') =>
+            forAddress: (address, type = 'SSH', path = '') =>
                 changes.run(async () => {
                     const server = { ...address, type };
                     const matches = connections.filter((each) => sameServer(each, server));
                     const known = matches.find(({ jumpId }) => jumpId === null) ?? matches[0];
-                    return known ?? save({ form: { ...BLANK_CONNECTION, ...server, implicitTls: impliesTls(server) } });
+                    const startPath = type === 'SMB' ? shareOf(path) : '';
+                    return (
+                        known ??
+                        save({ form: { ...BLANK_CONNECTION, ...server, startPath, implicitTls: impliesTls(server) } })
+                    );
                 }),
             importHosts: (hosts, choices) =>
                 changes.run(async () => {

@@ -38,3 +38,9 @@ export function usualPort({ type = 'SSH', implicitTls }: Typed & { implicitTls?:
 export function impliesTls({ type, port }: Typed & { port?: number }): boolean {
     return type === 'FTPS' && port === IMPLICIT_TLS_PORT;
 }
+
+/** The `/share` with which a path on an SMB server starts. Empty if it names none. */
+export function shareOf(path: string): string {
+    const name = path.split('/').find(Boolean);
+    return name ? `/${name}` : '';
+}

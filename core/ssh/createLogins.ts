@@ -5,7 +5,7 @@ import type { KeyRing } from '../keys/keyService';
 import type { Platform } from '../platform';
 import type { Publish } from '../serversState';
 import type { FileLogin } from '../sources/fileServer/fileLogin';
-import { type FileLoginTools, logInToFiles } from '../sources/fileServer/logInToFiles';
+import { checkShare, type FileLoginTools, logInToFiles } from '../sources/fileServer/logInToFiles';
 import { openFtp } from '../sources/ftp/openFtp';
 import { openSmb } from '../sources/smb/openSmb';
 import type { AskSudoPassword } from '../sources/serverCommands';
@@ -55,7 +55,11 @@ export function createLogins(context: LoginContext): Logins {
         count,
     );
     const filePool = new LoginPool<FileLogin>(
-        { serves: (form) => !usesSsh(form), logIn: (attempt, sources) => logInToFiles(tools, attempt, sources) },
+        {
+            serves: (form) => !usesSsh(form),
+            logIn: (attempt, sources) => logInToFiles(tools, attempt, sources),
+            examine: checkShare,
+        },
         timing,
         book,
         count,

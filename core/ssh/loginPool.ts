@@ -15,6 +15,8 @@ export interface Protocol<Session> {
         sources: CredentialSources,
         jump?: (attempt: Attempt) => Promise<Session>,
     ): Promise<Session>;
+    /** What a test checks once it is logged in. */
+    examine?(session: Session, attempt: Attempt, form: ConnectionForm): Promise<void>;
 }
 
 /** The logins in use, one for each route. */
@@ -62,7 +64,10 @@ export class LoginPool<Session extends LiveLogin> {
         const releaseJump = this.holdJump(route);
         try {
             const sources = { memory: {}, given, saved: password === undefined ? saved : null };
-            (await this.logIn(route, attempt, sources)).transport.logOut();
+            const session = await this.logIn(route, attempt, sources);
+            await Promise.resolve(this.protocol.examine?.(session, attempt, route.form)).finally(() =>
+                session.transport.logOut(),
+            );
         } finally {
             releaseJump();
         }

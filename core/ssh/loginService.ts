@@ -34,7 +34,7 @@ export interface PromptAnswer {
     remember?: boolean;
 }
 
-export type LoginStep = 'name' | 'connect' | 'handshake' | 'host-key' | 'login';
+export type LoginStep = 'name' | 'connect' | 'handshake' | 'host-key' | 'login' | 'share';
 
 /** `server` is the one that failed, which may be a jump host. */
 export type TestResult = { ok: true } | { ok: false; server: ServerAddress; step: LoginStep; message: string };

@@ -22,5 +22,7 @@ test('a link saves and opens nothing until the user agrees', async () => {
 
     await act(async () => listen.mock.calls[0][1]({ url: 'ssh://admin@example.net:2222' }));
     await waitFor(() => expect(mockOpenTerminal.mock.calls).toEqual([['web']]));
-    expect(mockForAddress.mock.calls).toEqual([[{ username: 'admin', host: 'example.net', port: 2222 }, 'SSH']]);
+    expect(mockForAddress.mock.calls).toEqual([
+        [{ username: 'admin', host: 'example.net', port: 2222 }, 'SSH', undefined],
+    ]);
 });

@@ -52,7 +52,7 @@ export function useTargets(): void {
         const wanted = type === 'SSH' ? 'a terminal' : (path ?? 'the files');
         const message = `A link asks to log in as ${addressLabel({ ...server, type })} and open ${wanted}.`;
         if (unconfirmed && !(await ask({ title: 'Connect to this server?', message, actions: ['Connect'] }))) return;
-        const { id } = await connections.forAddress(server, type);
+        const { id } = await connections.forAddress(server, type, path);
         if (type === 'SSH') return openTerminal(id);
         if (path === undefined) return showFiles({ startOf: id });
         const location = { source: sourceOf({ type }), connectionId: id, path };

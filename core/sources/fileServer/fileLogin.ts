@@ -48,12 +48,17 @@ export class FileLogin implements LiveLogin {
     probe(): void {
         if (this.calls > 0 || !this.isOpen) return;
         const timer = setTimeout(() => this.close('The server stopped answering.'), PROBE_MS);
-        this.probing = this.run(() => this.session.stat('/'))
+        this.probing = this.run(() => this.roundTrip())
             .then(
                 () => {},
                 (error: unknown) => void (isFailure(error, 'unreachable') && this.close(error.message)),
             )
             .finally(() => clearTimeout(timer));
+    }
+
+    /** Something cheap that only the server can answer. Every SMB server has this share, and a refusal will do too. */
+    private roundTrip(): Promise<unknown> {
+        return this.server.type === 'SMB' ? this.session.stat('/IPC$') : this.session.realPath('/');
     }
 
     private close(reason: string): void {

@@ -113,6 +113,7 @@ test('an address finds only a connection of its own protocol', async () => {
     expect((await app.connections.forAddress(address, 'FTP')).id).toBe(id);
     expect(await app.connections.forAddress(address, 'FTPS')).toMatchObject({ type: 'FTPS', implicitTls: false });
     expect(await app.connections.forAddress({ ...address, port: 990 }, 'FTPS')).toMatchObject({ implicitTls: true });
+    expect(await app.connections.forAddress(address, 'SMB', '/docs/a.txt')).toMatchObject({ startPath: '/docs' });
 });
 
 test('what needs SSH is refused', async () => {

@@ -1,4 +1,5 @@
 import type { ConnectionForm } from '../../connections/connection';
+import { shareOf } from '../../connections/protocols';
 import { Failure, isFailure } from '../../failure';
 import type { Dialling } from '../../network';
 import type { Platform } from '../../platform';
@@ -48,6 +49,18 @@ export async function logInToFiles(
             throw attempt.failure(error);
         }
     }
+}
+
+/** An SMB login says nothing yet of whether the share exists, or lets this user in. */
+export async function checkShare(
+    { session }: FileLogin,
+    attempt: Attempt,
+    { type, startPath }: ConnectionForm,
+): Promise<void> {
+    const share = shareOf(startPath);
+    if (type !== 'SMB' || !share) return;
+    attempt.step = 'share';
+    await attempt.wait(session.list(share));
 }
 
 function tlsOf({ type, implicitTls }: ConnectionForm): FileServerLogin['tls'] {

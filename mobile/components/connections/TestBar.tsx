@@ -25,6 +25,7 @@ const FAILED_STEPS: Record<LoginStep, string> = {
     handshake: 'SSH handshake failed',
     'host-key': 'Host key check failed',
     login: 'Login failed',
+    share: 'Opening the share failed',
 };
 
 const FAILED_FILE_SERVER_STEPS = {

@@ -1,7 +1,7 @@
 import { parsePort } from '@text-editor/core/connections/address';
 import { type ConnectionForm, connectionFormSchema } from '@text-editor/core/connections/connection';
 import type { PastedAddress } from '@text-editor/core/connections/pastedAddress';
-import { impliesTls, usesSsh, usualPort } from '@text-editor/core/connections/protocols';
+import { impliesTls, shareOf, usesSsh, usualPort } from '@text-editor/core/connections/protocols';
 import { Platform } from 'react-native';
 
 export const HAS_KEY_FILES = Platform.OS === 'web';
@@ -43,7 +43,7 @@ export function toForm(values: FormValues): ConnectionForm {
         name,
         type,
         jumpId: ssh ? values.jumpId : null,
-        startPath,
+        startPath: type === 'SMB' ? startPath.replaceAll('\\', '/') : startPath,
         encoding,
         keepShell: ssh && values.keepShell,
         implicitTls: type === 'FTPS' && values.implicitTls,
@@ -58,6 +58,8 @@ export function toForm(values: FormValues): ConnectionForm {
 
 export function errorsOf(form: ConnectionForm): FormErrors {
     const issues = connectionFormSchema.safeParse(form).error?.issues ?? [];
+    if (form.type === 'SMB' && !shareOf(form.startPath))
+        issues.push({ code: 'custom', path: ['startPath'], message: 'Enter the share, as in /share.' });
     // Reversed, so that a field's first error wins.
     return Object.fromEntries(issues.reverse().map(({ path, message }) => [String(path[0]), message]));
 }
