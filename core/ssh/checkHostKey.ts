@@ -45,9 +45,11 @@ export async function checkHostKey(
         });
     }
     const trusted = pinned.map(({ fingerprint }) => fingerprint).join(', ');
+    // Two certificates' fingerprints would fill a phone's screen.
+    const detail = offered.certificate ? '' : ` You trusted ${trusted}, and it now offers ${offered.fingerprint}.`;
+    const what = offered.certificate ? 'certificate' : 'host key';
     throw new Failure(
         'permission-denied',
-        `The ${offered.certificate ? 'certificate' : 'host key'} of ${attempt.place} has changed, so the login was blocked. ` +
-            `You trusted ${trusted}, and it now offers ${offered.fingerprint}.`,
+        `The ${what} of ${attempt.place} has changed, so the login was blocked.${detail}`,
     );
 }

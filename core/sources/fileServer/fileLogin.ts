@@ -56,9 +56,9 @@ export class FileLogin implements LiveLogin {
             .finally(() => clearTimeout(timer));
     }
 
-    /** Something cheap that only the server can answer. Every SMB server has this share, and a refusal will do too. */
+    /** The cheapest call that each client puts to the server. */
     private roundTrip(): Promise<unknown> {
-        return this.server.type === 'SMB' ? this.session.stat('/IPC$') : this.session.realPath('/');
+        return this.server.type === 'SMB' ? this.session.stat('/') : this.session.realPath('/');
     }
 
     private close(reason: string): void {

@@ -1,6 +1,6 @@
 import type { ConnectionForm } from '../../connections/connection';
 import { shareOf } from '../../connections/protocols';
-import { Failure, isFailure } from '../../failure';
+import { isFailure } from '../../failure';
 import type { Dialling } from '../../network';
 import type { Platform } from '../../platform';
 import type { Attempt } from '../../ssh/attempt';
@@ -17,7 +17,7 @@ import type { FileServerLogin, FileServerSession, OpenFileServer } from './fileS
 const HUNG_UP_WITHIN_MS = 2000;
 
 export interface FileLoginTools extends LoginTools, Pick<Platform, 'secure' | 'randomBytes'> {
-    clients: Partial<Record<'ftp' | 'smb', OpenFileServer>>;
+    clients: Record<'ftp' | 'smb', OpenFileServer>;
 }
 
 /** Rejects with a `LoginFailure`. */
@@ -78,7 +78,6 @@ async function open(
     const { form } = credentials.sources;
     const { type, host, port, username, encoding } = form;
     const client = tools.clients[type === 'SMB' ? 'smb' : 'ftp'];
-    if (!client) throw new Failure('other', `There is no client for ${type}.`);
     let control: Dialling | undefined;
     /** Told as it is, whatever the client makes of it. */
     let ownError: unknown;

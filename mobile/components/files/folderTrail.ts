@@ -19,13 +19,18 @@ export function sameSource(a: FileLocation, b: FileLocation): boolean {
     return a.source === b.source && a.connectionId === b.connectionId;
 }
 
+/** On SMB it is a share, since a server's shares are not listed. */
+export function isTop({ source, path }: FileLocation): boolean {
+    return (source === 'smb' ? parentPath(path) : path) === '/';
+}
+
 export function folderName(folder: FileLocation, home: FileLocation): string {
     return samePlace(folder, home) ? 'Local' : baseName(folder.path) || (driveOf(folder)?.displayName ?? '/');
 }
 
 /** The folders down to this one: from home if it lies there, else from the root. */
 export function folderTrail(folder: FileLocation, home: FileLocation): FileLocation[] {
-    return samePlace(folder, home) || folder.path === '/' ? [folder] : [...folderTrail(parentOf(folder), home), folder];
+    return samePlace(folder, home) || isTop(folder) ? [folder] : [...folderTrail(parentOf(folder), home), folder];
 }
 
 /** Where the user is, and how to go elsewhere. */

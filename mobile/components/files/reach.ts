@@ -1,6 +1,6 @@
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import { Platform } from 'react-native';
-import { samePlace } from './folderTrail';
+import { isTop, samePlace } from './folderTrail';
 
 /** On a phone, Local ends at the app's own folder. */
 export function reachesAnyFolder({ source }: FileLocation): boolean {
@@ -8,5 +8,5 @@ export function reachesAnyFolder({ source }: FileLocation): boolean {
 }
 
 export function canGoUp(folder: FileLocation, home: FileLocation): boolean {
-    return folder.path !== '/' && (reachesAnyFolder(folder) || !samePlace(folder, home));
+    return !isTop(folder) && (reachesAnyFolder(folder) || !samePlace(folder, home));
 }
