@@ -13,7 +13,7 @@ interface Props {
 /** Rows on a card, for a page or sheet in the `sheet` colour. Set groups 24 apart. */
 export function Group({ label, note, children }: Props): ReactNode {
     const { colors } = useTheme();
-    const rows = Children.map(children, (row) => Boolean(row)) ?? [];
+    const isShown: boolean[] = Children.map(children, (row) => Boolean(row)) ?? [];
     return (
         <View style={styles.group}>
             {label ? (
@@ -25,7 +25,7 @@ export function Group({ label, note, children }: Props): ReactNode {
                 {Children.map(children, (row, index) =>
                     row ? (
                         <>
-                            {index > rows.indexOf(true) && (
+                            {index > isShown.indexOf(true) && (
                                 <View style={[styles.divider, { backgroundColor: colors.divider }]} />
                             )}
                             {row}
