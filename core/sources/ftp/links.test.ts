@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
+import type { Socket } from 'node:net';
 import { describe, expect, test, vi } from 'vitest';
 import { canSwitchUsers, startVsftpd } from '../../../testing/servers';
 import { Failure } from '../../failure';
@@ -115,4 +116,31 @@ test.skipIf(!canSwitchUsers)('a full disk gives the old content back', async () 
         await expect(storeFile(site, path, randomBytes(size), 'any')).rejects.toThrow('451 Failure writing');
         expect((await source.read(path, 9)).bytes).toEqual(bytesOf('old'));
     }
+});
+
+describe('a data connection alone', () => {
+    /** `meddle` gets each data connection before its command is sent. */
+    async function start(meddle: (socket: Socket) => unknown) {
+        const server = await forThisTest(startVsftpd());
+        function dial(host: string, port: number) {
+            const dialling = loopbackNetwork.dial(host, port);
+            if (port !== server.port) void dialling.socket.then((socket) => meddle(socket as Socket));
+            return dialling;
+        }
+        return startFtp(server, { network: { dial } });
+    }
+
+    test('that loses bytes gives no file, though the server reports success', async () => {
+        const { source, given } = await start((socket) => {
+            const emit = socket.emit.bind(socket);
+            socket.emit = (event: string, value?: Buffer) => emit(event, event === 'data' ? value?.subarray(3) : value);
+        });
+        await expect(source.read(given('a', 'abcdef'), 9)).rejects.toThrow('Only 3 of the 6 bytes of “a” arrived.');
+    });
+
+    test('that brings more than the limit is stopped, and the session goes on', async () => {
+        const { source, given, at } = await start(() => writeFileSync(at('a'), randomBytes(9_000_000)));
+        await fails(source.read(given('a', 'abc'), 100), 'too-large');
+        expect(await source.stat(at('a'))).toMatchObject({ size: 9_000_000 });
+    });
 });
