@@ -88,8 +88,8 @@ async function survey(
         // A file that is as wanted already loses nothing, which also lets a move resume after a crash.
         const isSafe = (item?: Item): boolean => isSame(item, from.get(path)) || isSame(item, to.get(path));
         if (!isSafe(staging.files.get(path))) atRisk.push(path);
-        // On a disk that ignores case this would find the file that is about to go.
-        if (!from.has(path) && removedInAnyCase.has(path.toLowerCase())) continue;
+        // The look below would find the file that is about to go.
+        if (!from.has(path) && removedInAnyCase.has(path.toLowerCase()) && (await tree.ignoresCase())) continue;
 
         const file = await tree.read(path, from.get(path) ?? to.get(path));
         if (file) found.set(path, { oid: file.oid, mode: file.mode });

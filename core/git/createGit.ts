@@ -55,8 +55,8 @@ export function createGit({ platform, storage, settings, files, visit, emit }: P
             visit({ source: 'local', path: repository.localPath }, 'write', async (site, root) => {
                 if (packs?.id !== id) packs = { id, cache: {} };
                 const repo = openRepo(site, root, packs.cache);
-                if (!(await site.source.stat(root))) throw fileFailure('not-found', root);
-                if (!(await site.source.stat(repo.at.gitdir))) {
+                if (!(await site.source.stat(joinPath(repo.at.gitdir, 'HEAD')))) {
+                    if (!(await site.source.stat(root))) throw fileFailure('not-found', root);
                     throw new Failure('not-found', `${quotedName(root)} is no longer a Git repository.`);
                 }
                 return work(repo, repository).catch((error: unknown) => {

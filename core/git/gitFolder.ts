@@ -2,10 +2,15 @@ import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import type { PromiseFsClient } from 'isomorphic-git';
 import { Failure, isFailure } from '../failure';
 import { fileFailure } from '../sources/fileFailure';
+import type { FileFacts } from '../sources/fileSource';
 import { isWithin, joinPath, tidyPath } from '../sources/paths';
 import { putInPlace, withScratch } from '../sources/scratch';
 import type { Site } from '../sources/site';
 
+/** The library holds a whole pack in memory. */
+export const MAX_PACK_BYTES = 500 * 2 ** 20;
+
+const A_FOLDER: FileFacts = { kind: 'folder', size: 0, modified: 0 };
 const NODE_CODES: Partial<Record<string, string>> = { 'not-found': 'ENOENT', exists: 'EEXIST', 'not-a-file': 'EISDIR' };
 
 /** What isomorphic-git takes for Node's `fs`. */
@@ -30,14 +35,29 @@ export function openGitFolder(site: Site, gitdir: string): GitFolder {
     }
 
     async function readFile(path: string, options?: string | { encoding?: string }): Promise<Uint8Array | string> {
-        const { bytes } = await source.read(path, Infinity);
+        const { bytes } = await source.read(path, MAX_PACK_BYTES);
         return (typeof options === 'string' ? options : options?.encoding) ? utf8toStringLoose(bytes) : bytes;
+    }
+
+    /** Resolves to whether a file is there. Branch `a/b` keeps `a` from being one, but not once it is deleted. */
+    async function makeWay(path: string): Promise<boolean> {
+        const facts = await source.stat(path);
+        if (facts?.kind !== 'folder') return facts !== null;
+        for (const name of await readdir(path)) {
+            if (await makeWay(joinPath(path, name))) throw fileFailure('not-a-file', path);
+        }
+        await source.remove(path);
+        return false;
+    }
+
+    async function unlink(path: string): Promise<void> {
+        if (await makeWay(path)) await source.remove(path);
     }
 
     async function writeFile(path: string, content: Uint8Array | string): Promise<void> {
         // The phone's native module takes no subclass of Uint8Array, nor a view of part of a buffer.
         const bytes = typeof content === 'string' ? utf8fromStringLoose(content) : new Uint8Array(content);
-        if (await source.stat(path)) return replaceFile(site, path, (staged) => source.createFile(staged, bytes));
+        if (await makeWay(path)) return replaceFile(site, path, (staged) => source.createFile(staged, bytes));
         const temporary = joinPath(gitdir, `tmp_${site.randomId()}`);
         try {
             await source.createFile(temporary, bytes);
@@ -49,7 +69,8 @@ export function openGitFolder(site: Site, gitdir: string): GitFolder {
     }
 
     const stat = confined(async (path) => {
-        const facts = await source.stat(path);
+        // The library asks about `.git` at every call, and a phone answers by adding up all that a folder holds.
+        const facts = path === gitdir ? A_FOLDER : await source.stat(path);
         if (!facts) throw fileFailure('not-found', path);
         const isFolder = facts.kind === 'folder';
         return {
@@ -74,7 +95,7 @@ export function openGitFolder(site: Site, gitdir: string): GitFolder {
             readFile: confined(readFile),
             writeFile: confined(writeFile),
             mkdir: confined((path) => source.createFolder(path)),
-            unlink: confined((path) => source.remove(path)),
+            unlink: confined(unlink),
             readdir: confined(readdir),
             rmdir: confined(rmdir),
             stat,

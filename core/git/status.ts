@@ -9,7 +9,7 @@ import { loadIgnore } from './loadGit.cjs';
 import { commitAt, type Repo } from './repo';
 import { foldersAbove, isSame, isWorkTreeName, MODES, pathsOf, readSnapshot } from './snapshot';
 import { type Staging, withStaging } from './staging';
-import { isTrackable, WorkTree } from './workTree';
+import { isTrackable, MAX_FILE_BYTES, WorkTree } from './workTree';
 
 /** A file younger than this can change again and keep its time, on a disk that counts in seconds or in two. */
 const SETTLED_MS = 3000;
@@ -65,7 +65,7 @@ async function scan({ site: { source }, root, at }: Repo, staging: Staging): Pro
 
     async function readRules(prefix: string, file: string): Promise<Rules> {
         const patterns = loadIgnore()({ ignorecase: false, allowRelativePaths: true });
-        const read = await unlessMissing(source.read(file, Infinity));
+        const read = await unlessMissing(source.read(file, MAX_FILE_BYTES));
         return { prefix, patterns: patterns.add(read ? utf8toStringLoose(read.bytes) : '') };
     }
 

@@ -1,6 +1,5 @@
 import { Failure } from '../failure';
 import { fileFailure } from '../sources/fileFailure';
-import { joinPath } from '../sources/paths';
 import { putInPlace, withScratch } from '../sources/scratch';
 import type { Site } from '../sources/site';
 import { assertNotMerging, listBranches, switchBranch } from './branches';
@@ -13,6 +12,7 @@ import { mergeSnapshots } from './merge';
 import { commitAt, currentBranch, localRef, openRepo, REMOTE, remoteRef, type Repo, setRef } from './repo';
 import { readSnapshot } from './snapshot';
 import { reach, type Remote, stopIfCancelled } from './transport';
+import { WorkTree } from './workTree';
 
 type Outcome<Call extends 'pull' | 'push'> = ReturnType<GitEngine[Call]>;
 
@@ -30,14 +30,9 @@ export async function clone(site: Site, root: string, remote: Remote): Promise<s
         await source.createFolder(repo.root);
         await source.createFolder(at.gitdir);
         await git.init({ ...at, defaultBranch: FIRST_BRANCH });
-        const ignorecase = await source.stat(joinPath(repo.root, '.GIT'));
-        for (const [name, has] of Object.entries({
-            filemode: 'setMode' in source,
-            symlinks: 'createLink' in source,
-            ignorecase,
-        })) {
-            await git.setConfig({ ...at, path: `core.${name}`, value: Boolean(has) });
-        }
+        const ignorecase = await new WorkTree(repo).ignoresCase();
+        const disk = { filemode: 'setMode' in source, symlinks: 'createLink' in source, ignorecase };
+        for (const [name, value] of Object.entries(disk)) await git.setConfig({ ...at, path: `core.${name}`, value });
         await git.addRemote({ ...at, remote: REMOTE, url: remote.url });
         const preferred = await fetch(repo, remote);
         const branch = (await listBranches(repo)).find((name) => localRef(name) === preferred) ?? FIRST_BRANCH;

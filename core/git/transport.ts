@@ -6,6 +6,7 @@ import type { GitHttpRequest, GitHttpResponse, HttpClient } from 'isomorphic-git
 import { Failure, messageOf } from '../failure';
 import { joinBytes } from '../text/bytes';
 import type { GitCredentials, GitProgress } from './gitEngine';
+import { MAX_PACK_BYTES } from './gitFolder';
 
 const MAX_REDIRECTS = 5;
 /** For the list of refs. A pack may take any time, and can be cancelled. */
@@ -56,11 +57,18 @@ export function reach(remote: Remote): { url: string; http: HttpClient; corsProx
                 headers: { ...headers, ...login },
                 signal: remote.signal,
                 timeout: data ? 0 : ANSWER_MS,
+                maxContentLength: MAX_PACK_BYTES,
                 responseType: 'arraybuffer',
                 validateStatus: null,
             });
         } catch (error) {
             stopIfCancelled(remote);
+            if (messageOf(error).includes('maxContentLength')) {
+                throw new Failure(
+                    'too-large',
+                    `The download is too large: the limit is ${MAX_PACK_BYTES / 2 ** 20} MB.`,
+                );
+            }
             throw new Failure('unreachable', `Could not reach ${host}: ${messageOf(error)}`);
         }
     }

@@ -9,7 +9,7 @@ import { replaceFile } from './gitFolder';
 import type { Repo } from './repo';
 import { foldersAbove, isWorkTreeName, type Item, MODES } from './snapshot';
 
-const MAX_FILE_BYTES = 100 * 2 ** 20;
+export const MAX_FILE_BYTES = 100 * 2 ** 20;
 
 export interface WorkFile extends Item {
     bytes: Uint8Array;
@@ -27,6 +27,10 @@ export class WorkTree {
     absolute(path: string): string {
         if (path.split('/').every(isWorkTreeName)) return joinPath(this.repo.root, path);
         throw new Failure('invalid-input', `“${path}” is not a path in the repository.`);
+    }
+
+    async ignoresCase(): Promise<boolean> {
+        return (await this.source.stat(joinPath(this.repo.root, '.GIT'))) !== null;
     }
 
     /** The file or link that stands where the path needs a folder. */
