@@ -20,7 +20,7 @@ const likeTheApp: Plugin = {
             return substitute && bundler.resolve(substitute, { kind, resolveDir });
         });
         bundler.onLoad(
-            { filter: /node_modules.(ssh2|isomorphic-git|lemon-tls).+\.js$/ },
+            { filter: /node_modules.(ssh2|isomorphic-git|lemon-tls).+\.c?js$/ },
             async ({ path: filename }) => {
                 const options = { ...STANDALONE, filename, sourceType: 'unambiguous' as const, plugins: [bindGlobals] };
                 return { contents: (await transformAsync(await readFile(filename, 'utf8'), options)).code };

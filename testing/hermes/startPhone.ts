@@ -52,7 +52,12 @@ export async function startPhone(user: User) {
     const stores = { records, secrets, hostKeys, drafts, journal, versions, undo, localFiles, worker };
     const sockets = createTcpSockets((name, event) => void calls.call('device', 'emit', name, event));
     const wait = (milliseconds: number) => new Promise((resolve) => timers.push(setTimeout(resolve, milliseconds)));
-    const api = { ...stores, sockets, test: { emit, wait } };
+    async function request(config: object) {
+        const options = { ...config, responseType: 'arraybuffer', validateStatus: null } as const;
+        const { status, headers, data } = await platform.http().request(options);
+        return { status, headers, data };
+    }
+    const api = { ...stores, sockets, test: { emit, wait, request } };
     const calls = openCalls(api, (line) => evaluate(`receive(${JSON.stringify(line)})`));
 
     const faulted = new Promise<never>((_, reject) => {

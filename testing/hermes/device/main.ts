@@ -2,12 +2,20 @@
 import './runtime';
 import { createHash, randomUUID } from 'react-native-quick-crypto';
 import { createServices } from '../../../core/createServices';
+import { createHttp } from '../../../core/http/createHttp';
 import type { Platform } from '../../../core/platform';
 import { network } from '../../../mobile/platform/network/network';
 import { secure } from '../../../mobile/platform/tls/secure';
 import { type Outline, outlineOf } from '../calls';
 import { api, host } from './host';
 import { emitNativeEvent } from './reactNative';
+
+/** The VM has no fetch, so the test makes each request. */
+async function requestFromHost({ url, method, headers, data }) {
+    const request = { url, method, headers: headers.toJSON(), data: data && new Uint8Array(data) };
+    const response = (await host.call('test', 'request', request)) as { data: Uint8Array };
+    return { ...response, data: response.data.buffer };
+}
 
 api.device = {
     emit: emitNativeEvent,
@@ -20,6 +28,7 @@ api.device = {
             worker: { run, start: () => ({ run, isIdle: () => false, stop() {} }) },
             network,
             secure,
+            http: createHttp({ adapter: requestFromHost }),
             sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
             randomId: () => randomUUID(),
         };

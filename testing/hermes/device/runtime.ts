@@ -38,3 +38,8 @@ Object.assign(globalThis, {
     // ssh2 clears the interval of its keep-alive, which is never started.
     clearInterval() {},
 });
+
+// Expo's URL, which needs the text coders above as it loads.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const { URL, URLSearchParams } = require('whatwg-url-minimum');
+Object.assign(globalThis, { URL, URLSearchParams });
