@@ -8,7 +8,7 @@ import { joinBytes } from '@text-editor/core/text/bytes';
 import { Directory, File, FileMode } from 'expo-file-system';
 import { describeItems, factsOf } from './deviceSource';
 import { createNamer, documentId, type Item } from './documentNames';
-import { concerning } from './nativeFiles';
+import { concerning, writeOver } from './nativeFiles';
 
 /** For any other type, a provider adds its extension to the name. */
 const ANY_TYPE = 'application/octet-stream';
@@ -20,11 +20,11 @@ export function treeName(uri: string): string {
 
 /** Android's "w" need not truncate. "wt" is the second choice, since the module never closes its descriptor. */
 async function fill(file: File, bytes: Uint8Array): Promise<void> {
-    file.write(bytes);
+    writeOver(file, bytes);
     if ((await file.bytes()).length === bytes.length) return;
     const handle = file.open(FileMode.Truncate);
     try {
-        handle.writeBytes(bytes);
+        if (bytes.length > 0) handle.writeBytes(bytes);
     } finally {
         handle.close();
     }

@@ -31,3 +31,8 @@ export function writeNew(uri: string, bytes: Uint8Array): void {
     if (!file.exists) throw new Error('it could not be created.');
     if (file.size !== bytes.length) throw new Error('ENOSPC');
 }
+
+/** Writes over a file in place. An empty array may have no memory for the native side to point at. */
+export function writeOver(file: File, bytes: Uint8Array): void {
+    file.write(bytes.length > 0 ? bytes : '');
+}

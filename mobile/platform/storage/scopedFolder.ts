@@ -5,7 +5,7 @@ import { baseName, joinPath, parentPath } from '@text-editor/core/sources/paths'
 import { existingFacts } from '@text-editor/core/sources/saveFile';
 import { File } from 'expo-file-system';
 import { sourceAt } from './deviceSource';
-import { concerning } from './nativeFiles';
+import { concerning, writeOver } from './nativeFiles';
 import { uriBelow } from './uris';
 
 /** What iCloud may leave in the place of a file that is not on the device. */
@@ -48,7 +48,7 @@ export function openScopedFolder(address: string): FileSource {
         saveWays: {
             cutsFirst: true,
             async overwrite(path, bytes) {
-                await concerning(path, () => new File(uriOf(path)).write(bytes));
+                await concerning(path, () => writeOver(new File(uriOf(path)), bytes));
                 return existingFacts(source, path);
             },
         },

@@ -10,7 +10,14 @@ jest.mock('expo-modules-core', () =>
 );
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./testing/nativeSecureStore').nativeModule);
 jest.mock('../network/network', () => ({}));
-jest.mock('@text-editor/core/sources/remote/createServers', () => ({ createServers: () => ({}) }));
+jest.mock('../pageWorker', () => ({}));
+jest.mock('@text-editor/core/sources/remote/createServers', () => ({
+    createServers: () => ({
+        placeOf() {
+            throw require('@text-editor/core/sources/places').notConnected();
+        },
+    }),
+}));
 jest.mock('react-native-quick-crypto', () => require('node:crypto'));
 jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

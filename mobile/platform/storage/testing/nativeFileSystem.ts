@@ -150,7 +150,8 @@ class FileSystemFile extends Item {
         step(() => device.items.set(this.path, new Uint8Array()));
     }
 
-    write(bytes: Uint8Array) {
+    write(content: Uint8Array | string) {
+        const bytes = new Uint8Array(Buffer.from(content));
         if (isDocument(this.path)) {
             // A provider need not truncate for the mode "w".
             const rest = device.items.get(this.path)!.subarray(bytes.length);
