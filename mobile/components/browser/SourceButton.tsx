@@ -1,23 +1,12 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { CancelButton } from '@/components/ui/CancelButton';
 import { ask, attempt, toast } from '@/components/ui/overlays';
 import { useOpenFile } from '@/hooks/useOpenFile';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import type { Visits } from './useVisits';
-
-const DOUBLE_TAP_MS = 500;
-
-/** It appears under the finger, so it lets the second half of a double tap go by. */
-function CancelButton({ onPress }: { onPress(): void }): ReactNode {
-    const [ready, setReady] = useState(false);
-    useEffect(() => {
-        const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
-        return () => clearTimeout(timer);
-    }, []);
-    return <Button label="Cancel" disabled={!ready} onPress={onPress} />;
-}
 
 export function SourceButton({ url, startUrl }: Pick<Visits, 'url' | 'startUrl'>): ReactNode {
     const { colors } = useTheme();
@@ -70,5 +59,5 @@ function confirmEarlierPage(address: string): Promise<string | null> {
 
 const styles = StyleSheet.create({
     fetching: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-    button: { flexShrink: 1 },
+    button: { flexShrink: 1, paddingHorizontal: 10 },
 });

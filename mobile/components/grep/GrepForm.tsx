@@ -1,12 +1,15 @@
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
-import { Platform, ScrollView, StyleSheet, type TextInput, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 import { focusAndSelect, QUERY_FIELD, QueryToggles } from '@/components/editor/find/queryParts';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
-import { GUTTER } from '@/constants/theme';
+import { GUTTER, WIDE_LAYOUT } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import { search } from './grepFlows';
 import { changeQuery, useGrep } from './grepState';
+
+/** Any narrower, and the glob's example is cut off. */
+const ROOM_FOR_EXAMPLE = 360;
 
 export function GrepForm(): ReactNode {
     const { grep } = useServices();
@@ -14,6 +17,8 @@ export function GrepForm(): ReactNode {
     const glob = useGrep((state) => state.glob);
     const error = useGrep((state) => state.patternError);
     const writing = useGrep((state) => state.writing !== null);
+    const { width } = useWindowDimensions();
+    const wide = width >= WIDE_LAYOUT;
     const patternField = useRef<TextInput>(null);
     const submit = (): void => void search(grep);
     const field = { ...QUERY_FIELD, code: true, returnKeyType: 'search', onSubmitEditing: submit } as const;
@@ -40,24 +45,27 @@ export function GrepForm(): ReactNode {
                 />
                 <Button label="Search" variant="filled" disabled={writing} onPress={submit} />
             </View>
-            <TextField
-                {...field}
-                label="Replace with"
-                icon="replace"
-                value={query.replacement}
-                onChangeText={(replacement) => changeQuery({ replacement })}
-            />
-            <View style={styles.row}>
+            <View style={wide ? styles.row : styles.stack}>
                 <TextField
                     {...field}
-                    label="File glob"
-                    placeholder="File glob: *.js"
-                    value={glob}
-                    onChangeText={(typed) => useGrep.setState({ glob: typed, patternError: null })}
-                    style={styles.field}
+                    label="Replace with"
+                    icon="replace"
+                    value={query.replacement}
+                    onChangeText={(replacement) => changeQuery({ replacement })}
+                    style={wide && styles.field}
                 />
-                <View style={styles.toggles}>
-                    <QueryToggles query={query} onChange={changeQuery} />
+                <View style={[styles.row, wide && styles.field]}>
+                    <TextField
+                        {...field}
+                        label="File glob"
+                        placeholder={width < ROOM_FOR_EXAMPLE ? 'File glob' : 'File glob: *.js'}
+                        value={glob}
+                        onChangeText={(typed) => useGrep.setState({ glob: typed, patternError: null })}
+                        style={styles.field}
+                    />
+                    <View style={styles.toggles}>
+                        <QueryToggles query={query} onChange={changeQuery} />
+                    </View>
                 </View>
             </View>
         </ScrollView>
@@ -69,6 +77,7 @@ const styles = StyleSheet.create({
     area: { flexGrow: 0, flexShrink: 1 },
     form: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 4 },
     row: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+    stack: { gap: 8 },
     field: { flex: 1 },
     toggles: { flexDirection: 'row' },
 });
