@@ -3,6 +3,7 @@ import type { ServiceEvent, Services } from '@text-editor/core/services';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { startNoting } from '@/components/diagnostics/screenEvents';
+import { useGit } from '@/components/git/gitState';
 import { addGrepProgress } from '@/components/grep/grepState';
 import { queueEditRequest } from '@/components/terminal/files/editRequests';
 import { attempt, toast } from '@/components/ui/overlays';
@@ -27,6 +28,8 @@ function mirror(event: ServiceEvent): void {
             return deliverTerminalOutput(event.output);
         case 'editRequest':
             return queueEditRequest(event.request);
+        case 'git':
+            return useGit.setState({ progress: event.progress });
         case 'grep':
             return addGrepProgress(event.progress);
         case 'notice':

@@ -9,6 +9,7 @@ import { BrowserScreen } from '@/screens/BrowserScreen';
 import { CompareScreen } from '@/screens/CompareScreen';
 import { ConnectionScreen } from '@/screens/ConnectionScreen';
 import { DiagnosticsScreen } from '@/screens/DiagnosticsScreen';
+import { GitScreen } from '@/screens/GitScreen';
 import { GrepScreen } from '@/screens/GrepScreen';
 import { KeysScreen } from '@/screens/KeysScreen';
 import { KnownHostsScreen } from '@/screens/KnownHostsScreen';
@@ -41,6 +42,7 @@ export function RootNavigator(): ReactElement {
                 <Stack.Screen name="Compare" component={CompareScreen} />
                 <Stack.Screen name="Connection" component={ConnectionScreen} />
                 <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+                <Stack.Screen name="Git" component={GitScreen} />
                 <Stack.Screen name="Grep" component={GrepScreen} />
                 <Stack.Screen name="Keys" component={KeysScreen} />
                 <Stack.Screen name="KnownHosts" component={KnownHostsScreen} />

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { ConnectionType } from '@text-editor/core/connections/connection';
+import type { FileChange } from '@text-editor/core/git/gitEngine';
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import type { Encoding } from '@text-editor/core/text/encodings';
 import type { Cursor } from '@text-editor/core/text/textFormat';
@@ -9,8 +10,12 @@ import type { EarlierVersion } from '@text-editor/core/versions/versionService';
 export type CompareSide =
     { file: FileLocation; earlier?: { version: EarlierVersion; encoding: Encoding } } | { documentId: string };
 
+/** A changed file of a repository, for Compare. */
+export type GitChange = FileChange & { repositoryId: string };
+
 /** What Files shows: a folder, the start path of a connection, or the list of one kind of source. */
-export type FilesView = { folder: FileLocation } | { startOf: string } | { drives: true } | { connections: true };
+export type FilesView =
+    { folder: FileLocation } | { startOf: string } | { drives: true } | { connections: true } | { repositories: true };
 
 export type TabRoutes = {
     Files: FilesView | undefined;
@@ -21,8 +26,9 @@ export type TabRoutes = {
 
 export type RootRoutes = {
     Tabs: NavigatorScreenParams<TabRoutes>;
-    Compare: { left?: CompareSide; right?: CompareSide };
+    Compare: { left?: CompareSide; right?: CompareSide; change?: GitChange };
     Browser: { url?: string };
+    Git: { id: string };
     Grep: undefined;
     Shortcuts: undefined;
     Diagnostics: undefined;

@@ -1,26 +1,38 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Services } from '@text-editor/core/services';
 import type { Side } from '@text-editor/pages/compare/messages';
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
+import { CompareFrame } from '@/components/compare/CompareFrame';
 import { ComparisonView } from '@/components/compare/ComparisonView';
 import { SideButton } from '@/components/compare/SideButton';
+import type { Texts } from '@/components/compare/useComparison';
 import { pickFile } from '@/components/files/pickLocation';
+import { ChangeComparison } from '@/components/git/ChangeComparison';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Header } from '@/components/ui/Header';
-import { IconButton } from '@/components/ui/IconButton';
-import { GUTTER } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
-import type { RootRoutes } from '@/navigation/routes';
+import { useServices } from '@/hooks/useServices';
+import type { CompareSide, RootRoutes } from '@/navigation/routes';
 
 const PROMPTS = { left: 'Choose the first file', right: 'Choose the second file' };
 
+async function textOf({ documents, versions }: Services, side: CompareSide): Promise<string> {
+    if ('file' in side) {
+        const { file, earlier } = side;
+        return earlier ? versions.text(file, earlier.version.id, earlier.encoding) : documents.storedText(file);
+    }
+    const { length } = await documents.head(side.documentId);
+    return documents.slice(side.documentId, 0, length);
+}
+
+async function textsOf(services: Services, sides: Record<Side, CompareSide>): Promise<Texts> {
+    const [left, right] = await Promise.all([textOf(services, sides.left), textOf(services, sides.right)]);
+    return { left, right };
+}
+
 export function CompareScreen({ navigation, route }: NativeStackScreenProps<RootRoutes, 'Compare'>): ReactNode {
-    const { colors } = useTheme();
-    const insets = useSafeAreaInsets();
-    const [attempt, setAttempt] = useState(0);
-    const { left, right } = route.params;
+    const services = useServices();
+    const { left, right, change } = route.params;
+    if (change) return <ChangeComparison key={JSON.stringify(change)} {...change} />;
     const missing = left ? 'right' : 'left';
 
     async function choose(side: Side): Promise<void> {
@@ -28,26 +40,17 @@ export function CompareScreen({ navigation, route }: NativeStackScreenProps<Root
         if (file) navigation.setParams({ [side]: { file } });
     }
 
-    const clearOfNotch = { paddingLeft: insets.left, paddingRight: insets.right };
     return (
-        <View style={[styles.screen, clearOfNotch, { backgroundColor: colors.page }]}>
-            <View style={{ backgroundColor: colors.sheet }}>
-                <Header
-                    title="Compare"
-                    leading={<IconButton icon="back" label="Back" onPress={() => navigation.goBack()} />}
-                />
-                <View style={styles.sides}>
+        <CompareFrame
+            sides={
+                <>
                     <SideButton label="Left file" side={left} onPress={() => void choose('left')} />
                     <SideButton label="Right file" side={right} onPress={() => void choose('right')} />
-                </View>
-            </View>
+                </>
+            }
+        >
             {left && right ? (
-                <ComparisonView
-                    key={JSON.stringify([left, right, attempt])}
-                    left={left}
-                    right={right}
-                    onRetry={() => setAttempt(attempt + 1)}
-                />
+                <ComparisonView key={JSON.stringify([left, right])} load={() => textsOf(services, { left, right })} />
             ) : (
                 <EmptyState
                     title="Compare two files"
@@ -56,11 +59,6 @@ export function CompareScreen({ navigation, route }: NativeStackScreenProps<Root
                     <Button variant="filled" label={PROMPTS[missing]} onPress={() => void choose(missing)} />
                 </EmptyState>
             )}
-        </View>
+        </CompareFrame>
     );
 }
-
-const styles = StyleSheet.create({
-    screen: { flex: 1 },
-    sides: { flexDirection: 'row', gap: 10, paddingHorizontal: GUTTER, paddingBottom: 10 },
-});

@@ -27,7 +27,7 @@ jest.mock('@/components/editor/EditorSurface', () => ({
 
 const Tabs = createBottomTabNavigator();
 const documents = { refresh: jest.fn(), close: jest.fn(), moveTab: jest.fn(), arrange: jest.fn() };
-const services = { documents };
+const services = { documents, git: { repositories: async () => [] } };
 
 function documentsWith(dirty) {
     const format = { encoding: 'utf-8', lineEnding: 'LF', language: 'plain', highlight: true, notice: null };

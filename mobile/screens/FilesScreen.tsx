@@ -9,6 +9,7 @@ import type { Place } from '@/components/files/folderTrail';
 import { FolderView } from '@/components/files/FolderView';
 import { ServerStart } from '@/components/files/ServerStart';
 import { SourceSwitcher } from '@/components/files/SourceSwitcher';
+import { RepositoryList } from '@/components/git/RepositoryList';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
@@ -42,6 +43,13 @@ export function FilesScreen({ route: { params }, navigation }: BottomTabScreenPr
         return (
             <SourcePage shown="Cloud drives" home={home}>
                 <DriveList />
+            </SourcePage>
+        );
+    }
+    if (params && 'repositories' in params) {
+        return (
+            <SourcePage shown="Repositories" home={home}>
+                <RepositoryList home={home} />
             </SourcePage>
         );
     }

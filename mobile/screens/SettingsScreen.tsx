@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AssistantGroup } from '@/components/assistant/AssistantGroup';
+import { GitGroup } from '@/components/git/GitGroup';
 import { AppearanceGroup } from '@/components/settings/AppearanceGroup';
 import { DefaultsGroup } from '@/components/settings/DefaultsGroup';
 import { DiagnosticsGroup } from '@/components/settings/DiagnosticsGroup';
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactNode {
                 <TerminalGroup />
                 <SshGroup />
                 <DefaultsGroup />
+                <GitGroup />
                 <AssistantGroup />
                 <DiagnosticsGroup />
             </ScrollView>

@@ -1,4 +1,4 @@
-import type { FromCompare, Side, ToCompare } from '@text-editor/pages/compare/messages';
+import type { FromCompare, ToCompare } from '@text-editor/pages/compare/messages';
 import html from '@text-editor/pages/html/compare';
 import { type ReactNode, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -7,24 +7,19 @@ import type { PageHandle } from '@/components/page/pageViewProps';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useTheme } from '@/hooks/useTheme';
-import type { CompareSide } from '@/navigation/routes';
 import { DifferenceBar } from './DifferenceBar';
-import { useComparison } from './useComparison';
-
-interface Props extends Record<Side, CompareSide> {
-    onRetry(): void;
-}
+import { type Texts, useComparison } from './useComparison';
 
 /** One comparison. Give it a new key for another. */
-export function ComparisonView({ left, right, onRetry }: Props): ReactNode {
+export function ComparisonView({ load }: { load(): Promise<Texts> }): ReactNode {
     const { colors } = useTheme();
     const page = useRef<PageHandle<ToCompare>>(null);
-    const { status, failure, receive, step } = useComparison(page, { left, right });
+    const { status, failure, receive, step, retry } = useComparison(page, load);
 
     if (failure !== null) {
         return (
             <EmptyState title="Could not compare" message={failure}>
-                <Button label="Try again" onPress={onRetry} />
+                <Button label="Try again" onPress={retry} />
             </EmptyState>
         );
     }

@@ -1,14 +1,13 @@
 import { messageOf } from '@text-editor/core/failure';
-import type { Services } from '@text-editor/core/services';
 import type { CompareStatus, FromCompare, Side, ToCompare } from '@text-editor/pages/compare/messages';
 import { type RefObject, useEffect, useRef, useState } from 'react';
 import type { PageHandle } from '@/components/page/pageViewProps';
-import { useServices } from '@/hooks/useServices';
 import { useAppearance } from '@/hooks/useTheme';
-import type { CompareSide } from '@/navigation/routes';
 
 /** A WebView takes each message as one script, so a large text goes in pieces. */
 const PIECE_LENGTH = 1 << 20;
+
+export type Texts = Record<Side, string>;
 
 interface Comparison {
     /** Null while the comparison is under way. */
@@ -16,14 +15,12 @@ interface Comparison {
     failure: string | null;
     receive(message: FromCompare): void;
     step(by: 1 | -1): void;
+    /** Forgets the failure, so that the page starts again. */
+    retry(): void;
 }
 
-/** Feeds the compare page, again whenever it restarts. The sides must not change while it is mounted. */
-export function useComparison(
-    page: RefObject<PageHandle<ToCompare> | null>,
-    sides: Record<Side, CompareSide>,
-): Comparison {
-    const services = useServices();
+/** Feeds the compare page, again whenever it restarts. */
+export function useComparison(page: RefObject<PageHandle<ToCompare> | null>, load: () => Promise<Texts>): Comparison {
     const appearance = useAppearance();
     const [status, setStatus] = useState<CompareStatus | null>(null);
     const [failure, setFailure] = useState<string | null>(null);
@@ -35,7 +32,7 @@ export function useComparison(
         const life = ++pageLife.current;
         setStatus(null);
         page.current?.post({ type: 'appearance', appearance });
-        const [left, right] = await Promise.all([textOf(services, sides.left), textOf(services, sides.right)]);
+        const { left, right } = await load();
         if (life !== pageLife.current) return;
         postText('left', left);
         postText('right', right);
@@ -54,14 +51,10 @@ export function useComparison(
         else setFailure(message.cause);
     }
 
-    return { status, failure, receive, step: (by) => page.current?.post({ type: 'step', by }) };
-}
-
-async function textOf({ documents, versions }: Services, side: CompareSide): Promise<string> {
-    if ('file' in side) {
-        const { file, earlier } = side;
-        return earlier ? versions.text(file, earlier.version.id, earlier.encoding) : documents.storedText(file);
+    function retry(): void {
+        setStatus(null);
+        setFailure(null);
     }
-    const { length } = await documents.head(side.documentId);
-    return documents.slice(side.documentId, 0, length);
+
+    return { status, failure, receive, retry, step: (by) => page.current?.post({ type: 'step', by }) };
 }

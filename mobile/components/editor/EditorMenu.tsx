@@ -3,6 +3,7 @@ import { shortcutById, type ShortcutId } from '@text-editor/pages/shared/shortcu
 import type { ReactNode } from 'react';
 import { usePreviewItem } from '@/components/preview/previewState';
 import { useBrowserItem } from '@/components/browser/useBrowserItem';
+import { useGitItems } from '@/components/git/useGitItems';
 import { useBesideItems } from '@/components/terminal/useSides';
 import type { IconName } from '@/components/ui/icons';
 import { MenuButton } from '@/components/ui/MenuButton';
@@ -33,6 +34,7 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactNode {
     const browserItem = useBrowserItem();
     const besideItems = useBesideItems();
     const previewItem = usePreviewItem();
+    const gitItems = useGitItems(document?.fileRef);
     const item = (id: ShortcutId, icon: IconName): MenuItem => shortcutItem(actions, id, icon);
     const stack: MenuItem = {
         label: 'Stack the panes',
@@ -53,6 +55,7 @@ export function EditorMenu({ actions }: { actions: EditorActions }): ReactNode {
         item('saveAs', 'saveAs'),
         { label: 'Changes', icon: 'compare', onSelect: actions.showChanges },
         ...onServer,
+        ...gitItems,
         { ...item('find', 'find'), startsGroup: true },
         item('grep', 'grep'),
         item('goToLine', 'goToLine'),

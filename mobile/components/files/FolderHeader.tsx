@@ -2,6 +2,7 @@ import { usesSsh } from '@text-editor/core/connections/protocols';
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import type { ReactNode } from 'react';
 import { shortcutText } from '@/components/editor/shortcutKeys';
+import { useGitItems } from '@/components/git/useGitItems';
 import { useShowGrep } from '@/components/grep/useShowGrep';
 import { NEW_WINDOW_ITEMS } from '@/components/editor/newWindowItems';
 import { useBrowserItem } from '@/components/browser/useBrowserItem';
@@ -40,6 +41,7 @@ export function FolderHeader({ folder, home, onVisit, listing, actions, onSelect
     const openTerminal = useOpenTerminal();
     const showGrep = useShowGrep();
     const browserItem = useBrowserItem();
+    const gitItems = useGitItems(folder);
     const atHome = samePlace(folder, home);
     const goUp = (): void => onVisit(parentOf(folder));
 
@@ -77,6 +79,7 @@ export function FolderHeader({ folder, home, onVisit, listing, actions, onSelect
             : [];
     const more: MenuItem[] = [
         ...terminal,
+        ...gitItems,
         { label: 'Grep', icon: 'grep', shortcut: shortcutText('grep'), onSelect: () => showGrep(folder) },
         { label: 'Select', icon: 'select', disabled: !listing.entries?.length, onSelect },
         { label: 'Refresh', icon: 'refresh', onSelect: listing.reload },

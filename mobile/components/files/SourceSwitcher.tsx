@@ -11,6 +11,7 @@ const VIEWS = {
     Local: (home) => ({ folder: home }),
     'Cloud drives': () => ({ drives: true }),
     Connections: () => ({ connections: true }),
+    Repositories: () => ({ repositories: true }),
 } satisfies Record<string, (home: FileLocation) => FilesView>;
 
 type Source = keyof typeof VIEWS;

@@ -4,13 +4,19 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useTheme } from '@/hooks/useTheme';
 
-/** Stands in for a folder that is being read, or that could not be. */
-export function Waiting({ error, onRetry }: { error?: string; onRetry: () => void }): ReactNode {
+interface Props {
+    subject?: string;
+    error?: string;
+    onRetry: () => void;
+}
+
+/** Stands in for what is being read, or could not be. */
+export function Waiting({ subject = 'this folder', error, onRetry }: Props): ReactNode {
     const { colors } = useTheme();
     if (error === undefined)
         return <ActivityIndicator aria-label="Loading" color={colors.supporting} style={styles.fill} />;
     return (
-        <EmptyState title="Cannot show this folder" message={error}>
+        <EmptyState title={`Cannot show ${subject}`} message={error}>
             <Button label="Retry" onPress={onRetry} />
         </EmptyState>
     );

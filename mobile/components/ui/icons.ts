@@ -64,6 +64,7 @@ export const ICONS = {
     splitStacked: { symbol: 'rectangle.split.1x2', glyph: 'view-split-horizontal' },
     preview: { symbol: 'doc.richtext', glyph: 'file-eye-outline' },
     compare: { symbol: 'plusminus', glyph: 'file-compare' },
+    branch: { symbol: 'arrow.triangle.branch', glyph: 'source-branch' },
     left: { symbol: 'arrow.left', glyph: 'arrow-left' },
     right: { symbol: 'arrow.right', glyph: 'arrow-right' },
     up: { symbol: 'arrow.up', glyph: 'arrow-up' },

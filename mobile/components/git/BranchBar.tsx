@@ -1,0 +1,48 @@
+import type { GitStatus } from '@text-editor/core/git/gitEngine';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { counted } from '@/components/files/fileWords';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { GUTTER } from '@/constants/theme';
+import { WorkProgress } from './WorkProgress';
+
+interface Props {
+    status: GitStatus;
+    onBranches(): void;
+    onPull(): void;
+    onPush(): void;
+}
+
+export function BranchBar({ status: { branch, unpushed, merging }, onBranches, onPull, onPush }: Props): ReactNode {
+    const waiting = unpushed > 0 && !merging;
+    return (
+        <View style={styles.bar}>
+            <WorkProgress>
+                <Touchable aria-label={`Branch: ${branch}`} onPress={onBranches} style={styles.branch}>
+                    <Icon name="branch" size={20} tone="accent" />
+                    <Text variant="strong" tone="accent" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
+                        {branch}
+                    </Text>
+                    <Icon name="chevronDown" size={20} tone="accent" />
+                </Touchable>
+                <Button label="Pull" onPress={onPull} />
+                <Button
+                    label={waiting ? `Push ${unpushed.toLocaleString()}` : 'Push'}
+                    aria-label="Push"
+                    accessibilityHint={`${counted(unpushed, 'commit')} to push`}
+                    variant={waiting ? 'filled' : 'tonal'}
+                    onPress={onPush}
+                />
+            </WorkProgress>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: GUTTER, paddingVertical: 4 },
+    branch: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 6 },
+    name: { flexShrink: 1 },
+});

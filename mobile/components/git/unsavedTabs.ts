@@ -1,0 +1,28 @@
+import type { DocumentInfo, DocumentService, WorkspaceState } from '@text-editor/core/documents/documentService';
+import { notSaved } from '@text-editor/core/documents/notSaved';
+import { Failure } from '@text-editor/core/failure';
+import type { Repository } from '@text-editor/core/git/gitEngine';
+import { quotedName } from '@text-editor/core/sources/fileFailure';
+import { counted } from '@/components/files/fileWords';
+import { holds } from './gitState';
+
+export function unsavedTabs({ documents }: WorkspaceState, repository: Repository): DocumentInfo[] {
+    return Object.values(documents).filter(({ dirty, fileRef }) => dirty && holds(repository, fileRef));
+}
+
+export function describeUnsaved(tabs: DocumentInfo[]): string {
+    const [first] = tabs;
+    const subject = first && tabs.length === 1 ? `“${first.fileRef.name}” has` : `${counted(tabs.length, 'tab')} have`;
+    return `${subject} unsaved changes`;
+}
+
+/** Stops at a tab whose save needs an answer, which the editor asks for. */
+export async function saveTabs(documents: DocumentService, tabs: DocumentInfo[]): Promise<void> {
+    for (const { id, fileRef } of tabs) {
+        const { outcome } = await documents.save(id).catch((error: unknown) => Promise.reject(notSaved(error)));
+        if (outcome === 'saved') continue;
+        const cause =
+            outcome === 'unencodable' ? 'holds characters that its encoding lacks' : 'has changed since you opened it';
+        throw new Failure('other', `Not saved: ${quotedName(fileRef.path)} ${cause}. Save it in the editor.`);
+    }
+}

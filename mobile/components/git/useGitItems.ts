@@ -1,0 +1,17 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import type { FileLocation } from '@text-editor/core/sources/fileRef';
+import { useCallback } from 'react';
+import type { MenuItem } from '@/components/ui/menuItems';
+import { useServices } from '@/hooks/useServices';
+import { holds, loadRepositories, useGit } from './gitState';
+
+/** The way to the Git screen, for a file or folder that lies in a repository. */
+export function useGitItems(location: FileLocation | undefined): MenuItem[] {
+    const navigation = useNavigation();
+    const { git } = useServices();
+    const localPath = location?.source === 'local' && location.path;
+    // A repository's folder may have been renamed, and another window may have cloned one.
+    useFocusEffect(useCallback(() => void (localPath && loadRepositories(git)), [git, localPath]));
+    const id = useGit(({ repositories }) => location && repositories?.find((each) => holds(each, location))?.id);
+    return id ? [{ label: 'Git', icon: 'branch', onSelect: () => navigation.navigate('Git', { id }) }] : [];
+}
