@@ -3,9 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { counted } from '@/components/files/fileWords';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { ChoiceButton } from '@/components/ui/ChoiceButton';
 import { GUTTER } from '@/constants/theme';
 import { WorkProgress } from './WorkProgress';
 
@@ -21,13 +19,7 @@ export function BranchBar({ status: { branch, unpushed, merging }, onBranches, o
     return (
         <View style={styles.bar}>
             <WorkProgress>
-                <Touchable aria-label={`Branch: ${branch}`} onPress={onBranches} style={styles.branch}>
-                    <Icon name="branch" size={20} tone="accent" />
-                    <Text variant="strong" tone="accent" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
-                        {branch}
-                    </Text>
-                    <Icon name="chevronDown" size={20} tone="accent" />
-                </Touchable>
+                <ChoiceButton label="Branch" value={branch} icon="branch" onPress={onBranches} style={styles.branch} />
                 <Button label="Pull" onPress={onPull} />
                 <Button
                     label={waiting ? `Push ${unpushed.toLocaleString()}` : 'Push'}
@@ -43,6 +35,5 @@ export function BranchBar({ status: { branch, unpushed, merging }, onBranches, o
 
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: GUTTER, paddingVertical: 4 },
-    branch: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 6 },
-    name: { flexShrink: 1 },
+    branch: { flex: 1 },
 });

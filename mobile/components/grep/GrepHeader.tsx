@@ -6,10 +6,8 @@ import { describeServer } from '@/components/files/fileWords';
 import { folderName } from '@/components/files/folderTrail';
 import { pickFolder } from '@/components/files/pickLocation';
 import { Header } from '@/components/ui/Header';
-import { Icon } from '@/components/ui/Icon';
+import { ChoiceButton } from '@/components/ui/ChoiceButton';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { useConnection } from '@/hooks/useConnection';
 import { driveOf } from '@/hooks/useDrive';
 import { useHome } from '@/hooks/useHome';
@@ -34,19 +32,18 @@ export function GrepHeader({ root }: { root: FileLocation }): ReactNode {
             subtitle={connection ? describeServer(connection) : driveOf(root)?.displayName}
             leading={<IconButton icon="back" label="Back" variant="tonal" onPress={() => navigation.goBack()} />}
             trailing={
-                <Touchable aria-label={`Root folder: ${name}`} onPress={() => void chooseRoot()} style={styles.root}>
-                    <Icon name="folder" size={20} tone="accent" />
-                    <Text variant="strong" tone="accent" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
-                        {name}
-                    </Text>
-                    <Icon name="chevronDown" size={20} tone="accent" />
-                </Touchable>
+                <ChoiceButton
+                    label="Root folder"
+                    value={name}
+                    icon="folder"
+                    onPress={() => void chooseRoot()}
+                    style={styles.root}
+                />
             }
         />
     );
 }
 
 const styles = StyleSheet.create({
-    root: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '50%' },
-    name: { flexShrink: 1 },
+    root: { maxWidth: '50%' },
 });
