@@ -1,6 +1,7 @@
 import { ChangeSet } from '@codemirror/state';
 import { afterEach, expect, it, vi } from 'vitest';
 import { notSaved } from '../documents/notSaved';
+import { locationId } from '../sources/fileRef';
 import { createMemoryPlatform } from '../testing/memoryPlatform';
 import { createDriveDouble } from './testing/driveDouble';
 import { startDrive } from './testing/startDrive';
@@ -127,4 +128,13 @@ it('takes a cancelled save that arrived after all for its own', async () => {
     release();
     expect(await saving).toEqual({ outcome: 'saved' });
     expect(app.double.text('/a.md')).toBe('old newer');
+});
+
+it('searches and replaces across a drive', async () => {
+    const { grep, double, at } = await startEditing();
+    double.put('/dir/b.md', 'a needle');
+    const query = { pattern: 'needle', regex: false, caseSensitive: false, wholeWord: false };
+    expect(await grep.search('1', { query, glob: '', root: at('/') })).toBe('finished');
+    await grep.replace('1', [locationId(at('/dir/b.md'))], 'pin');
+    expect(double.text('/dir/b.md')).toBe('a pin');
 });
