@@ -28,7 +28,9 @@ export async function move(site: Site, from: string, to: string, onExisting: OnE
     const [origin, wanted] = await entryPaths(site, from, to);
     if (origin === wanted) return baseName(to);
     if (origin === (await listedPath(source, wanted))) {
-        // Only the spelling changes, and the disk takes the new name for one that is in use.
+        // Only the spelling changes. Samba allows that in one step, and would restore the old spelling after two.
+        if (await source.rename(origin, wanted).catch(() => false)) return baseName(to);
+        // Other sources take the new name for one that is in use.
         await withScratch(site, origin, async ({ aside }) => {
             await source.rename(origin, aside);
             await source.rename(aside, wanted);
