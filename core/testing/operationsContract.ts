@@ -93,7 +93,7 @@ export function operationsContract(test: FilesTest, expect: Runner['expect']) {
             await fails(move(at('a'), at(''), name, 'replace'), 'invalid-input');
         }
         await fails(remove({ source: 'local', path: 'a' }), 'invalid-input');
-        await fails(remove({ ...at('a'), source: 'smb' }), 'unreachable');
+        await fails(remove({ source: 'smb', path: at('a').path }), 'unreachable');
         expect(await tree()).toEqual({ a: 'A' });
     });
 

@@ -6,9 +6,8 @@ const ODD_NAMES = [
     ...['-rf', ' edges ', 'back\\slash', 'two\nlines', 'c:', '$&`x`', '.hidden', `${'é'.repeat(126)}.md`],
 ];
 
-export function savingContract(test: FilesTest, expect: Runner['expect'], refusedNames: string[] = []) {
-    const names = ODD_NAMES.filter((name) => !refusedNames.includes(name));
-
+/** `impossibleNames` matches those that the source's protocol cannot hold. */
+export function savingContract(test: FilesTest, expect: Runner['expect'], impossibleNames?: RegExp) {
     test('replaces the content exactly, shorter, longer or empty', async ({ given, edit, tree, load, at }) => {
         await given({ a: 'alpha beta gamma\n' });
         for (const text of ['ok\n', 'long '.repeat(1000), '']) {
@@ -22,6 +21,11 @@ export function savingContract(test: FilesTest, expect: Runner['expect'], refuse
     test('creates, saves, copies and moves files of any name', async (files) => {
         const { at, tree } = files;
         await files.given({ copies: null, moved: null });
+        const names = ODD_NAMES.filter((name) => !impossibleNames?.test(name));
+        for (const name of ODD_NAMES.filter((each) => !names.includes(each))) {
+            const refusal = { code: 'invalid-input', message: expect.stringContaining('name') };
+            await expect(files.createFile(at(''), name, bytesOf('new'), 'fail')).rejects.toMatchObject(refusal);
+        }
         for (const name of names) {
             expect((await files.createFile(at(''), name, bytesOf('new'), 'fail')).name).toBe(name);
             await files.edit(name, name);
@@ -73,7 +77,7 @@ export function savingContract(test: FilesTest, expect: Runner['expect'], refuse
         const [first, second, seen] = await Promise.all([
             store(at('a'), bytesOf('first'), { version }),
             store(at('a'), bytesOf('second'), { version }),
-            load(at('a'), 100),
+            new Promise((resolve) => setTimeout(resolve)).then(() => load(at('a'), 100)),
         ]);
         expect([first.outcome, second.outcome, seen.bytes]).toEqual(['stored', 'changed', bytesOf('first')]);
     });

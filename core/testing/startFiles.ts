@@ -26,7 +26,7 @@ export async function startFiles(platform: Platform) {
 
 /** `source` reaches the same files as `home`, without the services. */
 export function withShortcuts(
-    { service, documentFiles }: Files,
+    { service, documentFiles }: Pick<Files, 'service' | 'documentFiles'>,
     platform: Platform,
     home: FileLocation,
     source: FileSource,

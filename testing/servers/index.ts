@@ -2,6 +2,7 @@ export { PROMPT } from './account';
 export { useBusyBox } from './busyBox';
 export { type DropbearOptions, startDropbear } from './dropbear';
 export { type GitFiles, type GitServer, runGit, startGitServer, writeFiles } from './git';
+export { FILE_SERVERS, type FileServer, fileUrl } from './fileServers';
 export { canSwitchUsers } from './machine';
 export { type OpenSsh, type OpenSshOptions, startOpenSsh } from './openSsh';
 export { locate, programsEnv, runProgram } from './programs';

@@ -24,6 +24,7 @@ export class Relay {
     private listeners: Server[] = [];
     private readonly sockets = new Set<Socket>();
     private budget: Record<Direction, number> = { toServer: Infinity, toClient: Infinity };
+    private refusesAfterCut = false;
     private oneWayMs = 0;
     private pieceSize = Infinity;
     private silence?: { ended: Promise<void>; end(): void };
@@ -61,8 +62,9 @@ export class Relay {
     }
 
     /** Delivers exactly this many more bytes in one direction, then drops every connection, once. */
-    cutAfter(bytes: number, direction: Direction): void {
+    cutAfter(bytes: number, direction: Direction, { thenRefuse = false } = {}): void {
         this.budget[direction] = bytes;
+        this.refusesAfterCut = thenRefuse;
     }
 
     oneByteAtATime(): void {
@@ -138,6 +140,7 @@ export class Relay {
             await new Promise((resolve) => to.write(piece, resolve));
             if (this.budget[direction] === 0) {
                 this.budget[direction] = Infinity;
+                if (this.refusesAfterCut) this.refuse();
                 this.drop();
             }
             if (this.pieceSize === 1) await nextTurn();

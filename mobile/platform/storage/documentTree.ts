@@ -1,3 +1,4 @@
+import { Failure } from '@text-editor/core/failure';
 import { createQueue } from '@text-editor/core/queue';
 import { assertReadable, fileFailure } from '@text-editor/core/sources/fileFailure';
 import type { FileFacts, FileSource } from '@text-editor/core/sources/fileSource';
@@ -62,6 +63,8 @@ export function openDocumentTree(address: string): FileSource {
     }
 
     function create<Made extends Item>(path: string, make: (folder: Directory, name: string) => Made): Made {
+        if (baseName(path).includes('\\'))
+            throw new Failure('invalid-input', 'A name on this drive cannot contain “\\”.');
         if (find(path)) throw fileFailure('exists', path);
         const folder = find(parentPath(path));
         if (!(folder instanceof Directory)) throw fileFailure('not-found', path);

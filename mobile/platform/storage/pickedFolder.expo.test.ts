@@ -51,7 +51,7 @@ describe.each(isIos ? ['file URIs'] : ['ids that are paths', 'opaque ids'])('a p
     const test = (name, run) => it(name, async () => run(await install()));
 
     // Android's half of the module refuses a backslash.
-    savingContract(test, expect, isIos ? [] : ['back\\slash']);
+    savingContract(test, expect, isIos ? undefined : /\\/);
     operationsContract(test, expect);
 
     test('is named where the system tells its name', async ({ account }) => {

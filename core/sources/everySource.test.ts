@@ -1,0 +1,92 @@
+import { randomBytes } from 'node:crypto';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { FILE_SERVERS, type FileServer } from '../../testing/servers';
+import { forThisTest } from '../ssh/testing/startLogins';
+import { operationsContract } from '../testing/operationsContract';
+import type { FilesTest } from '../testing/platformContract';
+import { savingContract } from '../testing/savingContract';
+import { bytesOf } from '../testing/startFiles';
+import { diskContract } from './testing/diskContract';
+import { linkContract } from './testing/linkContract';
+import { startCloudFolder, startInMemory, type StartedSource, startLocal, startOnServer } from './testing/startSource';
+
+const TEN_MB = 10_000_000;
+
+/** A line end would end an FTP command, and SMB has the names of Windows. */
+const IMPOSSIBLE_NAMES = { SFTP: undefined, FTP: /[\r\n]/, FTPS: /[\r\n]/, SMB: /[\n"*:<>?\\|]|[ .]$/ };
+
+function sourceContract(start: () => Promise<StartedSource>, impossibleNames?: RegExp) {
+    const test: FilesTest = (name, run) =>
+        it(name, async () => {
+            const files = await start();
+            await run(files);
+            await files.settle();
+            expect(await files.treeOnDisk()).toEqual(await files.tree());
+        });
+    savingContract(test, expect, impossibleNames);
+    operationsContract(test, expect);
+
+    it('creates, opens and saves 10 MB of any bytes', async () => {
+        const { createFile, load, store, at, platform, pathOnDisk } = await start();
+        const [first, second] = [randomBytes(TEN_MB), randomBytes(TEN_MB - 1)];
+        const file = await createFile(at(''), 'large', first, 'fail');
+        const { bytes, version } = await load(file, TEN_MB);
+        expect(first.equals(bytes)).toBe(true);
+        await store(file, second, { version });
+        expect(second.equals((await platform.localFiles.read(pathOnDisk('large'), TEN_MB)).bytes)).toBe(true);
+    });
+}
+
+describe('in memory', () => sourceContract(startInMemory));
+
+describe.each([
+    ['Local', startLocal],
+    ['a cloud folder', startCloudFolder],
+])('%s', (_, start) => {
+    sourceContract(start);
+    diskContract(start);
+});
+
+describe.each(['SFTP', 'FTP', 'FTPS', 'SMB'] as const)('%s', (type) => {
+    let server: FileServer;
+    beforeAll(async () => void (server = await FILE_SERVERS[type]()));
+    afterAll(() => server.stop());
+
+    sourceContract(() => startOnServer(server), IMPOSSIBLE_NAMES[type]);
+    diskContract(() => startOnServer(server));
+    linkContract(() => server);
+
+    it('saves without a question after the server has closed the idle login', async () => {
+        const impatient = await forThisTest<FileServer>(FILE_SERVERS[type]({ impatient: true }));
+        const { given, load, store, at, asked, treeOnDisk } = await startOnServer(impatient, {
+            passwords: [impatient.password],
+        });
+        await given({ a: 'old' });
+        const { version } = await load(at('a'), 100);
+        const questions = asked.length;
+        await impatient.closeIdleLogins();
+        expect(await store(at('a'), bytesOf('new'), { version })).toMatchObject({ outcome: 'stored' });
+        await expect.poll(treeOnDisk).toEqual({ a: 'new' });
+        expect(asked).toHaveLength(questions);
+    });
+
+    // SMB's names are always UTF-16, and SFTP's are taken for UTF-8.
+    if (type === 'SMB' || type === 'SFTP') return;
+    it('spells names in the connection’s encoding', async () => {
+        const files = await startOnServer(server, { encoding: 'shift_jis' });
+        const { at, list, edit, createFile, pathOnDisk, settle } = files;
+        // The second byte of 表 is a backslash.
+        const [table, japan] = ['955c', '93fa967b'];
+        const raw = (hex: string) => Buffer.concat([Buffer.from(`${pathOnDisk('')}/`), Buffer.from(hex, 'hex')]);
+        writeFileSync(raw(table), 'old');
+        files.own();
+        expect(await list(at(''))).toMatchObject([{ name: '表' }]);
+        await edit('表', 'new');
+        await createFile(at(''), '日本', bytesOf('made'), 'fail');
+        await expect(createFile(at(''), '🙂', bytesOf(''), 'fail')).rejects.toMatchObject({ code: 'invalid-input' });
+        await settle();
+        expect(readdirSync(pathOnDisk(''), 'hex').sort()).toEqual([japan, table]);
+        expect([table, japan].map((name) => readFileSync(raw(name), 'utf8'))).toEqual(['new', 'made']);
+    });
+});
