@@ -1,5 +1,7 @@
 import {
     type DropbearOptions,
+    FILE_SERVERS,
+    type FileServer,
     type OpenSshOptions,
     PROMPT,
     type SshServer,
@@ -23,6 +25,10 @@ export class Servers {
 
     dropbear(options?: DropbearOptions) {
         return this.keep(startDropbear(options));
+    }
+
+    fileServer(type: FileServer['type']) {
+        return this.keep<FileServer>(FILE_SERVERS[type]());
     }
 
     relay(port: number) {
