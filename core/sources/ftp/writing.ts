@@ -72,8 +72,8 @@ async function store(wire: Wire, port: number, path: string, content: Reader, st
     const command = `STOR ${wire.names.path(path)}`;
     const sending = upload(wire, await connectData(wire, port), command, content);
     const early = statsEarly ? stat(wire, path) : null;
-    await Promise.allSettled([sending, early]);
-    const [reply, size] = await sending;
+    const settled = early?.catch(() => {});
+    const [reply, size] = await sending.finally(() => settled);
     if (!reply.isDone) throw refusal(wire, reply, path);
     // To a server, a data connection that was cut looks like the end of the file.
     const facts = await (early ?? stat(wire, path));
