@@ -1,6 +1,6 @@
 // The script that the VM runs. The order of the first import matters.
 import './runtime';
-import { createHash, randomUUID } from 'react-native-quick-crypto';
+import { createHash, randomFillSync, randomUUID } from 'react-native-quick-crypto';
 import { createServices } from '../../../core/createServices';
 import { createHttp } from '../../../core/http/createHttp';
 import type { Platform } from '../../../core/platform';
@@ -31,6 +31,7 @@ api.device = {
             http: createHttp({ adapter: requestFromHost }),
             sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
             randomId: () => randomUUID(),
+            randomBytes: (count) => randomFillSync(new Uint8Array(count)),
         };
         const services = await createServices(platform, (event) => void host.call('test', 'emit', event));
         Object.assign(api, services);
