@@ -112,6 +112,7 @@ function anonymousLogin(machine: Machine): string[] {
     writeLines(machine.path('passwords'), [machine.account.password]);
     return [
         ...['run_as_launching_user=YES', 'anonymous_enable=YES', `anon_root=${machine.account.home}`],
+        `ftp_username=${machine.account.username}`,
         ...['secure_email_list_enable=YES', `email_password_file=${machine.path('passwords')}`],
         ...['anon_upload_enable=YES', 'anon_mkdir_write_enable=YES', 'anon_other_write_enable=YES'],
         ...['anon_world_readable_only=NO', 'anon_umask=022'],
