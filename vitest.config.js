@@ -3,12 +3,21 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
     resolve: { alias: { '@': `${import.meta.dirname}/mobile` } },
     test: {
-        include: ['{core,pages,desktop,mobile,testing}/**/*.test.ts'],
         // Tests that need React Native run under jest-expo.
         exclude: ['**/node_modules/**', '**/*.expo.test.ts'],
         env: { TEXT_EDITOR_KEYCHAIN: 'off' },
         testTimeout: 60_000,
         hookTimeout: 60_000,
         retry: process.env.CI ? 1 : 0,
+        projects: [
+            {
+                extends: true,
+                test: { name: 'node', include: ['{core,pages,desktop,mobile,testing/servers}/**/*.test.ts'] },
+            },
+            {
+                extends: true,
+                test: { name: 'hermes', include: ['testing/hermes/*.test.ts'], globalSetup: 'testing/hermes/setUp.ts' },
+            },
+        ],
     },
 });

@@ -1,12 +1,10 @@
-import { beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { forThisTest, userOf } from '../../core/ssh/testing/startLogins';
 import { startVsftpd } from '../servers/vsftpd';
 import { editFile, saveConnection } from './scenes';
-import { canRunHermes, prepareBundle, startPhone } from './startPhone';
+import { canRunHermes, startPhone } from './startPhone';
 
 describe.skipIf(!canRunHermes)('File servers on Hermes (needs an x86-64 machine)', { timeout: 120_000 }, () => {
-    beforeAll(async () => void (await prepareBundle()), 240_000);
-
     test.each([
         ['FTP', 'none'],
         ['FTPS', 'explicit'],

@@ -1,13 +1,11 @@
-import { beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { forThisTest } from '../../core/ssh/testing/startLogins';
 import { startGitServer } from '../servers';
-import { canRunHermes, prepareBundle, startPhone } from './startPhone';
+import { canRunHermes, startPhone } from './startPhone';
 
 const lines = (first: string, last: string) => Buffer.from(`${first}\r\n\x93\xfa\x96\x7b\r\n${last}\r\n`, 'latin1');
 
 describe.skipIf(!canRunHermes)('Git on Hermes (needs an x86-64 machine for the VM)', { timeout: 120_000 }, () => {
-    beforeAll(async () => void (await prepareBundle()), 240_000);
-
     test('clones, commits, merges and pushes', async () => {
         const long = 'A line that the pack can share.\n'.repeat(50);
         const files = { 'src/日本語.txt': lines('a', 'z'), '.gitignore': '*.log', long };

@@ -1,14 +1,12 @@
 import { chownSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { ChangeSet } from '@codemirror/state';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { forThisTest, userOf } from '../../core/ssh/testing/startLogins';
 import { type SambaOptions, startSamba } from '../servers/samba';
 import { saveConnection } from './scenes';
-import { canRunHermes, prepareBundle, startPhone } from './startPhone';
+import { canRunHermes, startPhone } from './startPhone';
 
 describe.skipIf(!canRunHermes)('SMB on Hermes (needs an x86-64 machine)', { timeout: 120_000 }, () => {
-    beforeAll(async () => void (await prepareBundle()), 240_000);
-
     test.each<[string, SambaOptions]>([
         ['HMAC-SHA256', { highestDialect: 'SMB2_10', requireSigning: true }],
         ['AES-CMAC', { requireSigning: true }],

@@ -1,10 +1,10 @@
 import { appendFileSync, chownSync, readFileSync, writeFileSync } from 'node:fs';
-import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { LOOP_CHECK } from '../../core/preview/previewService';
 import { forThisTest, userOf } from '../../core/ssh/testing/startLogins';
 import { freePort, type OpenSshOptions, runProgram, startOpenSsh, startRelay } from '../servers';
 import { editFile, openShell, PATIENCE_MS, saveConnection, TEXT } from './scenes';
-import { canRunHermes, prepareBundle, startPhone } from './startPhone';
+import { canRunHermes, startPhone } from './startPhone';
 
 async function start(options: OpenSshOptions = {}) {
     const server = await forThisTest(startOpenSsh(options));
@@ -12,8 +12,6 @@ async function start(options: OpenSshOptions = {}) {
 }
 
 describe.skipIf(!canRunHermes)('SSH on Hermes (needs an x86-64 machine for the VM)', { timeout: 120_000 }, () => {
-    beforeAll(async () => void (await prepareBundle()), 240_000);
-
     test.each([
         ['aes128-gcm@openssh.com', 'password'],
         ['aes256-ctr', 'key'],

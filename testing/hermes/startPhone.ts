@@ -1,12 +1,11 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { createInterface } from 'node:readline';
-import { expect, onTestFinished } from 'vitest';
+import { expect, inject, onTestFinished } from 'vitest';
 import { NO_SERVERS } from '../../core/serversState';
 import type { ServiceEvent, Services } from '../../core/services';
 import type { User } from '../../core/ssh/testing/startLogins';
 import { createMemoryPlatform } from '../../core/testing/memoryPlatform';
-import { bundleForHermes } from './bundle';
 import { openCalls, type Outline, outlineOf, toAscii } from './calls';
 import { createTcpSockets } from './tcpSockets';
 
@@ -16,17 +15,12 @@ const VM = createRequire(import.meta.url).resolve(`hermes-engine-cli/${FOLDER}/h
 /** The VM is built for x86-64 only. */
 export const canRunHermes = spawnSync(VM, ['--version']).status === 0;
 
-let bundle: Promise<string> | undefined;
-
-/** The slow part of the first start, for a `beforeAll`. */
-export const prepareBundle = () => (bundle ??= bundleForHermes());
-
 /**
  * Runs the app's services on a Hermes VM, with `user` at the login prompts. Their storage and worker are `platform`'s,
  * on this side. Call it inside a test, which then fails on any uncaught error in the VM.
  */
 export async function startPhone(user: User) {
-    const script = await prepareBundle();
+    const script = inject('hermesScript');
     const platform = createMemoryPlatform();
     const phone = { platform, servers: NO_SERVERS, listeners: [] as ((event: ServiceEvent) => void)[] };
     const faults: string[] = [];
