@@ -89,6 +89,7 @@ export async function createSharedServices(platform: Platform, storage: Storage,
     const checks = await createChecks({ ...onServers, runCommand, publish });
     const versions = createVersions({ ...onServers, platform, onSaved: checks.afterSave });
 
+    const everyWindow = new Set<WindowDocuments>();
     const services: SharedServices = {
         files,
         checks: checks.service,
@@ -100,7 +101,7 @@ export async function createSharedServices(platform: Platform, storage: Storage,
         keys: { ...keys.service, ...createKeyInstaller(keys, connections.book, logins) },
         logins: logins.service,
         terminals,
-        git: createGit({ platform, storage, settings, files: documentFiles, visit, emit }),
+        git: createGit({ platform, storage, settings, files: documentFiles, visit, emit, everyWindow }),
         servers: { state: async () => servers, isReachable: async (location) => documentFiles.isReachable(location) },
     };
     return {
@@ -111,6 +112,6 @@ export async function createSharedServices(platform: Platform, storage: Storage,
         book: connections.book,
         files: watchSpeed(note, versions.files),
         visit,
-        everyWindow: new Set(),
+        everyWindow,
     };
 }

@@ -17,6 +17,10 @@ export function stage(repo: Repo, paths: string[]): Promise<void> {
             if (file && staging.conflicts.has(path) && hasConflictMarkers(file.bytes)) {
                 throw refusalNaming('There are still conflict markers in', [path], 'Edit it, or choose one side.');
             }
+            if (file && file.oid !== known?.oid && (await tree.attributes.isFiltered(path))) {
+                const problem = 'This app cannot run the filter, such as Git LFS, that “.gitattributes” sets for';
+                throw refusalNaming(problem, [path], 'Stage it with git. Nothing was staged.');
+            }
             if (file) await repo.git.writeBlob({ ...repo.at, blob: file.bytes });
             staging.set(path, known?.mode === MODES.submodule ? known : file && { oid: file.oid, mode: file.mode });
         }

@@ -10,6 +10,8 @@ export interface Move {
     to: Snapshot;
     /** For these paths, `to` holds what the work tree is to show. */
     conflicts?: Map<string, Conflict>;
+    /** Paths whose uncommitted changes the user has agreed to lose. */
+    discarded?: Set<string>;
     /** Called before each file. It may throw to stop the move. */
     onProgress?(share: number): void;
     /** Moves the refs, last of all. */
@@ -21,13 +23,13 @@ export interface Move {
  * before anything moves if it would overwrite uncommitted work, and is taken back if it fails.
  */
 export async function checkOut(repo: Repo, move: Move): Promise<void> {
-    const { from, to, conflicts = new Map<string, Conflict>() } = move;
+    const { from, to, conflicts = new Map<string, Conflict>(), discarded = [] } = move;
     const tree = new WorkTree(repo);
-    const paths = [...new Set([...differingPaths(from, to), ...conflicts.keys()])];
+    const paths = [...new Set([...differingPaths(from, to), ...conflicts.keys(), ...discarded])];
     const before: Snapshot = new Map();
     const stagedBefore = await withStaging(repo, async (staging) => {
-        const atRisk = await survey(tree, staging, paths, move, before);
-        if (atRisk.length === 0) return staging.files;
+        const atRisk = await survey(repo, tree, staging, paths, move, before);
+        if (atRisk.length === 0) return staging;
         const advice = 'Commit them or move them away first. Nothing was changed.';
         throw refusalNaming('This would overwrite uncommitted changes to', atRisk, advice);
     });
@@ -50,7 +52,11 @@ export async function checkOut(repo: Repo, move: Move): Promise<void> {
         if (isFailure(error, 'exists')) done.pop();
         for (const path of done.reverse()) await place(repo, tree, path, before.get(path), true).catch(() => {});
         await withStaging(repo, async (staging) => {
-            for (const path of paths) staging.set(path, stagedBefore.get(path));
+            for (const path of paths) {
+                const conflict = stagedBefore.conflicts.get(path);
+                if (conflict) staging.setConflict(path, conflict);
+                else staging.set(path, stagedBefore.files.get(path));
+            }
         }).catch(() => {});
         throw error;
     }
@@ -74,10 +80,11 @@ export async function place(
 
 /** Resolves to the paths whose content would be lost, and fills `found` with the files that may be replaced. */
 async function survey(
+    repo: Repo,
     tree: WorkTree,
     staging: Staging,
     paths: string[],
-    { from, to }: Move,
+    { from, to, conflicts, discarded }: Move,
     found: Snapshot,
 ): Promise<string[]> {
     const removed = new Set(paths.filter((path) => !to.has(path)));
@@ -86,13 +93,17 @@ async function survey(
     const atRisk = clashesIn(new Set([...staged, ...paths.filter((path) => to.has(path))]));
     for (const path of paths) {
         // A file that is as wanted already loses nothing, which also lets a move resume after a crash.
-        const isSafe = (item?: Item): boolean => isSame(item, from.get(path)) || isSame(item, to.get(path));
-        if (!isSafe(staging.files.get(path))) atRisk.push(path);
+        const isSafe = (item?: Item): boolean =>
+            discarded?.has(path) || isSame(item, from.get(path)) || isSame(item, to.get(path));
+        const isMarkedAlready = staging.conflicts.has(path) && conflicts?.has(path);
+        if (!isMarkedAlready && !isSafe(staging.files.get(path))) atRisk.push(path);
         // The look below would find the file that is about to go.
         if (!from.has(path) && removedInAnyCase.has(path.toLowerCase()) && (await tree.ignoresCase())) continue;
 
         const file = await tree.read(path, from.get(path) ?? to.get(path));
         if (file) found.set(path, { oid: file.oid, mode: file.mode });
+        // A move that fails puts it back from there.
+        if (file && discarded?.has(path)) await repo.git.writeBlob({ ...repo.at, blob: file.bytes });
         if (file && !isSafe(file)) atRisk.push(path);
         if (file || !to.has(path)) continue;
         const obstacle = await tree.obstacleAbove(path);

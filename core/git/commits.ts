@@ -1,7 +1,17 @@
 import { Failure } from '../failure';
 import type { Settings } from '../settings/settings';
 import type { Commit } from './gitEngine';
-import { commitAt, currentBranch, localRef, mergeHead, refusalNaming, REMOTE, remoteRef, setRef } from './repo';
+import {
+    commitAt,
+    currentBranch,
+    endMerge,
+    localRef,
+    mergeHead,
+    refusalNaming,
+    REMOTE,
+    remoteRef,
+    setRef,
+} from './repo';
 import type { Repo } from './repo';
 import { differingPaths, readSnapshot, type Snapshot, writeSnapshot } from './snapshot';
 import { withStaging } from './staging';
@@ -41,7 +51,7 @@ export async function commitStaged(repo: Repo, author: Author, text: string): Pr
     }
     const parent = [head, theirs].filter((id) => id !== null);
     await setRef(repo, localRef(branch), await writeCommit(repo, author, { files, parent, message }));
-    if (await commitAt(repo, 'MERGE_HEAD')) await repo.site.source.remove(`${repo.at.gitdir}/MERGE_HEAD`);
+    await endMerge(repo);
 }
 
 export async function readLog(repo: Repo, count: number): Promise<Commit[]> {

@@ -1,3 +1,4 @@
+import type { WindowDocuments } from '../documents/documentParts';
 import { Failure, messageOf } from '../failure';
 import type { Platform } from '../platform';
 import { createQueue, type Queue } from '../queue';
@@ -8,15 +9,17 @@ import type { DocumentFiles } from '../sources/fileService';
 import { isWithin, joinPath, nameProblem } from '../sources/paths';
 import type { Visit } from '../sources/places';
 import type { Storage } from '../storage/storedRecord';
+import { abortMerge } from './abortMerge';
 import { listBranches, switchBranch } from './branches';
 import { diff, resolve, stage, unstage } from './changes';
 import { commitStaged, countUnpushed, readLog } from './commits';
 import type { GitCredentials, GitEngine, Repository } from './gitEngine';
+import { withLock } from './lock';
 import { parseRemote } from './remoteAddress';
 import { mergeHead, openRepo, type Repo } from './repo';
 import { RepositoryList } from './repositoryList';
 import { listChanges } from './status';
-import { clone, pull, push } from './sync';
+import { branchOfClone, clone, pull, push } from './sync';
 import { type Remote, stopIfCancelled, withoutSecrets } from './transport';
 
 interface Parts {
@@ -26,9 +29,10 @@ interface Parts {
     files: Pick<DocumentFiles, 'onMoved'>;
     visit: Visit;
     emit: Emit;
+    everyWindow: Set<WindowDocuments>;
 }
 
-export function createGit({ platform, storage, settings, files, visit, emit }: Parts): GitEngine {
+export function createGit({ platform, storage, settings, files, visit, emit, everyWindow }: Parts): GitEngine {
     const list = new RepositoryList(storage, platform.secrets);
     const queues = new Map<string, Queue>();
     /** Shared by every transfer since the last cancel, also those that wait their turn. */
@@ -67,6 +71,10 @@ export function createGit({ platform, storage, settings, files, visit, emit }: P
         );
     }
 
+    function changing<T>(id: string, work: (repo: Repo) => Promise<T>): Promise<T> {
+        return inRepo(id, (repo) => withLock(repo, () => work(repo)));
+    }
+
     /** Call it as the transfer is asked for, so that a cancel reaches it. */
     function prepareTransfer() {
         const { signal } = (transfers ??= new AbortController());
@@ -98,7 +106,9 @@ export function createGit({ platform, storage, settings, files, visit, emit }: P
             if (problem) throw new Failure('invalid-input', problem);
             return visit(folder, 'write', async (site, parent) => {
                 const [id, localPath] = [platform.randomId(), joinPath(parent, name)];
-                const branch = await transfer(url, credentials, (remote) => clone(site, localPath, remote));
+                const isListed = (await list.all()).some((each) => each.localPath === localPath);
+                const found = isListed ? null : await branchOfClone(site, localPath, url);
+                const branch = found ?? (await transfer(url, credentials, (remote) => clone(site, localPath, remote)));
                 try {
                     for (const gone of await list.all()) if (gone.localPath === localPath) await list.remove(gone.id);
                     const credentialRef = credentials && (await list.keepCredentials(id, credentials));
@@ -106,7 +116,8 @@ export function createGit({ platform, storage, settings, files, visit, emit }: P
                     await list.change((all) => [...all, repository]);
                     return repository;
                 } catch (error) {
-                    await Promise.allSettled([site.source.remove(localPath), list.remove(id)]);
+                    if (!found) await site.source.remove(localPath).catch(() => {});
+                    await list.remove(id).catch(() => {});
                     throw error;
                 }
             });
@@ -126,16 +137,27 @@ export function createGit({ platform, storage, settings, files, visit, emit }: P
                 const [changes, unpushed] = [await listChanges(repo), await countUnpushed(repo, branch)];
                 return { branch, changes, unpushed, merging: (await mergeHead(repo)) !== null };
             }),
+        async unsaved(id) {
+            const { localPath } = await list.find(id);
+            const states = await Promise.all([...everyWindow].map(({ service }) => service.state()));
+            return states
+                .flatMap(({ documents }) => Object.values(documents))
+                .filter(
+                    ({ dirty, fileRef }) => dirty && fileRef.source === 'local' && isWithin(localPath, fileRef.path),
+                );
+        },
         diff: (id, path) => inRepo(id, async (repo) => diff(repo, path, await settings.get())),
-        stage: (id, paths, staged) => inRepo(id, (repo) => (staged ? stage : unstage)(repo, paths)),
-        resolve: (id, path, side) => inRepo(id, (repo) => resolve(repo, path, side)),
-        commit: (id, message) => inRepo(id, async (repo) => commitStaged(repo, await settings.get(), message)),
+        stage: (id, paths, staged) => changing(id, (repo) => (staged ? stage : unstage)(repo, paths)),
+        resolve: (id, path, side) => changing(id, (repo) => resolve(repo, path, side)),
+        commit: (id, message) => changing(id, async (repo) => commitStaged(repo, await settings.get(), message)),
 
-        pull: (id) => withRemote(id, async (repo, remote) => pull(repo, remote, await settings.get())),
+        pull: (id) =>
+            withRemote(id, (repo, remote) => withLock(repo, async () => pull(repo, remote, await settings.get()))),
+        abortMerge: (id) => changing(id, (repo) => repo.site.saves.run(() => abortMerge(repo))),
         push: (id) => withRemote(id, push),
         branches: (id) => inRepo(id, listBranches),
         checkout: (id, branch) =>
-            inRepo(id, async (repo) => {
+            changing(id, async (repo) => {
                 await repo.site.saves.run(() => switchBranch(repo, branch));
                 await list.update(id, { branch });
             }),

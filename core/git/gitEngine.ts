@@ -1,3 +1,4 @@
+import type { DocumentInfo } from '../documents/documentService';
 import type { FileLocation } from '../sources/fileRef';
 
 export interface Repository {
@@ -57,7 +58,7 @@ export interface GitProgress {
  */
 export interface GitEngine {
     repositories(): Promise<Repository[]>;
-    /** Makes a new folder of this name in `folder`. HTTPS only, but for loopback. */
+    /** Makes a folder of this name in `folder`, or lists the unlisted clone that is there. HTTPS only, but for loopback. */
     clone(url: string, credentials: GitCredentials | null, folder: FileLocation, name: string): Promise<Repository>;
     setCredentials(id: string, credentials: GitCredentials): Promise<void>;
     /** Drops it from the list, with its credentials. Its folder stays. */
@@ -66,6 +67,8 @@ export interface GitEngine {
     cancel(): Promise<void>;
 
     status(id: string): Promise<GitStatus>;
+    /** The repository's tabs with unsaved changes, in every window. */
+    unsaved(id: string): Promise<Pick<DocumentInfo, 'id' | 'fileRef'>[]>;
     /** The last commit beside the work tree; for a conflict, our version beside theirs. */
     diff(id: string, path: string): Promise<FilePair>;
     /** Staging a conflicted file marks it resolved, and is refused while it holds conflict markers. */
@@ -76,6 +79,8 @@ export interface GitEngine {
     commit(id: string, message: string): Promise<void>;
 
     pull(id: string): Promise<'up-to-date' | 'pulled' | 'conflicts'>;
+    /** Takes back a pull that met conflicts, with all edits to the conflicted files. Other changes stay. */
+    abortMerge(id: string): Promise<void>;
     push(id: string): Promise<'up-to-date' | 'pushed' | 'pull-first'>;
     /** Those here and those on the remote, by their plain names. */
     branches(id: string): Promise<string[]>;

@@ -8,7 +8,7 @@ export interface IndexEntry {
     size: number;
     mtimeSeconds: number;
     mtimeNanoseconds: number;
-    flags: { stage: number; intentToAdd?: boolean };
+    flags: { stage: number; intentToAdd?: boolean; skipWorktree?: boolean };
 }
 
 /** The library's model of `.git/index`, which it leaves untyped. */

@@ -49,6 +49,18 @@ export async function mergeHead(repo: Repo): Promise<string | null> {
     return commit.parent.includes(theirs) ? null : theirs;
 }
 
+export async function endMerge({ site: { source }, at }: Repo): Promise<void> {
+    for (const name of ['MERGE_HEAD', 'MERGE_MSG', 'MERGE_MODE']) {
+        if (await source.stat(`${at.gitdir}/${name}`)) await source.remove(`${at.gitdir}/${name}`);
+    }
+}
+
+/** None if `theirs` has not been fetched. */
+export async function commonAncestors({ git, at }: Repo, ours: string, theirs: string): Promise<string[]> {
+    if (!(await unlessMissing(git.readCommit({ ...at, oid: theirs })))) return [];
+    return (await git.findMergeBase({ ...at, oids: [ours, theirs] })) as string[];
+}
+
 export function refusalNaming(problem: string, paths: string[], advice: string): Failure {
     const shown = paths.slice(0, 10).map((path) => `“${path}”`);
     const more = paths.length > shown.length ? ` and ${paths.length - shown.length} more` : '';

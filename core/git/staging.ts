@@ -1,5 +1,8 @@
+import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
+import { hex } from '@scure/base';
+import { Failure } from '../failure';
 import type { FileFacts } from '../sources/fileSource';
-import { statsOf } from './gitFolder';
+import { MAX_PACK_BYTES, statsOf, unlessMissing } from './gitFolder';
 import { type Index, type IndexEntry, loadFileSystem, loadIndexManager } from './loadGit.cjs';
 import type { Repo } from './repo';
 import type { Item } from './snapshot';
@@ -17,6 +20,7 @@ export class Staging {
     constructor(private readonly index: Index) {
         for (const entry of index.entriesFlat) {
             const { path, flags } = entry;
+            if (path.endsWith('/')) throw unreadable('is sparse', 'sparse-checkout reapply --no-sparse-index');
             const side = SIDES[flags.stage - 1];
             if (side) this.conflicts.set(path, { ...this.conflicts.get(path), [side]: entry });
             else if (!flags.intentToAdd) this.files.set(path, entry);
@@ -48,6 +52,11 @@ export class Staging {
         }
     }
 
+    /** A sparse checkout leaves such a file off the disk, which is no deletion. */
+    isSkipped(path: string): boolean {
+        return this.entries.get(path)?.flags.skipWorktree === true;
+    }
+
     vouchesFor(path: string, { size, modified }: FileFacts): boolean {
         const entry = this.entries.get(path);
         if (!entry?.mtimeSeconds || entry.size !== size) return false;
@@ -55,8 +64,28 @@ export class Staging {
     }
 }
 
+function unreadable(fault: string, cure: string): Failure {
+    return new Failure(
+        'other',
+        `This repository’s index ${fault}, which this app cannot read. Run “git ${cure}” in it.`,
+    );
+}
+
+/** The library would take the small half of a split index for all of it. */
+async function assertReadable({ site: { source }, at }: Repo): Promise<void> {
+    const index = await unlessMissing(source.read(`${at.gitdir}/index`, MAX_PACK_BYTES));
+    if (!index) return;
+    if (index.bytes[7] === 4) throw unreadable('has version 4', 'update-index --index-version 2');
+    for (const [, id = ''] of latin1toString(index.bytes).matchAll(/link(?=\0[^]{3}([^]{20}))/g)) {
+        const isSplit = await source.stat(`${at.gitdir}/sharedindex.${hex.encode(latin1fromString(id))}`);
+        if (isSplit) throw unreadable('is split', 'update-index --no-split-index');
+    }
+}
+
 /** Changes are written once `work` has succeeded. */
-export function withStaging<T>({ at }: Repo, work: (staging: Staging) => Promise<T>): Promise<T> {
+export async function withStaging<T>(repo: Repo, work: (staging: Staging) => Promise<T>): Promise<T> {
+    const { at } = repo;
+    await assertReadable(repo);
     // No cache: the library would judge it by the file's size and time.
     const fresh = { fs: new (loadFileSystem())(at.fs), gitdir: at.gitdir, cache: {} };
     return loadIndexManager().acquire(fresh, (index) => work(new Staging(index)));

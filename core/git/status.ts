@@ -6,8 +6,9 @@ import { joinPath } from '../sources/paths';
 import type { FileChange } from './gitEngine';
 import { unlessMissing } from './gitFolder';
 import { loadIgnore } from './loadGit.cjs';
+import { withLock } from './lock';
 import { commitAt, type Repo } from './repo';
-import { foldersAbove, isSame, isWorkTreeName, MODES, pathsOf, readSnapshot } from './snapshot';
+import { foldersAbove, isSame, isWorkTreeName, type Item, MODES, pathsOf, readSnapshot } from './snapshot';
 import { type Staging, withStaging } from './staging';
 import { isTrackable, MAX_FILE_BYTES, WorkTree } from './workTree';
 
@@ -20,8 +21,9 @@ interface Rules {
     patterns: Ignore;
 }
 
-export function listChanges(repo: Repo): Promise<FileChange[]> {
-    return withStaging(repo, async (staging) => {
+export async function listChanges(repo: Repo): Promise<FileChange[]> {
+    const unchanged: [string, Item, FileFacts][] = [];
+    const found = await withStaging(repo, async (staging) => {
         const settled = Date.now() - SETTLED_MS;
         const tree = new WorkTree(repo);
         const head = await readSnapshot(repo, await commitAt(repo, 'HEAD'));
@@ -29,13 +31,13 @@ export function listChanges(repo: Repo): Promise<FileChange[]> {
 
         async function isUnstaged(path: string): Promise<boolean> {
             const [staged, facts] = [staging.files.get(path), onDisk.get(path)];
-            if (staged?.mode === MODES.submodule) return false;
+            if (staged?.mode === MODES.submodule || (!facts && staging.isSkipped(path))) return false;
             if (!staged || !facts) return Boolean(staged ?? facts);
             if (tree.modeOf(facts, staged) !== staged.mode) return true;
             if (staging.vouchesFor(path, facts)) return false;
             if (!isSame(await tree.read(path, staged), staged)) return true;
             // A link's facts are those of its target.
-            if (facts.modified < settled && facts.linkTarget === undefined) staging.set(path, staged, facts);
+            if (facts.modified < settled && facts.linkTarget === undefined) unchanged.push([path, staged, facts]);
             return false;
         }
 
@@ -54,6 +56,14 @@ export function listChanges(repo: Repo): Promise<FileChange[]> {
         }
         return changes;
     });
+    // Noting them only saves time, so it gives way to `git`, which may also have staged something meanwhile.
+    const note = async (staging: Staging): Promise<void> => {
+        for (const [path, item, facts] of unchanged) {
+            if (isSame(staging.files.get(path), item) && !staging.isSkipped(path)) staging.set(path, item, facts);
+        }
+    };
+    if (unchanged.length > 0) await withLock(repo, () => withStaging(repo, note)).catch(() => {});
+    return found;
 }
 
 /** The files that are tracked or not ignored, outside submodules and other nested repositories. */

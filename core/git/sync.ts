@@ -6,10 +6,11 @@ import { assertNotMerging, listBranches, switchBranch } from './branches';
 import { checkOut, type Move } from './checkOut';
 import { type Author, writeCommit } from './commits';
 import type { GitEngine } from './gitEngine';
-import { unlessMissing } from './gitFolder';
 import { loadFileSystem } from './loadGit.cjs';
 import { mergeSnapshots } from './merge';
-import { commitAt, currentBranch, localRef, openRepo, REMOTE, remoteRef, type Repo, setRef } from './repo';
+import { parseRemote } from './remoteAddress';
+import { commitAt, commonAncestors, currentBranch, localRef, openRepo, REMOTE, remoteRef, setRef } from './repo';
+import type { Repo } from './repo';
 import { readSnapshot } from './snapshot';
 import { reach, type Remote, stopIfCancelled } from './transport';
 import { WorkTree } from './workTree';
@@ -19,6 +20,18 @@ type Outcome<Call extends 'pull' | 'push'> = ReturnType<GitEngine[Call]>;
 /** For an empty remote, which does not say what it would call its first. */
 const FIRST_BRANCH = 'main';
 const NO_COMMIT = '0'.repeat(40);
+
+/** The branch of the folder at `root`, if it is a clone of this address already. */
+export async function branchOfClone(site: Site, root: string, url: string): Promise<string | null> {
+    const { git, at } = openRepo(site, root);
+    try {
+        const origin = String(await git.getConfig({ ...at, path: `remote.${REMOTE}.url` }));
+        const [one, other] = [parseRemote(origin, null).url, url].map((each) => each.replace(/\.git$/, ''));
+        return one === other ? (await git.currentBranch(at)) || 'HEAD' : null;
+    } catch {
+        return null;
+    }
+}
 
 /** Builds the repository beside its place, and moves it there when whole. Resolves to its branch. */
 export async function clone(site: Site, root: string, remote: Remote): Promise<string> {
@@ -147,12 +160,6 @@ async function fetch({ git, at }: Repo, remote: Remote): Promise<string | null> 
         if ((await folder.read(path, 'utf8')) !== content) await folder.write(path, content);
     }
     return defaultBranch;
-}
-
-/** None if `theirs` has not been fetched. */
-async function commonAncestors({ git, at }: Repo, ours: string, theirs: string): Promise<string[]> {
-    if (!(await unlessMissing(git.readCommit({ ...at, oid: theirs })))) return [];
-    return (await git.findMergeBase({ ...at, oids: [ours, theirs] })) as string[];
 }
 
 function reportWriting(remote: Remote): Move['onProgress'] {

@@ -5,6 +5,7 @@ import { fileFailure } from '../sources/fileFailure';
 import type { FileFacts, FileSource } from '../sources/fileSource';
 import { joinPath } from '../sources/paths';
 import { piecesOf } from '../sources/readers';
+import { Attributes } from './attributes';
 import { replaceFile } from './gitFolder';
 import type { Repo } from './repo';
 import { foldersAbove, isWorkTreeName, type Item, MODES } from './snapshot';
@@ -17,11 +18,13 @@ export interface WorkFile extends Item {
 
 /** A repository's files, by relative paths. Nothing here follows a symbolic link. */
 export class WorkTree {
+    readonly attributes: Attributes;
     private readonly source: FileSource;
     private readonly realFolders = new Set<string>();
 
     constructor(private readonly repo: Repo) {
         this.source = repo.site.source;
+        this.attributes = new Attributes(repo);
     }
 
     absolute(path: string): string {
@@ -57,7 +60,7 @@ export class WorkTree {
         return isProgram ? MODES.program : MODES.file;
     }
 
-    /** Undefined unless a file or a link is there. */
+    /** The file as Git would store it. Undefined unless a file or a link is there. */
     async read(path: string, known: Item | undefined): Promise<WorkFile | undefined> {
         const facts = await this.stat(path);
         if (!facts || !isTrackable(facts)) return undefined;
@@ -66,7 +69,11 @@ export class WorkTree {
                 ? (await this.source.read(this.absolute(path), MAX_FILE_BYTES)).bytes
                 : utf8fromStringLoose(facts.linkTarget);
         const { oid } = await this.repo.git.hashBlob({ object: bytes });
-        return { oid, mode: this.modeOf(facts, known), bytes };
+        const mode = this.modeOf(facts, known);
+        const isAsStored = oid === known?.oid || mode === MODES.link;
+        const stored = isAsStored ? bytes : await this.attributes.normalize(path, bytes, known);
+        if (stored === bytes) return { oid, mode, bytes };
+        return { oid: (await this.repo.git.hashBlob({ object: stored })).oid, mode, bytes: stored };
     }
 
     /** Rejects with `exists` rather than replace anything but what `old` describes. */

@@ -29,7 +29,7 @@ function RepositoryRow({ repository }: { repository: Repository }): ReactNode {
         const confirmed = await ask({
             title: `Remove “${name}” from the list?`,
             message:
-                'Its saved credentials are deleted. Its folder stays in Local, but can no longer be pushed from here.',
+                'Its saved credentials are deleted. Its folder stays in Local, and Clone with the same URL and folder name lists it again.',
             actions: ['Remove'],
             destructive: 'Remove',
         });

@@ -15,7 +15,7 @@ import { useWorkspace } from '@/hooks/useWorkspace';
 import { BranchBar } from './BranchBar';
 import { ChangeList } from './ChangeList';
 import { CommitBar } from './CommitBar';
-import { checkout, commit, type GitTools, pull, push } from './gitFlows';
+import { abortMerge, checkout, commit, type GitTools, pull, push } from './gitFlows';
 import { LogList } from './LogList';
 import { describeUnsaved, saveTabs, unsavedTabs } from './unsavedTabs';
 import { useStatus } from './useStatus';
@@ -95,7 +95,15 @@ export function RepositoryView({ repository }: { repository: Repository }): Reac
                             />
                         </NoticeBar>
                     ) : (
-                        status.merging && <NoticeBar label="Merge" message={describeMerge(status)} />
+                        status.merging && (
+                            <NoticeBar label="Merge" message={describeMerge(status)}>
+                                <Button
+                                    label="Abort"
+                                    variant="text"
+                                    onPress={() => void start(() => abortMerge(tools))}
+                                />
+                            </NoticeBar>
+                        )
                     )}
                     <CommitBar
                         id={id}

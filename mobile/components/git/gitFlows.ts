@@ -18,8 +18,19 @@ export interface GitTools extends Pick<Services, 'git' | 'documents' | 'settings
 
 type FileTools = Pick<GitTools, 'git' | 'documents' | 'repository'>;
 
+/** Only their own window can save them. Resolves to whether the work may go on. */
+async function confirmOtherWindows({ git, repository }: FileTools, verb: string): Promise<boolean> {
+    const tabs = (await git.unsaved(repository.id)).filter(({ id }) => !useWorkspace.getState().documents[id]);
+    if (tabs.length === 0) return true;
+    const title = `${describeUnsaved(tabs)} in another window`;
+    const message = `Git sees only what is saved. Save there before you ${verb}, or go on without them.`;
+    return (await ask({ title, message, actions: ['Go on without them'] })) !== null;
+}
+
 /** For work that rewrites files. Resolves to whether it may go on. */
-async function savedBefore({ documents, repository }: FileTools, verb: string): Promise<boolean> {
+async function savedBefore(tools: FileTools, verb: string): Promise<boolean> {
+    const { documents, repository } = tools;
+    if (!(await confirmOtherWindows(tools, verb))) return false;
     const tabs = unsavedTabs(useWorkspace.getState(), repository);
     if (tabs.length === 0) return true;
     const message = `Save before you ${verb}, so that Git knows of them.`;
@@ -58,6 +69,18 @@ export async function pull(tools: GitTools): Promise<void> {
     } else if (outcome) {
         toast(outcome === 'pulled' ? 'Pulled' : 'Nothing to pull');
     }
+}
+
+export async function abortMerge(tools: GitTools): Promise<void> {
+    const confirmed = await ask({
+        title: 'Abort the merge?',
+        message: 'The pull is taken back, with your edits to the files that had conflicts. Your other changes stay.',
+        actions: ['Abort'],
+        destructive: 'Abort',
+    });
+    if (!confirmed || !(await savedBefore(tools, 'abort'))) return;
+    await working('Aborting…', () => tools.git.abortMerge(tools.repository.id));
+    await tools.documents.refresh();
 }
 
 export async function push(tools: GitTools): Promise<void> {
@@ -116,6 +139,7 @@ export async function commit(tools: GitTools, message: string, merging: boolean)
     const { git, settings, repository } = tools;
     const { gitAuthorName, gitAuthorEmail } = useSettings.getState();
     if (!(gitAuthorName && gitAuthorEmail) && !(await askAuthor(settings))) return;
+    if (!(await confirmOtherWindows(tools, 'commit'))) return;
     if (!(await offerUnsaved(tools)) || (merging && !(await confirmUnstaged(tools)))) return;
     await working('Committing…', () => git.commit(repository.id, message));
     // More may be typed during a slow commit.

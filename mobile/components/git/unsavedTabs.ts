@@ -10,7 +10,7 @@ export function unsavedTabs({ documents }: WorkspaceState, repository: Repositor
     return Object.values(documents).filter(({ dirty, fileRef }) => dirty && holds(repository, fileRef));
 }
 
-export function describeUnsaved(tabs: DocumentInfo[]): string {
+export function describeUnsaved(tabs: Pick<DocumentInfo, 'fileRef'>[]): string {
     const [first] = tabs;
     const subject = first && tabs.length === 1 ? `“${first.fileRef.name}” has` : `${counted(tabs.length, 'tab')} have`;
     return `${subject} unsaved changes`;
