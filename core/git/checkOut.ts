@@ -78,6 +78,12 @@ export async function place(
     await tree.write(path, item.mode, await contentOf(repo, item), mayReplace && !isFolder ? facts : null);
 }
 
+/** A crash can leave only the beginning of a new file. */
+async function begins(repo: Repo, start: Uint8Array, item: Item | undefined): Promise<boolean> {
+    const whole = await contentOf(repo, item);
+    return start.every((byte, index) => byte === whole[index]);
+}
+
 /** Resolves to the paths whose content would be lost, and fills `found` with the files that may be replaced. */
 async function survey(
     repo: Repo,
@@ -102,9 +108,10 @@ async function survey(
 
         const file = await tree.read(path, from.get(path) ?? to.get(path));
         if (file) found.set(path, { oid: file.oid, mode: file.mode });
+        const isCut = file && !from.has(path) && !isSafe(file) && (await begins(repo, file.bytes, to.get(path)));
         // A move that fails puts it back from there.
-        if (file && discarded?.has(path)) await repo.git.writeBlob({ ...repo.at, blob: file.bytes });
-        if (file && !isSafe(file)) atRisk.push(path);
+        if (file && (isCut || discarded?.has(path))) await repo.git.writeBlob({ ...repo.at, blob: file.bytes });
+        if (file && !isCut && !isSafe(file)) atRisk.push(path);
         if (file || !to.has(path)) continue;
         const obstacle = await tree.obstacleAbove(path);
         if (obstacle && !removed.has(obstacle)) atRisk.push(obstacle);

@@ -89,6 +89,14 @@ describe.each(DISKS)('pulling on the %s', { timeout: 30_000 }, (disk) => {
         expect(state()).toEqual(before);
     });
 
+    test('resumes a pull that a crash cut in the middle of a new file', async () => {
+        const { git, id, server, write, expectClean } = await startCloned(disk, { a: '1' });
+        server.commit({ a: '2', empty: 'whole', half: 'whole' });
+        write({ a: '2', empty: '', half: 'who' });
+        expect(await git.pull(id)).toBe('pulled');
+        await expectClean();
+    });
+
     test('takes back a pull that fills the disk', async () => {
         const { git, id, server, platform, read, expectClean } = await startCloned(disk, {
             a: '1',
