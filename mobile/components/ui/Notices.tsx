@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
         boxShadow: '0 4px 16px #0003',
     },
     passive: { pointerEvents: 'none' },
-    message: { flexShrink: 1, maxWidth: 440 },
+    message: { flexShrink: 1, minWidth: 0, maxWidth: 440 },
 });
