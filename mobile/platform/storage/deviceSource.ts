@@ -9,19 +9,14 @@ import { localUri, nameIn } from './uris';
 /** Entries described between two chances for the screen to respond: the module's calls are synchronous. */
 const BATCH = 200;
 
-interface Looks {
-    /** The module tells a folder's time only after measuring all that it holds, which is too slow in a drive. */
-    measuresFolders: boolean;
-}
-
 /** The user's folder on the phone. Its files have no modes or links, so the core saves by exchanging them. */
 export async function openDeviceSource(): Promise<FileSource> {
     await concerning('/', () => new Directory(localUri('/')).create({ intermediates: true, idempotent: true }));
-    return sourceAt(localUri, { measuresFolders: true });
+    return sourceAt(localUri);
 }
 
 /** A folder whose items have file URIs. */
-export function sourceAt(uriOf: (path: string) => string, looks: Looks): FileSource {
+export function sourceAt(uriOf: (path: string) => string): FileSource {
     function find(path: string): File | Directory | null {
         const directory = new Directory(uriOf(path));
         if (directory.exists) return directory;
@@ -48,16 +43,13 @@ export function sourceAt(uriOf: (path: string) => string, looks: Looks): FileSou
 
     function stat(path: string): FileFacts | null {
         const item = find(path);
-        return item && factsOf(item, looks);
+        return item && factsOf(item);
     }
 
     function list(folder: string): ReturnType<FileSource['list']> {
         const directory = existing(folder);
         if (directory instanceof File) throw fileFailure('not-found', folder);
-        return describeItems(
-            directory.list().map((item) => [nameIn(item.uri), item]),
-            (item) => factsOf(item, looks),
-        );
+        return describeItems(directory.list().map((item) => [nameIn(item.uri), item]));
     }
 
     return {
@@ -94,19 +86,17 @@ export function sourceAt(uriOf: (path: string) => string, looks: Looks): FileSou
     };
 }
 
-export function factsOf(item: File | Directory, { measuresFolders }: Looks): FileFacts {
-    const { size = 0, modificationTime } = item instanceof File || measuresFolders ? item.info() : {};
-    const modified = modificationTime ?? 0;
-    return item instanceof File ? { kind: 'file', size, modified } : { kind: 'folder', size: 0, modified };
+/** A folder has no time: the module tells it only after measuring all that the folder holds, while the screen waits. */
+export function factsOf(item: File | Directory): FileFacts {
+    if (item instanceof Directory) return { kind: 'folder', size: 0, modified: 0 };
+    const { size = 0, modificationTime } = item.info();
+    return { kind: 'file', size, modified: modificationTime ?? 0 };
 }
 
-export async function describeItems(
-    items: [name: string, item: File | Directory][],
-    describe: (item: File | Directory) => FileFacts,
-): ReturnType<FileSource['list']> {
+export async function describeItems(items: [name: string, item: File | Directory][]): ReturnType<FileSource['list']> {
     const entries = [];
     for (const [index, [name, item]] of items.entries()) {
-        if (item.exists) entries.push({ name, ...describe(item) });
+        if (item.exists) entries.push({ name, ...factsOf(item) });
         if (index % BATCH === BATCH - 1) await new Promise((resolve) => setTimeout(resolve));
     }
     return entries;

@@ -1,7 +1,7 @@
 import { Failure } from '@text-editor/core/failure';
 import { createQueue } from '@text-editor/core/queue';
 import { assertReadable, fileFailure } from '@text-editor/core/sources/fileFailure';
-import type { FileFacts, FileSource } from '@text-editor/core/sources/fileSource';
+import type { FileSource } from '@text-editor/core/sources/fileSource';
 import { baseName, joinPath, parentPath } from '@text-editor/core/sources/paths';
 import { forEachPiece, piecesOf } from '@text-editor/core/sources/readers';
 import { MAX_READ_BYTES } from '@text-editor/core/sources/saveFile';
@@ -39,7 +39,6 @@ export function openDocumentTree(address: string): FileSource {
     const changes = createQueue();
     const change = <T>(path: string, work: () => T | Promise<T>): Promise<T> =>
         changes.run(() => concerning(path, work));
-    const describe = (item: Item): FileFacts => factsOf(item, { measuresFolders: false });
 
     function find(path: string): Item | undefined {
         if (path === '/') return [new Directory(address)].find(({ exists }) => exists);
@@ -59,7 +58,7 @@ export function openDocumentTree(address: string): FileSource {
     function list(path: string): ReturnType<FileSource['list']> {
         const folder = existing(path);
         if (folder instanceof File) throw fileFailure('not-found', path);
-        return describeItems([...new Map(itemsIn(folder, true))], describe);
+        return describeItems([...new Map(itemsIn(folder, true))]);
     }
 
     function create<Made extends Item>(path: string, make: (folder: Directory, name: string) => Made): Made {
@@ -84,7 +83,7 @@ export function openDocumentTree(address: string): FileSource {
 
     async function read(path: string, maxBytes: number): ReturnType<FileSource['read']> {
         const file = existing(path);
-        const facts = describe(file);
+        const facts = factsOf(file);
         assertReadable(path, facts, maxBytes);
         return { facts, bytes: await (file as File).bytes() };
     }
@@ -122,7 +121,7 @@ export function openDocumentTree(address: string): FileSource {
         stat: (path) =>
             concerning(path, () => {
                 const item = find(path);
-                return item ? describe(item) : null;
+                return item ? factsOf(item) : null;
             }),
         read: (path, maxBytes) => concerning(path, () => read(path, maxBytes)),
         createFile: (path, bytes) => change(path, () => createFile(path, bytes)),
@@ -149,7 +148,7 @@ export function openDocumentTree(address: string): FileSource {
                     const file = existing(path);
                     if (file instanceof Directory) throw fileFailure('not-a-file', path);
                     await fill(file, bytes);
-                    return describe(file);
+                    return factsOf(file);
                 }),
         },
     };

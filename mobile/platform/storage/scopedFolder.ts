@@ -14,7 +14,7 @@ const PLACEHOLDER = /^\.(.+)\.icloud$/s;
 /** A folder from the picker of iOS, which gives a file URI. */
 export function openScopedFolder(address: string): FileSource {
     const uriOf = (path: string): string => uriBelow(address, path);
-    const source = sourceAt(uriOf, { measuresFolders: false });
+    const source = sourceAt(uriOf);
 
     async function placeholderOf(path: string): Promise<FileFacts | null> {
         const facts = await source.stat(joinPath(parentPath(path), `.${baseName(path)}.icloud`));
