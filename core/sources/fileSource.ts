@@ -76,8 +76,8 @@ export interface FileSource {
     // These four never replace anything, and reject with `exists`. The core clears up after one that fails.
     createFile(path: string, bytes: Uint8Array): Promise<void>;
     createFolder(path: string): Promise<void>;
-    /** Copies a folder with all it holds, and a link as a link. Modes are kept. */
-    copy(from: string, to: string): Promise<void>;
+    /** Copies a folder with all it holds, and a link as a link. Modes are kept. `replaced` is as for `receive`. */
+    copy(from: string, to: string, replaced?: string): Promise<void>;
     /** One step. Resolves to false, with nothing changed, if the two are on different devices. */
     rename(from: string, to: string): Promise<boolean>;
 
@@ -87,9 +87,10 @@ export interface FileSource {
     openReader(path: string): Promise<Reader>;
     /**
      * As `createFile`, from pieces. The file is never more open than `mode`, where the source has modes. Resolves to
-     * its facts where they come at no cost.
+     * its facts where they come at no cost. `replaced` names a file whose place it will take, if that exists: a source
+     * with ACLs and no modes gives it that file's ACL.
      */
-    receive(path: string, content: Reader, mode?: number): Promise<FileFacts | void>;
+    receive(path: string, content: Reader, mode?: number, replaced?: string): Promise<FileFacts | void>;
     /** These two are absent where the source has no such thing. */
     createLink?(path: string, target: string): Promise<void>;
     setMode?(path: string, mode: number): Promise<void>;

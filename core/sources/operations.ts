@@ -79,7 +79,10 @@ export function build(site: Site, wanted: string, make: (staged: string) => Prom
 }
 
 function buildCopy(site: Site, origin: string, destination: Destination): Promise<string> {
-    return build(site, destination.path, (staged) => site.source.copy(origin, staged).then(() => destination));
+    const replaced = destination.occupant?.kind === 'file' ? destination.path : undefined;
+    return build(site, destination.path, (staged) =>
+        site.source.copy(origin, staged, replaced).then(() => destination),
+    );
 }
 
 function rename(site: Site, origin: string, { path, occupant }: Destination): Promise<boolean> {

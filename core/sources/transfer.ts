@@ -45,7 +45,7 @@ export async function transferBytes(delivery: Delivery, bytes: Uint8Array): Prom
     const mode = destination.occupant?.kind === 'file' ? destination.occupant.mode : undefined;
     let facts: Placed['facts'];
     const name = await build(site, to, async (staged) => {
-        facts = await sendFile(delivery, piecesOf(bytes), staged, mode);
+        facts = await sendFile(delivery, piecesOf(bytes), staged, mode, true);
         return progress.unlessCancelled(async () => destination);
     });
     return { name, facts };
@@ -84,7 +84,7 @@ export async function transfer(request: TransferRequest): Promise<Placed> {
         await each(files, async ({ below, mode }) => {
             const reader = await origin.openReader(path + below);
             const content: Reader = { next: () => choosing.then(() => reader.next()), close: () => reader.close() };
-            const sent = await sendFile(request, content, staged + below, mode);
+            const sent = await sendFile(request, content, staged + below, mode, below === '');
             if (below === '') facts = sent;
         });
         // After the files, so that nothing is ever written through a link.
@@ -121,10 +121,11 @@ function wayOf({ site, path }: TransferRequest, { kind, linkTarget, below }: Ite
 
 /** Closes the reader. */
 async function sendFile(
-    { site, progress }: Delivery,
+    { site, to: wanted, onExisting, progress }: Delivery,
     reader: Reader,
     to: string,
-    fileMode?: number,
+    fileMode: number | undefined,
+    isLone: boolean,
 ): Promise<Placed['facts']> {
     const mode = fileMode === undefined ? undefined : fileMode & FILE_BITS;
     const counted: Reader = {
@@ -135,7 +136,8 @@ async function sendFile(
         },
         close() {},
     };
-    const facts = await site.source.receive(to, counted, mode).finally(() => reader.close());
+    const replaced = isLone && onExisting === 'replace' ? wanted : undefined;
+    const facts = await site.source.receive(to, counted, mode, replaced).finally(() => reader.close());
     if (mode === undefined || facts?.mode === mode) return facts;
     await keepMode(site.source, to, mode);
 }

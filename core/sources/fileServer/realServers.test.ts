@@ -1,3 +1,4 @@
+import { chownSync, readFileSync, writeFileSync } from 'node:fs';
 import { afterEach, expect, test, vi } from 'vitest';
 import { startRelay, startSamba, startVsftpd } from '../../../testing/servers';
 import { forThisTest, startLogins } from '../../ssh/testing/startLogins';
@@ -38,6 +39,36 @@ test.each(Object.keys(SERVERS))(
     },
     60_000,
 );
+
+test('SMB: a private file stays private when a copy, an upload or a transfer replaces it', async () => {
+    const samba = await forThisTest(startSamba());
+    const app = await startLogins(samba);
+    const files = createFiles(app.platform, app).service;
+    const id = await app.save({ type: 'SMB', startPath: samba.share }, samba.password);
+    const [share, local] = await Promise.all([files.home(id), files.home()]);
+    const large = new Uint8Array(3 * 2 ** 20).fill(65);
+    const [near, far] = await Promise.all([share, local].map((at) => files.createFile(at, 'open', large, 'replace')));
+    const ways = {
+        copied: (name) => files.copy(near, share, name, 'replace'),
+        uploaded: (name) => files.createFile(share, name, large, 'replace'),
+        sent: (name) => files.copy(far, share, name, 'replace'),
+        moved: (name) => files.move(far, share, name, 'replace'),
+    };
+    const aclOf = async (name) => (await samba.smbclient(`showacls; ls ${name}`)).match(/SID: \S+|Permissions: \S+/g);
+    for (const [name, replace] of Object.entries(ways)) {
+        const path = `${samba.folder}/${name}`;
+        writeFileSync(path, 'secret', { mode: 0o600 });
+        chownSync(path, samba.uid, samba.gid);
+        const before = await aclOf(name);
+        expect(new Set(before)).not.toEqual(new Set(await aclOf('open')));
+        await replace(name);
+        expect([name, readFileSync(path).equals(large), new Set(await aclOf(name))]).toEqual([
+            name,
+            true,
+            new Set(before),
+        ]);
+    }
+}, 60_000);
 
 test('Test names the step that failed', async () => {
     const [samba, plain] = await Promise.all([forThisTest(startSamba()), forThisTest(startVsftpd())]);

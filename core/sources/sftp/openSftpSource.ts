@@ -46,7 +46,7 @@ export async function openSftpSource(remote: RemoteFs): Promise<FileSource & { c
         read: onPath(read),
         createFile: async (path, bytes) => void (await run(path, (live) => receive(live, path, contentOf(bytes)))),
         createFolder: onPath(createFolder),
-        copy: onPath(copy),
+        copy: (from, to) => onPath(copy)(from, to),
         rename: onPath(rename),
         remove: onPath(remove),
         openReader: onPath(openReader),

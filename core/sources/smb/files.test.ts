@@ -103,6 +103,22 @@ test('never empties a folder through a link to it, or copies a loop', async () =
     expect(fs.existsSync(onDisk('holder'))).toBe(false);
 });
 
+test('removes nothing from a folder that it refuses, and links before the files that they lead to', async () => {
+    for (const folder of ['app', 'app/lib', 'app/v1']) given(folder, null);
+    const files = ['app/a', 'app/z', 'app/lib/m', 'app/v1/index'];
+    for (const file of files) given(file, 'kept');
+    given('beyond', 'kept');
+    const links = { 'lib/a': 'm', 'lib/z': 'm', 'lib/chain': 'z', far: 'lib/chain', out: '../beyond', now: 'v1' };
+    for (const [link, target] of Object.entries(links)) fs.symlinkSync(target, onDisk(`app/${link}`));
+    fs.linkSync(onDisk('app/a'), onDisk('app/hard'));
+    const smb = await logIn(server);
+    await expect(smb.remove('/share/app')).rejects.toThrow('may be a link');
+    expect([...files, 'app/far'].map(textOf)).toEqual(Array(5).fill('kept'));
+    fs.unlinkSync(onDisk('app/now'));
+    await smb.remove('/share/app');
+    expect([fs.existsSync(onDisk('app')), textOf('beyond')]).toEqual([false, 'kept']);
+});
+
 test('refuses a name that would reach another file or a stream', async () => {
     given('plain', 'kept');
     const smb = await logIn(server);

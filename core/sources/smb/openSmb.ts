@@ -5,8 +5,9 @@ import { piecesOf } from '../readers';
 import { Link } from './link';
 import { authenticate, connectShare, negotiate, type Terms } from './login';
 import { list, openReader, readFile, stat } from './reading';
+import { remove } from './removal';
 import { Shares } from './shares';
-import { copy, createFolder, remove, rename } from './tree';
+import { copy, createFolder, receive, rename } from './tree';
 import { createFile, overwrite } from './writing';
 
 async function dial({ network, host, port, timeoutMs }: FileServerLogin): Promise<Link> {
@@ -66,7 +67,7 @@ function sessionOn(shares: Shares): FileServerSession {
         rename: bound(rename),
         remove: bound(remove),
         openReader: bound(openReader),
-        receive: (path, content) => bound(createFile)(path, content),
+        receive: (path, content, _mode, replaced) => bound(receive)(path, content, replaced),
         saveWays: { overwrite: bound(overwrite) },
         ended: link.ended,
         close: () => void link.end('The connection was closed.'),

@@ -5,12 +5,15 @@ import type { Reply } from './messages';
 import type { Handle } from './requests';
 
 const FOLDER = 0x10;
+const REPARSE_POINT = 0x400;
 const ENTRY_BYTES = 80;
 
 export interface Entry {
     name: string;
     /** Tells files on one disk apart. Null where the server has none. */
     id: string | null;
+    /** As a junction or a symbolic link on Windows is. */
+    isReparsePoint: boolean;
     facts: FileFacts;
 }
 
@@ -36,7 +39,9 @@ export function entriesOf(reply: Reply): Entry[] {
         const entry = rest.part(0, next || undefined);
         const name = entry.text(ENTRY_BYTES, entry.u32(60));
         const id = entry.u64(72) ? `${entry.u32(76)}:${entry.u32(72)}` : null;
-        entries.push({ name, id, facts: factsFrom(entry.u32(56), entry.u64(40), entry.time(24)) });
+        const attributes = entry.u32(56);
+        const facts = factsFrom(attributes, entry.u64(40), entry.time(24));
+        entries.push({ name, id, isReparsePoint: (attributes & REPARSE_POINT) !== 0, facts });
         if (!next) return entries;
         rest = rest.part(next);
     }
