@@ -1,4 +1,4 @@
-import { X509Certificate } from 'node:crypto';
+import { createCipheriv, createHmac, X509Certificate } from 'node:crypto';
 import { once } from 'node:events';
 import type { Socket } from 'node:net';
 import { Duplex, PassThrough } from 'node:stream';
@@ -20,11 +20,13 @@ vi.mock('react-native-quick-crypto', () => ({
 secureContract(secure, 'On a phone or tablet, this app cannot check who issued it.');
 
 const identity = makeIdentity();
-const [HANDSHAKE, SERVER_HELLO, CERTIFICATE, KEY_EXCHANGE] = [22, 2, 11, 12];
+const [HANDSHAKE, DATA, SERVER_HELLO, CERTIFICATE, KEY_EXCHANGE] = [22, 23, 2, 11, 12];
 
 /** A socket to a real server, whose records pass through `alter`. */
 async function dialAltered(maxVersion, alter: (record: Buffer, earlier: Buffer[]) => Buffer[]) {
-    const real: Socket = await (await serve(createServer({ ...identity, maxVersion })))();
+    const keyLog: string[] = [];
+    const server = createServer({ ...identity, maxVersion }).on('keylog', (line) => keyLog.push(line.toString()));
+    const real: Socket = await (await serve(server))();
     const incoming = new PassThrough();
     const earlier: Buffer[] = [];
     let unread = Buffer.alloc(0);
@@ -37,7 +39,7 @@ async function dialAltered(maxVersion, alter: (record: Buffer, earlier: Buffer[]
             earlier.push(record);
         }
     });
-    return { socket: Duplex.from({ readable: incoming, writable: real }), incoming };
+    return { socket: Duplex.from({ readable: incoming, writable: real }), incoming, keyLog };
 }
 
 const holds = (record: Buffer, message: number) => record[0] === HANDSHAKE && record[5] === message;
@@ -57,6 +59,43 @@ test('refuses an unsigned key in a TLS 1.2 hello', async () => {
         return [record, keyShare];
     });
     await expect(secure(socket, 'localhost')).rejects.toThrow('unexpected certificate after server_hello_1_3');
+});
+
+/** The first record of data under a TLS 1.3 secret, with AES-256-GCM (RFC 8446, 5.2 and 7.3). */
+function seal(secret: Buffer, text: string): Buffer {
+    const expand = (label: string, length: number) =>
+        createHmac('sha384', secret)
+            .update(Buffer.from([0, length, label.length, ...Buffer.from(label), 0, 1]))
+            .digest()
+            .subarray(0, length);
+    const header = Buffer.from([DATA, 3, 3, 0, text.length + 17]);
+    const cipher = createCipheriv('aes-256-gcm', expand('tls13 key', 32), expand('tls13 iv', 12)).setAAD(header);
+    const content = Buffer.from([...Buffer.from(text), DATA]);
+    return Buffer.concat([header, cipher.update(content), cipher.final(), cipher.getAuthTag()]);
+}
+
+test('refuses data from a server that has not yet proved who it is', async () => {
+    const { socket, keyLog } = await dialAltered('TLSv1.3', (record) => {
+        if (record[0] !== DATA) return [record];
+        const [, secret] = /SERVER_HANDSHAKE_TRAFFIC_SECRET \w+ (\w+)/.exec(keyLog.join(''));
+        return [seal(Buffer.from(secret, 'hex'), '230 Logged in\r\n')];
+    });
+    await expect(secure(socket, 'localhost')).rejects.toThrow('data before the end of the handshake');
+});
+
+test.each([
+    ['TLSv1.3', 'TLSv1.2'],
+    ['TLSv1.2', 'TLSv1.3'],
+] as const)('a %s login refuses a data connection in %s', async (first, second) => {
+    const dial = async (maxVersion) =>
+        (
+            await serve(
+                createServer({ ...identity, maxVersion }, (socket) => socket.on('error', () => {}).write('220')),
+            )
+        )();
+    const control = await secure(await dial(first), 'localhost');
+    await once(control.socket as Duplex, 'data');
+    await expect(control.resume(await dial(second))).rejects.toThrow('another certificate');
 });
 
 test.each([
