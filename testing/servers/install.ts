@@ -1,5 +1,6 @@
 import { canSwitchUsers } from './machine';
 import { proftpdRoot } from './proftpd';
+import { pureFtpdRoot } from './pureFtpd';
 import { programsRoot } from './programs';
 import { vsftpdRoot } from './vsftpd';
 import { sambaEnv } from './samba';
@@ -7,5 +8,6 @@ import { sambaEnv } from './samba';
 programsRoot();
 vsftpdRoot();
 if (canSwitchUsers) proftpdRoot();
+if (canSwitchUsers) pureFtpdRoot();
 sambaEnv();
 if (!canSwitchUsers) console.log('Tests of sudo, file owners, codes and expired passwords need root, and are skipped.');

@@ -68,10 +68,7 @@ export async function startVsftpd(options: VsftpdOptions = {}): Promise<Vsftpd &
         const script = `echo starting >&2; LD_LIBRARY_PATH=${vsftpdRoot()}${libraryFolder()} exec "$@" 0>&2`;
         const command = [fetched('/usr/sbin/vsftpd'), machine.path('vsftpd.conf')];
         await machine.serve(['sh', '-c', script, 'sh', ...command], 'starting');
-        for (let tries = 0; !(await isListening(address, port)); tries++) {
-            if (tries === 1000) throw new Error(`vsftpd did not start:\n${machine.log()}`);
-            await sleep(10);
-        }
+        await untilListening(machine, address, port);
     }
     const stop = async (): Promise<void> => void (await Promise.all([relayed?.relay.stop(), machine.stop()]));
 
@@ -150,6 +147,13 @@ async function startMirror(target: number): Promise<{ relay: Relay; ports: numbe
             await relay.stop();
             if (tries === 20) throw error;
         }
+    }
+}
+
+export async function untilListening(machine: Machine, host: string, port: number): Promise<void> {
+    for (let tries = 0; !(await isListening(host, port)); tries++) {
+        if (tries === 1000) throw new Error(`The server did not start:\n${machine.log()}`);
+        await sleep(10);
     }
 }
 

@@ -17,6 +17,7 @@ import {
     canSwitchUsers,
     type FtpServer,
     startProftpd,
+    startPureFtpd,
     startVsftpd,
     type VsftpdOptions,
 } from '../../../testing/servers';
@@ -188,4 +189,15 @@ test.skipIf(!canSwitchUsers)('a private file is private from its first moment, w
     const { source, at } = await startFtp(await forThisTest(startVsftpd({ config: ['chmod_enable=NO'] })));
     await source.receive(at('a'), piecesOf(bytesOf('secret')), 0o600);
     expect(modeOf(at('a'))).toBe(0o600);
+});
+
+test.skipIf(!canSwitchUsers)('a listing that the server caps is not taken for the whole folder', async () => {
+    const server = await forThisTest(startPureFtpd(['-L', '8:5']));
+    const { source, folder, given, at } = await startFtp(server);
+    for (let index = 0; index < 20; index++) given(`${index}.txt`, 'text');
+    await expect(source.list(folder)).rejects.toThrow(/lists only a part.*truncated to 8/);
+    await expect(source.copy(folder, `${server.home}/copy`)).rejects.toThrow('lists only a part');
+    expect((await source.read(at('19.txt'), 9)).bytes).toEqual(bytesOf('text'));
+    await source.remove(folder);
+    expect(await source.stat(folder)).toBeNull();
 });

@@ -19,6 +19,23 @@ const LINK_MODE = 0o777;
 const MAX_EXACT_TIMES = 500;
 const ZONE_STEP_MS = 15 * 60 * 1000;
 
+/** A listing that the server stopped at its limit, as Pure-FTPd does. It must not pass for the whole folder. */
+class CappedListing extends Failure {
+    constructor(
+        folder: string,
+        words: string,
+        readonly entries: Entry[],
+    ) {
+        super('other', `The server lists only a part of ${quotedName(folder)}. It said: ${words}`);
+    }
+}
+
+/** For a caller that can do with a part of a folder. */
+export function listedPart(error: unknown): Entry[] {
+    if (error instanceof CappedListing) return error.entries;
+    throw error;
+}
+
 export async function list(wire: Wire, folder: string): Promise<Entry[]> {
     const entries = await entriesOf(wire, folder);
     if (!entries) {
@@ -113,7 +130,7 @@ async function entryAt(wire: Wire, path: string): Promise<Entry | undefined> {
             .find(isWanted);
         if (entry) return entry;
     }
-    return (await unlessBarred(entriesOf(wire, folder)))?.find(isWanted);
+    return (await unlessBarred(entriesOf(wire, folder).catch(listedPart)))?.find(isWanted);
 }
 
 /** Null if the folder cannot be entered. */
@@ -127,7 +144,7 @@ async function entriesOf(wire: Wire, folder: string): Promise<Entry[] | null> {
 
 /** MLSD may leave out a link's target, and a broken link altogether. */
 export async function linksIn(wire: Wire, folder: string): Promise<Entry[]> {
-    const entries = await listing(wire, folder, 'LIST -a').catch(unlessLost);
+    const entries = await listing(wire, folder, 'LIST -a').catch(listedPart).catch(unlessLost);
     return entries?.filter(({ linkTarget }) => linkTarget) ?? [];
 }
 
@@ -143,7 +160,9 @@ async function listing(wire: Wire, folder: string, command: 'MLSD' | 'LIST -a'):
     if (/failed to open directory/.test(reply.message)) throw fileFailure('permission-denied', folder);
     if (!reply.isDone) throw refusal(wire, reply, folder);
     if (/[^\n]$/.test(text)) throw control.lose(`The listing of ${quotedName(folder)} was cut short.`);
-    return parseListing(text, names);
+    const entries = parseListing(text, names);
+    if (/^226.Output truncated/im.test(reply.message)) throw new CappedListing(folder, control.words(reply), entries);
+    return entries;
 }
 
 async function fetchListing(

@@ -7,7 +7,7 @@ import { existingFacts } from '../saveFile';
 import { unlessBarred } from '../scratch';
 import { keepMode } from '../transfer';
 import type { Wire } from './logIn';
-import { linksIn, list, realFolder, stat } from './looking';
+import { linksIn, list, listedPart, realFolder, stat } from './looking';
 import { demand, refusal } from './refusals';
 
 export async function remove(wire: Wire, path: string): Promise<void> {
@@ -19,15 +19,25 @@ export async function remove(wire: Wire, path: string): Promise<void> {
     const [real, parent] = await Promise.all([realFolder(wire, path), realFolder(wire, parentPath(path))]);
     const leadsElsewhere = real && parent && real.toLowerCase() !== joinPath(parent, baseName(path)).toLowerCase();
     if (!isRealFolder(facts) || leadsElsewhere) throw refusal(wire, reply, path);
-    for (const { name } of (await unlessBarred(list(wire, path))) ?? []) {
-        if (isPlainName(name)) await remove(wire, joinPath(path, name));
-    }
+    await empty(wire, path);
     await demand(wire, 'RMD', path).catch(async (error: unknown) => {
         const unlisted = (await linksIn(wire, path)).filter(({ name }) => isPlainName(name));
         if (unlisted.length === 0) throw error;
         for (const { name } of unlisted) await demand(wire, 'DELE', joinPath(path, name));
         await demand(wire, 'RMD', path);
     });
+}
+
+/** Where the server caps its listings, a part at a time. */
+async function empty(wire: Wire, folder: string): Promise<void> {
+    let isCapped = false;
+    const entries = await unlessBarred(list(wire, folder)).catch((error: unknown) => {
+        isCapped = true;
+        return listedPart(error);
+    });
+    const items = (entries ?? []).filter(({ name }) => isPlainName(name));
+    for (const { name } of items) await remove(wire, joinPath(folder, name));
+    if (isCapped && items.length > 0) await empty(wire, folder);
 }
 
 /** FTP has no copy, so the content comes here and goes back. */
