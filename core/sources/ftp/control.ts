@@ -20,8 +20,6 @@ export interface Reply {
 export class Control {
     /** Whether commands may be sent before the earlier ones are answered. */
     pipelines = false;
-    /** Added to the time limit while the server may be busy with bytes that have left our sight. */
-    graceMs = 0;
     failure: Failure | null = null;
     readonly ended: Promise<string>;
     private announceEnd: (reason: string) => void = () => {};
@@ -35,7 +33,7 @@ export class Control {
 
     constructor(
         private readonly place: string,
-        private readonly timeoutMs: number,
+        readonly timeoutMs: number,
         private readonly names: Names,
     ) {
         this.ended = new Promise((resolve) => (this.announceEnd = resolve));
@@ -87,7 +85,7 @@ export class Control {
         clearTimeout(this.timer);
         if (this.waits === 0) return;
         const giveUp = (): Failure => this.lose(`No answer from ${this.place} in ${this.timeoutMs / 1000} s.`);
-        this.timer = setTimeout(giveUp, this.timeoutMs + this.graceMs);
+        this.timer = setTimeout(giveUp, this.timeoutMs);
     }
 
     /** The server's own words, for a message. */

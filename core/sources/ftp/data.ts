@@ -127,6 +127,19 @@ export async function download(wire: Wire, raw: Socket, command: string): Promis
     };
 }
 
+/** The server says nothing while the last bytes are on their way, so only a knock tells a slow link from a dead one. */
+function confirmation(wire: Wire, final: Promise<Reply>, size: number): Promise<Reply> {
+    const { control } = wire;
+    const arrivedBy = Date.now() + Math.min(size, UNSEEN.bytes) / UNSEEN.bytesPerMs;
+    let timer = setTimeout(knock, control.timeoutMs / 3);
+    function knock(): void {
+        wire.knock();
+        if (Date.now() < arrivedBy) timer = setTimeout(knock, control.timeoutMs / 3);
+    }
+    control.noteLife();
+    return control.watch(final).finally(() => clearTimeout(timer));
+}
+
 /** Sends the command at once. Resolves to the final reply, and to how many bytes it should stand for. */
 export async function upload(wire: Wire, raw: Socket, command: string, content: Reader): Promise<[Reply, number]> {
     const { control } = wire;
@@ -151,13 +164,10 @@ export async function upload(wire: Wire, raw: Socket, command: string, content: 
         if (size === 0) await control.watch(Promise.race([started, answered]));
         const wasCut = isAnswered;
         socket?.end();
-        control.graceMs = Math.min(size, UNSEEN.bytes) / UNSEEN.bytesPerMs;
-        control.noteLife();
-        const reply = await control.watch(final);
+        const reply = await confirmation(wire, final, size);
         if (DATA_LINK_FAILED.includes(reply.code) || (wasCut && reply.isDone)) throw brokenLink(wire, reply);
         return [reply, size];
     } finally {
-        control.graceMs = 0;
         close();
         // The next command must not overtake the reply to a transfer that was given up.
         await control.watch(answered).catch(() => {});

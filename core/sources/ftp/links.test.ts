@@ -70,6 +70,31 @@ test('an idle connection that the server closes ends with its words', async () =
     expect(await session.ended).toContain('421 Timeout');
 });
 
+describe.each(['none', 'implicit'] as const)('an upload that has left our sight, with TLS %s', (tls) => {
+    /** The server takes three seconds over the content, which is twice the time limit. */
+    async function start() {
+        const config = ['local_max_rate=100000', 'anon_max_rate=100000'];
+        const server = await forThisTest(startVsftpd({ tls, relayed: true, config }));
+        const { source, given } = await startFtp(server, { tls, timeoutMs: 1500 });
+        const path = given('a', '');
+        return { server, path, saving: source.saveWays.overwrite(path, randomBytes(300_000)) };
+    }
+
+    test('is waited for on a slow link', async () => {
+        expect(await (await start()).saving).toMatchObject({ size: 300_000 });
+    });
+
+    test('is given up on a silent one', async () => {
+        const { server, path, saving } = await start();
+        await expect.poll(() => statSync(path).size, { interval: 5 }).toBeGreaterThan(0);
+        server.relay.goSilent();
+        // A client that went on waiting would then succeed.
+        const late = setTimeout(() => server.relay.restore(), 5000);
+        await expect(saving).rejects.toThrow('No answer');
+        clearTimeout(late);
+    });
+});
+
 test('only a wrong password counts as one', async () => {
     const server = await forThisTest(startVsftpd({ tls: 'explicit' }));
     await fails(connect({ ...server, password: 'wrong' }, { tls: 'explicit' }), 'permission-denied');

@@ -1,5 +1,6 @@
+import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { Failure } from '../../failure';
-import type { Socket } from '../../network';
+import type { Dialling, Socket } from '../../network';
 import { Attempt } from '../../ssh/attempt';
 import { explainDialError } from '../../ssh/dial';
 import type { Secured } from '../../tls';
@@ -27,6 +28,8 @@ export interface Wire {
     listOffsetMs?: number;
     /** To the control connection's host, and no other. */
     dial(port: number): Promise<Socket>;
+    /** Connects once more without logging in, and counts any answer as a sign of life. */
+    knock(): void;
     /** Gives the socket back as it is for plain FTP. */
     protect(socket: Socket): Promise<Socket>;
 }
@@ -61,6 +64,7 @@ export async function logIn(login: FileServerLogin): Promise<{ wire: Wire; home:
             passive: 'EPSV',
             offers: 0,
             dial: (port) => dial({ ...login, host }, control, port),
+            knock: () => knock(login.network.dial(host, login.port), control),
             protect: async (data) => (secured ? secured.resume(data) : data),
         };
         return { wire, home: folderIn(folder, names) ?? '/' };
@@ -85,6 +89,23 @@ function dial(login: FileServerLogin, control: Control, port: number): Promise<S
         dialling.cancel();
         throw error;
     });
+}
+
+function knock(dialling: Dialling, control: Control): void {
+    let socket: Socket | undefined;
+    const close = control.own(() => (socket ? socket.destroy() : dialling.cancel()));
+    const answered = (): void => {
+        control.noteLife();
+        close();
+    };
+    dialling.socket.then((opened) => {
+        socket = opened;
+        socket.on('error', close);
+        socket.on('data', answered);
+        socket.on('end', answered);
+        // A server with implicit TLS never speaks first.
+        socket.write(latin1fromString('QUIT\r\n'));
+    }, close);
 }
 
 async function greet(
