@@ -100,7 +100,7 @@ test('only a wrong password counts as one', async () => {
     await fails(connect({ ...server, password: 'wrong' }, { tls: 'explicit' }), 'permission-denied');
     await expect(connect(server)).rejects.toMatchObject({
         code: 'other',
-        message: expect.stringContaining('encryption'),
+        message: expect.stringContaining('encryption. Choose FTPS.'),
     });
 });
 
@@ -109,7 +109,7 @@ test('no name or password is sent without encryption and trust', async () => {
     const password = vi.fn();
     const trust = vi.fn().mockRejectedValue(new Failure('cancelled', 'Not trusted.'));
     await expect(connect(plain, { tls: 'explicit', password })).rejects.toThrow('does not offer encryption');
-    await fails(connect(plain, { tls: 'implicit', password }), 'other');
+    await expect(connect(plain, { tls: 'implicit', password })).rejects.toThrow('Choose Explicit');
     await fails(connect(secured, { tls: 'explicit', password, trust }), 'cancelled');
     expect(trust).toHaveBeenCalledWith(expect.objectContaining({ fingerprint: secured.fingerprint }));
     expect(password).not.toHaveBeenCalled();

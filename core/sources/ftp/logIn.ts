@@ -1,5 +1,5 @@
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
-import { Failure } from '../../failure';
+import { Failure, messageOf } from '../../failure';
 import type { Dialling, Socket } from '../../network';
 import { Attempt } from '../../ssh/attempt';
 import { explainDialError } from '../../ssh/dial';
@@ -12,6 +12,9 @@ const NEEDS_PASSWORD = 331;
 const NOT_LOGGED_IN = 530;
 /** A 530 that is about the connection, where another password would not help. */
 const NOT_THE_PASSWORD = /encrypt|\bssl\b|\btls\b|secur|too many|maximum/i;
+const WANTS_TLS = /encrypt|\bssl\b|\btls\b/i;
+/** How the desktop's TLS and the phone's describe a greeting in clear text. */
+const NOT_TLS = /wrong version number|not TLS/;
 
 /** One logged-in control connection. Its calls must not overlap. */
 export interface Wire {
@@ -122,7 +125,7 @@ async function greet(
         return secured;
     }
 
-    let secured = login.tls === 'implicit' ? await encrypt() : void control.use(socket);
+    let secured = login.tls === 'implicit' ? await encrypt().catch(explainClearText) : void control.use(socket);
     const greeting = await control.watch(control.send(null));
     if (!greeting.isDone)
         throw new Failure('other', `The server turned the connection away: ${control.words(greeting)}`);
@@ -134,6 +137,11 @@ async function greet(
     return { greeting, secured };
 }
 
+function explainClearText(error: unknown): never {
+    if (!NOT_TLS.test(messageOf(error))) throw error;
+    throw new Failure('other', 'The server does not start with TLS on this port. Choose Explicit, or another port.');
+}
+
 async function authenticate(login: FileServerLogin, control: Control, names: Names): Promise<void> {
     let reply = await control.ask(`USER ${names.credential(login.username)}`);
     if (reply.code === NEEDS_PASSWORD) reply = await control.ask(`PASS ${names.credential(await login.password())}`);
@@ -141,7 +149,8 @@ async function authenticate(login: FileServerLogin, control: Control, names: Nam
     const words = control.words(reply);
     if (reply.code === NOT_LOGGED_IN && !NOT_THE_PASSWORD.test(words))
         throw new Failure('permission-denied', `The server refused the user name or password: ${words}`);
-    throw new Failure('other', `The server refused the login: ${words}`);
+    const advice = login.tls === 'none' && WANTS_TLS.test(words) ? ' Choose FTPS.' : '';
+    throw new Failure('other', `The server refused the login: ${words}${advice}`);
 }
 
 async function insist(control: Control, command: string, summary: string): Promise<void> {
