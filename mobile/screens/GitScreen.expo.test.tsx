@@ -18,7 +18,12 @@ it('ticks a file before Git has answered, and commits once for a double tap', as
     jest.useFakeTimers();
     const changes = [{ path: 'a.txt', change: 'modified', staged: 'no' }];
     const slow = () => jest.fn(() => new Promise(() => {}));
-    const git = { status: async () => ({ branch: 'main', changes, unpushed: 0 }), stage: slow(), commit: slow() };
+    const git = {
+        status: async () => ({ branch: 'main', changes, unpushed: 0 }),
+        unsaved: async () => [],
+        stage: slow(),
+        commit: slow(),
+    };
     useGit.setState({ repositories: [{ id: 'site', localPath: '/site' }], messages: { site: 'Fix a' } });
     useSettings.setState({ gitAuthorName: 'Test Author', gitAuthorEmail: 'author@example.com' });
     render(
