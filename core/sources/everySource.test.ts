@@ -71,8 +71,8 @@ describe.each(['SFTP', 'FTP', 'FTPS', 'SMB'] as const)('%s', (type) => {
         expect(asked).toHaveLength(questions);
     });
 
-    // SMB's names are always UTF-16, and SFTP's are taken for UTF-8.
-    if (type === 'SMB' || type === 'SFTP') return;
+    // SMB's names are always UTF-16.
+    if (type === 'SMB') return;
     it('spells names in the connection’s encoding', async () => {
         const files = await startOnServer(server, { encoding: 'shift_jis' });
         const { at, list, edit, createFile, pathOnDisk, settle } = files;
@@ -84,7 +84,11 @@ describe.each(['SFTP', 'FTP', 'FTPS', 'SMB'] as const)('%s', (type) => {
         expect(await list(at(''))).toMatchObject([{ name: '表' }]);
         await edit('表', 'new');
         await createFile(at(''), '日本', bytesOf('made'), 'fail');
-        await expect(createFile(at(''), '🙂', bytesOf(''), 'fail')).rejects.toMatchObject({ code: 'invalid-input' });
+        // Over SFTP such a name is UTF-8.
+        if (type !== 'SFTP')
+            await expect(createFile(at(''), '🙂', bytesOf(''), 'fail')).rejects.toMatchObject({
+                code: 'invalid-input',
+            });
         await settle();
         expect(readdirSync(pathOnDisk(''), 'hex').sort()).toEqual([japan, table]);
         expect([table, japan].map((name) => readFileSync(raw(name), 'utf8'))).toEqual(['new', 'made']);

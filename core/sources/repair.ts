@@ -36,7 +36,7 @@ async function repair(site: Site, { id, kind, path }: Note): Promise<void> {
     const { source, journal } = site;
     switch (kind) {
         case 'scratch':
-            return clearScratch(source, path, scratchFor(path, id));
+            return clearScratch(site.raw?.source ?? source, path, scratchFor(path, id));
         case 'swap':
             return clearSwap(source, path, id);
         case 'unconfirmed':

@@ -22,6 +22,17 @@ export function scratchFor(target: string, id: string): Scratch {
     return { staged: `${stem}.new`, aside: `${stem}.old` };
 }
 
+export function isAside(path: string): boolean {
+    return baseName(path).startsWith(PREFIX) && path.endsWith('.old');
+}
+
+/** Splits a path after the staged folder that it lies in. The second part is empty if there is none. */
+export function splitAtStaged(path: string): [string, string] {
+    const start = path.indexOf(`/${PREFIX}`);
+    const end = start < 0 ? -1 : path.indexOf('/', start + 1);
+    return end < 0 ? [path, ''] : [path.slice(0, end), path.slice(end)];
+}
+
 /** Notes a change that must not start unless a crash in the middle of it can be repaired. */
 export async function noteFirst(
     { journal }: Site,
@@ -50,7 +61,8 @@ export async function withScratch<T>(
 ): Promise<T> {
     const id = site.randomId();
     const scratch = scratchFor(target, id);
-    await noteFirst(site, id, 'scratch', target);
+    // Once the target is set aside, nothing else tells how its name was spelt.
+    await noteFirst(site, id, 'scratch', site.raw ? await site.raw.pathOf(target) : target);
     let isClear = false;
     try {
         return await work(scratch, () => (isClear = true));

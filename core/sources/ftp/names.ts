@@ -6,8 +6,8 @@ import { codecOf } from '../../text/codecs/codecOf';
 import { byteOfMark } from '../../text/damagedBytes';
 import { decodeBytes } from '../../text/decodeBytes';
 import { type Encoding, encodingLabel } from '../../text/encodings';
+import { nameEncoding, PLAIN_NAME } from '../nameBytes';
 
-const PLAIN = /^[ -~]*$/;
 const TELNET_COMMAND = /\xff[\xf0-\xff]/;
 
 /** Turns text into what travels, which is held as a string of one character for each byte, and back. */
@@ -17,20 +17,19 @@ export class Names {
     mayReadTelnet = true;
     private readonly codec: Codec;
 
-    /** UTF-16, UTF-32 and ISO-2022-JP are for content only. Names are then in UTF-8. */
     constructor(encoding: Encoding) {
-        this.encoding = codecOf(encoding).plainAscii ? encoding : 'utf-8';
+        this.encoding = nameEncoding(encoding);
         this.codec = codecOf(this.encoding);
     }
 
     /** A byte that does not decode becomes a mark, which `path` turns back, so that the file can still be opened. */
     text(wire: string): string {
-        return PLAIN.test(wire) ? wire : decodeBytes(latin1fromString(wire), this.codec).content;
+        return PLAIN_NAME.test(wire) ? wire : decodeBytes(latin1fromString(wire), this.codec).content;
     }
 
     /** All or nothing: a path with a character left out or replaced is another file's. */
     path(path: string): string {
-        if (PLAIN.test(path)) return path;
+        if (PLAIN_NAME.test(path)) return path;
         const refusal = (reason: string): Failure =>
             new Failure('invalid-input', `“${path}” cannot be sent: ${reason}.`);
         if (/[\r\n\0]/.test(path)) throw refusal('FTP cannot carry a line break in a name');

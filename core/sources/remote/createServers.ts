@@ -1,4 +1,3 @@
-import type { ConnectionBook } from '../../connections/connectionService';
 import { sourceOf } from '../../connections/protocols';
 import { Failure } from '../../failure';
 import type { Links } from '../../ssh/link';
@@ -13,10 +12,7 @@ import type { Place } from '../site';
 import { adaptedLinks, makingRoom } from './makingRoom';
 import { Server, type ServerTools } from './server';
 
-export interface ServerAccess
-    extends Pick<ServerTools, 'links' | 'askSudoPassword'>, Pick<FileServerTools, 'fileLinks'> {
-    book: Pick<ConnectionBook, 'get'>;
-}
+export type ServerAccess = Pick<ServerTools, 'links' | 'book' | 'askSudoPassword'> & Pick<FileServerTools, 'fileLinks'>;
 
 export interface Servers extends Pick<DocumentFiles, 'onReachable' | 'keepOpen'> {
     /** Throws unless the connection is still of the location's kind. */
@@ -91,9 +87,10 @@ export function createServers(given: ServerAccess & Omit<ServerTools, 'pushy' | 
         const result = new Promise<CommandResult>((resolve, reject) => {
             stop = () => reject(new Failure('cancelled', 'The command was cancelled.'));
             const start = async (remote: RemoteFs): Promise<void> => {
+                const rawFolder = await get(connectionId).rawPath(folder);
                 if (isCancelled) return;
                 const askSudoPassword = sudo ? tools.askSudoPassword(connectionId) : undefined;
-                const running = runOnServer(pushy(remote), command, { folder, askSudoPassword });
+                const running = runOnServer(pushy(remote), command, { folder: rawFolder, askSudoPassword });
                 stop = running.cancel;
                 resolve(await running.result);
             };

@@ -1,4 +1,3 @@
-import { DAMAGED_BYTE_MARK } from '../../text/damagedBytes';
 import type { FileSource, Reader } from '../fileSource';
 import { UNCUT_COPY } from '../sftp/uncutCopy';
 import type { SourceSession } from './sourceSession';
@@ -9,33 +8,24 @@ export type Work<T> = (source: FileSource, session: SourceSession) => Promise<T>
 
 export type Route = <T>(preferred: Way, work: Work<T>, mayRepeat?: () => boolean) => Promise<T>;
 
-/** ssh2's SFTP takes every name for UTF-8, so only the shell can say one that is not. */
-const sftpIfItCanSay = (path: string): Way => (DAMAGED_BYTE_MARK.test(path) ? 'shell' : 'sftp');
-
 /** The shell does in one round trip what takes SFTP several, and sees ACLs and hard links. SFTP carries bulk. */
 export function routedSource(route: Route): FileSource {
     let home: string | undefined;
     return {
         home: async () => (home ??= await route('shell', (source) => source.home())),
-        async list(folder) {
-            const entries = await route(sftpIfItCanSay(folder), (source) => source.list(folder));
-            const lostBytes = entries.some(
-                ({ name, linkTarget }) => name.includes('\ufffd') || linkTarget?.includes('\ufffd'),
-            );
-            return lostBytes ? route('shell', (source) => source.list(folder)) : entries;
-        },
+        list: (folder) => route('sftp', (source) => source.list(folder)),
         stat: (path) => route('shell', (source) => source.stat(path)),
         realPath: (path) => route('shell', (source) => source.realPath(path)),
         read: (path, maxBytes) => route('shell', (source) => source.read(path, maxBytes)),
         createFile: (path, bytes) => route('shell', (source) => source.createFile(path, bytes)),
-        createFolder: (path) => route(sftpIfItCanSay(path), (source) => source.createFolder(path)),
+        createFolder: (path) => route('sftp', (source) => source.createFolder(path)),
         copy: (from, to) => route('shell', (source) => source.copy(from, to)),
         rename: (from, to) => route('shell', (source) => source.rename(from, to)),
         remove: (path) => route('shell', (source) => source.remove(path)),
         createLink: (path, target) => route('shell', (source) => source.createLink!(path, target)),
-        setMode: (path, mode) => route(sftpIfItCanSay(path), (source) => source.setMode!(path, mode)),
+        setMode: (path, mode) => route('sftp', (source) => source.setMode!(path, mode)),
         openReader: (path) =>
-            route(sftpIfItCanSay(path), async (source, session) => {
+            route('sftp', async (source, session) => {
                 const reader = await source.openReader(path);
                 const release = session.hold();
                 return {
@@ -56,7 +46,7 @@ export function routedSource(route: Route): FileSource {
                 close: () => content.close(),
             };
             return route(
-                sftpIfItCanSay(path),
+                'sftp',
                 (source) => source.receive(path, watched, mode),
                 () => isUntouched,
             );

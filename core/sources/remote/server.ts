@@ -1,7 +1,9 @@
+import type { ConnectionBook } from '../../connections/connectionService';
 import { Failure, isFailure } from '../../failure';
 import type { Platform } from '../../platform';
 import { createQueue } from '../../queue';
 import type { Links, LinkStatus } from '../../ssh/link';
+import type { FileSource } from '../fileSource';
 import type { Journal, Scope } from '../journal';
 import type { RemoteFs } from '../remoteFs';
 import { repairFiles } from '../repair';
@@ -9,9 +11,12 @@ import type { AskSudoPassword } from '../serverCommands';
 import type { Place, Site } from '../site';
 import { HeldLink } from './heldLink';
 import { type LoginSources, openLoginSources } from './loginSources';
+import { spelledSource } from './spelledSource';
+import { Spelling } from './spelling';
 
 export interface ServerTools extends Pick<Platform, 'sha256' | 'randomId'> {
     links: Links;
+    book: Pick<ConnectionBook, 'get'>;
     journalOf(scope: Scope): Journal;
     askSudoPassword(connectionId: string): AskSudoPassword;
     /** The same login, for which idle file sessions make room. */
@@ -48,8 +53,17 @@ export class Server implements Place {
         });
     }
 
+    /** A path as a command on the live login must spell it. */
+    async rawPath(path: string): Promise<string> {
+        return this.login ? this.spellingOn(this.login.sources.plain).raw(path) : path;
+    }
+
     makeRoom(remote: RemoteFs): boolean {
         return this.login?.remote === remote && this.login.sources.makeRoom();
+    }
+
+    private spellingOn(source: FileSource): Spelling {
+        return new Spelling(source, () => this.tools.book.get(this.connectionId).encoding);
     }
 
     private follow(status: LinkStatus): void {
@@ -81,9 +95,18 @@ export class Server implements Place {
 
     private async repaired(sources: LoginSources, sudo: boolean): Promise<Site> {
         const { sha256, randomId, journalOf } = this.tools;
-        const source = sudo ? sources.underSudo : sources.plain;
+        const raw = sudo ? sources.underSudo : sources.plain;
+        const spelling = this.spellingOn(raw);
         const journal = journalOf({ connectionId: this.connectionId, sudo });
-        const site = { source, journal, sha256, randomId, isRemote: true, saves: this.saves };
+        const site: Site = {
+            source: spelledSource(raw, spelling),
+            raw: { source: raw, pathOf: (target) => spelling.raw(target, true) },
+            journal,
+            sha256,
+            randomId,
+            isRemote: true,
+            saves: this.saves,
+        };
         await repairFiles(site);
         return site;
     }

@@ -96,7 +96,7 @@ describe.each(Object.entries(SERVERS))('%s', (_, start) => {
     });
 });
 
-it.each(['OpenSSH', 'Dropbear without SFTP'] as const)(
+it.each(['OpenSSH', 'SFTP alone', 'Dropbear without SFTP'] as const)(
     '%s: names that are not UTF-8 keep their bytes',
     async (kind) => {
         const files = await startRemoteFiles(await forThisTest(SERVERS[kind]()));

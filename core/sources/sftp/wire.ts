@@ -1,8 +1,10 @@
 import { Failure } from '../../failure';
 import type { Timer } from '../../ssh/timing';
 import { joinBytes } from '../../text/bytes';
+import { DAMAGED_BYTE_MARK } from '../../text/damagedBytes';
 import type { Channel } from '../remoteFs';
 import { type Handle, loadSftp, type Requests, type Sftp } from './loadSftp.cjs';
+import { keepNameBytes, withRawNames } from './rawNames';
 
 /** Counted in ticks, so that time spent suspended is not silence. */
 const STALLED_AT = 15;
@@ -34,17 +36,23 @@ export class Wire {
     readonly groups = new Map<number | undefined, string>();
     private readonly waiting = new Set<(failure: Failure) => void>();
     private batch: Uint8Array[] | null = null;
+    /** How many strings start the request being made, if any has marks. */
+    private markedStrings = 0;
     private silence = 0;
     private timer: Timer;
 
     constructor(private readonly channel: Channel) {
-        const channelData = (_id: unknown, bytes: Uint8Array): void =>
-            this.batch ? void this.batch.push(bytes) : channel.write(bytes);
+        const channelData = (_id: unknown, packet: Uint8Array): void => {
+            const bytes = this.markedStrings > 0 ? withRawNames(packet, this.markedStrings) : packet;
+            if (this.batch) this.batch.push(bytes);
+            else channel.write(bytes);
+        };
         // The channel does the flow control.
         this.sftp = new (loadSftp())(
             { _protocol: { channelData, channelClose: () => {} } },
             { incoming: { state: 'open' }, outgoing: { state: 'open', window: Infinity, packetSize: Infinity } },
         );
+        keepNameBytes(this.sftp);
         this.sftp.on('error', () => this.close(new Failure('other', GARBLED)));
         this.ready = this.expect((greeted) => {
             channel.onOutput((bytes, stream) => {
@@ -71,10 +79,18 @@ export class Wire {
         ...args: Parameters<Requests[Name]>
     ): Promise<ReturnType<Requests[Name]>> {
         return this.expect((resolve, reject) => {
-            this.sftp[name](...args, (error: (Error & { code?: number }) | undefined, reply: never) => {
-                if (error) reject(new Refusal(error.code ?? STATUS.failure, error.message));
-                else resolve(reply);
-            });
+            const paths = (args as unknown[]).filter((arg) => typeof arg === 'string');
+            // An extension's name goes before its paths.
+            if (paths.some((path) => DAMAGED_BYTE_MARK.test(path)))
+                this.markedStrings = paths.length + Number(name.startsWith('ext_'));
+            try {
+                this.sftp[name](...args, (error: (Error & { code?: number }) | undefined, reply: never) => {
+                    if (error) reject(new Refusal(error.code ?? STATUS.failure, error.message));
+                    else resolve(reply);
+                });
+            } finally {
+                this.markedStrings = 0;
+            }
         });
     }
 

@@ -1,5 +1,6 @@
 import { isFailure } from '../../failure';
 import type { FileSource } from '../fileSource';
+import { toNames } from '../nameBytes';
 import { tidyPath } from '../paths';
 import type { RemoteFs } from '../remoteFs';
 import type { AskSudoPassword } from '../serverCommands';
@@ -11,7 +12,6 @@ import { ShellPool } from './shellPool';
 import { STATUS } from './status';
 import { SUDO_MEMORY_MS } from './sudoPassword';
 import { openReader, readFile, sendInBatches } from './transfers';
-import { toNames } from './wire';
 
 /** A server's files through `sh`, as root if given `options`. Rejects with the cause where there is no shell or sudo. */
 export async function openShellSource(

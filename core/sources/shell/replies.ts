@@ -1,9 +1,10 @@
 import type { Failure } from '../../failure';
 import { fileFailure, type FileFailureCode, otherFailure } from '../fileFailure';
 import type { FileFacts } from '../fileSource';
+import { toNames } from '../nameBytes';
 import type { Reply } from './fileShell';
 import { STATUS } from './status';
-import { lastLine, toNames, toText } from './wire';
+import { lastLine, toText } from './wire';
 
 /** The system's words for an error in the C locale, and those of dash and BusyBox. They end a message. */
 const CAUSES: [RegExp, FileFailureCode][] = [

@@ -2,11 +2,11 @@ import { Failure } from '../../failure';
 import { joinBytes, NO_BYTES } from '../../text/bytes';
 import { assertReadable } from '../fileFailure';
 import type { FileFacts, Reader } from '../fileSource';
+import { toNames } from '../nameBytes';
 import type { FileShell } from './fileShell';
 import { outputOf, parseFacts } from './replies';
 import type { ShellPool } from './shellPool';
 import { STATUS } from './status';
-import { toNames } from './wire';
 
 /** How far a download may run ahead of its reader. */
 const READ_AHEAD_BYTES = 2 ** 20;

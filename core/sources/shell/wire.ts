@@ -1,8 +1,6 @@
 import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { Failure } from '../../failure';
-import { codecOf } from '../../text/codecs/codecOf';
-import { byteOfMark } from '../../text/damagedBytes';
-import { decodeBytes } from '../../text/decodeBytes';
+import { nameBytes } from '../nameBytes';
 
 /** How long a server may show no progress. */
 export const PATIENCE_MS = 15_000;
@@ -10,18 +8,12 @@ export const PATIENCE_MS = 15_000;
 export const toBytes = (text: string): Uint8Array => utf8fromStringLoose(text);
 export const toText = (bytes: Uint8Array): string => utf8toStringLoose(bytes);
 
-/** A name is any bytes. Those that are not UTF-8 become marks, which `escapeLine` turns back. */
-export const toNames = (bytes: Uint8Array): string => decodeBytes(bytes, codecOf('utf-8')).content;
-
 /** Any text as one line of ASCII without quotes, which `printf %b` restores. */
 export function escapeLine(text: string): string {
     if (text.includes('\0')) throw new Failure('invalid-input', 'A name or command cannot contain a null character.');
     return text.replace(/[^ -~]|['\\]/gu, (character) => {
         if (character === '\n') return '\\n';
-        const marked = byteOfMark(character.codePointAt(0)!);
-        // No mark stands for ASCII, so that a name can never turn into a slash.
-        const bytes = marked !== null && marked >= 0x80 ? [marked] : toBytes(character);
-        return Array.from(bytes, (byte) => `\\0${byte.toString(8).padStart(3, '0')}`).join('');
+        return Array.from(nameBytes(character), (byte) => `\\0${byte.toString(8).padStart(3, '0')}`).join('');
     });
 }
 

@@ -7,6 +7,7 @@ import { forThisTest, startLogins } from '../../../ssh/testing/startLogins';
 import type { Timing } from '../../../ssh/timing';
 import { createMemoryPlatform } from '../../../testing/memoryPlatform';
 import { withShortcuts } from '../../../testing/startFiles';
+import type { Encoding } from '../../../text/encodings';
 import { createFiles } from '../../createFiles';
 import type { FileLocation } from '../../fileRef';
 import type { Transfer } from '../../fileService';
@@ -33,7 +34,12 @@ export function sharedServer(start: () => Promise<SshServer>): () => SshServer {
 /** The file services, with a connection through a relay whose start path is a new folder. Call it inside a test. */
 export async function startRemoteFiles(
     server: SshServer,
-    { platform = createMemoryPlatform(), timing = {} as Partial<Timing>, within = server.home } = {},
+    {
+        platform = createMemoryPlatform(),
+        timing = {} as Partial<Timing>,
+        within = server.home,
+        encoding = 'utf-8' as Encoding,
+    } = {},
 ) {
     const relay = await forThisTest(startRelay(server.port));
     const folder = mkdtempSync(`${within}/files-`);
@@ -47,7 +53,8 @@ export async function startRemoteFiles(
 
     async function launch(knownId?: string) {
         const logins = await startLogins(server, { platform, timing: { backOff: [0], ...timing } });
-        const connectionId = knownId ?? (await logins.save({ port: relay.port, startPath: folder, authMethod: 'key' }));
+        const connectionId =
+            knownId ?? (await logins.save({ port: relay.port, startPath: folder, authMethod: 'key', encoding }));
         const shown: Transfer[][] = [];
         const files = createFiles(platform, {
             links: { ...logins.links, share: logins.share },
