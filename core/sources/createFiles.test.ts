@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { Failure } from '../failure';
 import { CHANGES } from '../testing/interruptions';
 import { createMemoryPlatform } from '../testing/memoryPlatform';
-import { platformContract } from '../testing/platformContract';
+import { platformContract, storageContract } from '../testing/platformContract';
 import { bytesOf, startFiles } from '../testing/startFiles';
 
 /** Gives the source one way to save: in place, stopping with an error after `room.bytes` bytes. */
@@ -21,8 +21,9 @@ function inPlaceOnly(platform = createMemoryPlatform(), room = { bytes: Infinity
     return platform;
 }
 
+describe('in memory', () => storageContract({ describe, it, expect }, async () => createMemoryPlatform()));
+
 describe.each([
-    ['plain files', () => createMemoryPlatform()],
     ['a disk that ignores case', () => createMemoryPlatform({ ignoreCase: true })],
     ['a source that only writes in place', () => inPlaceOnly()],
 ])('in memory, with %s', (_, open) => platformContract({ describe, it, expect }, async () => open()));

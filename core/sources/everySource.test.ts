@@ -16,13 +16,18 @@ const TEN_MB = 10_000_000;
 /** A line end would end an FTP command, and SMB has the names of Windows. */
 const IMPOSSIBLE_NAMES = { SFTP: undefined, FTP: /[\r\n]/, FTPS: /[\r\n]/, SMB: /[\n"*:<>?\\|]|[ .]$/ };
 
-function sourceContract(start: () => Promise<StartedSource>, impossibleNames?: RegExp) {
+function sourceContract(start: () => Promise<StartedSource>, server?: () => FileServer, impossibleNames?: RegExp) {
     const test: FilesTest = (name, run) =>
         it(name, async () => {
+            const connections = () => server?.().relay.connections ?? 0;
+            const earlier = connections();
             const files = await start();
             await run(files);
-            await files.settle();
+            // Only on a server may clearing up outlast the call.
+            if (server) await files.settle();
+            else expect(await files.platform.journal.keys()).toEqual([]);
             expect(await files.treeOnDisk()).toEqual(await files.tree());
+            if (server?.().type === 'SFTP') expect(connections() - earlier).toBe(1);
         });
     savingContract(test, expect, impossibleNames);
     operationsContract(test, expect);
@@ -53,7 +58,11 @@ describe.each(['SFTP', 'FTP', 'FTPS', 'SMB'] as const)('%s', (type) => {
     beforeAll(async () => void (server = await FILE_SERVERS[type]()));
     afterAll(() => server.stop());
 
-    sourceContract(() => startOnServer(server), IMPOSSIBLE_NAMES[type]);
+    sourceContract(
+        () => startOnServer(server),
+        () => server,
+        IMPOSSIBLE_NAMES[type],
+    );
     diskContract(() => startOnServer(server));
     linkContract(() => server);
 

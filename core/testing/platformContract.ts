@@ -9,17 +9,30 @@ import { bytesOf, startFiles, type StartedFiles } from './startFiles';
 export type Runner = Pick<typeof Vitest, 'describe' | 'it' | 'expect'>;
 export type FilesTest = (name: string, run: (files: StartedFiles) => Promise<void>) => void;
 
-/** What every platform must do. `open` gives a new, empty one. */
-export function platformContract({ describe, it, expect }: Runner, open: () => Promise<Platform>) {
-    const test: FilesTest = (name, run) =>
+type Open = () => Promise<Platform>;
+
+function filesTest({ it, expect }: Runner, open: Open): FilesTest {
+    return (name, run) =>
         it(name, async () => {
             const files = await startFiles(await open());
             await run(files);
             expect(await files.platform.journal.keys()).toEqual([]);
         });
+}
 
+/** What every platform must do. `open` gives a new, empty one. */
+export function platformContract(runner: Runner, open: Open) {
+    const { describe, expect } = runner;
+    const test = filesTest(runner, open);
     describe('saving', () => savingContract(test, expect));
     describe('file operations', () => operationsContract(test, expect));
+    storageContract(runner, open);
+}
+
+/** The part of that which everySource.test.ts does not run. */
+export function storageContract(runner: Runner, open: Open) {
+    const { describe, expect } = runner;
+    const test = filesTest(runner, open);
     describe('pieces', () => piecesContract(test, expect));
 
     describe('private storage', () => {

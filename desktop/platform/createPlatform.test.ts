@@ -1,12 +1,12 @@
 import { linkSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { CHANGES } from '@text-editor/core/testing/interruptions';
-import { platformContract } from '@text-editor/core/testing/platformContract';
+import { storageContract } from '@text-editor/core/testing/platformContract';
 import { bytesOf } from '@text-editor/core/testing/startFiles';
 import { describe, expect, it } from 'vitest';
 import { modeOf, openDisk, runChild } from './testing/disk';
 
-platformContract({ describe, it, expect }, async () => (await openDisk()).platform);
+storageContract({ describe, it, expect }, async () => (await openDisk()).platform);
 
 it('keeps records and drafts private, and across a restart', async () => {
     const { platform, dataDir, chmod, restart } = await openDisk();

@@ -19,7 +19,7 @@ import { savingContract } from '../../testing/savingContract';
 import { bytesOf } from '../../testing/startFiles';
 import { SERVERS, sharedServer, startRemoteFiles } from './testing/startRemoteFiles';
 
-describe.each(Object.entries(SERVERS))('%s', (_, start) => {
+describe.each(Object.entries(SERVERS))('%s', (kind, start) => {
     const server = sharedServer(start);
     const test: FilesTest = (name, run) =>
         it(name, async () => {
@@ -28,8 +28,11 @@ describe.each(Object.entries(SERVERS))('%s', (_, start) => {
             await files.settle();
             expect(files.relay.connections).toBe(1);
         });
-    savingContract(test, expect);
-    operationsContract(test, expect);
+    // everySource.test.ts runs these on plain OpenSSH.
+    if (kind !== 'OpenSSH') {
+        savingContract(test, expect);
+        operationsContract(test, expect);
+    }
 
     it('keeps modes and links, also in a folder that is not writable', async () => {
         const { given, edit, path, own, text, names, settle, setMode, stat, at } = await startRemoteFiles(server());

@@ -2,6 +2,7 @@ import { chownSync, mkdtempSync, realpathSync, rmSync } from 'node:fs';
 import { tmpdir, userInfo } from 'node:os';
 import { basename } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
+import { createPlatform } from '../../../desktop/platform/createPlatform';
 import { createDiskSource } from '../../../desktop/platform/diskSource';
 import { type FileServer, runProgram } from '../../../testing/servers';
 import { driveRoot } from '../../cloud/cloudService';
@@ -59,7 +60,12 @@ function onDisk(within = tmpdir()) {
 
 export const startInMemory = () => start(createMemoryPlatform(), ({ files }) => files.home());
 
-export const startLocal = () => start(onDisk().platform, ({ files }) => files.home());
+/** With the desktop's own files, journal and hashes. */
+export async function startLocal() {
+    const { folder, platform } = onDisk();
+    const { localFiles, journal, sha256, randomId } = await createPlatform(folder);
+    return start({ ...platform, localFiles, journal, sha256, randomId }, ({ files }) => files.home());
+}
 
 export function startCloudFolder() {
     const { folder, platform } = onDisk();
