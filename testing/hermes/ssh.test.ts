@@ -66,8 +66,13 @@ describe.skipIf(!canRunHermes)('SSH on Hermes (needs an x86-64 machine for the V
         ['a shell too', []],
     ])('lists, opens and saves a file with %s', async (_ways, config) => {
         const { server, phone } = await start({ config });
-        const entry = await editFile(phone, server, await saveConnection(phone, server));
+        const connectionId = await saveConnection(phone, server, { encoding: 'shift_jis' });
+        const entry = await editFile(phone, server, connectionId);
         expect(entry.owner).toBe(server.username);
+
+        writeFileSync(Buffer.from(`${server.home}/\x95\\`, 'latin1'), 'abc');
+        const entries = await phone.services.files.list({ source: 'sftp', connectionId, path: server.home });
+        expect(await phone.services.files.stat(entries.find(({ name }) => name === '表')!)).toMatchObject({ size: 3 });
     });
 
     test('says that a connection was refused', async () => {

@@ -18,7 +18,11 @@ for (const prototype of [Array.prototype, String.prototype, Object.getPrototypeO
 Object.assign(globalThis, {
     AbortController,
     AbortSignal,
-    atob: (text: string) => Array.from(toByteArray(text), (byte) => String.fromCharCode(byte)).join(''),
+    // Padding is optional for atob, but not for base64-js.
+    atob: (text: string) =>
+        Array.from(toByteArray(text.padEnd(Math.ceil(text.length / 4) * 4, '=')), (byte) =>
+            String.fromCharCode(byte),
+        ).join(''),
     process: { env: {} },
     TextDecoder,
     TextEncoder: class {
