@@ -125,7 +125,8 @@ test('the phone’s worker page opens a key', async ({ page }) => {
 
     const openKey = { name: 'openKey', input: { text, passphrase: PHRASE } };
     for (const [index, request] of [openKey, { name: 'generateKey', input: null }].entries()) {
-        await page.evaluate((data) => dispatchEvent(new MessageEvent('message', { data })), JSON.stringify(request));
+        const job = JSON.stringify({ type: 'job', request });
+        await page.evaluate((data) => dispatchEvent(new MessageEvent('message', { data })), job);
         await expect.poll(() => messages.length).toBe(index + 2);
     }
     expect(messages).toMatchObject([
