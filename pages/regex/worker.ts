@@ -1,13 +1,12 @@
 import wasm from '@stephen-riley/pcre2-wasm/dist/libpcre2.wasm';
 import { messageOf } from '@text-editor/core/failure';
-import { DocumentSearch } from '@text-editor/core/search/documentSearch';
+import { DocumentSearch, type SearchRequest } from '@text-editor/core/search/documentSearch';
 import { createPcreCompiler } from './pcre2';
 import type { WorkerReply, WorkerRequest } from './workerMessages';
 
 const search = new DocumentSearch(createPcreCompiler(wasm));
 
-function replyTo({ edit, request }: WorkerRequest): WorkerReply {
-    if (edit) search.edit(edit);
+function replyTo(request: SearchRequest): WorkerReply {
     try {
         return search.answer(request);
     } catch (error) {
@@ -15,4 +14,7 @@ function replyTo({ edit, request }: WorkerRequest): WorkerReply {
     }
 }
 
-onmessage = ({ data }: MessageEvent<WorkerRequest>) => postMessage(replyTo(data));
+onmessage = ({ data: { edit, request } }: MessageEvent<WorkerRequest>) => {
+    if (edit) search.edit(edit);
+    if (request) postMessage(replyTo(request));
+};

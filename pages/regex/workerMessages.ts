@@ -1,10 +1,10 @@
 import type { SearchAnswer, SearchRequest } from '@text-editor/core/search/documentSearch';
 import type { TextEdit } from '@text-editor/core/search/textEdits';
 
-/** `edit` brings the worker's copy of the text up to date first. Each message gets one reply. */
+/** `edit` brings the worker's copy of the text up to date first. Each `request` gets one reply. */
 export interface WorkerRequest {
     edit: TextEdit | null;
-    request: SearchRequest;
+    request: SearchRequest | null;
 }
 
 export type WorkerReply = SearchAnswer | { kind: 'failed'; message: string };

@@ -119,7 +119,7 @@ export class FindSession {
         this.queue.clear();
         this.pane.show([]);
         // An open panel keeps a worker ready for its first letter.
-        if (this.query && this.pane.isShowing) this.worker.start();
+        if (this.query && this.pane.isShowing) this.worker.prepare(this.pane.view.state.doc);
         else this.worker.stop();
     }
 

@@ -61,14 +61,9 @@ export class SearchWorker {
         this.pending?.timers.push(window.setTimeout(() => this.stop(), patience(this.copy.length)));
     }
 
-    start(): Worker {
-        if (this.worker) return this.worker;
-        workerUrl ??= URL.createObjectURL(new Blob([source], { type: 'text/javascript' }));
-        const worker = new Worker(workerUrl);
-        worker.onmessage = ({ data }: MessageEvent<WorkerReply>) => this.settle(data);
-        worker.onerror = ({ message }) =>
-            this.stop({ kind: 'failed', message: `Search failed: ${message || 'it could not start'}.` });
-        return (this.worker = worker);
+    /** Starts a worker and gives it the text, which takes longer than most searches of it. */
+    prepare(doc: Text): void {
+        if (!this.worker) this.start().postMessage({ edit: this.catchUp(doc), request: null } satisfies WorkerRequest);
     }
 
     /** Ends the worker and frees its memory. The next request starts another. */
@@ -78,6 +73,16 @@ export class SearchWorker {
         this.worker = null;
         this.copy = { length: 0, head: 0, tail: 0, stale: true };
         this.settle(reply);
+    }
+
+    private start(): Worker {
+        if (this.worker) return this.worker;
+        workerUrl ??= URL.createObjectURL(new Blob([source], { type: 'text/javascript' }));
+        const worker = new Worker(workerUrl);
+        worker.onmessage = ({ data }: MessageEvent<WorkerReply>) => this.settle(data);
+        worker.onerror = ({ message }) =>
+            this.stop({ kind: 'failed', message: `Search failed: ${message || 'it could not start'}.` });
+        return (this.worker = worker);
     }
 
     private settle(reply: WorkerReply | null): void {
