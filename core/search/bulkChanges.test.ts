@@ -27,6 +27,12 @@ test("a large change set does what CodeMirror's own does, there and back", () =>
             const undo = bulk.invert(doc);
 
             expect(listed(ChangeSet.fromJSON(bulk.toJSON()))).toEqual(listed(stock));
+            const visited = [];
+            bulk.iterChanges((from, to, start, end, insert) => {
+                expect(changed.sliceString(start, end)).toBe(insert.toString());
+                visited.push({ from, to, insert });
+            });
+            expect(listed(ChangeSet.of(visited, doc.length))).toEqual(listed(stock));
             expect(changed.toJSON()).toEqual(stock.apply(doc).toJSON());
             expect(applyChanges(stock, doc).toJSON()).toEqual(changed.toJSON());
             expect(undo.apply(changed).toJSON()).toEqual(doc.toJSON());

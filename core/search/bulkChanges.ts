@@ -2,7 +2,7 @@
 // and on one long line the time is quadratic. Joining the changes would be fast, but a save could then no longer tell
 // which bytes were untouched. So a large set stays exact, and is given one-pass versions of those methods.
 import { ChangeSet, type ChangeSpec, Text } from '@codemirror/state';
-import type { EditList } from './textEdits';
+import type { AnyEditList, EditList } from './textEdits';
 
 const BULK_SIZE = 100;
 
@@ -16,13 +16,9 @@ interface Known {
 }
 
 /** The changes that make `edits` to a document of the given length. */
-export function changeSetOf(edits: EditList, length: number, known: Known = {}): ChangeSet {
+export function changeSetOf(edits: AnyEditList, length: number, known: Known = {}): ChangeSet {
     const specs: ChangeSpec[] = [];
-    let last = { insert: '', text: Text.empty };
-    forEachEdit(edits, (from, to, insert) => {
-        if (insert !== last.insert) last = { insert, text: textOf(insert) };
-        specs.push({ from, to, insert: last.text });
-    });
+    forEachTextEdit(edits, (from, to, insert) => specs.push({ from, to, insert }));
     const changes = ChangeSet.of(specs, length);
     return specs.length < BULK_SIZE ? changes : Object.assign(changes, onePassMethods(edits, changes, known));
 }
@@ -49,7 +45,7 @@ export function applyChanges(changes: ChangeSet, doc: Text): Text {
     return edits.inserts.length < BULK_SIZE || changes.length !== doc.length ? changes.apply(doc) : applied(edits, doc);
 }
 
-function onePassMethods(edits: EditList, changes: ChangeSet, known: Known): Partial<ChangeSet> {
+function onePassMethods(edits: AnyEditList, changes: ChangeSet, known: Known): Partial<ChangeSet> {
     const { length, newLength } = changes;
     const [start, end] = extentOf(edits);
     const newEnd = end + newLength - length;
@@ -68,6 +64,15 @@ function onePassMethods(edits: EditList, changes: ChangeSet, known: Known): Part
                 inverse: changes,
             })),
         toJSON: () => serialized(edits, length),
+        // Unlike CodeMirror's own, it does not join changes that touch.
+        iterChanges(visit) {
+            let shift = 0;
+            forEachTextEdit(edits, (from, to, insert) => {
+                const newFrom = from + shift;
+                shift += insert.length - (to - from);
+                if (from < to || insert.length > 0) visit(from, to, newFrom, to + shift, insert);
+            });
+        },
         // These two say what to lay out and parse again, so one range over all the changes is as good as many.
         iterChangedRanges: (visit) => visit(start, end, start, newEnd),
         iterGaps(visit) {
@@ -77,7 +82,7 @@ function onePassMethods(edits: EditList, changes: ChangeSet, known: Known): Part
     };
 }
 
-function applied(edits: EditList, doc: Text): Text {
+function applied(edits: AnyEditList, doc: Text): Text {
     const [start, end] = extentOf(edits);
     const old = doc.sliceString(start, end);
     let text = '';
@@ -89,7 +94,7 @@ function applied(edits: EditList, doc: Text): Text {
     return doc.replace(start, end, textOf(text));
 }
 
-function inverted(edits: EditList, doc: Text): EditList {
+function inverted(edits: AnyEditList, doc: Text): EditList {
     const [start, end] = extentOf(edits);
     const old = doc.sliceString(start, end);
     const inverse: EditList = { offsets: [], inserts: [] };
@@ -103,7 +108,7 @@ function inverted(edits: EditList, doc: Text): EditList {
 }
 
 /** CodeMirror's JSON form. Equal neighbours share one array. */
-function serialized(edits: EditList, length: number): unknown[] {
+function serialized(edits: AnyEditList, length: number): unknown[] {
     const parts: unknown[] = [];
     let last = { removed: 0, insert: '', part: [] as unknown[] };
     let position = 0;
@@ -121,11 +126,23 @@ function serialized(edits: EditList, length: number): unknown[] {
     return parts;
 }
 
-function forEachEdit({ offsets, inserts }: EditList, visit: (from: number, to: number, insert: string) => void): void {
+function forEachEdit(
+    { offsets, inserts }: AnyEditList,
+    visit: (from: number, to: number, insert: string) => void,
+): void {
     inserts.forEach((insert, index) => visit(offsets[2 * index]!, offsets[2 * index + 1]!, insert));
 }
 
-function extentOf({ offsets }: EditList): [number, number] {
+/** Equal neighbours share one `Text`. */
+function forEachTextEdit(edits: AnyEditList, visit: (from: number, to: number, insert: Text) => void): void {
+    let last = { insert: '', text: Text.empty };
+    forEachEdit(edits, (from, to, insert) => {
+        if (insert !== last.insert) last = { insert, text: textOf(insert) };
+        visit(from, to, last.text);
+    });
+}
+
+function extentOf({ offsets }: AnyEditList): [number, number] {
     return [offsets[0]!, offsets.at(-1)!];
 }
 

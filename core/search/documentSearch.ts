@@ -19,7 +19,7 @@ export type ActionOutcome =
     | { kind: 'select'; match: Span | null }
     /** `end` is where the replacement ends in the new text. */
     | { kind: 'replace'; edit: TextEdit; end: number }
-    | { kind: 'replace-all'; edits: EditList };
+    | { kind: 'replace-all'; edits: EditList<Uint32Array> };
 
 /** The matches found so far. `current` is the index of the selected one. */
 export interface SearchProgress {
@@ -51,7 +51,8 @@ export class DocumentSearch {
     answer({ query, selection, visible, action }: SearchRequest): SearchAnswer {
         const pattern = this.patternFor(query);
         if (action === 'replace-all') {
-            return { kind: action, edits: editsForAll(pattern, this.text, createExpander(query, pattern)) };
+            const { offsets, inserts } = editsForAll(pattern, this.text, createExpander(query, pattern));
+            return { kind: action, edits: { offsets: new Uint32Array(offsets), inserts } };
         }
 
         const matches = (this.matches ??= new MatchList(pattern, this.text));

@@ -7,11 +7,14 @@ export interface TextEdit extends Span {
 }
 
 /** Edits in order. They are kept in columns, which pass between threads many times faster than objects. */
-export interface EditList {
+export interface EditList<Offsets = number[]> {
     /** `from` and `to` of each edit. */
-    offsets: number[];
+    offsets: Offsets;
     inserts: string[];
 }
+
+/** A typed array of offsets passes between threads faster still, but does not survive JSON. */
+export type AnyEditList = EditList<number[] | Uint32Array>;
 
 const MAX_REPLACEMENTS = 1_000_000;
 const MAX_GROWTH = 50_000_000;

@@ -121,11 +121,12 @@ export class Tab {
             position,
             this.extensions,
             {
+                // Left to call `toJSON` itself, `JSON.stringify` takes several times as long.
                 edited: (changes) =>
                     listener.send({
                         type: 'edit',
                         reading,
-                        edit: { generation, revision: ++past.revision, changes: JSON.stringify(changes) },
+                        edit: { generation, revision: ++past.revision, changes: JSON.stringify(changes.toJSON()) },
                     }),
                 moved: (view) => listener.moved(this, view),
             },
