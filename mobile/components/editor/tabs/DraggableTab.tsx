@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
-import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { memo, type ReactNode } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { DRAGS_AT_ONCE } from './dragPointer';
+import { TabFace, type TabLook } from './TabFace';
 import { dropIndex, sidestep } from './tabOrder';
 
 export interface TabDrag {
@@ -11,21 +12,25 @@ export interface TabDrag {
     travel: number;
     fingerX: number;
     scrollAtStart: number;
+    widths: number[];
 }
 
-/** What the tabs of a strip share. */
-export interface StripMotion {
-    widths: number[];
+/** What the tabs of a strip share. It stays the same, so that a change to one tab does not render the others. */
+export interface Strip {
+    widths: SharedValue<number[]>;
     drag: SharedValue<TabDrag | null>;
     scroll: SharedValue<number>;
-    onLift: (index: number) => void;
-    onDrop: (from: number, to: number) => void;
+    onWidth: (id: string, width: number) => void;
+    onSelect: (id: string) => void;
+    onClose: (id: string) => void;
+    onLift: (id: string) => void;
+    onMove: (from: number, to: number) => void;
 }
 
-interface Props extends StripMotion {
+interface Props extends TabLook {
+    id: string;
     index: number;
-    onWidth: (width: number) => void;
-    children: (gesture: PanGesture) => ReactNode;
+    strip: Strip;
 }
 
 const HOLD_MS = 300;
@@ -39,11 +44,12 @@ function distanceOf({ travel, scrollAtStart }: TabDrag, scroll: number): number 
 }
 
 /** Follows the finger when it is the one dragged, and makes way when another is. */
-export function DraggableTab({ index, widths, drag, scroll, onLift, onDrop, onWidth, children }: Props): ReactNode {
+export const DraggableTab = memo(function DraggableTab({ id, index, strip, ...look }: Props): ReactNode {
+    const { widths, drag, scroll, onWidth, onSelect, onClose, onLift, onMove } = strip;
     const gesture = Gesture.Pan()
         .onStart(({ absoluteX }) => {
-            drag.set({ from: index, travel: 0, fingerX: absoluteX, scrollAtStart: scroll.get() });
-            scheduleOnRN(onLift, index);
+            drag.set({ from: index, travel: 0, fingerX: absoluteX, scrollAtStart: scroll.get(), widths: widths.get() });
+            scheduleOnRN(onLift, id);
         })
         .onUpdate(({ translationX, absoluteX }) => {
             const current = drag.get();
@@ -51,8 +57,9 @@ export function DraggableTab({ index, widths, drag, scroll, onLift, onDrop, onWi
         })
         .onEnd((_event, completed) => {
             const current = drag.get();
-            const to = current && completed ? dropIndex(widths, index, distanceOf(current, scroll.get())) : index;
-            scheduleOnRN(onDrop, index, to);
+            const to =
+                current && completed ? dropIndex(current.widths, index, distanceOf(current, scroll.get())) : index;
+            scheduleOnRN(onMove, index, to);
         });
 
     const motion = useAnimatedStyle(() => {
@@ -61,17 +68,23 @@ export function DraggableTab({ index, widths, drag, scroll, onLift, onDrop, onWi
         const { from } = current;
         const distance = distanceOf(current, scroll.get());
         if (from === index) return { zIndex: 1, transform: [{ translateX: distance }, { scale: 1.06 }] };
-        const aside = sidestep(index, from, dropIndex(widths, from, distance)) * (widths[from] ?? 0);
+        const aside = sidestep(index, from, dropIndex(current.widths, from, distance)) * (current.widths[from] ?? 0);
         return { zIndex: 0, transform: [{ translateX: withTiming(aside, SIDESTEP) }, { scale: 1 }] };
     });
 
     return (
-        <Animated.View onLayout={({ nativeEvent }) => onWidth(nativeEvent.layout.width)} style={motion}>
-            {children(
-                DRAGS_AT_ONCE
-                    ? gesture.activeOffsetX([-SLOP, SLOP])
-                    : gesture.activateAfterLongPress(HOLD_MS).failOffsetX([-SLOP, SLOP]),
-            )}
+        <Animated.View onLayout={({ nativeEvent }) => onWidth(id, nativeEvent.layout.width)} style={motion}>
+            <TabFace
+                {...look}
+                drag={
+                    DRAGS_AT_ONCE
+                        ? gesture.activeOffsetX([-SLOP, SLOP])
+                        : gesture.activateAfterLongPress(HOLD_MS).failOffsetX([-SLOP, SLOP])
+                }
+                onSelect={() => onSelect(id)}
+                onClose={() => onClose(id)}
+                onMove={(step) => onMove(index, index + step)}
+            />
         </Animated.View>
     );
-}
+});

@@ -8,7 +8,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { DirtyMark, UNSAVED } from '../DirtyMark';
 import { SudoMark } from '../remote/SudoMark';
 
-interface Props {
+export interface TabLook {
     name: string;
     /** Tells it from tabs of the same name. */
     folder: string | null;
@@ -17,6 +17,9 @@ interface Props {
     dirty: boolean;
     selected: boolean;
     lifted: boolean;
+}
+
+interface Props extends TabLook {
     drag: PanGesture;
     onSelect: () => void;
     onClose: () => void;

@@ -1,38 +1,35 @@
 import { focusedTabId } from '@text-editor/core/documents/documentService';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
 import { keepFocus } from '@/components/keys/keepFocus';
 import { MenuButton } from '@/components/ui/MenuButton';
-import { attempt } from '@/components/ui/overlays';
+import { TOUCH_TARGET } from '@/constants/theme';
 import { driveOf } from '@/hooks/useDrive';
 import { useServers } from '@/hooks/useServers';
-import { useServices } from '@/hooks/useServices';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { EditorActions } from '../editorActions';
 import { shortcutItem } from '../EditorMenu';
 import { serverOf } from '../remote/serverOf';
-import { DraggableTab, type StripMotion, type TabDrag } from './DraggableTab';
+import { DraggableTab } from './DraggableTab';
 import { useScrollLock } from './dragPointer';
 import { folderHint } from './folderHint';
-import { TabFace } from './TabFace';
 import { tabName } from './tabName';
+import { useStrip } from './useStrip';
 
+const MARGIN = 2;
+export const TAB_STRIP_HEIGHT = TOUCH_TARGET + 2 * MARGIN;
 const INSET = 8;
 /** So much of a neighbour stays in view, as a sign that there are more. A drag this near an end scrolls. */
 const PEEK = 40;
 const EDGE_SCROLL = { step: 6, everyMs: 16 };
 
 export function TabStrip({ actions }: { actions: EditorActions }): ReactNode {
-    const services = useServices();
     const { workspace, documents } = useWorkspace();
     const connections = useServers((state) => state.connections);
     const strip = useRef<ScrollView>(null);
     const [stripWidth, setStripWidth] = useState(0);
-    const [widthById, setWidthById] = useState<Record<string, number>>({});
-    const [liftedId, setLiftedId] = useState<string>();
-    const drag = useSharedValue<TabDrag | null>(null);
-    const scroll = useSharedValue(0);
+    const { shared, widthById, liftedId } = useStrip(actions);
+    const { drag, scroll } = shared;
 
     const tabs = workspace.tabIds.flatMap((id) => documents[id] ?? []);
     const files = tabs.map(({ fileRef }) => fileRef);
@@ -48,6 +45,7 @@ export function TabStrip({ actions }: { actions: EditorActions }): ReactNode {
         if (stripWidth > 0) strip.current?.scrollTo({ x: Math.max(x, 0) });
     }, [start, end, stripWidth, scroll]);
 
+    useEffect(() => shared.widths.set(widths), [shared, widths]);
     useScrollLock(strip, liftedId !== undefined);
     useEffect(() => {
         if (liftedId === undefined) return;
@@ -59,20 +57,6 @@ export function TabStrip({ actions }: { actions: EditorActions }): ReactNode {
         }, EDGE_SCROLL.everyMs);
         return () => clearInterval(timer);
     }, [liftedId, stripWidth, drag, scroll]);
-
-    async function move(from: number, to: number): Promise<void> {
-        const tab = tabs[from];
-        if (tab && tabs[to] && from !== to) await attempt(() => services.documents.moveTab(tab.id, to));
-        drag.set(null);
-        setLiftedId(undefined);
-    }
-    const motion: StripMotion = {
-        widths,
-        drag,
-        scroll,
-        onLift: (index) => setLiftedId(tabs[index]?.id),
-        onDrop: (from, to) => void move(from, to),
-    };
 
     return (
         <View {...keepFocus} style={styles.bar}>
@@ -91,26 +75,17 @@ export function TabStrip({ actions }: { actions: EditorActions }): ReactNode {
                 {tabs.map(({ id, fileRef, dirty }, index) => (
                     <DraggableTab
                         key={id}
-                        {...motion}
+                        id={id}
                         index={index}
-                        onWidth={(width) => setWidthById((known) => ({ ...known, [id]: width }))}
-                    >
-                        {(gesture) => (
-                            <TabFace
-                                name={tabName(files, index)}
-                                folder={folderHint(fileRef, files)}
-                                server={servers[index] ?? null}
-                                sudo={fileRef.sudo !== undefined}
-                                dirty={dirty}
-                                selected={index === selected}
-                                lifted={id === liftedId}
-                                drag={gesture}
-                                onSelect={() => actions.showTab(id)}
-                                onClose={() => actions.closeTabOf(id)}
-                                onMove={(step) => void move(index, index + step)}
-                            />
-                        )}
-                    </DraggableTab>
+                        strip={shared}
+                        name={tabName(files, index)}
+                        folder={folderHint(fileRef, files)}
+                        server={servers[index] ?? null}
+                        sudo={fileRef.sudo !== undefined}
+                        dirty={dirty}
+                        selected={index === selected}
+                        lifted={id === liftedId}
+                    />
                 ))}
             </ScrollView>
             <MenuButton
@@ -123,6 +98,6 @@ export function TabStrip({ actions }: { actions: EditorActions }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    bar: { flexDirection: 'row', paddingRight: 2, paddingVertical: 2 },
+    bar: { flexDirection: 'row', paddingRight: MARGIN, paddingVertical: MARGIN },
     tabs: { paddingLeft: INSET },
 });
