@@ -3,7 +3,15 @@ import type { Emit } from '../services';
 import type { FileLocation } from '../sources/fileRef';
 import { DocumentOpener } from './documentOpener';
 import type { DocumentParts, WindowDocuments } from './documentParts';
-import type { DocumentService, SaveOptions, SaveResult, WorkspaceState } from './documentService';
+import {
+    type DocumentService,
+    FIRST_SLICE_LENGTH,
+    focusedTabId,
+    type SaveOptions,
+    type SaveResult,
+    type TextStart,
+    type WorkspaceState,
+} from './documentService';
 import type { OpenDocument } from './openDocument';
 import { refresh } from './refreshing';
 import type { SharedDocuments } from './sharedDocuments';
@@ -21,6 +29,7 @@ export function createDocuments(shared: SharedDocuments, emit: Emit): WindowDocu
         recentFiles: history.recentFiles,
     });
     let published = JSON.stringify(state());
+    let publishedIds = tabs.workspace.tabIds;
 
     const parts: DocumentParts = { tabs, reader, saver, history, origins, storage, changed, inTurn };
     const opener = new DocumentOpener(parts);
@@ -36,7 +45,16 @@ export function createDocuments(shared: SharedDocuments, emit: Emit): WindowDocu
         const text = JSON.stringify(current);
         if (text === published) return;
         published = text;
-        emit({ type: 'workspace', state: current });
+        const opened = startOfNewTab();
+        publishedIds = tabs.workspace.tabIds;
+        emit({ type: 'workspace', state: { ...current, ...(opened && { opened }) } });
+    }
+
+    function startOfNewTab(): TextStart | undefined {
+        const id = focusedTabId(tabs.workspace);
+        if (id === null || publishedIds.includes(id)) return;
+        const document = tabs.get(id);
+        if (document.loaded) return { id, head: document.head(), text: document.slice(0, FIRST_SLICE_LENGTH) };
     }
 
     function inTurn<T>(document: OpenDocument, task: () => Promise<T>): Promise<T> {

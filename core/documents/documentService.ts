@@ -41,6 +41,18 @@ export interface WorkspaceState {
     documents: Record<string, DocumentInfo>;
     /** Newest first. */
     recentFiles: FileRef[];
+    /** Only in the update that first shows a tab, so that the editor can draw it without asking. */
+    opened?: TextStart;
+}
+
+/** Enough for a first screen, and for most files whole. */
+export const FIRST_SLICE_LENGTH = 128 * 1024;
+
+export interface TextStart {
+    id: string;
+    head: TextHead;
+    /** The first slice. */
+    text: string;
 }
 
 /** Where the user was in a document. */

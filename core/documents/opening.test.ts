@@ -14,6 +14,15 @@ test('opening one file twice at once, by two spellings, gives one tab', async ()
     expect((await run.info(first)).language).toBe('python');
 });
 
+test('the start of a text comes with its new tab, and with no later update', async () => {
+    const { run, id } = await startWith({ '/a.txt': 'one\r\ntwo' });
+    await run.edit(id, { from: 0, insert: 'x' });
+    await run.open('/a.txt');
+    expect(run.events.flatMap((event) => event.state?.opened ?? [])).toMatchObject([
+        { id, head: { length: 7, revision: 0 }, text: 'one\ntwo' },
+    ]);
+});
+
 test('a binary file asks first; a missing, unreadable or huge one gives no tab', async () => {
     const { disk, run, documents } = await startWith({});
     disk.putFile('/a.bin', 'ELF\0\0\x01\x02');

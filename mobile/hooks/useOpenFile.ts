@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { DocumentService } from '@text-editor/core/documents/documentService';
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import { baseName } from '@text-editor/core/sources/paths';
@@ -6,6 +5,7 @@ import type { Cursor } from '@text-editor/core/text/textFormat';
 import { useCallback } from 'react';
 import { offerSudo, sudoMayHelp } from '@/components/editor/flows/sudo';
 import { ask, attempt } from '@/components/ui/overlays';
+import { useGoToTab } from '@/navigation/useGoToTab';
 import { useServices } from './useServices';
 
 export type OpenFile = (file: FileLocation, options?: { goTo?: Cursor; create?: boolean }) => Promise<boolean>;
@@ -30,14 +30,14 @@ async function openAsking(documents: DocumentService, file: FileLocation, option
 /** Shows a file in the editor, and resolves to whether it did. The user has been told of any refusal. */
 export function useOpenFile(): OpenFile {
     const { documents } = useServices();
-    const navigation = useNavigation();
+    const goToTab = useGoToTab();
 
     return useCallback(
         async (file, { goTo, create } = {}) => {
             const opened = await attempt(() => openAsking(documents, file, { create }));
-            if (opened) navigation.navigate('Tabs', { screen: 'Editor', params: goTo && { goTo } }, { pop: true });
+            if (opened) goToTab('Editor', goTo && { goTo });
             return opened === true;
         },
-        [documents, navigation],
+        [documents, goToTab],
     );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ShortcutId } from '@text-editor/pages/shared/shortcuts';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CheckPanel } from '@/components/checks/CheckPanel';
 import { EditBar } from '@/components/editor/EditBar';
@@ -12,7 +12,7 @@ import { useFindPanel } from '@/components/editor/find/findPanelState';
 import { RemoteNotices } from '@/components/editor/remote/RemoteNotices';
 import { Panes } from '@/components/editor/split/Panes';
 import { StatusBar } from '@/components/editor/StatusBar';
-import { TabStrip } from '@/components/editor/tabs/TabStrip';
+import { TAB_STRIP_HEIGHT, TabStrip } from '@/components/editor/tabs/TabStrip';
 import { useEditorRoute } from '@/components/editor/useEditorRoute';
 import { useWindowShortcuts } from '@/components/editor/useWindowShortcuts';
 import { useShowGrep } from '@/components/grep/useShowGrep';
@@ -69,6 +69,8 @@ export function EditorScreen(): ReactNode {
     useWindowShortcuts(editor, onShortcut);
 
     const editing = editor && actions && !empty;
+    // The first file's text does not wait for the bars to mount. The tabs' room is kept, so that it does not move.
+    const withBars = useDeferredValue(!empty) && editing;
     return (
         <View style={styles.fill}>
             <RouteFollower editor={editor} />
@@ -78,7 +80,7 @@ export function EditorScreen(): ReactNode {
                     onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
                     style={styles.fill}
                 >
-                    {editing && roomy && <TabStrip actions={actions} />}
+                    {roomy && <View style={styles.tabs}>{withBars && <TabStrip actions={actions} />}</View>}
                     {editing && roomy && <EncodingNoticeBar actions={actions} />}
                     {editing && roomy && <RemoteNotices actions={actions} />}
                     <WithPreview editor={editor} roomy={roomy}>
@@ -88,7 +90,7 @@ export function EditorScreen(): ReactNode {
                         <CheckPanel actions={actions} height={height} onJump={() => editor.focus()} />
                     )}
                     {editing && finding && <FindPanel editor={editor} />}
-                    {editing && (roomy || !finding) && <StatusBar actions={actions} />}
+                    {withBars && (roomy || !finding) && <StatusBar actions={actions} />}
                     {editor && <EditBar editor={editor} />}
                 </View>
             </KeyboardFrame>
@@ -105,4 +107,4 @@ export function EditorScreen(): ReactNode {
     );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, tabs: { minHeight: TAB_STRIP_HEIGHT } });

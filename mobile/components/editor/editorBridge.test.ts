@@ -62,6 +62,20 @@ it('sends a long text slice by slice, as the page asks', async () => {
     expect(received() === text).toBe(true);
 });
 
+it('passes on a text that came with its tab at once, and reads it afresh for a restarted page', async () => {
+    const { bridge, documents, drain, last, say } = setUp('edited since');
+    await say({ type: 'ready' });
+    drain();
+    documents.head.mockClear();
+    const state = stateOf();
+    const opened = { id: 'b', head: { generation: 0, revision: 0, length: 5 }, text: 'fresh' };
+    bridge.setWorkspace({ ...state, workspace: { ...state.workspace, activeTabId: 'b' }, opened });
+    expect(last('slice')).toEqual({ type: 'slice', ...opened });
+    expect(documents.head).not.toHaveBeenCalled();
+    await say({ type: 'ready' });
+    expect(last('slice').text).toBe('edited since');
+});
+
 it('gives a restarted page everything again', async () => {
     const { bridge, drain, say } = setUp();
     await say({ type: 'ready' });

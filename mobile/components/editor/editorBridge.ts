@@ -84,7 +84,8 @@ export class EditorBridge {
         this.keep({ type: 'splitRatio', ratio });
     }
 
-    setWorkspace(state: WorkspaceState): void {
+    setWorkspace({ opened, ...state }: WorkspaceState): void {
+        // Without `opened`, which is out of date by the time that a page starts again.
         this.state = state;
         const layout = layoutOf(state);
         this.keep({ type: 'layout', layout });
@@ -93,7 +94,7 @@ export class EditorBridge {
         for (const id of Object.values(layout.shown)) {
             const document = id === null ? undefined : state.documents[id];
             if (document && this.feed.generationOf(document.id) !== document.generation) {
-                this.feed.read(document.id, document.generation);
+                this.feed.read(document.id, document.generation, opened?.id === id ? opened : undefined);
             }
         }
     }

@@ -1,9 +1,14 @@
-import type { DocumentService, Edit, TextHead, ViewPosition } from '@text-editor/core/documents/documentService';
+import {
+    type DocumentService,
+    type Edit,
+    FIRST_SLICE_LENGTH,
+    type TextHead,
+    type TextStart,
+    type ViewPosition,
+} from '@text-editor/core/documents/documentService';
 import { messageOf } from '@text-editor/core/failure';
 import type { Reading, ToEditor } from '@text-editor/pages/editor/messages';
 
-/** Enough for a first screen, and for most files whole. */
-const FIRST_SLICE_LENGTH = 128 * 1024;
 const SLICE_LENGTH = 1024 * 1024;
 
 interface Pass {
@@ -36,11 +41,14 @@ export class TextFeed {
         for (const id of this.passes.keys()) if (!ids.includes(id)) this.passes.delete(id);
     }
 
-    read(id: string, generation: number): void {
+    /** A `start` is posted at once, so that the page draws it while the app renders the screen around it. */
+    read(id: string, generation: number, start?: TextStart): void {
         const reading = { id, pass: ++this.passCount };
-        this.passes.set(id, { number: reading.pass, generation, head: null, fetched: 0 });
+        const pass = { number: reading.pass, generation, head: start?.head ?? null, fetched: start?.text.length ?? 0 };
+        this.passes.set(id, pass);
         this.post({ type: 'reading', reading });
-        void this.sendSlice(reading);
+        if (start) this.postSlice(id, pass, { type: 'slice', ...start });
+        else void this.sendSlice(reading);
     }
 
     readAgain(id: string): void {
@@ -53,10 +61,7 @@ export class TextFeed {
         const pass = this.current(reading);
         if (!pass) return;
         const message = await (pass.ahead ?? this.fetchSlice(reading.id, pass));
-        if (!this.current(reading)) return;
-        const unfinished = message.type === 'slice' && pass.fetched < message.head.length;
-        this.post(message);
-        pass.ahead = unfinished ? this.fetchSlice(reading.id, pass) : undefined;
+        if (this.current(reading)) this.postSlice(reading.id, pass, message);
     }
 
     edit(reading: Reading, edit: Edit): void {
@@ -76,6 +81,12 @@ export class TextFeed {
     /** Resolves once the service has answered all that was passed on so far. */
     async delivered(): Promise<void> {
         await Promise.all(this.writes);
+    }
+
+    private postSlice(id: string, pass: Pass, message: ToEditor): void {
+        const unfinished = message.type === 'slice' && pass.fetched < message.head.length;
+        this.post(message);
+        pass.ahead = unfinished ? this.fetchSlice(id, pass) : undefined;
     }
 
     private async fetchSlice(id: string, pass: Pass): Promise<ToEditor> {
