@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { PROMPT, startDropbear, startOpenSsh } from '../../testing/servers';
 import { forThisTest } from '../ssh/testing/startLogins';
-import { MAX_UNDRAWN, OutputFlow, REPLAY_SIZE } from './outputFlow';
+import { MAX_BACKLOG, MIN_BACKLOG } from './drawingPace';
+import { OutputFlow, REPLAY_SIZE } from './outputFlow';
 import { ReportReader } from './reports';
 import { eventually, openTerminal } from './testing/startTerminals';
 import { WireText } from './wireText';
@@ -22,7 +23,7 @@ test.each([
     const other = await attach(await terminals.open(connectionId));
     await other.shows(PROMPT);
     await other.run('sleep 0.5');
-    expect(relay.bytes.toClient - before).toBeLessThan(4 * MAX_UNDRAWN);
+    expect(relay.bytes.toClient - before).toBeLessThan(MAX_BACKLOG + 2 * MIN_BACKLOG);
 
     const page = await attach(screen.id);
     expect(page.outputs[0]!.replay).toBe(true);
@@ -32,7 +33,7 @@ test.each([
     const atInterrupt = page.received().length;
     await page.type('\x03');
     await page.shows(PROMPT);
-    expect(page.received().length - atInterrupt).toBeLessThan(4 * MAX_UNDRAWN);
+    expect(page.received().length - atInterrupt).toBeLessThan(MAX_BACKLOG + 2 * MIN_BACKLOG);
 });
 
 test('a flood is sent in few events, and an echo at once', () => {
@@ -49,6 +50,27 @@ test('a flood is sent in few events, and an echo at once', () => {
         flow.push(new Uint8Array(1));
     }
     expect(sizes).toHaveLength(14);
+});
+
+test('what waits for a page follows how fast it draws, within limits', () => {
+    vi.useFakeTimers();
+    onTestFinished(() => void vi.useRealTimers());
+    const packet = new Uint8Array(4096);
+    let undrawn = 0;
+    const flow = new OutputFlow({ emit: ({ bytes }) => (undrawn += bytes.length), setPaused() {} });
+    function backlogAt(bytesPerMs: number) {
+        for (let step = 0; step < 40; step++) {
+            vi.advanceTimersByTime(10);
+            const drawn = Math.min(undrawn, 10 * bytesPerMs);
+            undrawn -= drawn;
+            flow.acknowledge(drawn);
+            while (!flow.paused) flow.push(packet);
+        }
+        return undrawn;
+    }
+    expect(backlogAt(20_000)).toBeGreaterThan(4 * MIN_BACKLOG);
+    expect(backlogAt(4000)).toBeLessThan(1.5 * MIN_BACKLOG);
+    expect(backlogAt(100_000)).toBeLessThan(1.5 * MAX_BACKLOG);
 });
 
 test('reports are taken out wherever the packets split, and a torn one swallows nothing', () => {

@@ -1,16 +1,16 @@
 import { joinBytes } from '../text/bytes';
+import { DrawingPace } from './drawingPace';
 import { RecentOutput } from './recentOutput';
 import type { ShellMark, TerminalOutput } from './terminalService';
 
 /** About 5,000 full lines. */
 export const REPLAY_SIZE = 512 * 1024;
-/** The server waits while the page has this much left to draw, which is also drawn before Ctrl-C shows. */
-export const MAX_UNDRAWN = 384 * 1024;
 
-/** In each window the first few packets go at once, and the rest together at its end or when they fill a batch. */
+/** The first few packets go at once, and the rest together: at the end of a window, or when they fill a batch. */
 const WINDOW_MS = 8;
 const PROMPT_PACKETS = 3;
-const BATCH_SIZE = 128 * 1024;
+/** One is drawn while the others are on their way. */
+const BATCHES_IN_BACKLOG = 3;
 
 export interface OutputEnds {
     emit(output: Omit<TerminalOutput, 'id'>): void;
@@ -21,6 +21,7 @@ export interface OutputEnds {
 export class OutputFlow {
     paused = false;
     private readonly recent = new RecentOutput(REPLAY_SIZE);
+    private pace = new DrawingPace();
     private batch: Uint8Array[] = [];
     private batchSize = 0;
     private marks: TerminalOutput['marks'] = [];
@@ -34,7 +35,7 @@ export class OutputFlow {
         if (bytes.length === 0) return;
         this.batch.push(bytes);
         this.batchSize += bytes.length;
-        if (this.promptPackets-- > 0 || this.batchSize >= BATCH_SIZE) this.flush();
+        if (this.promptPackets-- > 0 || this.batchSize >= this.pace.backlog / BATCHES_IN_BACKLOG) this.flush();
         this.window ??= setTimeout(() => this.endWindow(), WINDOW_MS);
     }
 
@@ -50,8 +51,10 @@ export class OutputFlow {
     }
 
     acknowledge(byteCount: number): void {
-        this.undrawn = Math.max(0, this.undrawn - byteCount);
-        if (this.undrawn <= MAX_UNDRAWN / 2) this.setPaused(false);
+        const drawn = Math.min(byteCount, this.undrawn);
+        this.undrawn -= drawn;
+        this.pace.note(drawn);
+        if (this.undrawn < this.pace.backlog) this.setPaused(false);
     }
 
     /**
@@ -62,15 +65,17 @@ export class OutputFlow {
         this.flush();
         const bytes = this.recent.read();
         if (bytes.length > 0) this.ends.emit({ bytes, replay: true, marks: this.recent.marksIn(bytes.length) });
-        this.acknowledge(this.undrawn);
+        this.pace = new DrawingPace();
+        this.undrawn = 0;
+        this.setPaused(false);
         return this.recent.cut;
     }
 
     private endWindow(): void {
         this.window = null;
-        // A flood stays in batches until it pauses for a whole window.
+        // A flood stays in batches until it pauses for a whole window, and not just to wait for the page.
         if (this.batchSize > 0) this.window = setTimeout(() => this.endWindow(), WINDOW_MS);
-        else this.promptPackets = PROMPT_PACKETS;
+        else if (!this.paused) this.promptPackets = PROMPT_PACKETS;
         this.flush();
     }
 
@@ -84,7 +89,7 @@ export class OutputFlow {
         this.recent.add(bytes, marks);
         this.undrawn += bytes.length;
         this.ends.emit({ bytes, replay: false, marks });
-        if (this.undrawn >= MAX_UNDRAWN) this.setPaused(true);
+        if (this.undrawn >= this.pace.backlog) this.setPaused(true);
     }
 
     private setPaused(paused: boolean): void {

@@ -43,7 +43,8 @@ export function attachLocalEcho(terminal: Terminal): LocalEcho {
     const listeners = [
         terminal.onWriteParsed(observe),
         terminal.onResize(observe),
-        terminal.onScroll(() => overlay.isConnected && draw()),
+        // Follows scrolling, whose own event comes for each line of a flood.
+        terminal.onRender(() => overlay.isConnected && draw()),
     ];
 
     return {

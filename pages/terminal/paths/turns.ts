@@ -1,5 +1,5 @@
 import type { ShellMark } from '@text-editor/core/terminal/terminalService';
-import type { IMarker, Terminal } from '@xterm/xterm';
+import type { IDisposable, IMarker, Terminal } from '@xterm/xterm';
 import { firstRowOf, textBetween } from '../bufferText';
 
 /** A prompt of several lines, and a long command after it. */
@@ -35,24 +35,23 @@ const isShown = ({ start }: Stretch): boolean => start?.isDisposed === false;
 /** Keeps track of which command printed which rows. */
 export class Turns {
     private stretches: Stretch[] = [];
-    private awaitsLineEnd = false;
+    /** Set only while a line's end is awaited, since a flood would call it for every line. */
+    private lineEndWatch: IDisposable | null = null;
 
-    constructor(private readonly terminal: Screen) {
-        terminal.onLineFeed(() => this.awaitsLineEnd && this.startOutput());
-    }
+    constructor(private readonly terminal: Screen) {}
 
     get current(): Turn | null {
         return this.stretches.at(-1)?.turn ?? null;
     }
 
     get atPrompt(): boolean {
-        return this.current?.command === null && !this.awaitsLineEnd;
+        return this.current?.command === null && !this.lineEndWatch;
     }
 
     reset(): void {
         for (const { start } of this.stretches) start?.dispose();
         this.stretches = [];
-        this.awaitsLineEnd = false;
+        this.unwatchLineEnd();
     }
 
     /** Call it when the output before the mark has been parsed. */
@@ -62,7 +61,7 @@ export class Turns {
             if (turn) turn.linesEntered = mark.count;
             return;
         }
-        if (this.awaitsLineEnd) this.startOutput();
+        if (this.lineEndWatch) this.startOutput();
         if (mark.kind === 'prompt') {
             if (turn) turn.endFolder = mark.folder;
             this.begin({ folder: mark.folder, command: null, linesEntered: 1, endFolder: null }, false);
@@ -70,7 +69,7 @@ export class Turns {
             this.begin(null, true);
         } else if (this.terminal.buffer.active.type === 'normal' && this.terminal.buffer.active.cursorX > 0) {
             // A plain sh tells nothing, so the mark is made at Enter, ahead of its echo.
-            this.awaitsLineEnd = true;
+            this.lineEndWatch = this.terminal.onLineFeed(() => this.startOutput());
         } else this.startOutput();
     }
 
@@ -88,8 +87,13 @@ export class Turns {
         return { kind: 'output', turn: stretch.turn, firstRow: nearestShown?.start!.line ?? null };
     }
 
+    private unwatchLineEnd(): void {
+        this.lineEndWatch?.dispose();
+        this.lineEndWatch = null;
+    }
+
     private startOutput(): void {
-        this.awaitsLineEnd = false;
+        this.unwatchLineEnd();
         const prompt = this.stretches.at(-1)!;
         const buffer = this.terminal.buffer.active;
         const last = buffer.baseY + buffer.cursorY - 1;
