@@ -23,6 +23,7 @@ export function createGrep(context: WindowContext): GrepService {
 
     context.onClose(cancel);
     return {
+        prepare: async () => startWorker().stop(),
         async search(searchId, request) {
             search?.end('cancelled');
             search = new Search(searchId, request, context, startWorker);

@@ -52,6 +52,8 @@ export interface ReplaceReport {
 
 /** One search at a time in each window: a new one cancels the last. */
 export interface GrepService {
+    /** A search is likely soon, so its thread starts now. */
+    prepare(): Promise<void>;
     /** Reports by `grep` events, then resolves with why it ended. Rejects a bad pattern with `invalid-input`. */
     search(searchId: string, request: GrepRequest): Promise<'finished' | 'capped' | 'cancelled'>;
     /** Stops a search, or a replace between two files. */

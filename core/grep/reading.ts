@@ -8,18 +8,19 @@ import { type Found, reasonToSkip } from './walk';
 export const TOO_LARGE = `Larger than ${MAX_FILE_BYTES / 2 ** 20} MB`;
 
 /** What is read and matched together. Smaller on a server, so that results come steadily. */
-const BATCH_FILES = { local: 128, remote: 16 };
-const BATCH_BYTES = 1024 * 1024;
+const BATCH_FILES = { local: 512, remote: 16 };
+const BATCH_BYTES = { local: 2 * 1024 * 1024, remote: 1024 * 1024 };
 
 /** A file's bytes, or why it is skipped. */
 export type Content = Uint8Array | string;
 
 export function batchesOf(files: Found[], { isRemote }: Site): { files: Found[]; size: number }[] {
     const batches: { files: Found[]; size: number }[] = [];
+    const where = isRemote ? 'remote' : 'local';
     for (const file of files) {
         const last = batches.at(-1);
         const { size } = file.facts;
-        if (last && last.files.length < BATCH_FILES[isRemote ? 'remote' : 'local'] && last.size + size <= BATCH_BYTES) {
+        if (last && last.files.length < BATCH_FILES[where] && last.size + size <= BATCH_BYTES[where]) {
             last.files.push(file);
             last.size += size;
         } else batches.push({ files: [file], size });

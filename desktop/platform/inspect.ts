@@ -1,5 +1,6 @@
-import { lstat as lstatWithCallback, type Stats } from 'node:fs';
+import { lstat as lstatWithCallback, lstatSync, type Stats } from 'node:fs';
 import { readdir, readlink, realpath, stat } from 'node:fs/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import type { FileFacts, FileSource } from '@text-editor/core/sources/fileSource';
 import { baseName, joinPath, parentPath } from '@text-editor/core/sources/paths';
@@ -27,17 +28,31 @@ export async function describe(path: string): Promise<FileFacts | null> {
     return { ...factsOf(await stat(raw).catch(() => own)), linkTarget: fromRaw(await readlink(raw, AS_BYTES)) };
 }
 
-export async function describeAll(folder: string): ReturnType<FileSource['list']> {
-    const names = (await readdir(toRaw(folder), AS_BYTES)).map(fromRaw);
+/** `mayBlock`: the disk answers at once, so handing each file's call to another thread would only slow it. */
+export async function describeAll(folder: string, mayBlock: boolean): ReturnType<FileSource['list']> {
+    const found = await readdir(toRaw(folder), { ...AS_BYTES, withFileTypes: true });
     const entries: Awaited<ReturnType<FileSource['list']>> = [];
-    const add = async (name: string): Promise<void> => {
-        const facts = await describe(joinPath(folder, name)).catch(() => UNKNOWN);
+    const add = async (entry: (typeof found)[number]): Promise<void> => {
+        const name = fromRaw(entry.name);
+        const path = joinPath(folder, name);
+        // A folder may be another disk, and a link may lead to one.
+        const facts = (mayBlock && entry.isFile() && plainFile(path)) || (await describe(path).catch(() => UNKNOWN));
         if (facts) entries.push({ name, ...facts });
     };
-    for (let start = 0; start < names.length; start += BATCH) {
-        await Promise.all(names.slice(start, start + BATCH).map(add));
+    for (let start = 0; start < found.length; start += BATCH) {
+        if (start > 0) await nextTurn();
+        await Promise.all(found.slice(start, start + BATCH).map(add));
     }
     return entries;
+}
+
+function plainFile(path: string): FileFacts | null {
+    try {
+        const stats = lstatSync(toRaw(path));
+        return stats.isFile() ? factsOf(stats) : null;
+    } catch {
+        return null;
+    }
 }
 
 /** An entry that may be listed but not looked at. */

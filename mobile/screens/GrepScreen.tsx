@@ -10,6 +10,7 @@ import { useGrep } from '@/components/grep/grepState';
 import { describeResults } from '@/components/grep/grepWords';
 import { ResultList } from '@/components/grep/ResultList';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { attempt } from '@/components/ui/overlays';
 import { Page } from '@/components/ui/Page';
 import { useServices } from '@/hooks/useServices';
 
@@ -34,7 +35,10 @@ export function GrepScreen(): ReactNode {
     const { grep } = useServices();
     const { bottom } = useSafeAreaInsets();
     const root = useGrep((state) => state.root);
-    useEffect(() => void checkUndo(grep), [grep]);
+    useEffect(() => {
+        void attempt(() => grep.prepare());
+        void checkUndo(grep);
+    }, [grep]);
 
     return (
         <Page>

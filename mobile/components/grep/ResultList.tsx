@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { FileHits, GrepHit, Skipped } from '@text-editor/core/grep/grepService';
 import type { FileLocation, FileRef } from '@text-editor/core/sources/fileRef';
-import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ListCell } from '@/components/ui/ListCell';
@@ -43,30 +43,46 @@ export function ResultList({ root, summary, results, skipped }: Props): ReactNod
     const files = results?.files;
     const rows = useMemo(() => rowsOf(files, skipped), [files, skipped]);
     const change = (changes: Partial<Results>): void => results && changeResults(results.searchId, () => changes);
+    const searchId = results?.searchId;
 
-    function toggle(fileId: string): void {
-        if (useGrep.getState().writing) return;
-        const deselected = new Set(results?.deselected);
-        if (!deselected.delete(fileId)) deselected.add(fileId);
-        change({ deselected });
-    }
+    // These stay the same while results come in, so that the rows on show are not drawn again.
+    const toggle = useCallback(
+        (fileId: string): void => {
+            if (!searchId || useGrep.getState().writing) return;
+            changeResults(searchId, (known) => {
+                const deselected = new Set(known.deselected);
+                if (!deselected.delete(fileId)) deselected.add(fileId);
+                return { deselected };
+            });
+        },
+        [searchId],
+    );
 
-    async function open(file: FileRef, { line, col }: GrepHit): Promise<void> {
-        // The second tap of a double one on Replace lands here.
-        if (useGrep.getState().writing) return;
-        change({ topRow: list.current?.getFirstVisibleIndex() });
-        if (await openFile(file, { goTo: { line, col } })) useFolderOnShow.setState({ folder: root });
-    }
+    const open = useCallback(
+        async (file: FileRef, { line, col }: GrepHit): Promise<void> => {
+            // The second tap of a double one on Replace lands here.
+            if (!searchId || useGrep.getState().writing) return;
+            changeResults(searchId, () => ({ topRow: list.current?.getFirstVisibleIndex() }));
+            if (await openFile(file, { goTo: { line, col } })) useFolderOnShow.setState({ folder: root });
+        },
+        [openFile, root, searchId],
+    );
 
     function renderRow(row: Row): ReactElement {
         if (row.kind === 'heading') return <SkippedHeading title={results ? 'Skipped' : 'Left alone'} />;
         if (row.kind === 'skipped') return <SkippedRow path={pathFrom(root.path, row.path)} reason={row.reason} />;
         const { fileRef } = row;
         const path = pathFrom(root.path, fileRef.path);
-        if (row.kind === 'hit') return <HitRow path={path} hit={row.hit} onPress={() => void open(fileRef, row.hit)} />;
+        if (row.kind === 'hit') return <HitRow path={path} file={fileRef} hit={row.hit} onOpen={open} />;
         const selected = !results?.deselected.has(fileRef.id);
         return (
-            <FileHeading path={path} count={row.hits.length} selected={selected} onPress={() => toggle(fileRef.id)} />
+            <FileHeading
+                path={path}
+                count={row.hits.length}
+                selected={selected}
+                fileId={fileRef.id}
+                onToggle={toggle}
+            />
         );
     }
 

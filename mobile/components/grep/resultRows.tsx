@@ -1,5 +1,6 @@
 import type { GrepHit } from '@text-editor/core/grep/grepService';
-import type { ReactNode } from 'react';
+import type { FileRef } from '@text-editor/core/sources/fileRef';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Tick } from '@/components/ui/Tick';
@@ -12,10 +13,17 @@ interface FileProps {
     path: string;
     count: number;
     selected: boolean;
-    onPress: () => void;
+    fileId: string;
+    onToggle: (fileId: string) => void;
 }
 
-export function FileHeading({ path, count, selected, onPress }: FileProps): ReactNode {
+export const FileHeading = memo(function FileHeading({
+    path,
+    count,
+    selected,
+    fileId,
+    onToggle,
+}: FileProps): ReactNode {
     const { colors } = useTheme();
     return (
         <Touchable
@@ -23,7 +31,7 @@ export function FileHeading({ path, count, selected, onPress }: FileProps): Reac
             aria-label={path}
             aria-checked={selected}
             feedback="fill"
-            onPress={onPress}
+            onPress={() => onToggle(fileId)}
             style={[styles.row, styles.file, { backgroundColor: colors.sheet }]}
         >
             <Tick checked={selected} />
@@ -35,13 +43,25 @@ export function FileHeading({ path, count, selected, onPress }: FileProps): Reac
             </Text>
         </Touchable>
     );
+});
+
+interface HitProps {
+    path: string;
+    file: FileRef;
+    hit: GrepHit;
+    onOpen: (file: FileRef, hit: GrepHit) => Promise<void>;
 }
 
-export function HitRow({ path, hit, onPress }: { path: string; hit: GrepHit; onPress: () => void }): ReactNode {
+export const HitRow = memo(function HitRow({ path, file, hit, onOpen }: HitProps): ReactNode {
     const { colors } = useTheme();
     const { line, text, matchStart, matchEnd } = hit;
     return (
-        <Touchable aria-label={`${path}:${line}: ${text.trim()}`} feedback="fill" onPress={onPress} style={styles.row}>
+        <Touchable
+            aria-label={`${path}:${line}: ${text.trim()}`}
+            feedback="fill"
+            onPress={() => void onOpen(file, hit)}
+            style={styles.row}
+        >
             <Text variant="caption" tone="supporting" style={styles.line}>
                 {line}
             </Text>
@@ -54,7 +74,7 @@ export function HitRow({ path, hit, onPress }: { path: string; hit: GrepHit; onP
             </Text>
         </Touchable>
     );
-}
+});
 
 export function SkippedHeading({ title }: { title: string }): ReactNode {
     return (
