@@ -30,6 +30,8 @@ const likeTheApp: Plugin = {
         bundler.onLoad({ filter: /@exodus.+\.browser\.js$/ }, async ({ path: filename }) => ({
             contents: await readFile(filename.replace(/browser\.js$/, 'native.js')),
         }));
+        // Nothing uses zod's translations, and Babel takes long over them.
+        bundler.onLoad({ filter: /zod.v4.locales.index\.js$/ }, () => ({ contents: '' }));
         // This file has exports and also assigns `module.exports`, which is what counts under Metro.
         bundler.onLoad({ filter: /quick-crypto.src.index\.ts$/ }, async ({ path: filename }) => ({
             contents: (await transform(await readFile(filename), { loader: 'ts', format: 'cjs' })).code,
@@ -37,10 +39,11 @@ const likeTheApp: Plugin = {
     },
 };
 
-/** The core with the phone's shims, as one script that the VM can run. */
-export async function bundleForHermes(): Promise<string> {
+/** The core with the phone's shims, as one script that the VM can run. It throws if it loads a package in `external`. */
+export async function bundleForHermes(entry = device('main.ts'), external: string[] = []): Promise<string> {
     const { outputFiles } = await build({
-        entryPoints: [device('main.ts')],
+        entryPoints: [entry],
+        external,
         bundle: true,
         write: false,
         platform: 'browser',

@@ -15,6 +15,16 @@ for (const prototype of [Array.prototype, String.prototype, Object.getPrototypeO
     Object.defineProperty(prototype, 'at', { value: at });
 }
 
+Promise.allSettled = ((promises: unknown[]) =>
+    Promise.all(
+        promises.map((promise) =>
+            Promise.resolve(promise).then(
+                (value) => ({ status: 'fulfilled', value }),
+                (reason) => ({ status: 'rejected', reason }),
+            ),
+        ),
+    )) as typeof Promise.allSettled;
+
 Object.assign(globalThis, {
     AbortController,
     AbortSignal,
@@ -33,7 +43,7 @@ Object.assign(globalThis, {
     setTimeout(callback: () => void, milliseconds = 0) {
         const timer = ++lastTimer;
         timers.add(timer);
-        host.call('test', 'wait', milliseconds)
+        host.call('timers', 'wait', milliseconds)
             .then(() => timers.delete(timer) && callback())
             .catch(reportFault);
         return timer;
