@@ -1,6 +1,7 @@
 import { Failure } from '../failure';
 import type { Emit } from '../services';
 import type { FileLocation } from '../sources/fileRef';
+import { urgently } from '../steps';
 import { DocumentOpener } from './documentOpener';
 import type { DocumentParts, WindowDocuments } from './documentParts';
 import {
@@ -65,6 +66,7 @@ export function createDocuments(shared: SharedDocuments, emit: Emit): WindowDocu
     async function withLoaded<T>(id: string, use: (document: OpenDocument) => T | Promise<T>): Promise<T> {
         const document = tabs.get(id);
         if (!document.loaded) await opener.load(document);
+        if (document.backlog.busy) await document.backlog.cleared;
         return use(document);
     }
 
@@ -150,9 +152,11 @@ export function createDocuments(shared: SharedDocuments, emit: Emit): WindowDocu
         async edit(id, edit) {
             const document = tabs.get(id);
             const wasDirty = document.dirty;
-            document.edit(edit);
+            const applied = document.edit(edit);
+            const isLong = document.backlog.busy;
             if (document.dirty === wasDirty) recovery.writeSoon();
             else changed();
+            await (isLong ? applied.finally(changed) : applied);
         },
         async rememberPosition(id, position) {
             // The page may report a last position for a tab that has just closed.
@@ -187,7 +191,7 @@ export function createDocuments(shared: SharedDocuments, emit: Emit): WindowDocu
             }),
 
         storedText: async (file) => (await reader.decode(await reader.read(file))).text.toString(),
-        flush: () => recovery.write(),
+        flush: () => urgently(() => recovery.write()),
     };
     const window = { service, parts, publish, closeInto };
     everyWindow.add(window);

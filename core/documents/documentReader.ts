@@ -3,7 +3,8 @@ import type { SettingsService } from '../settings/settings';
 import type { FileLocation, FileRef } from '../sources/fileRef';
 import type { DocumentFiles, LoadedFile } from '../sources/fileService';
 import { parentPath } from '../sources/paths';
-import { decodeFile, type DecodeOptions } from '../text/decodeFile';
+import { inTurns } from '../steps';
+import { decodeFileInSteps, type DecodeOptions } from '../text/decodeFile';
 import type { Encoding } from '../text/encodings';
 import type { FileHistory } from './fileHistory';
 import { fileRefAt } from './movedFile';
@@ -69,7 +70,8 @@ export class DocumentReader {
 
     async decode({ fileRef, bytes, version }: FileContent, encoding?: Encoding): Promise<TextBuffer> {
         const options = (await this.decoding())(fileRef);
-        return new TextBuffer(decodeFile(bytes, { ...options, chosen: encoding ?? options.chosen }), version);
+        const file = await inTurns(decodeFileInSteps(bytes, { ...options, chosen: encoding ?? options.chosen }));
+        return new TextBuffer(file, version);
     }
 
     /** Replaces the document's content with its file's. */

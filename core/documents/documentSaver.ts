@@ -1,6 +1,7 @@
 import { Failure, type FailureCode } from '../failure';
 import { type FileLocation, locationId } from '../sources/fileRef';
 import type { DocumentFiles, Expectation, LoadedFile, StoreResult } from '../sources/fileService';
+import type { DecodedFile } from '../text/decodeFile';
 import { MAX_FILE_BYTES } from './documentReader';
 import type { SaveOptions, SaveResult } from './documentService';
 import type { FileHistory } from './fileHistory';
@@ -47,7 +48,7 @@ export class DocumentSaver {
             // Unless it is saved elsewhere, the tab stays where it is: its file may have been renamed meanwhile.
             const place = elsewhere ? { ...result.fileRef, sudo: target.sudo } : withSudo(document.fileRef, sudo);
             const fileRef = fileRefAt(place, result.fileRef);
-            this.markSaved(document, snapshot, { fileRef, bytes: encoded.bytes, version: result.version });
+            this.markSaved(document, snapshot, encoded, { fileRef, version: result.version });
             if (elsewhere) document.setFile(fileRef, origin);
             return { outcome: 'saved' };
         });
@@ -58,8 +59,12 @@ export class DocumentSaver {
         const hash = await this.context.sha256(file.bytes);
         if (!document.buffer.unconfirmed.includes(hash)) return;
         await document.buffer.withSnapshot(async (snapshot) => {
-            if (!('bytes' in snapshot.encoded) || (await this.context.sha256(snapshot.encoded.bytes)) !== hash) return;
-            this.markSaved(document, snapshot, { ...file, fileRef: fileRefAt(document.fileRef, file.fileRef) });
+            const { encoded } = snapshot;
+            if (!('bytes' in encoded) || (await this.context.sha256(encoded.bytes)) !== hash) return;
+            this.markSaved(document, snapshot, encoded, {
+                ...file,
+                fileRef: fileRefAt(document.fileRef, file.fileRef),
+            });
         });
     }
 
@@ -138,13 +143,18 @@ export class DocumentSaver {
         return { outcome: 'changed' };
     }
 
-    private markSaved(document: OpenDocument, snapshot: Snapshot, { fileRef, bytes, version }: LoadedFile): void {
+    private markSaved(
+        document: OpenDocument,
+        snapshot: Snapshot,
+        saved: DecodedFile,
+        { fileRef, version }: Omit<LoadedFile, 'bytes'>,
+    ): void {
         const { history } = this.context;
         const elsewhere = fileRef.id !== document.fileRef.id;
         const chosen = snapshot.conversion.encoding?.id ?? history.encodingOf(document.fileRef);
         if (elsewhere || document.buffer.version === null) history.addRecent(fileRef);
         history.setEncoding(fileRef, chosen);
-        document.buffer.markSaved(snapshot, bytes, version);
+        document.buffer.markSaved(snapshot, saved, version);
         document.setFile(fileRef);
     }
 }

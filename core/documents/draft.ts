@@ -1,15 +1,19 @@
 import { messageOf } from '../failure';
 import type { BlobStore } from '../platform';
+import { createTurns, inTurns, type Steps } from '../steps';
 import { deserialize, serialize, type Storage, StoredRecord } from '../storage/storedRecord';
-import { decodeFile } from '../text/decodeFile';
-import { changesOf, type EditLog, type Replacement } from './editLog';
+import { decodeFileInSteps } from '../text/decodeFile';
+import type { ChangeParts } from './applyInSteps';
+import { changesOf, type EditLog, type Replacement, replacementLists } from './editLog';
 import { OpenDocument } from './openDocument';
 import { draftSchema, replacementsSchema, type StoredDraft } from './storedShapes';
 import { TextBuffer } from './textBuffer';
 
 /** The tail is rewritten at every write, so past either limit it becomes a segment, which never is. */
-const MAX_TAIL_CHARACTERS = 16_384;
+const MAX_TAIL_CHARACTERS = 8_192;
 const MAX_TAIL_EDITS = 1_000;
+/** A segment is written, and read again, in one step. */
+const MAX_SEGMENT_REPLACEMENTS = 4_000;
 
 export const DRAFT_SUFFIX = '.draft';
 
@@ -53,7 +57,7 @@ export class Draft {
         const bytes = await this.blobs.read(stored.base.key);
         const segments = await Promise.all(stored.segmentKeys.map((key) => this.storage.store.get(key)));
         try {
-            return new OpenDocument(stored.tab, this.replay(stored, bytes, segments));
+            return new OpenDocument(stored.tab, await inTurns(this.replay(stored, bytes, segments)));
         } catch (error) {
             await this.record.setAside(`${messageOf(error)} (${stored.tab.fileRef.name})`);
             return null;
@@ -61,24 +65,34 @@ export class Draft {
     }
 
     async write(windowId: string, document: OpenDocument): Promise<void> {
-        // All is read before the first wait, since typing goes on.
+        await document.backlog.cleared;
+        const pace = createTurns();
+        // All is read before the next wait, since typing goes on.
         const { base, log, text, version, unconfirmed, conversion } = document.buffer;
         const tab = document.stored();
         const editCount = log.count;
         const settled = this.parts?.log === log ? this.parts : { segmentKeys: [], editCount: 0 };
-        let tail = log.replacementsSince(settled.editCount, text);
+        const lists = replacementLists(log.joined(settled.editCount, editCount), text, MAX_SEGMENT_REPLACEMENTS);
 
         let baseKey = this.parts?.bytes === base.bytes ? this.parts.baseKey : null;
         if (baseKey === null) await this.blobs.write((baseKey = this.newPartKey()), base.bytes);
         this.parts = { ...settled, bytes: base.bytes, baseKey, log };
 
-        const segment = serialize(tail);
-        if (segment.length > MAX_TAIL_CHARACTERS || editCount - settled.editCount > MAX_TAIL_EDITS) {
-            const key = this.newPartKey();
-            await this.storage.store.set(key, segment);
-            this.parts = { ...this.parts, segmentKeys: [...settled.segmentKeys, key], editCount };
-            tail = [];
+        const newKeys: string[] = [];
+        let tail: Replacement[] = [];
+        for (const list of lists) {
+            const segment = serialize(list);
+            const isWhole = newKeys.length === 0 && list.length < MAX_SEGMENT_REPLACEMENTS;
+            if (isWhole && segment.length <= MAX_TAIL_CHARACTERS && editCount - settled.editCount <= MAX_TAIL_EDITS) {
+                tail = list;
+            } else {
+                newKeys.push(this.newPartKey());
+                await this.storage.store.set(newKeys.at(-1)!, segment);
+                await pace();
+            }
         }
+        if (tail.length === 0)
+            this.parts = { ...this.parts, segmentKeys: [...settled.segmentKeys, ...newKeys], editCount };
 
         const { segmentKeys } = this.parts;
         const { format, notice } = base;
@@ -102,19 +116,25 @@ export class Draft {
         await this.removePartsExcept([]);
     }
 
-    private replay(stored: StoredDraft, bytes: Uint8Array | null, segments: (string | null)[]): TextBuffer {
+    private *replay(stored: StoredDraft, bytes: Uint8Array | null, segments: (string | null)[]): Steps<TextBuffer> {
         const { key: baseKey, length, format, notice } = stored.base;
         const { encoding, lineEnding } = format;
-        const base =
-            bytes && decodeFile(bytes, { chosen: encoding, defaultEncoding: encoding, defaultLineEnding: lineEnding });
+        const options = { chosen: encoding, defaultEncoding: encoding, defaultLineEnding: lineEnding };
+        const base = bytes && (yield* decodeFileInSteps(bytes, options));
         if (base?.text.length !== length) throw new Error('the copy of the original is damaged');
 
         const buffer = new TextBuffer({ ...base, format, notice }, stored.version);
-        const apply = (replacements: Replacement[]): void => buffer.apply(changesOf(replacements, buffer.text.length));
-        for (const segment of segments) apply(deserialize(segment ?? '', replacementsSchema));
+        const apply = (replacements: Replacement[]): Steps<void> =>
+            buffer.apply(changesOf(replacements, buffer.text.length).toJSON() as ChangeParts);
+        for (const segment of segments) {
+            const replacements = deserialize(segment ?? '', replacementsSchema);
+            yield;
+            yield* apply(replacements);
+            yield;
+        }
         const { segmentKeys } = stored;
         const parts = { bytes: base.bytes, baseKey, log: buffer.log, segmentKeys, editCount: buffer.log.count };
-        apply(stored.tail);
+        yield* apply(stored.tail);
         buffer.convert(stored.conversion);
         buffer.unconfirmed = stored.unconfirmed;
 

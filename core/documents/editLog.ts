@@ -17,8 +17,8 @@ export class EditLog {
         return this.edits.length;
     }
 
-    add(changes: ChangeSet): void {
-        this.edits.push(changes.desc);
+    add(changes: ChangeDesc): void {
+        this.edits.push(changes);
     }
 
     /** A log whose base is the text as it was after `count` edits. */
@@ -26,29 +26,31 @@ export class EditLog {
         return new EditLog(this.lengthAfter(count), this.edits.slice(count));
     }
 
-    /** All edits but the first `count`, as one. */
-    since(count: number): ChangeDesc {
-        return this.joined(count, this.count);
-    }
-
-    /** The same, with the inserted text taken from `text`, the result of all edits. */
-    replacementsSince(count: number, text: Text): Replacement[] {
-        const replacements: Replacement[] = [];
-        this.since(count).iterChangedRanges((from, to, start, end) => {
-            replacements.push([from, to, text.sliceString(start, end)]);
-        });
-        return replacements;
+    /** The edits from the one numbered `from` up to `to`, as one. Joins by halves, so that one huge edit is not walked again for each small one. */
+    joined(from: number, to: number): ChangeDesc {
+        if (to - from <= 1) return (to > from && this.edits[from]) || ChangeSet.empty(this.lengthAfter(from)).desc;
+        const middle = (from + to) >> 1;
+        return this.joined(from, middle).composeDesc(this.joined(middle, to));
     }
 
     private lengthAfter(count: number): number {
         return this.edits[count - 1]?.newLength ?? this.baseLength;
     }
+}
 
-    /** Joins by halves, so that one huge edit is not walked again for each small one. */
-    private joined(from: number, to: number): ChangeDesc {
-        if (to - from <= 1) return this.edits[from] ?? ChangeSet.empty(this.lengthAfter(from)).desc;
-        const middle = (from + to) >> 1;
-        return this.joined(from, middle).composeDesc(this.joined(middle, to));
+/**
+ * The changes in lists of at most `size`, with the inserted text taken from `text`, their result. The end of the text
+ * comes first, so applying one list moves no offset in the next.
+ */
+export function* replacementLists(changes: ChangeDesc, text: Text, size: number): Generator<Replacement[]> {
+    const offsets: number[] = [];
+    changes.iterChangedRanges((from, to, start, end) => offsets.push(from, to, start, end));
+    while (offsets.length > 0) {
+        const batch = offsets.splice(-4 * size);
+        const replacements: Replacement[] = [];
+        for (let at = 0; at < batch.length; at += 4)
+            replacements.push([batch[at]!, batch[at + 1]!, text.sliceString(batch[at + 2]!, batch[at + 3])]);
+        yield replacements;
     }
 }
 

@@ -1,8 +1,11 @@
-import { ChangeSet } from '@codemirror/state';
+import type { ChangeSet } from '@codemirror/state';
 import { Failure } from '../failure';
 import type { FileRef } from '../sources/fileRef';
 import { createQueue } from '../queue';
+import { atOnce } from '../steps';
 import { type Language, languageOf } from '../text/languages';
+import type { ChangeParts } from './applyInSteps';
+import { Backlog } from './backlog';
 import type { DocumentInfo, Edit, TextHead, ViewPosition } from './documentService';
 import type { StoredTab } from './storedShapes';
 import type { TextBuffer } from './textBuffer';
@@ -16,6 +19,8 @@ const MAX_OUTSIDE_EDITS = 20;
 export class OpenDocument {
     /** Loads and saves, which must not overlap. */
     readonly fileTasks = createQueue();
+    /** Edits that were accepted and are not yet in the buffer, since a Replace all takes many turns. */
+    readonly backlog = new Backlog();
 
     /** The editor was refused the text, and does not ask again by itself. */
     unreadable = false;
@@ -70,11 +75,13 @@ export class OpenDocument {
     }
 
     get dirty(): boolean {
-        return this.content?.dirty ?? false;
+        return this.backlog.busy || (this.content?.dirty ?? false);
     }
 
+    /** With every edit so far. Whoever can should first wait for the backlog to clear. */
     get buffer(): TextBuffer {
         if (!this.content) throw new Failure('other', `${this.fileRef.name} has not been read yet.`);
+        this.backlog.finishNow();
         return this.content;
     }
 
@@ -124,20 +131,29 @@ export class OpenDocument {
         return text.sliceString(from, splitsPair ? to + 1 : to);
     }
 
-    edit({ generation, revision, changes }: Edit): void {
+    /** Resolves once the edit is in the buffer. */
+    edit({ generation, revision, changes }: Edit): Promise<void> {
         if (generation !== this.generation || revision !== this.revision + 1) {
             throw new Failure('invalid-input', `An edit to ${this.fileRef.name} arrived out of order.`);
         }
-        this.buffer.apply(ChangeSet.fromJSON(JSON.parse(changes)));
+        const steps = (this.content ?? this.buffer).apply(JSON.parse(changes) as ChangeParts);
+        const { outsideEdits } = this;
         this.revision = revision;
         this.outsideEdits = [];
+        return this.backlog.add(steps).catch((error) => {
+            if (generation === this.generation && revision <= this.revision) {
+                this.revision = revision - 1;
+                this.outsideEdits = outsideEdits;
+            }
+            throw error;
+        });
     }
 
     /** An edit that the editor page did not make. The page reads the text again, and can undo it as one step. */
     editFromOutside(changes: ChangeSet): void {
         const edit = { generation: this.generation, revision: this.revision + 1, changes: JSON.stringify(changes) };
         const outsideEdits = [...this.outsideEdits, edit].slice(-MAX_OUTSIDE_EDITS);
-        this.edit(edit);
+        atOnce(this.buffer.apply(changes.toJSON() as ChangeParts));
         this.outsideEdits = outsideEdits;
         this.generation++;
         this.revision = 0;
@@ -145,6 +161,7 @@ export class OpenDocument {
 
     /** Takes content that was read from the file. */
     fill(fileRef: FileRef, buffer: TextBuffer): void {
+        this.backlog.finishNow();
         if (this.content) this.generation++;
         this.revision = 0;
         this.outsideEdits = [];

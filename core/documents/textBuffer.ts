@@ -1,16 +1,18 @@
-import type { ChangeSet, Text } from '@codemirror/state';
-import { applyChanges } from '../search/bulkChanges';
+import type { Text } from '@codemirror/state';
+import { inTurns, type Steps } from '../steps';
 import type { DecodedFile } from '../text/decodeFile';
-import { convertedFormat, encodeFile, savedFile } from '../text/encodeFile';
+import { convertedFormat, encodeFileInSteps, savedFile } from '../text/encodeFile';
 import type { Conversion, TextFormat } from '../text/textFormat';
+import type { Blocked } from '../text/unencodable';
+import { applyInSteps, type ChangeParts } from './applyInSteps';
 import { EditLog } from './editLog';
 
 /** The buffer at one moment. Editing may go on while it is being saved. */
 export interface Snapshot {
-    text: Text;
     editCount: number;
     conversion: Conversion;
-    encoded: ReturnType<typeof encodeFile>;
+    /** The file that saving it makes. */
+    encoded: DecodedFile | Blocked;
 }
 
 /** A document's content: the file as last read or saved, and what the user has done to it since. */
@@ -53,8 +55,10 @@ export class TextBuffer {
         return convertedFormat(this.base.format, this.conversion);
     }
 
-    apply(changes: ChangeSet): void {
-        this.text = applyChanges(changes, this.text);
+    /** Nothing changes until the last step. One edit at a time. */
+    *apply(parts: ChangeParts): Steps<void> {
+        const { text, changes } = yield* applyInSteps(parts, this.text);
+        this.text = text;
         this.log.add(changes);
         this.compareWithBase();
     }
@@ -66,10 +70,14 @@ export class TextBuffer {
     /** The snapshot can be given to `markSaved` until `use` ends. One use at a time. */
     async withSnapshot<T>(use: (snapshot: Snapshot) => Promise<T>): Promise<T> {
         const { base, text, log, conversion } = this;
-        const encoded = encodeFile(base, text, log.since(0), conversion);
+        const editCount = log.count;
+        function* encode(): Steps<Snapshot['encoded']> {
+            const result = yield* encodeFileInSteps(base, text, () => log.joined(0, editCount), conversion);
+            return 'bytes' in result ? yield* savedFile(base, text, result.bytes, conversion) : result;
+        }
         this.snapshotInUse = true;
         try {
-            return await use({ text, editCount: log.count, conversion, encoded });
+            return await use({ editCount, conversion, encoded: await inTurns(encode()) });
         } finally {
             this.snapshotInUse = false;
             this.compareWithBase();
@@ -77,8 +85,8 @@ export class TextBuffer {
     }
 
     /** Makes the snapshot the base. Later edits stay unsaved. */
-    markSaved({ text, editCount, conversion }: Snapshot, bytes: Uint8Array, version: string): void {
-        this.base = savedFile(this.base, text, bytes, conversion);
+    markSaved({ editCount }: Snapshot, saved: DecodedFile, version: string): void {
+        this.base = saved;
         this.log = this.log.after(editCount);
         this.version = version;
         this.unconfirmed = [];

@@ -1,4 +1,5 @@
 import type { ChangeSet } from '@codemirror/state';
+import { atOnce } from '../steps';
 import { Failure } from '../failure';
 import type { DecodedFile } from '../text/decodeFile';
 import { guessEncodings, sampleOf } from '../text/guessEncodings';
@@ -18,7 +19,8 @@ export function assertEncodingIsSure(file: DecodedFile, changes: ChangeSet, inse
     let isBorneOut = false;
     changes.desc.iterChangedRanges((from, to) => (isBorneOut ||= OUTSIDE_ASCII.test(text.sliceString(from, to))), true);
     if (isBorneOut) return;
-    const guess = guessEncodings(sampleOf(bytes)).find(({ encoding }) => encoding === format.encoding);
+    const guesses = atOnce(guessEncodings(atOnce(sampleOf(bytes))));
+    const guess = guesses.find(({ encoding }) => encoding === format.encoding);
     if ((guess?.confidence ?? 0) < SURE_CONFIDENCE) throw doubt(`It may not be in ${format.encoding}`);
 }
 

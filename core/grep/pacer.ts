@@ -4,10 +4,10 @@ const TURN_MS = 12;
  * A phone reads and writes its own files without leaving the app's thread, so a long loop over them must rest.
  * Wait for the function returned at each step.
  */
-export function createPacer(): () => Promise<void> {
+export function createPacer(turnMs = TURN_MS): () => Promise<void> {
     let rested = Date.now();
     return async () => {
-        if (Date.now() - rested < TURN_MS) return;
+        if (Date.now() - rested < turnMs) return;
         await new Promise<void>((resolve) => setTimeout(resolve));
         rested = Date.now();
     };

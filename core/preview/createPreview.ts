@@ -3,6 +3,7 @@ import { Failure } from '../failure';
 import { createQueue, type Queue } from '../queue';
 import { type FileLocation, locationId } from '../sources/fileRef';
 import { joinPath, parentPath } from '../sources/paths';
+import { inTurns } from '../steps';
 import { markdownToHtml } from '../text/markdown/markdownToHtml';
 import { type AssetParts, Assets, NOT_CONNECTED } from './assets';
 import { inlineFiles } from './inlineFiles';
@@ -62,7 +63,7 @@ export function createPreview({ files, documents, randomId }: PreviewContext): P
                 if (text.length > PREVIEW_LIMITS.text) {
                     throw new Failure('too-large', `The text is over ${PREVIEW_LIMITS.text / 1e6} million characters.`);
                 }
-                const html = language === 'markdown' ? markdownToHtml(text) : text;
+                const html = language === 'markdown' ? await inTurns(markdownToHtml(text)) : text;
                 const page = await inlineFiles(html, assetsIn(folder, fresh));
                 // A script that never ends can stop the editor, so the drafts are written before it runs.
                 if (language !== 'markdown' && MAY_RUN_SCRIPT.test(text)) await documents.flush().catch(() => {});

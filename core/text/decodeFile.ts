@@ -1,4 +1,5 @@
 import { Text } from '@codemirror/state';
+import { atOnce, type Steps } from '../steps';
 import { codecOf } from './codecs/codecOf';
 import type { Spellings } from './codecs/spellOut';
 import { bomSize, decodeAs, type Detection, detectEncoding, encodingOfBom, isWide } from './detectEncoding';
@@ -6,6 +7,7 @@ import type { Encoding } from './encodings';
 import { surveyLineEndings } from './lineBreaks';
 import type { LineEnding } from './lineEndings';
 import { ownSpellings } from './ownSpellings';
+import { splitLines } from './splitLines';
 import type { EncodingNotice, TextFormat } from './textFormat';
 
 export interface DecodeOptions {
@@ -23,49 +25,63 @@ export interface DecodedFile {
     format: TextFormat;
     notice: EncodingNotice | null;
     /** The file's own way to write some characters, damaged bytes included. Worked out at the first save. */
-    spellings(): Spellings;
+    spellings(): Steps<Spellings>;
 }
 
 const BINARY_PROBE_SIZE = 8 * 1024;
+const LINES_PER_STEP = 8192;
 
+/** For a worker. The app's thread takes `decodeFileInSteps` in turns. */
 export function decodeFile(bytes: Uint8Array, options: DecodeOptions): DecodedFile {
+    return atOnce(decodeFileInSteps(bytes, options));
+}
+
+export function* decodeFileInSteps(bytes: Uint8Array, options: DecodeOptions): Steps<DecodedFile> {
     const { defaultLineEnding } = options;
-    const { content, encoding, notice, damage } = decodeContent(bytes, options);
+    const { blocks, encoding, notice, damage } = yield* decodeContent(bytes, options);
     const codec = codecOf(encoding);
     const body = bytes.subarray(bomSize(bytes, encoding));
-    const { lines, onlyEnding } = splitLines(content);
-    const lineEndings = onlyEnding
-        ? { lineEnding: lines.length > 1 ? onlyEnding : defaultLineEnding, mixedLineEndings: false }
-        : surveyLineEndings(body, codec, defaultLineEnding);
+    const { lines, onlyEnding } = yield* splitLines(blocks);
+    const known = lines.length > 1 ? onlyEnding : defaultLineEnding;
+    const lineEndings = known
+        ? { lineEnding: known, mixedLineEndings: false }
+        : yield* surveyLineEndings(body, codec, defaultLineEnding);
     // A new UTF-16 or UTF-32 file could not be recognised again without its mark.
     const bom = body.length < bytes.length || (bytes.length === 0 && isWide(encoding));
     let spellings: Spellings | undefined;
     return {
         bytes,
-        text: Text.of(lines),
+        text: yield* textOf(lines),
         format: { encoding, bom, ...lineEndings },
         notice,
-        spellings: () => (spellings ??= ownSpellings(body, codec, damage)),
+        *spellings() {
+            return (spellings ??= yield* ownSpellings(body, codec, damage));
+        },
     };
 }
 
 /** The same text as one string, for a file that is only read. */
 export function decodeText(bytes: Uint8Array, options: DecodeOptions): { text: string; encoding: Encoding } {
-    const { content, encoding } = decodeContent(bytes, options);
+    const { blocks, encoding } = atOnce(decodeContent(bytes, options));
+    const content = blocks.join('');
     return { text: content.includes('\r') ? content.replace(/\r\n?/g, '\n') : content, encoding };
 }
 
-function decodeContent(bytes: Uint8Array, { chosen, connectionEncoding, defaultEncoding }: DecodeOptions): Detection {
+function decodeContent(
+    bytes: Uint8Array,
+    { chosen, connectionEncoding, defaultEncoding }: DecodeOptions,
+): Steps<Detection> {
     const defaults = connectionEncoding ? [connectionEncoding, defaultEncoding] : [defaultEncoding];
     return chosen ? decodeAs(bytes, chosen, defaults) : detectEncoding(bytes, defaults);
 }
 
-/** `onlyEnding` is known for the two usual kinds of file, which need no regular expression to split. */
-function splitLines(content: string): { lines: string[]; onlyEnding?: LineEnding } {
-    if (!content.includes('\r')) return { lines: content.split('\n'), onlyEnding: 'LF' };
-    const lines = content.split('\r\n');
-    if (!lines.some((line) => line.includes('\n') || line.includes('\r'))) return { lines, onlyEnding: 'CRLF' };
-    return { lines: content.split(/\r\n?|\n/) };
+function* textOf(lines: string[]): Steps<Text> {
+    let text = Text.of(lines.slice(0, LINES_PER_STEP));
+    for (let from = LINES_PER_STEP; from < lines.length; from += LINES_PER_STEP) {
+        yield;
+        text = text.append(Text.of([''].concat(lines.slice(from, from + LINES_PER_STEP))));
+    }
+    return text;
 }
 
 export function looksBinary(bytes: Uint8Array): boolean {

@@ -1,6 +1,7 @@
+import type { Steps } from '../steps';
 import { hasBytesAt, skipAscii } from './bytes';
 import { codecOf } from './codecs/codecOf';
-import { decodeBytes, type DecodedBytes, undamaged } from './decodeBytes';
+import { decodeBlocks, decodeBytes, type DecodedBytes } from './decodeBytes';
 import type { Encoding } from './encodings';
 import { type Guess, guessEncodings, readSample, sampleOf } from './guessEncodings';
 import type { EncodingNotice } from './textFormat';
@@ -41,59 +42,70 @@ export function bomSize(bytes: Uint8Array, encoding: Encoding): number {
 export const isWide = (encoding: Encoding): boolean => /^utf-(16|32)/.test(encoding);
 
 /** Decodes in the given encoding whatever the bytes are, marking those that do not fit. */
-export function decodeAs(bytes: Uint8Array, encoding: Encoding, defaults: Encoding[]): Detection {
-    const decoded = decodeBytes(bytes.subarray(bomSize(bytes, encoding)), codecOf(encoding));
+export function* decodeAs(bytes: Uint8Array, encoding: Encoding, defaults: Encoding[]): Steps<Detection> {
+    const decoded = yield* decodeBlocks(bytes.subarray(bomSize(bytes, encoding)), codecOf(encoding));
     if (decoded.damagedBytes === 0) return { ...decoded, encoding, notice: null };
-    const sample = sampleOf(bytes);
+    const sample = yield* sampleOf(bytes);
     const others = [
         ...defaults.filter((other) => !isWide(other) && readSample(sample, other) !== null),
-        ...(readSample(sample, 'utf-8') === null ? encodingsOf(guessEncodings(sample)) : ['utf-8' as const]),
+        ...(readSample(sample, 'utf-8') === null ? encodingsOf(yield* guessEncodings(sample)) : ['utf-8' as const]),
     ];
     return { ...decoded, encoding, notice: noticeOf('damaged', encoding, others, decoded.damagedBytes) };
 }
 
 /** Tries the byte order mark, UTF-8, then the `defaults` in order, and only then asks the detector. */
-export function detectEncoding(bytes: Uint8Array, defaults: Encoding[]): Detection {
+export function* detectEncoding(bytes: Uint8Array, defaults: Encoding[]): Steps<Detection> {
     const known = bytes.length === 0 ? defaults[0] : encodingOfBom(bytes);
-    if (known) return decodeAs(bytes, known, defaults);
+    if (known) return yield* decodeAs(bytes, known, defaults);
 
-    const content = codecOf('utf-8').decode(bytes);
-    if (content === null) return detectLegacy(bytes, defaults);
-    if (content.length < bytes.length) return { ...undamaged(content), encoding: 'utf-8', notice: null };
+    const utf8 = yield* firstThatDecodes(bytes, ['utf-8']);
+    if (!utf8) return yield* detectLegacy(bytes, defaults);
+    const { blocks } = utf8;
+    if (blocks.reduce((sum, { length }) => sum + length, 0) < bytes.length) return utf8;
 
     const encoding = defaults.find((candidate) => !isWide(candidate)) ?? 'utf-8';
-    if (encoding === 'iso-2022-jp') return decodeAs(bytes, encoding, defaults);
-    // Only the shifts to kanji count: terminal logs are full of the shift to ASCII.
-    const hasEscapes = content.includes('\x1b') && ['\x1b$B', '\x1b$@'].some((escape) => content.includes(escape));
+    if (encoding === 'iso-2022-jp') return yield* decodeAs(bytes, encoding, defaults);
+    const hasEscapes = yield* shiftsToKanji(blocks);
     const notice = hasEscapes ? noticeOf('escapes', encoding, ['iso-2022-jp']) : null;
-    return { ...undamaged(content), encoding, notice };
+    return { ...utf8, encoding, notice };
 }
 
-function detectLegacy(bytes: Uint8Array, defaults: Encoding[]): Detection {
-    const sample = sampleOf(bytes);
-    const byDefault = firstThatDecodes(
+/** Only these escapes count: terminal logs are full of the shift to ASCII. */
+function* shiftsToKanji(blocks: string[]): Steps<boolean> {
+    for (const [index, block] of blocks.entries()) {
+        yield;
+        if (!block.includes('\x1b')) continue;
+        const content = block + (blocks[index + 1]?.slice(0, 2) ?? '');
+        if (content.includes('\x1b$B') || content.includes('\x1b$@')) return true;
+    }
+    return false;
+}
+
+function* detectLegacy(bytes: Uint8Array, defaults: Encoding[]): Steps<Detection> {
+    const sample = yield* sampleOf(bytes);
+    const byDefault = yield* firstThatDecodes(
         bytes,
         defaults.filter((encoding) => encoding !== 'utf-8'),
     );
     const shareNeeded = byDefault && UTF_8_LOOKALIKES.includes(byDefault.encoding) ? 0.8 : 0.5;
-    if (utf8Share(sample) >= shareNeeded) return decodeAs(bytes, 'utf-8', defaults);
+    if (utf8Share(sample) >= shareNeeded) return yield* decodeAs(bytes, 'utf-8', defaults);
 
-    const guesses = guessEncodings(sample);
+    const guesses = yield* guessEncodings(sample);
     if (byDefault) {
         const { encoding } = byDefault;
         const disputed = isDisputed(guesses, readSample(sample, encoding));
         return { ...byDefault, notice: disputed ? noticeOf('disputed', encoding, encodingsOf(guesses)) : null };
     }
     const candidates = [...encodingsOf(guesses), LAST_RESORT];
-    const guessed = firstThatDecodes(bytes, candidates)!;
+    const guessed = (yield* firstThatDecodes(bytes, candidates))!;
     const others = candidates.slice(candidates.indexOf(guessed.encoding));
     return { ...guessed, notice: noticeOf('guessed', guessed.encoding, others) };
 }
 
-function firstThatDecodes(bytes: Uint8Array, encodings: Encoding[]): Detection | null {
+function* firstThatDecodes(bytes: Uint8Array, encodings: Encoding[]): Steps<Detection | null> {
     for (const encoding of encodings) {
-        const content = codecOf(encoding).decode(bytes);
-        if (content !== null) return { ...undamaged(content), encoding, notice: null };
+        const decoded = yield* decodeBlocks(bytes, codecOf(encoding), true);
+        if (decoded.damagedBytes === 0) return { ...decoded, encoding, notice: null };
     }
     return null;
 }

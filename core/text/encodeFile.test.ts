@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { atOnce } from '../steps';
 import { markOfByte } from './damagedBytes';
 import { convertedFormat, savedFile } from './encodeFile';
 import { open, raw, save, saveAsNew, shown, utf8 } from './testing/files';
@@ -121,7 +122,7 @@ describe('text that comes back gets its bytes back', () => {
         expect(shown(save(original, [{ from: copy.length, insert: copy }]).bytes)).toBe(`${code} ${code} `);
 
         const emptied = save(original, [replaceAll(original, '')]);
-        const base = savedFile(original, emptied.text, emptied.bytes, {});
+        const base = atOnce(savedFile(original, emptied.text, emptied.bytes, {}));
         expect(shown(save(base, [{ from: 0, insert: copy }]).bytes)).toBe(`${code} `);
     });
 });
@@ -173,7 +174,7 @@ describe('the base after a save', () => {
     it('keeps the text as typed, and edits on from there', () => {
         const file = open(raw(`${NEC}\r\n${STANDARD}\n`), { chosen: 'shift_jis' });
         const first = save(file, [{ from: 0, insert: '〜' }]);
-        const base = savedFile(file, first.text, first.bytes, {});
+        const base = atOnce(savedFile(file, first.text, first.bytes, {}));
         expect(base.text).toBe(first.text);
         expect(shown(save(base, [{ from: 1, insert: 'x' }]).bytes)).toBe(`\x81\x60x${NEC}\r\n${STANDARD}\n`);
     });
@@ -181,7 +182,7 @@ describe('the base after a save', () => {
     it('is no longer mixed once the odd line is gone', () => {
         const file = open(raw('a\r\nb\nc\n'));
         const { text, bytes } = save(file, [{ from: 0, to: 2 }]);
-        expect(savedFile(file, text, bytes, {}).format.mixedLineEndings).toBe(false);
+        expect(atOnce(savedFile(file, text, bytes, {})).format.mixedLineEndings).toBe(false);
     });
 
     it('has no mark in an encoding without one', () => {

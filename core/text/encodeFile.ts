@@ -1,9 +1,11 @@
 import type { ChangeDesc, Text } from '@codemirror/state';
+import { atOnce, noSteps, type Steps } from '../steps';
 import { joinBytes } from './bytes';
 import { codecOf } from './codecs/codecOf';
 import type { Spellings } from './codecs/spellOut';
 import { DAMAGED_BYTE_MARK } from './damagedBytes';
 import type { DecodedFile } from './decodeFile';
+import { encodeBlocks } from './encodeBlocks';
 import type { Encoding } from './encodings';
 import { replaceLineBreaks, surveyLineEndings } from './lineBreaks';
 import { LINE_BREAKS } from './lineEndings';
@@ -15,29 +17,39 @@ export type EncodeResult = { bytes: Uint8Array } | Blocked;
 
 const NO_SPELLINGS: Spellings = new Map();
 
-/** The bytes to save, or the characters that prevent it. `changes` lead from `original.text` to `text`. */
+/** For a worker. The app's thread takes `encodeFileInSteps` in turns. */
 export function encodeFile(
     original: DecodedFile,
     text: Text,
     changes: ChangeDesc,
     conversion: Conversion,
 ): EncodeResult {
+    return atOnce(encodeFileInSteps(original, text, () => changes, conversion));
+}
+
+/** The bytes to save, or the characters that prevent it. `changes` lead from `original.text` to `text`. */
+export function* encodeFileInSteps(
+    original: DecodedFile,
+    text: Text,
+    changes: () => ChangeDesc,
+    conversion: Conversion,
+): Steps<EncodeResult> {
     const converts = conversion.encoding !== undefined || conversion.lineEnding !== undefined;
     if (!converts && text.eq(original.text)) return { bytes: original.bytes };
 
     const format = convertedFormat(original.format, conversion);
-    const target = targetOf(original, format.encoding);
+    const target = targetOf(original, yield* original.spellings(), format.encoding);
     const { codec, spellings, encode } = target;
     const keepsShifts = codec.shiftBetween !== undefined && format.encoding === original.format.encoding;
     const isRegular = !format.mixedLineEndings && spellings.size === 0 && !keepsShifts;
 
     let body = isRegular
-        ? encode(text.sliceString(0, text.length, LINE_BREAKS[format.lineEnding]))
-        : spliceFile(original, text, changes, target);
-    if (!body) return findUnencodable(text, spellings, encode);
-    if (!isRegular && conversion.lineEnding) body = replaceLineBreaks(body, codec, conversion.lineEnding);
+        ? yield* encodeBlocks(text, LINE_BREAKS[format.lineEnding], target)
+        : yield* spliceFile(original, text, changes(), target);
+    if (!body) return yield* findUnencodable(text, spellings, encode);
+    if (!isRegular && conversion.lineEnding) body = yield* replaceLineBreaks(body, codec, conversion.lineEnding);
 
-    const fused = codec.contextual || marksOf(spellings).length > 0 ? findFused(text, body, codec) : null;
+    const fused = codec.contextual || marksOf(spellings).length > 0 ? yield* findFused(text, body, codec) : null;
     if (fused) return fused;
     if (!codec.bom) return { bytes: body };
     if (format.bom) return { bytes: joinBytes([codec.bom, body]) };
@@ -50,9 +62,8 @@ export function encodeFile(
 const marksOf = (spellings: Spellings): string[] => [...spellings.keys()].filter((key) => DAMAGED_BYTE_MARK.test(key));
 
 /** The file's own spellings hold only in its own encoding. In any other, a damaged byte has no meaning. */
-function targetOf(original: DecodedFile, encoding: Encoding): Target {
+function targetOf(original: DecodedFile, spellings: Spellings, encoding: Encoding): Target {
     const codec = codecOf(encoding);
-    const spellings = original.spellings();
     if (encoding === original.format.encoding) return { codec, spellings, encode: codec.encode };
     const marks = marksOf(spellings);
     const damage = marks.length > 0 ? new RegExp(marks.join('|')) : null;
@@ -72,11 +83,16 @@ export function convertedFormat(format: TextFormat, { encoding, lineEnding }: Co
 }
 
 /** The base for the next save, once `text` has been written as `bytes`. */
-export function savedFile(original: DecodedFile, text: Text, bytes: Uint8Array, conversion: Conversion): DecodedFile {
+export function* savedFile(
+    original: DecodedFile,
+    text: Text,
+    bytes: Uint8Array,
+    conversion: Conversion,
+): Steps<DecodedFile> {
     const format = convertedFormat(original.format, conversion);
     const lineEndings =
-        format.mixedLineEndings && surveyLineEndings(bytes, codecOf(format.encoding), format.lineEnding);
+        format.mixedLineEndings && (yield* surveyLineEndings(bytes, codecOf(format.encoding), format.lineEnding));
     // Carried over, so that undo can still bring back a character which this save removed.
-    const spellings = format.encoding === original.format.encoding ? original.spellings() : NO_SPELLINGS;
-    return { bytes, text, format: { ...format, ...lineEndings }, notice: null, spellings: () => spellings };
+    const spellings = format.encoding === original.format.encoding ? yield* original.spellings() : NO_SPELLINGS;
+    return { bytes, text, format: { ...format, ...lineEndings }, notice: null, spellings: () => noSteps(spellings) };
 }

@@ -1,7 +1,8 @@
-import { joinBytes, skipAscii } from './bytes';
+import type { Steps } from '../steps';
+import { BLOCK_SIZE, joinBytes, skipAscii } from './bytes';
 import { codecOf } from './codecs/codecOf';
 import { type Encoding, ENCODING_IDS } from './encodings';
-import { loadDetector } from './loadDetector.cjs';
+import { type DetectorInput, loadRecognisers } from './loadDetector.cjs';
 
 export interface Guess {
     encoding: Encoding;
@@ -17,11 +18,15 @@ const MAX_LEAD_IN = 80;
 const MIN_SCORED_SIZE = 64;
 
 /** The first lines that are not ASCII. The others, such as code around a comment, only mislead the detector. */
-export function sampleOf(bytes: Uint8Array): Uint8Array {
+export function* sampleOf(bytes: Uint8Array): Steps<Uint8Array> {
     const lines: Uint8Array[] = [];
     let room = SAMPLE_SIZE;
     let end = 0;
-    for (let found = skipAscii(bytes, 0); found < bytes.length && room > 0; found = skipAscii(bytes, end)) {
+    for (let found = 0; found < bytes.length && room > 0; found = Math.max(found, end)) {
+        yield;
+        const blockEnd = Math.min(found + BLOCK_SIZE, bytes.length);
+        found = skipAscii(bytes, found, blockEnd);
+        if (found === blockEnd) continue;
         let start = found;
         while (start > Math.max(end, found - MAX_LEAD_IN) && bytes[start - 1] !== 0x0a) start--;
         const rest = bytes.subarray(found, found + room);
@@ -42,17 +47,28 @@ export function readSample(sample: Uint8Array, encoding: Encoding): string | nul
 }
 
 /** The detector's legacy encodings that can read the sample, likeliest first. */
-export function guessEncodings(sample: Uint8Array): Guess[] {
+export function* guessEncodings(sample: Uint8Array): Steps<Guess[]> {
     const copies = Math.ceil(MIN_SCORED_SIZE / Math.max(sample.length, 1));
     const ended = copies > 1 && sample.at(-1) !== 0x0a ? joinBytes([sample, Uint8Array.of(0x0a)]) : sample;
-    return loadDetector()
-        .analyse(joinBytes(Array<Uint8Array>(copies).fill(ended)))
-        .flatMap(({ name, confidence }) => {
-            // Hebrew letters have the same bytes in both.
-            const id = name === 'ISO-8859-8' ? 'windows-1255' : name.toLowerCase();
-            const encoding = ENCODING_IDS.find((known) => known === id);
-            if (!encoding || encoding.startsWith('utf')) return [];
-            const reading = readSample(sample, encoding);
-            return reading === null ? [] : [{ encoding, confidence, reading }];
-        });
+    const input = detectorInput(joinBytes(Array<Uint8Array>(copies).fill(ended)));
+    const guesses: Guess[] = [];
+    for (const recogniser of loadRecognisers()) {
+        yield;
+        const match = recogniser.match(input);
+        // Hebrew letters have the same bytes in both.
+        const id = match?.name === 'ISO-8859-8' ? 'windows-1255' : match?.name.toLowerCase();
+        const encoding = ENCODING_IDS.find((known) => known === id);
+        if (!match || !encoding) continue;
+        yield;
+        const reading = readSample(sample, encoding);
+        if (reading !== null) guesses.push({ encoding, confidence: match.confidence, reading });
+    }
+    return guesses.sort((a, b) => b.confidence - a.confidence);
+}
+
+function detectorInput(bytes: Uint8Array): DetectorInput {
+    const byteStats = Array<number>(256).fill(0);
+    for (const byte of bytes) byteStats[byte]!++;
+    const c1Bytes = byteStats.slice(0x80, 0xa0).some((count) => count > 0);
+    return { byteStats, c1Bytes, rawInput: bytes, rawLen: bytes.length, inputBytes: bytes, inputLen: bytes.length };
 }

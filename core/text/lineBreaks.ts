@@ -1,3 +1,4 @@
+import { endsStep, type Steps } from '../steps';
 import { hasBytesAt, joinBytes } from './bytes';
 import type { ByteRange, Codec } from './codecs/codec';
 import { LINE_BREAKS, LINE_ENDINGS, type LineEnding } from './lineEndings';
@@ -33,27 +34,34 @@ export function lineBreakFinder(bytes: Uint8Array, codec: Codec): (offset: numbe
 }
 
 /** The commonest ending; `preferred` wins a tie, and stands where there is no line break. */
-export function surveyLineEndings(bytes: Uint8Array, codec: Codec, preferred: LineEnding): LineEndingFormat {
+export function* surveyLineEndings(bytes: Uint8Array, codec: Codec, preferred: LineEnding): Steps<LineEndingFormat> {
     const counts = { LF: 0, CRLF: 0, CR: 0 };
     const next = lineBreakFinder(bytes, codec);
-    for (let found = next(0); found; found = next(found.end)) counts[found.ending]++;
+    for (let found = next(0); found; found = next(found.end)) {
+        if (endsStep(counts[found.ending]++)) yield;
+    }
     return {
         lineEnding: LINE_ENDINGS.reduce((best, ending) => (counts[ending] > counts[best] ? ending : best), preferred),
         mixedLineEndings: LINE_ENDINGS.filter((ending) => counts[ending] > 0).length > 1,
     };
 }
 
-export function replaceLineBreaks(bytes: Uint8Array, codec: Codec, ending: LineEnding): Uint8Array {
+export function* replaceLineBreaks(bytes: Uint8Array, codec: Codec, ending: LineEnding): Steps<Uint8Array> {
     const replacement = bytesOf(ending, codec);
     const next = lineBreakFinder(bytes, codec);
+    const blocks: Uint8Array[] = [];
     const pieces: Uint8Array[] = [];
     let done = 0;
-    for (let found = next(0); found; found = next(found.end)) {
+    for (let found = next(0), count = 0; found; found = next(found.end)) {
+        if (endsStep(count++)) {
+            blocks.push(joinBytes(pieces.splice(0)));
+            yield;
+        }
         if (found.ending === ending) continue;
         pieces.push(bytes.subarray(done, found.start), replacement);
         done = found.end;
     }
-    return joinBytes([...pieces, bytes.subarray(done)]);
+    return joinBytes([...blocks, ...pieces, bytes.subarray(done)]);
 }
 
 /**

@@ -1,4 +1,5 @@
 import type { Text } from '@codemirror/state';
+import { endsStep, type Steps } from '../steps';
 import type { ByteRange, Codec } from './codecs/codec';
 import type { KeptRange } from './commonText';
 import { lineBreakFinder } from './lineBreaks';
@@ -15,20 +16,22 @@ export interface Located {
  * Finds the bytes of each range in one pass, decoding only the lines in which a range starts or ends. A range that
  * holds part of a character shrinks to whole ones. The order stays the same.
  */
-export function locateRanges(kept: KeptRange[], text: Text, bytes: Uint8Array, codec: Codec): Located {
+export function* locateRanges(kept: KeptRange[], text: Text, bytes: Uint8Array, codec: Codec): Steps<Located> {
     const read = codec.reader(bytes);
     const nextBreak = lineBreakFinder(bytes, codec);
     let lineNumber = 1;
     let position = 0;
     let offset = 0;
 
-    function advance(target: number, overshoot: boolean): void {
+    function* advance(target: number, overshoot: boolean): Steps<void> {
         const line = text.lineAt(target);
         for (; lineNumber < line.number; lineNumber++) {
             offset = nextBreak(offset)!.end;
             position = line.from;
+            if (endsStep(lineNumber)) yield;
         }
-        while (position < target) {
+        for (let count = 0; position < target; count++) {
+            if (endsStep(count)) yield;
             const character = read(offset);
             if (!overshoot && position + character.text.length > target) return;
             position += character.text.length;
@@ -38,13 +41,13 @@ export function locateRanges(kept: KeptRange[], text: Text, bytes: Uint8Array, c
 
     const ranges: LocatedRange[] = [];
     for (const range of [...kept].sort((a, b) => a.from - b.from)) {
-        advance(range.from, true);
+        yield* advance(range.from, true);
         const from = position;
         const start = offset;
-        advance(range.from + range.length, false);
+        yield* advance(range.from + range.length, false);
         if (position > from)
             ranges.push({ from, at: range.at + from - range.from, length: position - from, start, end: offset });
     }
-    advance(text.length, true);
+    yield* advance(text.length, true);
     return { ranges: ranges.sort((a, b) => a.at - b.at), tail: { start: offset, end: bytes.length } };
 }

@@ -1,13 +1,16 @@
-import { hasBytesAt, skipAscii } from './bytes';
+import { endsStep, type Steps } from '../steps';
+import { BLOCK_SIZE, hasBytesAt, skipAscii } from './bytes';
 import type { Character, Codec } from './codecs/codec';
 import type { Spellings } from './codecs/spellOut';
 import { markOfByte } from './damagedBytes';
 
 /** The characters that a file writes otherwise than the encoder would, or that the encoder cannot write at all. */
-export function ownSpellings(bytes: Uint8Array, codec: Codec, damage: ReadonlySet<number>): Spellings {
+export function* ownSpellings(bytes: Uint8Array, codec: Codec, damage: ReadonlySet<number>): Steps<Spellings> {
     const spellings = new Map<string, Uint8Array>();
     const standardInUse = new Map<string, Uint8Array>();
-    for (const { text, spelling } of codec.spareCodes ? distinctCharacters(bytes, codec) : []) {
+    const characters = codec.spareCodes ? yield* distinctCharacters(bytes, codec) : [];
+    for (const [index, { text, spelling }] of characters.entries()) {
+        if (endsStep(index)) yield;
         const standard = codec.encode(text);
         if (standard?.length === spelling.length && hasBytesAt(standard, 0, spelling))
             standardInUse.set(text, spelling);
@@ -19,17 +22,20 @@ export function ownSpellings(bytes: Uint8Array, codec: Codec, damage: ReadonlySe
     return spellings;
 }
 
-function distinctCharacters(bytes: Uint8Array, codec: Codec): Character[] {
+function* distinctCharacters(bytes: Uint8Array, codec: Codec): Steps<Character[]> {
     const read = codec.reader(bytes);
     const characters = new Set<Character>();
-    for (let offset = 0; offset < bytes.length;) {
-        if (codec.plainAscii && bytes[offset]! < 0x80) {
-            offset = skipAscii(bytes, offset);
-            continue;
+    for (let offset = 0; offset < bytes.length; yield) {
+        const end = Math.min(offset + BLOCK_SIZE, bytes.length);
+        while (offset < end) {
+            if (codec.plainAscii && bytes[offset]! < 0x80) {
+                offset = skipAscii(bytes, offset, end);
+                continue;
+            }
+            const character = read(offset);
+            characters.add(character);
+            offset += character.size;
         }
-        const character = read(offset);
-        if (!character.damaged && character.text !== '' && character.text !== '\n') characters.add(character);
-        offset += character.size;
     }
-    return [...characters];
+    return [...characters].filter(({ damaged, text }) => !damaged && text !== '' && text !== '\n');
 }

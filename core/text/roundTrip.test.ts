@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { atOnce } from '../steps';
 import { codecOf } from './codecs/codecOf';
 import { DAMAGED_BYTE_MARK } from './damagedBytes';
 import { savedFile } from './encodeFile';
@@ -111,7 +112,7 @@ describe.each(ENCODING_IDS)('%s', (encoding) => {
                         return;
                     }
                     expect(reopen(saved.bytes).text.toString()).toBe(saved.text.toString());
-                    file = savedFile(file, saved.text, saved.bytes, { lineEnding });
+                    file = atOnce(savedFile(file, saved.text, saved.bytes, { lineEnding }));
                 }
             }),
             RUNS,

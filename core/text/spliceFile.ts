@@ -1,4 +1,5 @@
 import type { ChangeDesc, Text } from '@codemirror/state';
+import { endsStep, type Steps } from '../steps';
 import { NO_BYTES } from './bytes';
 import type { Codec, Piece } from './codecs/codec';
 import { codecOf } from './codecs/codecOf';
@@ -21,13 +22,18 @@ export interface Target {
  * Builds the file, less its byte order mark, from the original bytes of the text that is still there and fresh bytes
  * for the rest. In another encoding only the line endings carry over. Null if some character cannot be written.
  */
-export function spliceFile(original: DecodedFile, text: Text, changes: ChangeDesc, target: Target): Uint8Array | null {
+export function* spliceFile(
+    original: DecodedFile,
+    text: Text,
+    changes: ChangeDesc,
+    target: Target,
+): Steps<Uint8Array | null> {
     const { encoding, lineEnding } = original.format;
     const source = codecOf(encoding);
     const body = original.bytes.subarray(bomSize(original.bytes, encoding));
     const converts = target.codec !== source;
     const kept = keptRanges(original.text, text, changes, charactersThatVary(target));
-    const { ranges, tail } = locateRanges(kept, original.text, body, source);
+    const { ranges, tail } = yield* locateRanges(kept, original.text, body, source);
     const nextBreak = lineBreakFinder(body, source);
 
     function withOwnEndings({ at, length, start }: LocatedRange): string {
@@ -42,7 +48,8 @@ export function spliceFile(original: DecodedFile, text: Text, changes: ChangeDes
     const encode = (content: string): Piece[] | null => spellOut(content, target.spellings, target.encode);
     const groups: (Piece[] | null)[] = [];
     let done = 0;
-    for (const range of ranges) {
+    for (const [index, range] of ranges.entries()) {
+        if (endsStep(index)) yield;
         if (range.at > done) groups.push(encode(text.sliceString(done, range.at, LINE_BREAKS[lineEnding])));
         groups.push(converts ? encode(withOwnEndings(range)) : [range]);
         done = range.at + range.length;

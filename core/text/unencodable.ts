@@ -1,8 +1,10 @@
 import type { Text } from '@codemirror/state';
+import { endsStep, type Steps } from '../steps';
 import type { Codec } from './codecs/codec';
 import { forEachSpecial, type Spellings } from './codecs/spellOut';
 import { DAMAGED_BYTE_MARK } from './damagedBytes';
-import { decodeBytes } from './decodeBytes';
+import { decodeBlocks } from './decodeBytes';
+import { splitLines } from './splitLines';
 import type { Unencodable } from './textFormat';
 
 export interface Blocked {
@@ -14,12 +16,12 @@ export interface Blocked {
 const MAX_LISTED = 1000;
 
 /** The characters that neither `encode` nor the file's own spellings can write. */
-export function findUnencodable(text: Text, spellings: Spellings, encode: Codec['encode']): Blocked {
+export function* findUnencodable(text: Text, spellings: Spellings, encode: Codec['encode']): Steps<Blocked> {
     const blocked: Blocked = { unencodable: [], total: 0 };
     const encodable = new Map<string, boolean>();
     let line = 0;
     for (const content of text.iterLines()) {
-        line++;
+        if (endsStep(line++)) yield;
         forEachSpecial(content, spellings, (character, index) => {
             if (!encodable.has(character))
                 encodable.set(character, spellings.has(character) || encode(character) !== null);
@@ -33,11 +35,12 @@ export function findUnencodable(text: Text, spellings: Spellings, encode: Codec[
  * Decodes what is about to be saved, and finds the characters that would join their neighbours and read as something
  * else, as a damaged lead byte does when a letter is typed after it.
  */
-export function findFused(text: Text, bytes: Uint8Array, codec: Codec): Blocked | null {
+export function* findFused(text: Text, bytes: Uint8Array, codec: Codec): Steps<Blocked | null> {
     const blocked: Blocked = { unencodable: [], total: 0 };
-    const readings = decodeBytes(bytes, codec).content.split(/\r\n?|\n/);
+    const { lines: readings } = yield* splitLines((yield* decodeBlocks(bytes, codec)).blocks);
     let line = 0;
     for (const content of text.iterLines()) {
+        if (endsStep(line)) yield;
         const reading = readings[line++] ?? '';
         const expected = codec.fold?.(content) ?? content;
         if (reading === expected) continue;

@@ -5,7 +5,8 @@ import { createQueue } from '../queue';
 import { type FileLocation, isOnServer } from '../sources/fileRef';
 import type { DocumentFiles, Expectation, LoadedFile, StoreResult } from '../sources/fileService';
 import type { Storage } from '../storage/storedRecord';
-import { decodeFile } from '../text/decodeFile';
+import { inTurns } from '../steps';
+import { decodeFileInSteps } from '../text/decodeFile';
 import { LIMITS } from './limits';
 import { afterMove, type ServerFile, serverFile } from './serverFile';
 import { type Copy, sameBytes, Shelf } from './shelf';
@@ -122,9 +123,11 @@ export function createVersions(context: VersionsContext): { service: VersionServ
             async text(file, id, encoding) {
                 const bytes = await read(file, id);
                 const defaults = { defaultEncoding: encoding, defaultLineEnding: 'LF' } as const;
-                const detected = decodeFile(bytes, defaults);
+                const detected = await inTurns(decodeFileInSteps(bytes, defaults));
                 return (
-                    detected.notice ? decodeFile(bytes, { ...defaults, chosen: encoding }) : detected
+                    detected.notice
+                        ? await inTurns(decodeFileInSteps(bytes, { ...defaults, chosen: encoding }))
+                        : detected
                 ).text.toString();
             },
             async rollBack(file, id, { overwrite = false } = {}) {

@@ -1,3 +1,4 @@
+import { createTurns } from '../../steps';
 import { fileFailure } from '../fileFailure';
 import type { FileFacts, Reader } from '../fileSource';
 import { factsOf, PERMISSION_BITS, typeOf } from './facts';
@@ -30,10 +31,13 @@ export async function upload(wire: Wire, handle: Handle, content: Pick<Reader, '
 
 /** Keeps a bounded amount under way. Resolves to the replies that are still awaited once the last piece is sent. */
 async function sendAll(wire: Wire, handle: Handle, content: Pick<Reader, 'next'>): Promise<Promise<unknown>[]> {
+    const pace = createTurns();
     let position = 0;
     const sent: { position: number; stored: Promise<unknown> }[] = [];
     for (let bytes = await content.next(); bytes; bytes = await content.next()) {
         for (let start = 0; start < bytes.length; start += STEP) {
+            // Each part is packed and encrypted as it is sent.
+            if (position > 0) await pace();
             const part = bytes.subarray(start, start + STEP);
             sent.push({ position, stored: writeAt(wire, handle, part, position) });
             position += part.length;

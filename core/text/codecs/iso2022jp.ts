@@ -1,6 +1,7 @@
 import { createMultibyteDecoder } from '@exodus/bytes/multi-byte.js';
+import { atOnce } from '../../steps';
 import { hasBytesAt, joinBytes } from '../bytes';
-import { decodeCharacters } from '../decodeBytes';
+import { decodeBlocks } from '../decodeBytes';
 import { type Character, type CharacterReader, characterOf, type Codec, orNull, type Piece } from './codec';
 import { exactEncoder, foldJapanese } from './multiByte';
 
@@ -18,10 +19,10 @@ const HALF_WIDTH_KATAKANA = /[\uff61-\uff9f]/;
 
 /** The library refuses much that real files hold, such as two escapes in a row, so it only gets single codes. */
 export function iso2022jp(): Codec {
-    return {
+    const codec: Codec = {
         decode(bytes) {
-            const { content, damagedBytes } = decodeCharacters(bytes, readerOf(bytes), false);
-            return damagedBytes === 0 ? content : null;
+            const { blocks, damagedBytes } = atOnce(decodeBlocks(bytes, codec, true));
+            return damagedBytes === 0 ? blocks.join('') : null;
         },
         encode: exactEncoder('iso-2022-jp', HALF_WIDTH_KATAKANA, foldJapanese),
         reader: readerOf,
@@ -31,6 +32,7 @@ export function iso2022jp(): Codec {
         fold: foldJapanese,
         shiftBetween,
     };
+    return codec;
 }
 
 /** The set that an escape at this offset selects, or -1. */

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { markdownToHtml } from './markdownToHtml';
+import { toHtml } from './testing/toHtml';
 import { HARD_INPUTS } from './testing/hardInputs';
 
-const convert = (text) => markdownToHtml(text).replaceAll('\n', '');
+const convert = (text) => toHtml(text).replaceAll('\n', '');
 const table = (head, body) =>
     `<table><thead><tr>${head}</tr></thead>${body ? `<tbody><tr>${body}</tr></tbody>` : ''}</table>`;
 const link = (url, text = url) => `<a href="${url}">${text}</a>`;
@@ -88,7 +88,7 @@ test('markers nested too deeply are kept as text', () => {
 // At this size, quadratic work takes many minutes.
 test.each(Object.keys(HARD_INPUTS))('gets through %s, with output in proportion', { timeout: 60_000 }, (name) => {
     const text = HARD_INPUTS[name](500_000);
-    expect(markdownToHtml(text).length).toBeLessThan(text.length * 30);
+    expect(toHtml(text).length).toBeLessThan(text.length * 30);
 });
 
 test('any mix of syntax gives balanced tags and keeps its words', () => {
@@ -112,7 +112,7 @@ test('any mix of syntax gives balanced tags and keeps its words', () => {
     const texts = fc.array(fc.constantFrom(...syntax), { maxLength: 60, size: 'max' }).map((parts) => parts.join(''));
     fc.assert(
         fc.property(texts, (text) => {
-            const html = markdownToHtml(`${text}\n\nlast word`);
+            const html = toHtml(`${text}\n\nlast word`);
             const open = [];
             for (const [, closing, name] of html.matchAll(/<(\/?)(\w+)[^<>]*>/g)) {
                 if (closing) expect(open.pop()).toBe(name);

@@ -1,3 +1,4 @@
+import type { Steps } from '../../steps';
 import type { Block, Item, List } from './blocks';
 import { escapeHtml, REPLACEMENT, sourceToHtml } from './characters';
 import { inlineToHtml } from './inlineToHtml';
@@ -14,15 +15,21 @@ const NOT_IN_ID = /<[^<>]*>|&\w+;|[^\p{L}\p{M}\p{N}_ -]/gu;
  * Converts CommonMark, with GitHub's tables, task lists, strikethrough and bare addresses, to an HTML fragment, in
  * linear time. Raw HTML and every scheme of link pass through, so the result deserves no more trust than an HTML file.
  */
-export function markdownToHtml(text: string): string {
+export function* markdownToHtml(text: string): Steps<string> {
     const lines = text
         .replace(/^\ufeff/, '')
         .replace(/\0/g, REPLACEMENT)
         .replace(/\r\n?/g, '\n')
         .split('\n');
     if (lines.at(-1) === '') lines.pop();
-    const { blocks, definitions } = readBlocks(lines);
-    return new HtmlWriter(definitions, REFERENCE_ALLOWANCE + text.length).blocks(blocks);
+    const { blocks, definitions } = yield* readBlocks(lines);
+    const writer = new HtmlWriter(definitions, REFERENCE_ALLOWANCE + text.length);
+    const parts: string[] = [];
+    for (const block of blocks) {
+        parts.push(writer.block(block));
+        yield;
+    }
+    return parts.join('');
 }
 
 function codeToHtml(lines: string[], language = ''): string {
@@ -39,11 +46,11 @@ class HtmlWriter {
         private allowance: number,
     ) {}
 
-    blocks(blocks: Block[]): string {
+    private blocks(blocks: Block[]): string {
         return blocks.map((block) => this.block(block)).join('');
     }
 
-    private block(block: Block): string {
+    block(block: Block): string {
         switch (block.kind) {
             case 'paragraph':
                 return block.lines[0] ? `<p>${this.inline(block.lines[0])}</p>\n` : '';

@@ -1,3 +1,4 @@
+import type { Steps } from '../../steps';
 import type { Block, Item, Leaf, List, Paragraph, Quote } from './blocks';
 import {
     closesFence,
@@ -20,11 +21,14 @@ import { startTable } from './tables';
 /** Markers deeper than this are text. It bounds the work for each line, and the recursion that writes the HTML. */
 const MAX_NESTING = 32;
 
-export function readBlocks(lines: string[]): { blocks: Block[]; definitions: Definitions } {
+export function* readBlocks(lines: string[]): Steps<{ blocks: Block[]; definitions: Definitions }> {
     const reader = new BlockReader();
     const frontMatter = readFrontMatter(lines);
     if (frontMatter) reader.blocks.push(frontMatter);
-    for (const line of lines.slice(frontMatter ? frontMatter.lines.length + 2 : 0)) reader.read(new Line(line));
+    for (const line of lines.slice(frontMatter ? frontMatter.lines.length + 2 : 0)) {
+        reader.read(new Line(line));
+        yield;
+    }
     reader.closeLeaf();
     return reader;
 }

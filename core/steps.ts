@@ -1,0 +1,64 @@
+import { createPacer } from './grep/pacer';
+
+/** Long work that yields wherever it may be put aside, which should be every few milliseconds without a JIT. */
+export type Steps<Result> = Generator<void, Result, void>;
+
+/** A phone's timers fire once a frame, so shorter turns would spend most of the time waiting. */
+const TURN_MS = 30;
+const ITEMS_PER_STEP = 512;
+
+let urgentTasks = 0;
+/** Wakes each piece of work that is resting. */
+const sleepers = new Set<() => void>();
+
+/** Work that is done already. */
+export function* noSteps<Result>(result: Result): Steps<Result> {
+    yield;
+    return result;
+}
+
+/** For a worker, and for input that is known to be small. */
+export function atOnce<Result>(steps: Steps<Result>): Result {
+    for (;;) {
+        const step = steps.next();
+        if (step.done) return step.value;
+    }
+}
+
+/** Lets the screens have the thread between turns. Work that fits in one turn is done before this returns. */
+export async function inTurns<Result>(steps: Steps<Result>): Promise<Result> {
+    const pace = createTurns();
+    const started = Date.now();
+    for (;;) {
+        const step = steps.next();
+        if (step.done) return step.value;
+        if (Date.now() - started >= TURN_MS) await pace();
+    }
+}
+
+/** A pacer that heeds `urgently`, for a loop that waits for other things too. */
+export function createTurns(): () => Promise<void> {
+    const pace = createPacer(TURN_MS);
+    return async () => {
+        if (urgentTasks > 0) return;
+        await new Promise<void>((wake) => {
+            sleepers.add(wake);
+            void pace().then(() => sleepers.delete(wake) && wake());
+        });
+    };
+}
+
+/** Nothing rests while this task runs. Android stops the timers of an app in the background, so a rest would last. */
+export async function urgently<Result>(task: () => Promise<Result>): Promise<Result> {
+    urgentTasks++;
+    for (const wake of sleepers) wake();
+    sleepers.clear();
+    try {
+        return await task();
+    } finally {
+        urgentTasks--;
+    }
+}
+
+/** For a loop over small items, such as lines: whether the item with this number ends a step. */
+export const endsStep = (count: number): boolean => count % ITEMS_PER_STEP === ITEMS_PER_STEP - 1;
