@@ -8,6 +8,25 @@ export type ChangeParts = (number | [number, ...string[]])[];
 
 const FEW_PARTS = 64;
 
+/** `JSON.parse`, for a stretch of the list at a time. */
+export function* parseParts(json: string): Steps<ChangeParts> {
+    const parts: ChangeParts = [];
+    let from = 0;
+    const listOf = (items: string): ChangeParts => JSON.parse(from > 0 ? `[${items}` : items) as ChangeParts;
+    for (let cut = json.indexOf('],', BLOCK_SIZE); cut >= 0; cut = json.indexOf('],', from + BLOCK_SIZE)) {
+        try {
+            parts.push(...listOf(`${json.slice(from, cut)}]]`));
+        } catch {
+            // The cut fell inside inserted text.
+            break;
+        }
+        from = cut + 2;
+        yield;
+    }
+    const last = listOf(json.slice(from));
+    return parts.length > 0 ? parts.concat(last) : last;
+}
+
 /** Applies a large change set to one stretch of the text after another. Throws if it is not for this text. */
 export function* applyInSteps(parts: ChangeParts, text: Text): Steps<{ text: Text; changes: ChangeDesc }> {
     if (!(parts.length > FEW_PARTS)) {

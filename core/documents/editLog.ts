@@ -43,15 +43,25 @@ export class EditLog {
  * comes first, so applying one list moves no offset in the next.
  */
 export function* replacementLists(changes: ChangeDesc, text: Text, size: number): Generator<Replacement[]> {
-    const offsets: number[] = [];
-    changes.iterChangedRanges((from, to, start, end) => offsets.push(from, to, start, end));
-    while (offsets.length > 0) {
-        const batch = offsets.splice(-4 * size);
-        const replacements: Replacement[] = [];
-        for (let at = 0; at < batch.length; at += 4)
-            replacements.push([batch[at]!, batch[at + 1]!, text.sliceString(batch[at + 2]!, batch[at + 3])]);
-        yield replacements;
+    // Pairs of an old length and a new one, which is -1 for text that stays.
+    const sections = changes.toJSON();
+    let [from, start, at] = [changes.length, changes.newLength, sections.length];
+    let list: Replacement[] = [];
+    while (at > 0) {
+        const [to, end, last] = [from, start, at];
+        for (; at > 0 && sections[at - 1]! >= 0; at -= 2) {
+            from -= sections[at - 2]!;
+            start -= sections[at - 1]!;
+        }
+        if (at < last) list.push([from, to, text.sliceString(start, end)]);
+        const kept = sections[(at -= 2)] ?? 0;
+        from -= kept;
+        start -= kept;
+        if (list.length < size) continue;
+        yield list.reverse();
+        list = [];
     }
+    if (list.length > 0) yield list.reverse();
 }
 
 export function changesOf(replacements: Replacement[], length: number): ChangeSet {

@@ -1,5 +1,7 @@
 import { ChangeSet, Text } from '@codemirror/state';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { atOnce } from '../steps';
+import { parseParts } from './applyInSteps';
 import { startWith } from './testing/editorRun';
 
 const LINES = Array.from({ length: 5000 }, (_, index) => `old ${index} 日本語 🙂`);
@@ -96,3 +98,11 @@ describe('work that takes many turns', () => {
         expect((await run.info(id)).dirty).toBe(false);
     });
 });
+
+test.each(['new', 'a],[b', '"],', '\\'])(
+    'a long change set that inserts %s is parsed in steps as it is whole',
+    (insert) => {
+        const parts = Array.from({ length: 30_000 }, (_, index) => (index % 2 ? [3, insert] : index));
+        expect(JSON.stringify(atOnce(parseParts(JSON.stringify(parts)))) === JSON.stringify(parts)).toBe(true);
+    },
+);

@@ -2,9 +2,9 @@ import type { ChangeSet } from '@codemirror/state';
 import { Failure } from '../failure';
 import type { FileRef } from '../sources/fileRef';
 import { createQueue } from '../queue';
-import { atOnce } from '../steps';
+import { atOnce, type Steps } from '../steps';
 import { type Language, languageOf } from '../text/languages';
-import type { ChangeParts } from './applyInSteps';
+import { type ChangeParts, parseParts } from './applyInSteps';
 import { Backlog } from './backlog';
 import type { DocumentInfo, Edit, TextHead, ViewPosition } from './documentService';
 import type { StoredTab } from './storedShapes';
@@ -136,11 +136,14 @@ export class OpenDocument {
         if (generation !== this.generation || revision !== this.revision + 1) {
             throw new Failure('invalid-input', `An edit to ${this.fileRef.name} arrived out of order.`);
         }
-        const steps = (this.content ?? this.buffer).apply(JSON.parse(changes) as ChangeParts);
+        const buffer = this.content ?? this.buffer;
+        function* apply(): Steps<void> {
+            yield* buffer.apply(yield* parseParts(changes));
+        }
         const { outsideEdits } = this;
         this.revision = revision;
         this.outsideEdits = [];
-        return this.backlog.add(steps).catch((error) => {
+        return this.backlog.add(apply()).catch((error) => {
             if (generation === this.generation && revision <= this.revision) {
                 this.revision = revision - 1;
                 this.outsideEdits = outsideEdits;
