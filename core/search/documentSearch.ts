@@ -34,6 +34,8 @@ export interface SearchProgress {
 export type SearchAnswer = ActionOutcome | SearchProgress;
 
 const SLICE_MILLISECONDS = 25;
+/** Reading the clock can cost as much as finding a match, so it is read once in this many characters. */
+const CLOCK_STRIDE = 4096;
 
 /** Searches its own copy of a document, a slice of time per request. Repeat a request until it is fully answered. */
 export class DocumentSearch {
@@ -57,9 +59,12 @@ export class DocumentSearch {
 
         const matches = (this.matches ??= new MatchList(pattern, this.text));
         const deadline = Date.now() + SLICE_MILLISECONDS;
+        let clockAt = 0;
         while (!matches.complete && !(action && matches.covers(selection.to) && action !== 'previous')) {
             matches.findOneMore();
+            if (matches.reach < clockAt) continue;
             if (Date.now() > deadline) break;
+            clockAt = matches.reach + CLOCK_STRIDE;
         }
 
         const current = indexOfSpan(matches, selection);

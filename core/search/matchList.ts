@@ -21,9 +21,14 @@ export class MatchList {
         private readonly text: string,
     ) {}
 
+    /** Where the last match so far starts. */
+    get reach(): number {
+        return this.pages.at(-1)?.last.from ?? -1;
+    }
+
     /** Whether every match that starts at or before `offset` has been found. */
     covers(offset: number): boolean {
-        return this.complete || (this.pages.at(-1)?.last.from ?? -1) > offset;
+        return this.complete || this.reach > offset;
     }
 
     findOneMore(): void {
