@@ -11,7 +11,10 @@ import { goTo } from './positions';
 import { pasteText, typeText } from './typing/input';
 
 const send = connectToApp<ToEditor, FromEditor>(receive);
-const finder = createFinder((status) => send({ type: 'findStatus', status }));
+const finder = createFinder(
+    (status) => send({ type: 'findStatus', status }),
+    (cause) => send({ type: 'replaceFailed', cause }),
+);
 const desk = new Desk(send, (view) => finder.attach(view));
 const controls = new Controls(desk, finder);
 const held = new HeldKeys(send);

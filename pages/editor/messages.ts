@@ -76,6 +76,8 @@ export type FromEditor =
     | { type: 'paneFocused'; pane: Pane }
     | { type: 'status'; status: PaneStatus }
     | { type: 'findStatus'; status: FindStatus }
+    /** The user has moved on to another tab or search since pressing it. */
+    | { type: 'replaceFailed'; cause: string }
     | { type: 'shortcut'; id: ShortcutId }
     | { type: 'heldKey'; key: HeldKey }
     | { type: 'busy' }

@@ -5,6 +5,7 @@ import { type ReactElement, type Ref, useCallback, useImperativeHandle, useLayou
 import { StyleSheet } from 'react-native';
 import { PageView } from '@/components/page/PageView';
 import type { PageHandle } from '@/components/page/pageViewProps';
+import { toast } from '@/components/ui/overlays';
 import { useEditorStatus } from '@/hooks/useEditorStatus';
 import { useServices } from '@/hooks/useServices';
 import { useAppearance } from '@/hooks/useTheme';
@@ -24,7 +25,10 @@ interface EditorSurfaceProps {
 export function EditorSurface({ ref, onShortcut, splitRatio }: EditorSurfaceProps): ReactElement {
     const { documents } = useServices();
     const appearance = useAppearance();
-    const bridge = useMemo(() => new EditorBridge(documents, useEditorStatus.setState), [documents]);
+    const bridge = useMemo(
+        () => new EditorBridge(documents, useEditorStatus.setState, (message) => toast(message, { failed: true })),
+        [documents],
+    );
     const connect = useCallback((page: PageHandle<ToEditor> | null) => bridge.connect(page), [bridge]);
 
     useImperativeHandle(ref, () => bridge.handle, [bridge]);

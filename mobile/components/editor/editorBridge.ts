@@ -68,6 +68,7 @@ export class EditorBridge {
     constructor(
         private readonly documents: DocumentService,
         private readonly report: (status: Partial<EditorStatus>) => void,
+        private readonly warn: (message: string) => void,
     ) {
         this.feed = new TextFeed(documents, (message) => this.post(message));
     }
@@ -119,6 +120,8 @@ export class EditorBridge {
                 return this.report(message.status);
             case 'findStatus':
                 return this.report({ find: message.status });
+            case 'replaceFailed':
+                return this.warn(`A replace was not carried out. ${message.cause}`);
             case 'shortcut':
                 return onShortcut(message.id);
             case 'heldKey':

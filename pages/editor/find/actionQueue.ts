@@ -18,6 +18,10 @@ export class ActionQueue {
         return this.presses[0];
     }
 
+    get hasReplace(): boolean {
+        return this.presses.some(replaces);
+    }
+
     add(press: Press): void {
         this.presses.push(press);
     }
@@ -38,7 +42,7 @@ export class ActionQueue {
 
     /** Resolves when no replace is left. */
     async settled(): Promise<void> {
-        if (this.presses.some(replaces)) await new Promise<void>((resolve) => this.waiters.push(resolve));
+        if (this.hasReplace) await new Promise<void>((resolve) => this.waiters.push(resolve));
     }
 
     private set(presses: Press[]): void {

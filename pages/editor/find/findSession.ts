@@ -28,11 +28,13 @@ export class FindSession {
     constructor(
         readonly pane: Highlighter,
         private report: (status: FindStatus) => void,
+        /** Takes the cause of a failed replace that the panel can no longer show. */
+        private readonly reportLoss: (cause: string) => void,
     ) {
         pane.listeners.add(this.listener);
     }
 
-    /** Falls silent at once, but still carries out a replace that was pressed. */
+    /** Leaves the panel at once, but still carries out a replace that was pressed. */
     async end(): Promise<void> {
         this.report = () => {};
         this.setQuery(null);
@@ -126,7 +128,10 @@ export class FindSession {
     private accept(reply: WorkerReply, press: Press | undefined): void {
         if (reply.kind === 'progress' || reply.kind === 'failed') {
             const isOnShow = !press || isSameSearch(press.query, this.query);
-            if (reply.kind === 'failed') this.queue.clear();
+            if (reply.kind === 'failed') {
+                if (!isOnShow && this.queue.hasReplace) this.reportLoss(reply.message);
+                this.queue.clear();
+            }
             if (!isOnShow) return;
             return reply.kind === 'failed' ? this.showFailure(reply.message) : this.showProgress(reply);
         }

@@ -23,7 +23,7 @@ const IDLE: FindStatus = { state: 'idle' };
 /** Belongs in every editor state. Draws matches with the classes `cm-match` and `cm-match-current`. */
 export const findExtension: Extension = highlights;
 
-export function createFinder(report: (status: FindStatus) => void): Finder {
+export function createFinder(report: (status: FindStatus) => void, reportLoss: (cause: string) => void): Finder {
     let query: SearchQuery | null = null;
     let session: FindSession | null = null;
     /** Sessions in views that have lost the focus, until their replaces are done. */
@@ -41,7 +41,7 @@ export function createFinder(report: (status: FindStatus) => void): Finder {
             const pane = view && Highlighter.of(view);
             if (pane === session?.pane) return;
             ending = Promise.all([ending, session?.end()]).then(() => {});
-            session = pane && new FindSession(pane, reportChange);
+            session = pane && new FindSession(pane, reportChange, reportLoss);
             if (session) session.setQuery(query);
             else reportChange(IDLE);
         },
