@@ -168,7 +168,10 @@ export function createDocuments(shared: SharedDocuments, emit: Emit): WindowDocu
         save: (id, options = {}) => withLoaded(id, (document) => save(document, options)),
         async reopen(id, encoding) {
             const document = tabs.get(id);
-            await inTurn(document, () => reader.reload(document, encoding));
+            // A save that waits for the backlog was asked for first.
+            if (document.backlog.busy) await document.backlog.cleared;
+            const givenUp = document.loaded ? document.buffer.text : undefined;
+            await inTurn(document, () => reader.reload(document, encoding, givenUp));
             await recovery.writeOrReport();
         },
         async refresh() {
@@ -191,7 +194,12 @@ export function createDocuments(shared: SharedDocuments, emit: Emit): WindowDocu
             }),
 
         storedText: async (file) => (await reader.decode(await reader.read(file))).text.toString(),
-        flush: () => urgently(() => recovery.write()),
+        flush() {
+            // A save under way must not rest until the app is back, but a slow link must not hold up the flush.
+            for (const { backlog, fileTasks } of tabs.all())
+                void urgently(() => backlog.cleared.then(fileTasks.drained));
+            return urgently(() => recovery.write());
+        },
     };
     const window = { service, parts, publish, closeInto };
     everyWindow.add(window);

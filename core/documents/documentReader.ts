@@ -1,3 +1,4 @@
+import type { Text } from '@codemirror/state';
 import { Failure, isFailure } from '../failure';
 import type { SettingsService } from '../settings/settings';
 import type { FileLocation, FileRef } from '../sources/fileRef';
@@ -74,12 +75,15 @@ export class DocumentReader {
         return new TextBuffer(file, version);
     }
 
-    /** Replaces the document's content with its file's. */
-    async reload(document: OpenDocument, encoding?: Encoding): Promise<void> {
+    /** Replaces the document's content with its file's. The only unsaved text that it drops is `givenUp`. */
+    async reload(document: OpenDocument, encoding?: Encoding, givenUp?: Text): Promise<void> {
         this.origins.refuseIfStranded(document);
         const { fileRef, isNew } = document.stored();
         const content = await this.read(fileRef, isNew);
         const buffer = await this.decode(content, encoding);
+        if (document.dirty && !givenUp?.eq(document.buffer.text)) {
+            throw new Failure('other', `${fileRef.name} was not reopened, because it was edited in the meantime.`);
+        }
         // The file may have been renamed while it was being read.
         document.fill(fileRefAt(document.fileRef, content.fileRef), buffer);
         if (encoding) this.history.setEncoding(document.fileRef, encoding);

@@ -122,7 +122,7 @@ export interface DocumentService {
 
     /** Saves all edits made before this call. Rejects with the cause if the write fails. */
     save(id: string, options?: SaveOptions): Promise<SaveResult>;
-    /** Reads the file again, dropping unsaved edits. A given encoding is remembered for the file. */
+    /** Reads the file again, dropping the edits made before this call. A later one makes it fail. A given encoding is remembered for the file. */
     reopen(id: string, encoding?: Encoding): Promise<void>;
     /** Reads again each clean document whose file has changed. Never starts a login. */
     refresh(): Promise<void>;

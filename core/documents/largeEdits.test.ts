@@ -79,6 +79,31 @@ describe('work that takes many turns', () => {
         expect(disk.getText('/a.txt')).toBe(mixed(REPLACED));
     });
 
+    test('a save that outlasts a flush needs no timer either', async () => {
+        const content = 'a line of text\n'.repeat(400_000);
+        const { documents, disk, run, id } = await startWith({ '/a.txt': content });
+        await run.edit(id, { from: 0, insert: 'x' });
+        await documents.flush();
+        slow = true;
+        await Promise.all([documents.save(id), documents.flush()]);
+        expect(disk.getText('/a.txt') === `x${content}`).toBe(true);
+    });
+
+    test('a reopen does not overtake a save that waits for a Replace all', async () => {
+        const { documents, disk, run, id, send } = await start();
+        await finished(Promise.all([send(ALL), documents.save(id), documents.reopen(id)]));
+        expect([disk.getText('/a.txt'), await run.text(id)]).toEqual([REPLACED, REPLACED]);
+    });
+
+    test('a key typed while a reopen is decoding is kept', async () => {
+        const { documents, run, id, send } = await start();
+        const refused = expect(documents.reopen(id, 'koi8-u')).rejects.toThrow('edited in the meantime');
+        await vi.advanceTimersToNextTimerAsync();
+        await finished(Promise.all([send({ from: 0, insert: '✓' }), refused]));
+        expect(await run.text(id)).toBe(`✓${ORIGINAL}`);
+        expect(await run.info(id)).toMatchObject({ dirty: true, encoding: 'utf-8' });
+    });
+
     test.each([1, 2, 3, 4])('a crash after %i writes of a draft leaves all of a Replace all or none', async (count) => {
         const { documents, run, id, send } = await start();
         await documents.flush();
