@@ -4,7 +4,10 @@ import { expect, test } from './support/test';
 async function openPanel(app: App, ...toggles: string[]) {
     const { page } = app;
     await page.keyboard.press('Control+f');
-    for (const toggle of toggles) await page.getByLabel(toggle).click();
+    for (const toggle of toggles) {
+        await page.getByLabel(toggle).click();
+        await expect(page.getByLabel(toggle)).toHaveAttribute('aria-pressed', 'true');
+    }
     return {
         find: page.getByRole('textbox', { name: 'Find', exact: true }),
         replacement: page.getByRole('textbox', { name: 'Replace with' }),
@@ -153,4 +156,9 @@ test('a runaway pattern leaves the editor usable, and is stopped with a message'
     await expect(count).toHaveText('1 of 1 match');
     await find.fill('(a+)+$');
     await expect(error).toHaveText(/takes too long/, { timeout: 30_000 });
+
+    await find.fill(`${'a*'.repeat(12)}b`);
+    await app.button('Replace all').click();
+    await app.button('Done').click();
+    await expect(app.page.getByText(/replace was not carried out.*too long/)).toBeVisible({ timeout: 30_000 });
 });
