@@ -1,4 +1,4 @@
-import { createPacer } from './grep/pacer';
+import { createPacer } from './pacer';
 
 /** Long work that yields wherever it may be put aside, which should be every few milliseconds without a JIT. */
 export type Steps<Result> = Generator<void, Result, void>;

@@ -14,7 +14,7 @@ import { type GlobFilter, globFilter } from './globFilter';
 import type { Subject } from './grepJobs';
 import { type FileHits, type GrepRequest, MAX_FILE_BYTES, MAX_HITS, type Skipped } from './grepService';
 import { type FindOpenFile, loadedOf, openFilesIn } from './openFiles';
-import { createPacer } from './pacer';
+import { createPacer } from '../pacer';
 import { batchesOf, readAll, readContent, TOO_LARGE } from './reading';
 import { type Found, walk } from './walk';
 

@@ -7,7 +7,7 @@ import type { BlobStore } from '../platform';
 import { sealed } from '../storage/sealed';
 import { deserialize, serialize } from '../storage/storedRecord';
 import { joinBytes } from '../text/bytes';
-import { createPacer } from './pacer';
+import { createPacer } from '../pacer';
 
 const MAX_UNDO_BYTES = 256 * 2 ** 20;
 

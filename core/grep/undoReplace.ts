@@ -6,7 +6,7 @@ import { BrokenSeal } from '../storage/sealed';
 import { editedBytes } from './editedBytes';
 import type { GrepService, Skipped } from './grepService';
 import { followOpenFiles, loadedOf, type OpenFile } from './openFiles';
-import { createPacer } from './pacer';
+import { createPacer } from '../pacer';
 import { endsTheRun, hashOfText } from './replace';
 import type { UndoCopies, UndoCopy } from './undoCopies';
 
