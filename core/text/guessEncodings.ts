@@ -2,7 +2,7 @@ import type { Steps } from '../steps';
 import { BLOCK_SIZE, joinBytes, skipAscii } from './bytes';
 import { codecOf } from './codecs/codecOf';
 import { type Encoding, ENCODING_IDS } from './encodings';
-import { type DetectorInput, loadRecognisers } from './loadDetector.cjs';
+import { type DetectorInput, loadRecognisers, type Match, type Recogniser } from './loadDetector.cjs';
 
 export interface Guess {
     encoding: Encoding;
@@ -52,9 +52,8 @@ export function* guessEncodings(sample: Uint8Array): Steps<Guess[]> {
     const ended = copies > 1 && sample.at(-1) !== 0x0a ? joinBytes([sample, Uint8Array.of(0x0a)]) : sample;
     const input = detectorInput(joinBytes(Array<Uint8Array>(copies).fill(ended)));
     const guesses: Guess[] = [];
-    for (const recogniser of loadRecognisers()) {
-        yield;
-        const match = recogniser.match(input);
+    for (const recognisers of loadRecognisers()) {
+        const match = yield* bestMatch(recognisers, input);
         // Hebrew letters have the same bytes in both.
         const id = match?.name === 'ISO-8859-8' ? 'windows-1255' : match?.name.toLowerCase();
         const encoding = ENCODING_IDS.find((known) => known === id);
@@ -64,6 +63,16 @@ export function* guessEncodings(sample: Uint8Array): Steps<Guess[]> {
         if (reading !== null) guesses.push({ encoding, confidence: match.confidence, reading });
     }
     return guesses.sort((a, b) => b.confidence - a.confidence);
+}
+
+function* bestMatch(recognisers: Recogniser[], input: DetectorInput): Steps<Match | null> {
+    let best: Match | null = null;
+    for (const recogniser of recognisers) {
+        yield;
+        const match = recogniser.match(input);
+        if (match && (!best || match.confidence > best.confidence)) best = match;
+    }
+    return best;
 }
 
 function detectorInput(bytes: Uint8Array): DetectorInput {

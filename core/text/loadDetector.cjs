@@ -9,5 +9,13 @@ exports.loadRecognisers = () => {
         ...require('chardet/lib/encoding/iso2022.js'),
         ...require('chardet/lib/encoding/sbcs.js'),
     };
-    return NAMES.split(/\s+/).map((name) => new classes[name]());
+    return NAMES.split(/\s+/).map((name) => byLanguage(classes[name]));
 };
+
+/** A recogniser scores each of its languages, up to ten, and answers with the best. These score one each. */
+function byLanguage(Recogniser) {
+    const whole = new Recogniser();
+    const languages = whole.ngrams?.() ?? [];
+    if (typeof languages[0] !== 'object') return [whole];
+    return languages.map((language) => Object.assign(new Recogniser(), { ngrams: () => [language] }));
+}

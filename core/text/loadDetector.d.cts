@@ -9,4 +9,14 @@ export interface DetectorInput {
     inputLen: number;
 }
 
-export function loadRecognisers(): { match(input: DetectorInput): { name: string; confidence: number } | null }[];
+export interface Match {
+    name: string;
+    confidence: number;
+}
+
+export interface Recogniser {
+    match(input: DetectorInput): Match | null;
+}
+
+/** For each encoding, a recogniser for each of its languages. */
+export function loadRecognisers(): Recogniser[][];
