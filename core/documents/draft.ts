@@ -65,14 +65,16 @@ export class Draft {
     }
 
     async write(windowId: string, document: OpenDocument): Promise<void> {
-        await document.backlog.cleared;
         const pace = createTurns();
+        await document.backlog.cleared;
         // All is read before the next wait, since typing goes on.
         const { base, log, text, version, unconfirmed, conversion } = document.buffer;
         const tab = document.stored();
         const editCount = log.count;
         const settled = this.parts?.log === log ? this.parts : { segmentKeys: [], editCount: 0 };
         const lists = replacementLists(log.joined(settled.editCount, editCount), text, MAX_SEGMENT_REPLACEMENTS);
+        // The end of a long edit has used up this turn.
+        await pace();
 
         let baseKey = this.parts?.bytes === base.bytes ? this.parts.baseKey : null;
         if (baseKey === null) await this.blobs.write((baseKey = this.newPartKey()), base.bytes);
@@ -81,6 +83,10 @@ export class Draft {
         const newKeys: string[] = [];
         let tail: Replacement[] = [];
         for (const list of lists) {
+            if (!list) {
+                await pace();
+                continue;
+            }
             const segment = serialize(list);
             const isWhole = newKeys.length === 0 && list.length < MAX_SEGMENT_REPLACEMENTS;
             if (isWhole && segment.length <= MAX_TAIL_CHARACTERS && editCount - settled.editCount <= MAX_TAIL_EDITS) {

@@ -1,4 +1,5 @@
 import { type ChangeDesc, ChangeSet, type Text } from '@codemirror/state';
+import { endsStep } from '../steps';
 
 /** Replaces the text between two offsets. In a list, all offsets refer to the text before any replacement. */
 export type Replacement = [from: number, to: number, insert: string];
@@ -40,9 +41,9 @@ export class EditLog {
 
 /**
  * The changes in lists of at most `size`, with the inserted text taken from `text`, their result. The end of the text
- * comes first, so applying one list moves no offset in the next.
+ * comes first, so applying one list moves no offset in the next. Null is a step within a list, where the caller may rest.
  */
-export function* replacementLists(changes: ChangeDesc, text: Text, size: number): Generator<Replacement[]> {
+export function* replacementLists(changes: ChangeDesc, text: Text, size: number): Generator<Replacement[] | null> {
     // Pairs of an old length and a new one, which is -1 for text that stays.
     const sections = changes.toJSON();
     let [from, start, at] = [changes.length, changes.newLength, sections.length];
@@ -57,6 +58,7 @@ export function* replacementLists(changes: ChangeDesc, text: Text, size: number)
         const kept = sections[(at -= 2)] ?? 0;
         from -= kept;
         start -= kept;
+        if (endsStep(list.length)) yield null;
         if (list.length < size) continue;
         yield list.reverse();
         list = [];
