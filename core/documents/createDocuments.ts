@@ -1,7 +1,8 @@
 import { Failure } from '../failure';
 import type { Emit } from '../services';
 import type { FileLocation } from '../sources/fileRef';
-import { urgently } from '../steps';
+import { atOnce, inTurns, urgently } from '../steps';
+import { sliceInSteps } from '../text/sliceInSteps';
 import { DocumentOpener } from './documentOpener';
 import type { DocumentParts, WindowDocuments } from './documentParts';
 import {
@@ -55,7 +56,7 @@ export function createDocuments(shared: SharedDocuments, emit: Emit): WindowDocu
         const id = focusedTabId(tabs.workspace);
         if (id === null || publishedIds.includes(id)) return;
         const document = tabs.get(id);
-        if (document.loaded) return { id, head: document.head(), text: document.slice(0, FIRST_SLICE_LENGTH) };
+        if (document.loaded) return { id, head: document.head(), text: atOnce(document.slice(0, FIRST_SLICE_LENGTH)) };
     }
 
     function inTurn<T>(document: OpenDocument, task: () => Promise<T>): Promise<T> {
@@ -148,7 +149,7 @@ export function createDocuments(shared: SharedDocuments, emit: Emit): WindowDocu
         },
 
         head: (id) => withLoaded(id, (document) => document.head()),
-        slice: (id, from, to) => withLoaded(id, (document) => document.slice(from, to)),
+        slice: (id, from, to) => withLoaded(id, (document) => inTurns(document.slice(from, to))),
         async edit(id, edit) {
             const document = tabs.get(id);
             const wasDirty = document.dirty;
@@ -193,7 +194,7 @@ export function createDocuments(shared: SharedDocuments, emit: Emit): WindowDocu
                 changed();
             }),
 
-        storedText: async (file) => (await reader.decode(await reader.read(file))).text.toString(),
+        storedText: async (file) => inTurns(sliceInSteps((await reader.decode(await reader.read(file))).text)),
         flush() {
             // A save under way must not rest until the app is back, but a slow link must not hold up the flush.
             for (const { backlog, fileTasks } of tabs.all())

@@ -92,7 +92,14 @@ describe('work that takes many turns', () => {
     test('a reopen does not overtake a save that waits for a Replace all', async () => {
         const { documents, disk, run, id, send } = await start();
         await finished(Promise.all([send(ALL), documents.save(id), documents.reopen(id)]));
-        expect([disk.getText('/a.txt'), await run.text(id)]).toEqual([REPLACED, REPLACED]);
+        expect([disk.getText('/a.txt'), await finished(run.text(id))]).toEqual([REPLACED, REPLACED]);
+    });
+
+    test('a long slice is of the text as it was when asked for', async () => {
+        const { documents, id, send } = await start();
+        const slice = documents.slice(id, 1, ORIGINAL.length + 9);
+        await finished(Promise.all([send({ from: 0, insert: '✓' }), slice]));
+        expect(await slice).toBe(ORIGINAL.slice(1));
     });
 
     test('a key typed while a reopen is decoding is kept', async () => {
@@ -100,7 +107,7 @@ describe('work that takes many turns', () => {
         const refused = expect(documents.reopen(id, 'koi8-u')).rejects.toThrow('edited in the meantime');
         await vi.advanceTimersToNextTimerAsync();
         await finished(Promise.all([send({ from: 0, insert: '✓' }), refused]));
-        expect(await run.text(id)).toBe(`✓${ORIGINAL}`);
+        expect(await finished(run.text(id))).toBe(`✓${ORIGINAL}`);
         expect(await run.info(id)).toMatchObject({ dirty: true, encoding: 'utf-8' });
     });
 

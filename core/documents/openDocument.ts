@@ -4,6 +4,7 @@ import type { FileRef } from '../sources/fileRef';
 import { createQueue } from '../queue';
 import { atOnce, type Steps } from '../steps';
 import { type Language, languageOf } from '../text/languages';
+import { sliceInSteps } from '../text/sliceInSteps';
 import { type ChangeParts, parseParts } from './applyInSteps';
 import { Backlog } from './backlog';
 import type { DocumentInfo, Edit, TextHead, ViewPosition } from './documentService';
@@ -125,10 +126,11 @@ export class OpenDocument {
         };
     }
 
-    slice(from: number, to: number): string {
+    /** Of the text as it is now, whatever is typed between the steps. */
+    slice(from: number, to: number): Steps<string> {
         const { text } = this.buffer;
         const splitsPair = /[\ud800-\udbff]/.test(text.sliceString(to - 1, to));
-        return text.sliceString(from, splitsPair ? to + 1 : to);
+        return sliceInSteps(text, from, splitsPair ? to + 1 : to);
     }
 
     /** Resolves once the edit is in the buffer. */

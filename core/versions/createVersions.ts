@@ -7,6 +7,7 @@ import type { DocumentFiles, Expectation, LoadedFile, StoreResult } from '../sou
 import type { Storage } from '../storage/storedRecord';
 import { inTurns } from '../steps';
 import { decodeFileInSteps } from '../text/decodeFile';
+import { sliceInSteps } from '../text/sliceInSteps';
 import { LIMITS } from './limits';
 import { afterMove, type ServerFile, serverFile } from './serverFile';
 import { type Copy, sameBytes, Shelf } from './shelf';
@@ -124,11 +125,10 @@ export function createVersions(context: VersionsContext): { service: VersionServ
                 const bytes = await read(file, id);
                 const defaults = { defaultEncoding: encoding, defaultLineEnding: 'LF' } as const;
                 const detected = await inTurns(decodeFileInSteps(bytes, defaults));
-                return (
-                    detected.notice
-                        ? await inTurns(decodeFileInSteps(bytes, { ...defaults, chosen: encoding }))
-                        : detected
-                ).text.toString();
+                const { text } = detected.notice
+                    ? await inTurns(decodeFileInSteps(bytes, { ...defaults, chosen: encoding }))
+                    : detected;
+                return inTurns(sliceInSteps(text));
             },
             async rollBack(file, id, { overwrite = false } = {}) {
                 const bytes = await read(file, id);
