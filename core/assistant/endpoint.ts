@@ -1,7 +1,7 @@
 import { Failure } from '../failure';
+import { isConfidential, isLoopback } from '../http/confidential';
 
 const COMPLETIONS = '/chat/completions';
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 const KEY_IN_QUERY = /[?&](api[-_]?key|key|(access_)?token)=/i;
 
 const refusal = (message: string): Failure => new Failure('invalid-input', message);
@@ -13,11 +13,11 @@ export function parseEndpoint(pasted: string): URL {
     let url;
     try {
         url = new URL(hasScheme ? text : `https://${text}`);
-        if (!hasScheme && LOOPBACK.test(url.hostname)) url = new URL(`http://${text}`);
+        if (!hasScheme && isLoopback(url)) url = new URL(`http://${text}`);
     } catch {
         throw refusal('Enter an address, such as https://api.example.com/v1.');
     }
-    if (url.protocol !== 'https:' && !(url.protocol === 'http:' && LOOPBACK.test(url.hostname))) {
+    if (!isConfidential(url)) {
         throw refusal('Use https://. Plain http:// is only for a server on this device.');
     }
     if (url.username || url.password || KEY_IN_QUERY.test(url.search)) {

@@ -1,7 +1,7 @@
 import { Failure } from '../failure';
+import { isConfidential } from '../http/confidential';
 import type { GitCredentials } from './gitEngine';
 
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 const SSH = /^((git\+)?ssh:\/\/|[^/:@]+@[^/:]+:(?!\d+\/))/i;
 
 /** Takes any name and password out of an address. No error repeats the address, which may hold them. */
@@ -18,7 +18,7 @@ export function parseRemote(
     } catch {
         throw refusal('Enter an address such as https://example.com/team/project.git.');
     }
-    if (url.protocol !== 'https:' && !(url.protocol === 'http:' && LOOPBACK.test(url.hostname))) {
+    if (!isConfidential(url)) {
         throw refusal('The address must start with https://, so that your password and files are encrypted.');
     }
     // A slash in a pasted password makes the rest of it read as the path.
