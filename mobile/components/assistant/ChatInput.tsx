@@ -1,12 +1,11 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { submitOnWebEnter } from '@/components/ui/submitOnWebEnter';
 import { TextField } from '@/components/ui/TextField';
+import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
 import { Attachment } from './Attachment';
 import { canSend, useChat } from './chatState';
-
-const DOUBLE_TAP_MS = 500;
 
 interface Props {
     onAttach: () => void;
@@ -61,11 +60,7 @@ export function ChatInput({ onAttach, onSend, onCancel }: Props): ReactNode {
 
 /** It takes the place of Send, so it lets the second tap of a double tap pass. */
 function CancelButton({ onPress }: { onPress: () => void }): ReactNode {
-    const [ready, setReady] = useState(false);
-    useEffect(() => {
-        const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
-        return () => clearTimeout(timer);
-    }, []);
+    const ready = usePastDoubleTap();
     return <IconButton icon="stop" label="Cancel request" variant="filled" disabled={!ready} onPress={onPress} />;
 }
 
