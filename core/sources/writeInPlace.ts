@@ -1,4 +1,5 @@
 import { codeOf, Failure, isFailure, messageOf } from '../failure';
+import { sameBytes } from '../text/bytes';
 import { quotedName } from './fileFailure';
 import type { FileFacts, FileSource } from './fileSource';
 import type { Versions } from './journal';
@@ -17,7 +18,7 @@ export async function writeInPlace(site: Site, path: string, versions: Versions)
     } catch (error) {
         try {
             const found = await readBack(source, path, versions);
-            if (found && isOurs(source, found, versions) && !equal(found, versions.before)) {
+            if (found && isOurs(source, found, versions) && !sameBytes(found, versions.before)) {
                 await undo(site, path, versions);
             }
         } catch {
@@ -34,7 +35,12 @@ export async function writeInPlace(site: Site, path: string, versions: Versions)
 export async function repairInPlace(site: Site, path: string, versions: Versions): Promise<void> {
     const { source } = site;
     const found = await readBack(source, path, versions);
-    if (!found || equal(found, versions.before) || equal(found, versions.after) || !isOurs(source, found, versions))
+    if (
+        !found ||
+        sameBytes(found, versions.before) ||
+        sameBytes(found, versions.after) ||
+        !isOurs(source, found, versions)
+    )
         return;
     await overwrite(source, path, versions.after).catch((error: unknown) => {
         if (isFailure(error, 'unreachable')) throw error;
@@ -70,12 +76,8 @@ async function readBack(source: FileSource, path: string, { before, after }: Ver
 /** Byte by byte, since a disk that loses power may have stored the blocks in any order. */
 function isOurs(source: FileSource, found: Uint8Array, { before, after }: Versions): boolean {
     const cutsFirst = source.saveWays?.cutsFirst;
-    if (cutsFirst && equal(found, after.subarray(0, found.length))) return true;
+    if (cutsFirst && sameBytes(found, after.subarray(0, found.length))) return true;
     if (cutsFirst === true) return false;
     const hasOurLength = found.length >= before.length || found.length === after.length;
     return hasOurLength && found.every((byte, index) => byte === after[index] || byte === before[index]);
-}
-
-function equal(a: Uint8Array, b: Uint8Array): boolean {
-    return a.length === b.length && a.every((byte, index) => byte === b[index]);
 }

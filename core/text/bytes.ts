@@ -9,6 +9,10 @@ export function hasBytesAt(bytes: Uint8Array, offset: number, expected: ArrayLik
     return true;
 }
 
+export function sameBytes(one: Uint8Array, other: Uint8Array): boolean {
+    return one.length === other.length && hasBytesAt(one, 0, other);
+}
+
 export function joinBytes(pieces: Uint8Array[]): Uint8Array {
     const filled = pieces.filter(({ length }) => length > 0);
     if (filled.length <= 1) return filled[0] ?? NO_BYTES;

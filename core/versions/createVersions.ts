@@ -6,11 +6,12 @@ import { type FileLocation, isOnServer } from '../sources/fileRef';
 import type { DocumentFiles, Expectation, LoadedFile, StoreResult } from '../sources/fileService';
 import type { Storage } from '../storage/storedRecord';
 import { inTurns } from '../steps';
+import { sameBytes } from '../text/bytes';
 import { decodeFileInSteps } from '../text/decodeFile';
 import { sliceInSteps } from '../text/sliceInSteps';
 import { LIMITS } from './limits';
 import { afterMove, type ServerFile, serverFile } from './serverFile';
-import { type Copy, sameBytes, Shelf } from './shelf';
+import { type Copy, Shelf } from './shelf';
 import { Sightings } from './sightings';
 import type { Occasion, VersionService } from './versionService';
 

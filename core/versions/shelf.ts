@@ -4,7 +4,7 @@ import type { BlobStore, Platform } from '../platform';
 import { sealed } from '../storage/sealed';
 import { type Storage, StoredRecord } from '../storage/storedRecord';
 import { textBlobs } from '../storage/textBlobs';
-import { hasBytesAt } from '../text/bytes';
+import { sameBytes } from '../text/bytes';
 import { withinLimits } from './limits';
 import { keyOf, type ServerFile, serverFileSchema } from './serverFile';
 import { type EarlierVersion, OCCASIONS, type Occasion } from './versionService';
@@ -23,10 +23,6 @@ export interface Copy {
     version: string;
     occasion: Occasion;
     at: number;
-}
-
-export function sameBytes(one: Uint8Array, other: Uint8Array): boolean {
-    return one.length === other.length && hasBytesAt(one, 0, other);
 }
 
 /** The stored copies, and the record that lists them. Calls must not overlap. */

@@ -1,5 +1,5 @@
 import type { DocumentInfo } from '@text-editor/core/documents/documentService';
-import { Failure, messageOf } from '@text-editor/core/failure';
+import { codeOf, Failure, messageOf } from '@text-editor/core/failure';
 import { quotedName } from '@text-editor/core/sources/fileFailure';
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import type { EarlierVersion } from '@text-editor/core/versions/versionService';
@@ -58,7 +58,7 @@ async function restore(
     const name = quotedName(file.path);
     const outcome = await tools.versions.rollBack(file, version.id, { overwrite }).catch((error: unknown) => {
         if (sudoMayHelp(error, file) && !file.sudo) return 'denied';
-        throw new Failure(error instanceof Failure ? error.code : 'other', `Not rolled back: ${messageOf(error)}`);
+        throw new Failure(codeOf(error), `Not rolled back: ${messageOf(error)}`);
     });
     if (outcome === 'stored') return true;
     if (outcome === 'denied') {
