@@ -18,7 +18,7 @@ import type { OpenDocument } from './openDocument';
 import { refresh } from './refreshing';
 import type { SharedDocuments } from './sharedDocuments';
 import { conversionSchema, positionSchema, tabSchema } from './storedShapes';
-import { arrange, moveTab, showTab } from './workspace';
+import { arrange, moveTab } from './workspace';
 
 /** Makes one window's documents, and adds them to `everyWindow`. */
 export function createDocuments(shared: SharedDocuments, emit: Emit): WindowDocuments {
@@ -130,11 +130,7 @@ export function createDocuments(shared: SharedDocuments, emit: Emit): WindowDocu
             changed();
             await recovery.writeOrReport();
         },
-        async show(id, pane) {
-            opener.want(tabs.get(id));
-            tabs.workspace = showTab(tabs.workspace, id, pane);
-            changed();
-        },
+        show: async (id, pane) => opener.show(tabs.get(id), pane),
         async moveTab(id, index) {
             tabs.workspace = moveTab(tabs.workspace, tabs.get(id).id, index);
             changed();

@@ -3,7 +3,7 @@ import { quotedName } from '../sources/fileFailure';
 import type { FileLocation } from '../sources/fileRef';
 import { looksBinary } from '../text/decodeFile';
 import type { DocumentParts } from './documentParts';
-import type { OpenResult } from './documentService';
+import { focusedTabId, type OpenResult, type Pane } from './documentService';
 import { withSudo } from './movedFile';
 import { OpenDocument } from './openDocument';
 import { showTab } from './workspace';
@@ -12,15 +12,19 @@ import { showTab } from './workspace';
 export class DocumentOpener {
     /** Restored tabs that the user has asked for, so that reading them may start a login. */
     private readonly wanted = new WeakSet<OpenDocument>();
+    /** The user's choices of what to see are numbered, so that a slow one cannot undo a later one. */
+    private choices = 0;
+    private shownChoice = 0;
 
     constructor(private readonly parts: DocumentParts) {}
 
     async open(file: FileLocation, { allowBinary = false, create = false } = {}): Promise<OpenResult> {
         const { tabs, reader, history, origins, storage } = this.parts;
+        const choice = ++this.choices;
         const present = this.tabOf(file);
         if (present) {
             if (present.remote) await this.catchUp(present, file);
-            return this.reveal(present);
+            return this.reveal(present, choice);
         }
         const origin = origins.of(file);
         const content = await reader.read(file, create);
@@ -32,13 +36,18 @@ export class DocumentOpener {
         const document = this.tabOf(fileRef) ?? OpenDocument.of(storage.randomId(), fileRef, origin, buffer);
         tabs.add(document);
         tabs.closeCleanTwins(document);
-        return this.reveal(document);
+        return this.reveal(document, choice);
     }
 
-    want(document: OpenDocument): void {
-        if (!document.remote || document.loaded) return;
-        this.wanted.add(document);
-        document.offerAgain();
+    show(document: OpenDocument, pane?: Pane): void {
+        const { tabs, changed } = this.parts;
+        if (document.remote && !document.loaded) {
+            this.wanted.add(document);
+            document.offerAgain();
+        }
+        this.shownChoice = ++this.choices;
+        tabs.workspace = showTab(tabs.workspace, document.id, pane);
+        changed();
     }
 
     /** Reads a restored tab's file. Merely being on show at start-up asks the user for nothing. */
@@ -83,14 +92,18 @@ export class DocumentOpener {
         }
     }
 
-    private reveal(document: OpenDocument): OpenResult {
+    private reveal(document: OpenDocument, choice: number): OpenResult {
         const { tabs, history, changed } = this.parts;
         // The tab may have been closed while its file was being read.
         tabs.add(document);
-        tabs.workspace = showTab(tabs.workspace, document.id);
+        if (choice > this.shownChoice) {
+            this.shownChoice = choice;
+            tabs.workspace = showTab(tabs.workspace, document.id);
+        }
         if (!document.stored().isNew) history.addRecent(document.fileRef);
         document.openedAt = Date.now();
         changed();
-        return { outcome: 'opened', id: document.id };
+        const behind = focusedTabId(tabs.workspace) !== document.id;
+        return { outcome: 'opened', id: document.id, ...(behind && { behind }) };
     }
 }

@@ -80,7 +80,8 @@ export interface Edit {
     changes: string;
 }
 
-export type OpenResult = { outcome: 'opened'; id: string } | { outcome: 'binary' };
+/** `behind`: the user chose another file or tab in the meantime, which keeps the focus. */
+export type OpenResult = { outcome: 'opened'; id: string; behind?: true } | { outcome: 'binary' };
 
 export interface SaveOptions {
     overwrite?: boolean;

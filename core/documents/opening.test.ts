@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { Failure } from '../failure';
-import { at, startWith } from './testing/editorRun';
+import { createMemoryPlatform } from '../testing/memoryPlatform';
+import { at, startRun, startWith } from './testing/editorRun';
 
 const MB = 1024 * 1024;
 const KOI8_HELLO = Uint8Array.of(0xf0, 0xd2, 0xc9, 0xd7, 0xc5, 0xd4);
@@ -117,4 +118,26 @@ test('what is remembered of files is bounded', async () => {
     }
     const { recentFiles, encodings } = JSON.parse(await disk.records.get('file-history')).data;
     expect([recentFiles.length, encodings.length, recentFiles[0].name]).toEqual([20, 500, '509']);
+});
+
+test.each(['opened', 'chosen'])('a slow open leaves the focus with a file that was %s since', async (how) => {
+    const disk = createMemoryPlatform();
+    for (const name of ['first', 'other', 'slow']) disk.putFile(`/${name}`, name);
+    let release!: () => void;
+    const released = new Promise<void>((resolve) => (release = resolve));
+    const { read } = disk.localFiles;
+    disk.localFiles.read = async (path, maxBytes) => {
+        if (path === '/slow') await released;
+        return read(path, maxBytes);
+    };
+    const run = await startRun(disk);
+    const first = await run.open('/first');
+
+    const slow = run.documents.open(at('/slow'));
+    const since = how === 'opened' ? await run.open('/other') : await run.documents.show(first).then(() => first);
+    release();
+    expect(await slow).toMatchObject({ outcome: 'opened', behind: true });
+    expect((await run.documents.state()).workspace.activeTabId).toBe(since);
+    expect(await run.names()).toContain('slow');
+    expect(await run.documents.open(at('/slow'))).not.toHaveProperty('behind');
 });

@@ -4,7 +4,7 @@ import { baseName } from '@text-editor/core/sources/paths';
 import type { Cursor } from '@text-editor/core/text/textFormat';
 import { useCallback } from 'react';
 import { offerSudo, sudoMayHelp } from '@/components/editor/flows/sudo';
-import { ask, attempt } from '@/components/ui/overlays';
+import { ask, attempt, toast } from '@/components/ui/overlays';
 import { useGoToTab } from '@/navigation/useGoToTab';
 import { useServices } from './useServices';
 
@@ -14,7 +14,11 @@ type OpenOptions = Parameters<DocumentService['open']>[1];
 
 async function openAsking(documents: DocumentService, file: FileLocation, options: OpenOptions): Promise<boolean> {
     try {
-        if ((await documents.open(file, options)).outcome === 'opened') return true;
+        const result = await documents.open(file, options);
+        if (result.outcome === 'opened') {
+            if (result.behind) toast(`Opened “${baseName(file.path)}” in another tab`);
+            return !result.behind;
+        }
     } catch (error) {
         if (!sudoMayHelp(error, file) || file.sudo === 'reading') throw error;
         return (await offerSudo('Open', file)) && openAsking(documents, { ...file, sudo: 'reading' }, options);
