@@ -40,7 +40,7 @@ export class Desk {
 
     restyle(appearance: Appearance): void {
         paintPage(appearance);
-        if (!this.appearance) void warmUp(appearance);
+        if (!this.appearance) void warmUp(appearance, () => this.tabs.size === 0);
         this.appearance = appearance;
         for (const tab of this.tabs.values()) tab.restyle(appearance);
     }

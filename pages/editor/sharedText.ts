@@ -49,7 +49,9 @@ export class SharedText {
         const { doc, selection } = this.firstView.state;
         const view = this.idle.pop() ?? this.addView(doc, selection.main.head, this.scrolls.get(this.firstView));
         parent.append(view.dom);
-        view.dispatch({ effects: this.scrolls.get(view) });
+        const scroll = this.scrolls.get(view);
+        if (scroll) view.dispatch({ effects: scroll });
+        else view.requestMeasure();
         return view;
     }
 

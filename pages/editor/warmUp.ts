@@ -1,17 +1,46 @@
-import { EditorView } from '@codemirror/view';
 import type { Appearance } from '../shared/appearance';
-import { loadGrammar } from '../shared/grammars';
-import { viewExtensions } from './viewSetup';
+import { PaneView } from './paneView';
+import { Tab } from './tab';
 
-const SAMPLE = 'function f(a) {\n    if (a.b > 1) return "c"; // d\n}\n'.repeat(40);
+// Most grammars share one parser and one highlighter, so any of them serves.
+const INFO = { id: '', name: '', language: 'javascript', highlight: true } as const;
+const SAMPLE = `// Sums a list.
+export function sum(list, start = 0) {
+    let total = start;
+    for (const { size } of list) if (size > 1) total += Math.abs(size);
+    return [total, "done"];
+}
+`.repeat(200);
+const HEAD = {
+    generation: 0,
+    revision: 0,
+    length: SAMPLE.length,
+    position: { cursor: { line: 1, col: 1 }, scrollAnchor: 0 },
+};
+/** An engine compiles a function well only once it has run often. */
+const ROUNDS = 6;
 
-/** Draws and drops a view, so that the first file need not wait for the code to compile and the font to unpack. */
-export async function warmUp(appearance: Appearance): Promise<void> {
-    const info = { id: '', name: '', language: 'javascript', highlight: true } as const;
-    // Most grammars share one parser and one highlighter, so any of them serves.
-    const grammar = await loadGrammar(info.language, info.name);
-    const extensions = viewExtensions({ info, appearance, grammar, indent: null, hasLongLine: false });
-    const view = new EditorView({ parent: document.body, doc: SAMPLE, extensions });
-    view.coordsAtPos(0);
-    view.destroy();
+const ignore = (): void => {};
+
+/**
+ * Opens and drops a text that is never painted, so that the first file need not wait for the code to compile and the
+ * font to unpack. It ends early if the page stops being `idle`.
+ */
+export async function warmUp(appearance: Appearance, idle: () => boolean): Promise<void> {
+    const pane = new PaneView(ignore);
+    pane.dom.style.cssText = 'position: fixed; inset: 0';
+    const listener = { send: ignore, contentChanged: ignore, moved: ignore, focusedView: () => null };
+    for (let round = 0; round < ROUNDS; round++) {
+        const tab = new Tab(INFO, appearance, listener);
+        tab.beginReading({ id: INFO.id, pass: round });
+        await new Promise((resolve) => window.setTimeout(resolve));
+        if (!idle()) return;
+        document.body.append(pane.dom);
+        tab.addSlice(HEAD, SAMPLE);
+        pane.show(tab);
+        pane.view?.coordsAtPos(0);
+        pane.show(null);
+        tab.close();
+        pane.dom.remove();
+    }
 }
