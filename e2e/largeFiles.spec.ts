@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { truncateSync } from 'node:fs';
 import { expect, test } from './support/test';
 
@@ -18,17 +19,39 @@ test('a 7 MB program opens without colours, and only its edited line changes', a
     await expect.poll(() => app.read('big.js') === expected).toBe(true);
 });
 
-test('the first screen shows early, and what is typed meanwhile lands in the whole text', async ({ app, page }) => {
-    const source = program(50_000);
+/** Holds back the host's large messages, which are every slice but the first, until the result is called. */
+async function holdLaterSlices(page: Page) {
     let release!: () => void;
     const released = new Promise<void>((resolve) => (release = resolve));
-    // Holds back the host's large messages: every slice but the first.
     await page.routeWebSocket(/./, (socket) => {
         socket.connectToServer().onMessage(async (message) => {
             if (message.length > 500_000) await released;
             socket.send(message);
         });
     });
+    return release;
+}
+
+test('the start of a large file scrolls while the rest arrives, and keeps its place', async ({ app, page }) => {
+    const release = await holdLaterSlices(page);
+    app.write('big.txt', Array.from({ length: 150_000 }, (_, index) => `row ${index} of many`).join('\n'));
+    await app.start('big.txt');
+    await expect(app.editor.getByText('row 3 of')).toBeVisible();
+    await expect(async () => {
+        await app.editor.locator('.cm-scroller').evaluate((scroller) => {
+            const { height } = scroller.querySelector('.cm-line')!.getBoundingClientRect();
+            scroller.scrollTop = 3000 * height;
+        });
+        await expect(app.editor.getByText('row 3010 of')).toBeInViewport({ timeout: 500 });
+    }).toPass();
+    release();
+    await expect(app.editor.getByRole('progressbar')).toBeHidden();
+    await expect(app.editor.getByText('row 3010 of')).toBeInViewport();
+});
+
+test('the first screen shows early, and what is typed meanwhile lands in the whole text', async ({ app, page }) => {
+    const source = program(50_000);
+    const release = await holdLaterSlices(page);
     app.write('big.js', source);
     await app.start('big.js');
     await expect(app.editor.getByText('value3 =')).toBeVisible();

@@ -1,7 +1,10 @@
-import { EditorState } from '@codemirror/state';
+import { EditorState, type Extension, type Text } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
 import type { SharedText } from './sharedText';
 import type { Tab } from './tab';
+
+/** More than a screen holds. */
+const PREVIEW_LENGTH = 16 * 1024;
 
 /** What fills a pane. */
 export interface PaneContent {
@@ -52,6 +55,22 @@ export function showNotice(parent: HTMLElement, title: string, detail: string, r
     return { focus: () => notice.focus(), remove: () => notice.remove() };
 }
 
+/** The rest of `doc` is added on scrolling, since parsing it would hold up the slices that are still to come. */
+function createPreview(parent: HTMLElement, doc: Text, top: number, extensions: Extension): EditorView {
+    const fillOnScroll = EditorView.domEventHandlers({
+        scroll(_event, view) {
+            const from = view.state.doc.length;
+            if (from < doc.length) view.dispatch({ changes: { from, insert: doc.slice(from) }, filter: false });
+        },
+    });
+    return new EditorView({
+        parent,
+        doc: doc.slice(0, top + PREVIEW_LENGTH),
+        extensions: [extensions, fillOnScroll, EditorState.readOnly.of(true), EditorView.editable.of(false)],
+        scrollTo: top > 0 ? EditorView.scrollIntoView(top, { y: 'start' }) : undefined,
+    });
+}
+
 /** Shows the first screen as soon as it has come, to be read but not changed. */
 export function showArriving(parent: HTMLElement, tab: Tab): PaneContent {
     const { typeAhead } = tab;
@@ -78,12 +97,7 @@ export function showArriving(parent: HTMLElement, tab: Tab): PaneContent {
         const { doc, head } = content;
         progress.value = doc.length / head.length;
         if (preview || head.position.scrollAnchor >= doc.length) return;
-        preview = new EditorView({
-            parent: frame,
-            doc,
-            extensions: [tab.extensions, EditorState.readOnly.of(true), EditorView.editable.of(false)],
-            scrollTo: EditorView.scrollIntoView(head.position.scrollAnchor, { y: 'start' }),
-        });
+        preview = createPreview(frame, doc, head.position.scrollAnchor, tab.extensions);
     };
     parent.append(frame);
     update();
