@@ -1,9 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTerminalPane } from '@/components/terminal/paneState';
 import { TerminalDock } from '@/components/terminal/TerminalDock';
 import { Icon } from '@/components/ui/Icon';
+import type { Theme } from '@/constants/theme';
 import { useServers } from '@/hooks/useServers';
 import { useTargets } from '@/hooks/useTargets';
 import { BLACK_THEME, FixedTheme, useTheme } from '@/hooks/useTheme';
@@ -18,6 +19,21 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const BAR_HEIGHT = 54;
 const ICONS = { Files: 'files', Editor: 'editor', Terminal: 'terminal', Settings: 'settings' } as const;
+
+interface TabIconProps {
+    tab: keyof TabRoutes;
+    focused: boolean;
+    theme: Theme;
+}
+
+/** The bar renders two of these for each tab whenever the screen changes. */
+const TabIcon = memo(function TabIcon({ tab, focused, theme }: TabIconProps): ReactElement {
+    return (
+        <FixedTheme value={theme}>
+            <Icon name={ICONS[tab]} tone={focused ? 'accent' : 'supporting'} />
+        </FixedTheme>
+    );
+});
 
 function tabToStartOn(): keyof TabRoutes {
     if (useWorkspace.getState().workspace.tabIds.length > 0) return 'Editor';
@@ -53,11 +69,7 @@ export function TabNavigator(): ReactElement {
                 tabBarActiveTintColor: colors.accent,
                 tabBarAccessibilityLabel: route.name,
                 tabBarInactiveTintColor: colors.supporting,
-                tabBarIcon: ({ focused }) => (
-                    <FixedTheme value={barTheme}>
-                        <Icon name={ICONS[route.name]} tone={focused ? 'accent' : 'supporting'} />
-                    </FixedTheme>
-                ),
+                tabBarIcon: ({ focused }) => <TabIcon tab={route.name} focused={focused} theme={barTheme} />,
             })}
         >
             <Tabs.Screen name="Files" component={FilesScreen} />
