@@ -1,7 +1,10 @@
 import { createPacer } from './pacer';
 
+/** Yielded before a long step that cannot be split, which then starts a turn of its own. */
+export const REST = 'rest';
+
 /** Long work that yields wherever it may be put aside, which should be every few milliseconds without a JIT. */
-export type Steps<Result> = Generator<void, Result, void>;
+export type Steps<Result> = Generator<void | typeof REST, Result, void>;
 
 /** A phone's timers fire once a frame, so shorter turns would spend most of the time waiting. */
 const TURN_MS = 30;
@@ -32,13 +35,14 @@ export async function inTurns<Result>(steps: Steps<Result>): Promise<Result> {
     for (;;) {
         const step = steps.next();
         if (step.done) return step.value;
-        if (Date.now() - started >= TURN_MS) await pace();
+        if (step.value === REST) await rest();
+        else if (Date.now() - started >= TURN_MS) await pace();
     }
 }
 
 /** A pacer that heeds `urgently`, for a loop that waits for other things too. */
-export function createTurns(): () => Promise<void> {
-    const pace = createPacer(TURN_MS);
+export function createTurns(turnMs = TURN_MS): () => Promise<void> {
+    const pace = createPacer(turnMs);
     return async () => {
         if (urgentTasks > 0) return;
         await new Promise<void>((wake) => {
@@ -47,6 +51,9 @@ export function createTurns(): () => Promise<void> {
         });
     };
 }
+
+/** Ends this turn, however short it has been. */
+export const rest = (): Promise<void> => createTurns(0)();
 
 /** Nothing rests while this task runs. Android stops the timers of an app in the background, so a rest would last. */
 export async function urgently<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -62,3 +69,26 @@ export async function urgently<Result>(task: () => Promise<Result>): Promise<Res
 
 /** For a loop over small items, such as lines: whether the item with this number ends a step. */
 export const endsStep = (count: number): boolean => count % ITEMS_PER_STEP === ITEMS_PER_STEP - 1;
+
+export function* forEachInSteps<Item>(items: Item[], visit: (item: Item) => void): Steps<void> {
+    for (let index = 0; index < items.length; index++) {
+        if (endsStep(index)) yield;
+        visit(items[index]!);
+    }
+}
+
+/** A sorted copy. */
+export function* sortInSteps<Item>(items: Item[], keyOf: (item: Item) => number): Steps<Item[]> {
+    if (items.length <= ITEMS_PER_STEP) return items.slice().sort((one, other) => keyOf(one) - keyOf(other));
+    yield;
+    const left = yield* sortInSteps(items.slice(0, items.length >> 1), keyOf);
+    const right = yield* sortInSteps(items.slice(left.length), keyOf);
+    if (keyOf(left.at(-1)!) <= keyOf(right[0]!)) return left.concat(right);
+    const sorted: Item[] = [];
+    let taken = 0;
+    for (let next = 0; taken < left.length && next < right.length;) {
+        if (endsStep(sorted.length)) yield;
+        sorted.push(keyOf(left[taken]!) <= keyOf(right[next]!) ? left[taken++]! : right[next++]!);
+    }
+    return sorted.concat(left.slice(taken), right.slice(sorted.length - taken));
+}

@@ -55,7 +55,9 @@ export class Draft {
         const stored = await this.record.load();
         if (!stored) return null;
         const bytes = await this.blobs.read(stored.base.key);
-        const segments = await Promise.all(stored.segmentKeys.map((key) => this.storage.store.get(key)));
+        const segments: (string | null)[] = [];
+        const pace = createTurns();
+        for (const key of stored.segmentKeys) segments.push(await this.storage.store.get(key).finally(pace));
         try {
             return new OpenDocument(stored.tab, await inTurns(this.replay(stored, bytes, segments)));
         } catch (error) {
@@ -72,8 +74,10 @@ export class Draft {
         const tab = document.stored();
         const editCount = log.count;
         const settled = this.parts?.log === log ? this.parts : { segmentKeys: [], editCount: 0 };
-        const lists = replacementLists(log.joined(settled.editCount, editCount), text, MAX_SEGMENT_REPLACEMENTS);
         // The end of a long edit has used up this turn.
+        await pace();
+        const changes = await inTurns(log.joined(settled.editCount, editCount));
+        const lists = replacementLists(changes, text, MAX_SEGMENT_REPLACEMENTS);
         await pace();
 
         let baseKey = this.parts?.bytes === base.bytes ? this.parts.baseKey : null;

@@ -1,5 +1,10 @@
 import { type ChangeDesc, ChangeSet, type Text } from '@codemirror/state';
-import { endsStep } from '../steps';
+import { endsStep, type Steps } from '../steps';
+import { composeInSteps } from './composeInSteps';
+
+const FEW_EDITS = 64;
+/** How much inserted text ends a list. */
+const MAX_LIST_CHARACTERS = 128 * 1024;
 
 /** Replaces the text between two offsets. In a list, all offsets refer to the text before any replacement. */
 export type Replacement = [from: number, to: number, insert: string];
@@ -28,10 +33,12 @@ export class EditLog {
     }
 
     /** The edits from the one numbered `from` up to `to`, as one. Joins by halves, so that one huge edit is not walked again for each small one. */
-    joined(from: number, to: number): ChangeDesc {
+    *joined(from: number, to: number): Steps<ChangeDesc> {
         if (to - from <= 1) return (to > from && this.edits[from]) || ChangeSet.empty(this.lengthAfter(from)).desc;
         const middle = (from + to) >> 1;
-        return this.joined(from, middle).composeDesc(this.joined(middle, to));
+        const [first, second] = [yield* this.joined(from, middle), yield* this.joined(middle, to)];
+        if (to - from > FEW_EDITS) yield;
+        return yield* composeInSteps(first, second);
     }
 
     private lengthAfter(count: number): number {
@@ -48,20 +55,31 @@ export function* replacementLists(changes: ChangeDesc, text: Text, size: number)
     const sections = changes.toJSON();
     let [from, start, at] = [changes.length, changes.newLength, sections.length];
     let list: Replacement[] = [];
+    let characters = 0;
     while (at > 0) {
-        const [to, end, last] = [from, start, at];
+        let [to, end] = [from, start];
+        const last = at;
         for (; at > 0 && sections[at - 1]! >= 0; at -= 2) {
             from -= sections[at - 2]!;
             start -= sections[at - 1]!;
         }
+        // A long paste goes in from its end, a list at a time.
+        while (end - start > MAX_LIST_CHARACTERS) {
+            let cut = end - MAX_LIST_CHARACTERS;
+            if (/[\udc00-\udfff]/.test(text.sliceString(cut, cut + 1))) cut--;
+            list.push([from, to, text.sliceString(cut, end)]);
+            yield list.reverse();
+            [list, characters, to, end] = [[], 0, from, cut];
+        }
         if (at < last) list.push([from, to, text.sliceString(start, end)]);
+        characters += end - start;
         const kept = sections[(at -= 2)] ?? 0;
         from -= kept;
         start -= kept;
         if (endsStep(list.length)) yield null;
-        if (list.length < size) continue;
+        if (list.length < size && characters < MAX_LIST_CHARACTERS) continue;
         yield list.reverse();
-        list = [];
+        [list, characters] = [[], 0];
     }
     if (list.length > 0) yield list.reverse();
 }

@@ -120,6 +120,24 @@ describe('work that takes many turns', () => {
         expect(await (await run.restart()).text(id)).toBe(count < 4 ? ORIGINAL : REPLACED);
     });
 
+    test.each([
+        ['lines', `${ORIGINAL}\n`.repeat(4)],
+        ['lines that look like JSON', ',\n"a","b"\n[1],[2]\\\n","\n\n'.repeat(15_000)],
+        ['one line', `${'🙂'.repeat(200_000)}a`],
+    ])('a long paste of %s is recovered, and can be undone', async (_kind, insert) => {
+        const { documents, run, id, send } = await start();
+        await finished(send([ALL[0], { from: 20, to: 22, insert }, ALL[9]]).then(documents.flush));
+        const expected = ChangeSet.of([ALL[0], { from: 20, to: 22, insert }, ALL[9]], ORIGINAL.length).apply(
+            Text.of(LINES),
+        );
+        slow = false;
+        const next = await run.restart();
+        expect((await next.text(id)) === expected.toString()).toBe(true);
+
+        await next.edit(id, { from: 0, to: expected.length, insert: ORIGINAL });
+        expect((await next.info(id)).dirty).toBe(false);
+    });
+
     test('a large edit for another text changes nothing', async () => {
         const { documents, run, id } = await start();
         const head = await documents.head(id);

@@ -2,7 +2,7 @@ import type { ChangeSet } from '@codemirror/state';
 import { Failure } from '../failure';
 import type { FileRef } from '../sources/fileRef';
 import { createQueue } from '../queue';
-import { atOnce, type Steps } from '../steps';
+import type { Steps } from '../steps';
 import { type Language, languageOf } from '../text/languages';
 import { sliceInSteps } from '../text/sliceInSteps';
 import { type ChangeParts, parseParts } from './applyInSteps';
@@ -155,13 +155,14 @@ export class OpenDocument {
     }
 
     /** An edit that the editor page did not make. The page reads the text again, and can undo it as one step. */
-    editFromOutside(changes: ChangeSet): void {
+    editFromOutside(changes: ChangeSet): Promise<void> {
         const edit = { generation: this.generation, revision: this.revision + 1, changes: JSON.stringify(changes) };
         const outsideEdits = [...this.outsideEdits, edit].slice(-MAX_OUTSIDE_EDITS);
-        atOnce(this.buffer.apply(changes.toJSON() as ChangeParts));
+        const steps = this.buffer.apply(changes.toJSON() as ChangeParts);
         this.outsideEdits = outsideEdits;
         this.generation++;
         this.revision = 0;
+        return this.backlog.add(steps);
     }
 
     /** Takes content that was read from the file. */

@@ -1,9 +1,13 @@
 import fc from 'fast-check';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { Failure } from '../failure';
+import { atOnce } from '../steps';
+import { codecInSteps } from '../text/codecs/codecOf';
 import { ENCODING_IDS } from '../text/encodings';
 import { at, startWith } from './testing/editorRun';
 
+// An encoding's first use waits for a timer.
+beforeAll(() => ENCODING_IDS.forEach((encoding) => atOnce(codecInSteps(encoding))));
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 

@@ -2,6 +2,7 @@ import type { Text } from '@codemirror/state';
 import { inTurns, type Steps } from '../steps';
 import type { DecodedFile } from '../text/decodeFile';
 import { convertedFormat, encodeFileInSteps, savedFile } from '../text/encodeFile';
+import { sameText } from '../text/sameText';
 import type { Conversion, TextFormat } from '../text/textFormat';
 import type { Blocked } from '../text/unencodable';
 import { applyInSteps, type ChangeParts } from './applyInSteps';
@@ -58,9 +59,10 @@ export class TextBuffer {
     /** Nothing changes until the last step. One edit at a time. */
     *apply(parts: ChangeParts): Steps<void> {
         const { text, changes } = yield* applyInSteps(parts, this.text);
+        this.edited = !(yield* sameText(text, this.base.text));
         this.text = text;
         this.log.add(changes);
-        this.compareWithBase();
+        this.forgetCancelledEdits();
     }
 
     convert({ encoding = this.requested.encoding, lineEnding = this.requested.lineEnding }: Conversion): void {
@@ -72,7 +74,7 @@ export class TextBuffer {
         const { base, text, log, conversion } = this;
         const editCount = log.count;
         function* encode(): Steps<Snapshot['encoded']> {
-            const result = yield* encodeFileInSteps(base, text, () => log.joined(0, editCount), conversion);
+            const result = yield* encodeFileInSteps(base, text, log.joined(0, editCount), conversion);
             return 'bytes' in result ? yield* savedFile(base, text, result.bytes, conversion) : result;
         }
         this.snapshotInUse = true;
@@ -80,22 +82,22 @@ export class TextBuffer {
             return await use({ editCount, conversion, encoded: await inTurns(encode()) });
         } finally {
             this.snapshotInUse = false;
-            this.compareWithBase();
+            this.forgetCancelledEdits();
         }
     }
 
-    /** Makes the snapshot the base. Later edits stay unsaved. */
+    /** Makes the snapshot the base. Later edits stay unsaved. No edit may be half applied. */
     markSaved({ editCount }: Snapshot, saved: DecodedFile, version: string): void {
         this.base = saved;
         this.log = this.log.after(editCount);
         this.version = version;
         this.unconfirmed = [];
-        this.compareWithBase();
+        // Cheap in any file: `eq` stops at unequal lengths, and skips the parts that the two trees share.
+        this.edited = !this.text.eq(saved.text);
+        this.forgetCancelledEdits();
     }
 
-    /** Cheap in any file: `eq` stops at unequal lengths, and skips the parts that the two trees share. */
-    private compareWithBase(): void {
-        this.edited = !this.text.eq(this.base.text);
+    private forgetCancelledEdits(): void {
         if (this.edited || this.snapshotInUse || this.log.count === 0) return;
         // Edits that cancel out must not cost the text its original bytes.
         this.text = this.base.text;

@@ -1,5 +1,6 @@
 import { Failure } from '../failure';
-import { decodeText, type DecodeOptions, looksBinary } from '../text/decodeFile';
+import { inTurns, rest } from '../steps';
+import { type DecodeOptions, decodeTextInSteps, looksBinary } from '../text/decodeFile';
 import { place } from './checkOut';
 import type { FilePair } from './gitEngine';
 import { hasConflictMarkers } from './merge';
@@ -62,9 +63,13 @@ export function diff(repo: Repo, path: string, options: DecodeOptions): Promise<
         const file = await new WorkTree(repo).read(path, committed);
         return [await content(committed), file?.bytes ?? new Uint8Array()];
     }
+    async function textOf(bytes: Uint8Array): Promise<string> {
+        await rest();
+        return (await inTurns(decodeTextInSteps(bytes, options))).text;
+    }
     return withStaging(repo, async (staging) => {
         const [left, right] = await sides(staging);
         if (looksBinary(left) || looksBinary(right)) return 'binary';
-        return { left: decodeText(left, options).text, right: decodeText(right, options).text };
+        return { left: await textOf(left), right: await textOf(right) };
     });
 }

@@ -42,11 +42,16 @@ export function followOpenFiles(
 /** A restored tab that has not read its file yet has no text of its own. */
 export const loadedOf = (tabs: OpenFile[]): OpenFile[] => tabs.filter(({ document }) => document.loaded);
 
-export function editTabsHolding(text: Text, tabs: OpenFile[], changes: ChangeSet): void {
-    for (const { document, parts } of tabs.filter((tab) => isStillOpen(tab) && tab.document.buffer.text.eq(text))) {
-        document.editFromOutside(changes);
-        parts.changed();
-    }
+export async function editTab({ document, parts }: OpenFile, changes: ChangeSet): Promise<void> {
+    const applied = document.editFromOutside(changes);
+    // The editor must hear of it now, however many turns it takes.
+    parts.changed();
+    await applied.finally(parts.changed);
+}
+
+export async function editTabsHolding(text: Text, tabs: OpenFile[], changes: ChangeSet): Promise<void> {
+    const holding = tabs.filter((tab) => isStillOpen(tab) && tab.document.buffer.text.eq(text));
+    await Promise.all(holding.map((tab) => editTab(tab, changes)));
 }
 
 export const isStillOpen = ({ document, parts }: OpenFile): boolean => parts.tabs.has(document.id);

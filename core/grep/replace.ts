@@ -1,11 +1,14 @@
 import type { Text } from '@codemirror/state';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { WindowContext } from '../createWindowServices';
+import { applyInSteps, type ChangeParts } from '../documents/applyInSteps';
 import { Failure, isFailure, messageOf } from '../failure';
 import type { Platform } from '../platform';
 import { changeSetOf } from '../search/bulkChanges';
 import type { SearchQuery } from '../search/searchQuery';
 import { versionOf } from '../sources/version';
+import { inTurns, rest } from '../steps';
+import { sliceInSteps } from '../text/sliceInSteps';
 import type { WorkerSession } from '../worker/worker';
 import { MAX_FILE_BYTES, type ReplaceReport } from './grepService';
 import { editTabsHolding, followOpenFiles, isStillOpen, type OpenFile } from './openFiles';
@@ -14,8 +17,9 @@ import type { KeepCopy, UndoCopies } from './undoCopies';
 
 const changed = (): Failure => new Failure('other', 'Changed since the search');
 
-export const hashOfText = ({ sha256 }: Platform, text: Text): Promise<string> =>
-    sha256(utf8fromStringLoose(text.toString()));
+export async function hashOfText({ sha256 }: Platform, text: Text): Promise<string> {
+    return sha256(utf8fromStringLoose(await inTurns(sliceInSteps(text))));
+}
 
 /** After one of these, every other file would fail alike, each after its own wait or question. */
 export const endsTheRun = (error: unknown): boolean => isFailure(error, 'unreachable') || isFailure(error, 'cancelled');
@@ -112,24 +116,26 @@ export class Replace {
         if (!isAsRead && !listed.text?.eq(text)) throw changed();
 
         const { query } = this;
-        const edits = await this.session.run('editsInText', { query, count: listed.count, text: text.toString() });
+        const content = await inTurns(sliceInSteps(text));
+        const edits = await this.session.run('editsInText', { query, count: listed.count, text: content });
         const changes = changeSetOf(edits, text.length);
         if (changes.empty) return false;
 
+        const edited = await inTurns(applyInSteps(changes.toJSON() as ChangeParts, text)).finally(rest);
         const note = {
             file: document.fileRef,
             realPath: listed.realPath,
-            before: await hashOfText(platform, text),
-            after: await hashOfText(platform, changes.apply(text)),
+            before: await hashOfText(platform, text).finally(rest),
+            after: await hashOfText(platform, edited.text).finally(rest),
             inverse: JSON.stringify(changes.invert(text)),
         };
         const secret = (document.fileRef.sudo ?? listed.fileRef.sudo) !== undefined;
-        const key = await keep({ note, bytes: dirty ? null : base.bytes }, secret);
+        const key = await keep({ note, bytes: dirty ? null : base.bytes }, secret).finally(rest);
         if (!isStillOpen(open) || !document.buffer.text.eq(text)) {
             await this.copies.remove(key);
             throw changed();
         }
-        editTabsHolding(text, [open, ...others], changes);
+        await editTabsHolding(text, [open, ...others], changes);
         return true;
     }
 }

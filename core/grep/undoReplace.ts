@@ -5,7 +5,7 @@ import { messageOf } from '../failure';
 import { BrokenSeal } from '../storage/sealed';
 import { editedBytes } from './editedBytes';
 import type { GrepService, Skipped } from './grepService';
-import { followOpenFiles, loadedOf, type OpenFile } from './openFiles';
+import { editTab, followOpenFiles, loadedOf, type OpenFile } from './openFiles';
 import { createPacer } from '../pacer';
 import { endsTheRun, hashOfText } from './replace';
 import type { UndoCopies, UndoCopy } from './undoCopies';
@@ -74,7 +74,7 @@ async function restoreTab(
     open: OpenFile,
     context: WindowContext,
 ): Promise<boolean> {
-    const { document, parts } = open;
+    const { document } = open;
     const { text, dirty } = document.buffer;
     const hash = await hashOfText(context.platform, text);
     if (hash !== copy.note.after || document.buffer.text !== text) return hash === copy.note.before;
@@ -84,8 +84,7 @@ async function restoreTab(
         if (isRestored) await catchUp(open);
         return isRestored;
     }
-    document.editFromOutside(inverse);
-    parts.changed();
+    await editTab(open, inverse);
     return true;
 }
 

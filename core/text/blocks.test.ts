@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { atOnce } from '../steps';
 import { BLOCK_SIZE } from './bytes';
 import { codecOf } from './codecs/codecOf';
+import { decodeText } from './decodeFile';
 import { ENCODING_IDS } from './encodings';
 import { guessEncodings, readSample } from './guessEncodings';
 import { open, PROSE, raw, save, shown } from './testing/files';
@@ -18,6 +19,34 @@ describe('a file of several blocks', () => {
             const { bytes } = save(file, [{ from: 0, insert: 'x' }]);
             expect(shown(bytes) === shown(codec.encode(`x${content}`))).toBe(true);
         }
+    });
+
+    test('keeps mixed endings through a change to every line, and through a conversion', () => {
+        const content = Array.from(
+            { length: 9000 },
+            (_, index) => `old ${index}${['\n', '\r\n', '\r'][index % 3]}`,
+        ).join('');
+        const file = open(raw(content));
+        const all = [...file.text.toString().matchAll(/old/g)].map(({ index }) => ({
+            from: index,
+            to: index + 3,
+            insert: 'n',
+        }));
+        expect(Buffer.from(save(file, [all]).bytes).toString() === content.replaceAll('old', 'n')).toBe(true);
+        const { bytes } = save(file, [], { encoding: { id: 'utf-16le', bom: false } });
+        expect(Buffer.from(bytes).toString('utf16le') === content).toBe(true);
+    });
+
+    test('has no escape between blocks once converted to ISO-2022-JP', () => {
+        const content = '日本語'.repeat(BLOCK_SIZE);
+        const { bytes } = save(open(Buffer.from(content)), [], { encoding: { id: 'iso-2022-jp', bom: false } });
+        expect(shown(bytes) === shown(codecOf('iso-2022-jp').encode(content))).toBe(true);
+    });
+
+    test('reads a CRLF that is split between two as one line break', () => {
+        const lead = 'a'.repeat(BLOCK_SIZE / 2 - 1);
+        const options = { chosen: 'utf-16le', defaultEncoding: 'utf-8', defaultLineEnding: 'LF' } as const;
+        expect(decodeText(Buffer.from(`${lead}\r\nb\rc`, 'utf16le'), options).text).toBe(`${lead}\nb\nc`);
     });
 
     test.each([1, 2, 3])('sees a line break, a pair or an escape that starts %i before the end of one', (gap) => {

@@ -62,9 +62,20 @@ export function* decodeFileInSteps(bytes: Uint8Array, options: DecodeOptions): S
 
 /** The same text as one string, for a file that is only read. */
 export function decodeText(bytes: Uint8Array, options: DecodeOptions): { text: string; encoding: Encoding } {
-    const { blocks, encoding } = atOnce(decodeContent(bytes, options));
-    const content = blocks.join('');
-    return { text: content.includes('\r') ? content.replace(/\r\n?/g, '\n') : content, encoding };
+    return atOnce(decodeTextInSteps(bytes, options));
+}
+
+export function* decodeTextInSteps(bytes: Uint8Array, options: DecodeOptions): Steps<ReturnType<typeof decodeText>> {
+    const { blocks, encoding } = yield* decodeContent(bytes, options);
+    const pieces: string[] = [];
+    let afterCr = false;
+    for (const block of blocks) {
+        const content = afterCr && block.startsWith('\n') ? block.slice(1) : block;
+        pieces.push(content.includes('\r') ? content.replace(/\r\n?/g, '\n') : content);
+        if (block) afterCr = block.endsWith('\r');
+        yield;
+    }
+    return { text: pieces.join(''), encoding };
 }
 
 function decodeContent(

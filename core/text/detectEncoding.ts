@@ -1,6 +1,6 @@
 import type { Steps } from '../steps';
 import { hasBytesAt, skipAscii } from './bytes';
-import { codecOf } from './codecs/codecOf';
+import { codecInSteps, codecOf } from './codecs/codecOf';
 import { decodeBlocks, decodeBytes, type DecodedBytes } from './decodeBytes';
 import type { Encoding } from './encodings';
 import { type Guess, guessEncodings, readSample, sampleOf } from './guessEncodings';
@@ -43,7 +43,8 @@ export const isWide = (encoding: Encoding): boolean => /^utf-(16|32)/.test(encod
 
 /** Decodes in the given encoding whatever the bytes are, marking those that do not fit. */
 export function* decodeAs(bytes: Uint8Array, encoding: Encoding, defaults: Encoding[]): Steps<Detection> {
-    const decoded = yield* decodeBlocks(bytes.subarray(bomSize(bytes, encoding)), codecOf(encoding));
+    const codec = yield* codecInSteps(encoding);
+    const decoded = yield* decodeBlocks(bytes.subarray(bomSize(bytes, encoding)), codec);
     if (decoded.damagedBytes === 0) return { ...decoded, encoding, notice: null };
     const sample = yield* sampleOf(bytes);
     const others = [
@@ -104,7 +105,7 @@ function* detectLegacy(bytes: Uint8Array, defaults: Encoding[]): Steps<Detection
 
 function* firstThatDecodes(bytes: Uint8Array, encodings: Encoding[]): Steps<Detection | null> {
     for (const encoding of encodings) {
-        const decoded = yield* decodeBlocks(bytes, codecOf(encoding), true);
+        const decoded = yield* decodeBlocks(bytes, yield* codecInSteps(encoding), true);
         if (decoded.damagedBytes === 0) return { ...decoded, encoding, notice: null };
     }
     return null;

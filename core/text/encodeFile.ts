@@ -1,7 +1,7 @@
 import type { ChangeDesc, Text } from '@codemirror/state';
 import { atOnce, noSteps, type Steps } from '../steps';
 import { joinBytes } from './bytes';
-import { codecOf } from './codecs/codecOf';
+import { codecInSteps, codecOf } from './codecs/codecOf';
 import type { Spellings } from './codecs/spellOut';
 import { DAMAGED_BYTE_MARK } from './damagedBytes';
 import type { DecodedFile } from './decodeFile';
@@ -9,6 +9,7 @@ import { encodeBlocks } from './encodeBlocks';
 import type { Encoding } from './encodings';
 import { replaceLineBreaks, surveyLineEndings } from './lineBreaks';
 import { LINE_BREAKS } from './lineEndings';
+import { sameText } from './sameText';
 import { spliceFile, type Target } from './spliceFile';
 import type { Conversion, TextFormat } from './textFormat';
 import { type Blocked, findFused, findUnencodable } from './unencodable';
@@ -24,28 +25,30 @@ export function encodeFile(
     changes: ChangeDesc,
     conversion: Conversion,
 ): EncodeResult {
-    return atOnce(encodeFileInSteps(original, text, () => changes, conversion));
+    return atOnce(encodeFileInSteps(original, text, noSteps(changes), conversion));
 }
 
 /** The bytes to save, or the characters that prevent it. `changes` lead from `original.text` to `text`. */
 export function* encodeFileInSteps(
     original: DecodedFile,
     text: Text,
-    changes: () => ChangeDesc,
+    changes: Steps<ChangeDesc>,
     conversion: Conversion,
 ): Steps<EncodeResult> {
     const converts = conversion.encoding !== undefined || conversion.lineEnding !== undefined;
-    if (!converts && text.eq(original.text)) return { bytes: original.bytes };
+    if (!converts && (yield* sameText(text, original.text))) return { bytes: original.bytes };
 
     const format = convertedFormat(original.format, conversion);
-    const target = targetOf(original, yield* original.spellings(), format.encoding);
+    const ownSpellings = yield* original.spellings();
+    yield* codecInSteps(format.encoding);
+    const target = targetOf(original, ownSpellings, format.encoding);
     const { codec, spellings, encode } = target;
     const keepsShifts = codec.shiftBetween !== undefined && format.encoding === original.format.encoding;
     const isRegular = !format.mixedLineEndings && spellings.size === 0 && !keepsShifts;
 
     let body = isRegular
         ? yield* encodeBlocks(text, LINE_BREAKS[format.lineEnding], target)
-        : yield* spliceFile(original, text, changes(), target);
+        : yield* spliceFile(original, text, yield* changes, target);
     if (!body) return yield* findUnencodable(text, spellings, encode);
     if (!isRegular && conversion.lineEnding) body = yield* replaceLineBreaks(body, codec, conversion.lineEnding);
 

@@ -1,6 +1,6 @@
 import type { Steps } from '../steps';
 import { BLOCK_SIZE, joinBytes, skipAscii } from './bytes';
-import { codecOf } from './codecs/codecOf';
+import { codecInSteps, codecOf } from './codecs/codecOf';
 import { type Encoding, ENCODING_IDS } from './encodings';
 import { type DetectorInput, loadRecognisers, type Match, type Recogniser } from './loadDetector.cjs';
 
@@ -59,6 +59,7 @@ export function* guessEncodings(sample: Uint8Array): Steps<Guess[]> {
         const encoding = ENCODING_IDS.find((known) => known === id);
         if (!match || !encoding) continue;
         yield;
+        yield* codecInSteps(encoding);
         const reading = readSample(sample, encoding);
         if (reading !== null) guesses.push({ encoding, confidence: match.confidence, reading });
     }

@@ -1,4 +1,5 @@
-import type { ChangeDesc, Text } from '@codemirror/state';
+import { type ChangeDesc, ChangeSet, type Text } from '@codemirror/state';
+import { endsStep, forEachInSteps, sortInSteps, type Steps } from '../steps';
 import type { KeptRange, Passage } from './commonText';
 import { returningText, type Rewrite } from './returningText';
 
@@ -6,12 +7,12 @@ import { returningText, type Rewrite } from './returningText';
  * The stretches of `before` that are still there in `after`, in their new order: all that `changes` left alone, and
  * what they deleted and put back. Within rewritten text only the characters that `matters` finds are sure to be traced.
  */
-export function keptRanges(before: Text, after: Text, changes: ChangeDesc, matters: RegExp): KeptRange[] {
+export function* keptRanges(before: Text, after: Text, changes: ChangeDesc, matters: RegExp): Steps<KeptRange[]> {
     const untouched: KeptRange[] = [];
     const rewrites: Rewrite[] = [];
     let from = 0;
     let at = 0;
-    changes.iterChangedRanges((fromA, toA, fromB, toB) => {
+    yield* forEachChangedRange(changes, (fromA, toA, fromB, toB) => {
         const shift = addsOrRemovesNextLines(before, after, fromA, toA, fromB) ? 1 : 0;
         untouched.push({ from, at, length: fromA + shift - from });
         from = toA + shift;
@@ -19,7 +20,24 @@ export function keptRanges(before: Text, after: Text, changes: ChangeDesc, matte
         rewrites.push({ deleted: passage(before, fromA + shift, from), inserted: passage(after, fromB + shift, at) });
     });
     untouched.push({ from, at, length: before.length - from });
-    return merge([...untouched, ...returningText(rewrites, matters)]);
+    return yield* merge(untouched.concat(yield* returningText(rewrites, matters)));
+}
+
+/** `changes.iterChangedRanges`, which cannot be put aside. */
+function* forEachChangedRange(changes: ChangeDesc, visit: Parameters<ChangeDesc['iterChangedRanges']>[0]): Steps<void> {
+    // Pairs of an old length and a new one, which is -1 for text that stays.
+    const sections = (changes instanceof ChangeSet ? changes.desc : changes).toJSON();
+    for (let index = 0, count = 0, toA = 0, toB = 0; index < sections.length; index += 2) {
+        const [fromA, fromB, first] = [toA, toB, index];
+        for (; index < sections.length && sections[index + 1]! >= 0; index += 2) {
+            toA += sections[index]!;
+            toB += sections[index + 1]!;
+        }
+        if (index > first) visit(fromA, toA, fromB, toB);
+        toA += sections[index] ?? 0;
+        toB += sections[index] ?? 0;
+        if (endsStep(count++)) yield;
+    }
 }
 
 const passage = (text: Text, from: number, to: number): Passage => ({ from, text: text.sliceString(from, to) });
@@ -33,13 +51,14 @@ function addsOrRemovesNextLines(before: Text, after: Text, fromA: number, toA: n
     return isBreak(before, fromA) && isBreak(after, fromB) && isBreak(before, toA) && before.lineAt(fromA).length > 0;
 }
 
-function merge(ranges: KeptRange[]): KeptRange[] {
+function* merge(ranges: KeptRange[]): Steps<KeptRange[]> {
     const merged: KeptRange[] = [];
-    for (const range of ranges.filter(({ length }) => length > 0).sort((a, b) => a.at - b.at)) {
+    yield* forEachInSteps(yield* sortInSteps(ranges, ({ at }) => at), (range) => {
+        if (range.length === 0) return;
         const last = merged[merged.length - 1];
         if (last && last.from + last.length === range.from && last.at + last.length === range.at)
             last.length += range.length;
         else merged.push(range);
-    }
+    });
     return merged;
 }

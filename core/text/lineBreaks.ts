@@ -1,4 +1,4 @@
-import { endsStep, type Steps } from '../steps';
+import { endsStep, forEachInSteps, type Steps } from '../steps';
 import { hasBytesAt, joinBytes } from './bytes';
 import type { ByteRange, Codec } from './codecs/codec';
 import { LINE_BREAKS, LINE_ENDINGS, type LineEnding } from './lineEndings';
@@ -9,6 +9,8 @@ export interface LineBreak extends ByteRange {
 }
 
 export type LineEndingFormat = Pick<TextFormat, 'lineEnding' | 'mixedLineEndings'>;
+
+const PIECES_PER_BLOCK = 512;
 
 const bytesOf = (ending: LineEnding, codec: Codec): Uint8Array => codec.encode(LINE_BREAKS[ending])!;
 
@@ -68,16 +70,17 @@ export function* replaceLineBreaks(bytes: Uint8Array, codec: Codec, ending: Line
  * Joins pieces that each hold whole line breaks. Where a CR meets an LF, which would read as one break, one of them
  * becomes a CRLF: the one with the `usual` ending, since that is the one which may be new.
  */
-export function joinKeepingLines(pieces: Uint8Array[], codec: Codec, usual: LineEnding): Uint8Array {
+export function* joinKeepingLines(pieces: Uint8Array[], codec: Codec, usual: LineEnding): Steps<Uint8Array> {
     const lf = bytesOf('LF', codec);
     const cr = bytesOf('CR', codec);
+    const blocks: Uint8Array[] = [];
     const spaced: Uint8Array[] = [];
     let afterCr = false;
-    for (const piece of pieces) {
-        if (piece.length === 0) continue;
+    yield* forEachInSteps(pieces, (piece) => {
+        if (piece.length === 0) return;
         if (afterCr && hasBytesAt(piece, 0, lf)) spaced.push(usual === 'CR' ? lf : cr);
-        spaced.push(piece);
+        if (spaced.push(piece) >= PIECES_PER_BLOCK) blocks.push(joinBytes(spaced.splice(0)));
         afterCr = hasBytesAt(piece, piece.length - cr.length, cr);
-    }
-    return joinBytes(spaced);
+    });
+    return joinBytes(blocks.concat(spaced));
 }

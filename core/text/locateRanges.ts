@@ -1,5 +1,5 @@
 import type { Text } from '@codemirror/state';
-import { endsStep, type Steps } from '../steps';
+import { endsStep, sortInSteps, type Steps } from '../steps';
 import type { ByteRange, Codec } from './codecs/codec';
 import type { KeptRange } from './commonText';
 import { lineBreakFinder } from './lineBreaks';
@@ -40,7 +40,9 @@ export function* locateRanges(kept: KeptRange[], text: Text, bytes: Uint8Array, 
     }
 
     const ranges: LocatedRange[] = [];
-    for (const range of [...kept].sort((a, b) => a.from - b.from)) {
+    let count = 0;
+    for (const range of yield* sortInSteps(kept, ({ from }) => from)) {
+        if (endsStep(count++)) yield;
         yield* advance(range.from, true);
         const from = position;
         const start = offset;
@@ -49,5 +51,5 @@ export function* locateRanges(kept: KeptRange[], text: Text, bytes: Uint8Array, 
             ranges.push({ from, at: range.at + from - range.from, length: position - from, start, end: offset });
     }
     yield* advance(text.length, true);
-    return { ranges: ranges.sort((a, b) => a.at - b.at), tail: { start: offset, end: bytes.length } };
+    return { ranges: yield* sortInSteps(ranges, ({ at }) => at), tail: { start: offset, end: bytes.length } };
 }

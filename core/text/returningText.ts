@@ -1,3 +1,4 @@
+import { endsStep, forEachInSteps, type Steps } from '../steps';
 import { type KeptRange, type Passage, traceCommonText } from './commonText';
 
 export interface Rewrite {
@@ -18,27 +19,31 @@ interface Line extends Passage {
  * Finds deleted text that was inserted again, in the same place or another. Equal lines are paired first, in linear
  * time however many differ; the lines left between them are then compared character by character.
  */
-export function returningText(rewrites: Rewrite[], matters: RegExp): KeptRange[] {
-    const sides = rewrites.map(({ deleted, inserted }) => ({ old: linesOf(deleted), current: linesOf(inserted) }));
-    const old = sides.flatMap((side) => side.old);
-    const current = sides.flatMap((side) => side.current);
-    for (const side of sides) {
-        pairWhileEqual(side.old[0], side.current[0], 'next');
-        pairWhileEqual(side.old.at(-1), side.current.at(-1), 'previous');
-    }
-    pairByText(old, current, (count) => count === 1);
-    pairByText(old, current, () => true);
+export function* returningText(rewrites: Rewrite[], matters: RegExp): Steps<KeptRange[]> {
+    const old: Line[] = [];
+    const current: Line[] = [];
+    /** The old lines that each new one was written over. */
+    const overwritten: Line[][] = [];
+    yield* forEachInSteps(rewrites, ({ deleted, inserted }) => {
+        const [gone, come] = [linesOf(deleted), linesOf(inserted)];
+        pairWhileEqual(gone[0], come[0], 'next');
+        pairWhileEqual(gone.at(-1), come.at(-1), 'previous');
+        gone.forEach((line) => old.push(line));
+        come.forEach((line) => (overwritten[current.push(line) - 1] = gone));
+    });
+    yield* pairByText(old, current, (count) => count === 1);
+    yield* pairByText(old, current, () => true);
 
     const kept: KeptRange[] = [];
-    for (const { partner, from, text } of current) {
+    yield* forEachInSteps(current, ({ partner, from, text }) => {
         if (partner) kept.push({ from: partner.from, at: from, length: Math.min(text.length, partner.text.length) });
-    }
-    for (const side of sides) {
-        for (const line of side.current) {
-            if (line.partner || (line.previous && !line.previous.partner)) continue;
-            const run = unpairedRun(line, 'next');
-            traceLines(takeCounterpart(run, side.old), run, matters, kept);
-        }
+    });
+    for (let index = 0; index < current.length; index++) {
+        if (endsStep(index)) yield;
+        const line = current[index]!;
+        if (line.partner || (line.previous && !line.previous.partner)) continue;
+        const run = unpairedRun(line, 'next');
+        traceLines(takeCounterpart(run, overwritten[index]!), run, matters, kept);
     }
     return kept;
 }
@@ -67,26 +72,28 @@ function pairWhileEqual(old: Line | undefined, current: Line | undefined, direct
 }
 
 /** Pairs the lines whose text occurs as often on both sides, and the equal lines around them. */
-function pairByText(old: Line[], current: Line[], accepts: (count: number) => boolean): void {
-    const oldByText = unpairedByText(old);
-    for (const [key, lines] of unpairedByText(current)) {
+function* pairByText(old: Line[], current: Line[], accepts: (count: number) => boolean): Steps<void> {
+    const oldByText = yield* unpairedByText(old);
+    let count = 0;
+    for (const [key, lines] of yield* unpairedByText(current)) {
+        if (endsStep(count++)) yield;
         const candidates = oldByText.get(key);
         if (candidates?.length !== lines.length || !accepts(lines.length)) continue;
-        lines.forEach((line, index) => {
-            const candidate = candidates[index]!;
-            if (line.partner || candidate.partner) return;
+        for (let index = 0; index < lines.length; index++) {
+            if (endsStep(count++)) yield;
+            const [line, candidate] = [lines[index]!, candidates[index]!];
+            if (line.partner || candidate.partner) continue;
             pairWhileEqual(candidate, line, 'next');
             pairWhileEqual(candidate.previous, line.previous, 'previous');
-        });
+        }
     }
 }
 
-function unpairedByText(lines: Line[]): Map<string, Line[]> {
+function* unpairedByText(lines: Line[]): Steps<Map<string, Line[]>> {
     const groups = new Map<string, Line[]>();
-    for (const line of lines) {
-        if (line.partner) continue;
-        if (!groups.get(line.key)?.push(line)) groups.set(line.key, [line]);
-    }
+    yield* forEachInSteps(lines, (line) => {
+        if (!line.partner && !groups.get(line.key)?.push(line)) groups.set(line.key, [line]);
+    });
     return groups;
 }
 

@@ -1,6 +1,6 @@
 import type { ChangeDesc, Text } from '@codemirror/state';
-import { endsStep, type Steps } from '../steps';
-import { NO_BYTES } from './bytes';
+import { endsStep, forEachInSteps, type Steps } from '../steps';
+import { BLOCK_SIZE, NO_BYTES } from './bytes';
 import type { Codec, Piece } from './codecs/codec';
 import { codecOf } from './codecs/codecOf';
 import { spellOut, type Spellings } from './codecs/spellOut';
@@ -9,7 +9,10 @@ import { bomSize } from './detectEncoding';
 import { keptRanges } from './keptRanges';
 import { joinKeepingLines, lineBreakFinder } from './lineBreaks';
 import { LINE_BREAKS } from './lineEndings';
-import { type LocatedRange, locateRanges } from './locateRanges';
+import { locateRanges } from './locateRanges';
+
+/** Hundreds of pieces of this length can be encoded in one step. */
+const SHORT_TEXT = 128;
 
 /** How new text is written. */
 export interface Target {
@@ -32,36 +35,56 @@ export function* spliceFile(
     const source = codecOf(encoding);
     const body = original.bytes.subarray(bomSize(original.bytes, encoding));
     const converts = target.codec !== source;
-    const kept = keptRanges(original.text, text, changes, charactersThatVary(target));
+    const kept = yield* keptRanges(original.text, text, changes, charactersThatVary(target));
     const { ranges, tail } = yield* locateRanges(kept, original.text, body, source);
     const nextBreak = lineBreakFinder(body, source);
 
-    function withOwnEndings({ at, length, start }: LocatedRange): string {
-        let offset = start;
-        return text.sliceString(at, at + length).replace(/\n/g, () => {
-            const { end, ending } = nextBreak(offset)!;
-            offset = end;
-            return LINE_BREAKS[ending];
-        });
+    const pieces: Piece[] = [];
+
+    /** Encodes some lines at a time, with the endings that the original has from `offset` on, or else the usual one. */
+    function* encode(from: number, end: number, offset?: number): Steps<boolean> {
+        function ownEnding(): string {
+            const found = nextBreak(offset!)!;
+            offset = found.end;
+            return LINE_BREAKS[found.ending];
+        }
+        for (let to = from; from < end; from = to) {
+            to = end - from > BLOCK_SIZE ? Math.min(text.lineAt(from + BLOCK_SIZE).to, end) : end;
+            const content =
+                offset === undefined
+                    ? text.sliceString(from, to, LINE_BREAKS[lineEnding])
+                    : text.sliceString(from, to).replace(/\n/g, ownEnding);
+            const encoded = spellOut(content, target.spellings, target.encode);
+            if (!encoded) return false;
+            encoded.forEach((piece) => pieces.push(piece));
+            if (content.length > SHORT_TEXT) yield;
+        }
+        return true;
     }
 
-    const encode = (content: string): Piece[] | null => spellOut(content, target.spellings, target.encode);
-    const groups: (Piece[] | null)[] = [];
     let done = 0;
-    for (const [index, range] of ranges.entries()) {
+    for (let index = 0; index < ranges.length; index++) {
         if (endsStep(index)) yield;
-        if (range.at > done) groups.push(encode(text.sliceString(done, range.at, LINE_BREAKS[lineEnding])));
-        groups.push(converts ? encode(withOwnEndings(range)) : [range]);
+        const range = ranges[index]!;
+        if (range.at > done && !(yield* encode(done, range.at))) return null;
         done = range.at + range.length;
+        if (!converts) pieces.push(range);
+        else if (!(yield* encode(range.at, done, range.start))) return null;
     }
-    groups.push(encode(text.sliceString(done, text.length, LINE_BREAKS[lineEnding])), converts ? [] : [tail]);
-    if (!groups.every((group) => group !== null)) return null;
+    if (!(yield* encode(done, text.length))) return null;
+    if (!converts) pieces.push(tail);
 
-    const pieces = groups.flat();
-    const parts =
-        target.codec.shiftBetween?.(pieces, converts ? NO_BYTES : body) ??
-        pieces.map((piece) => ('start' in piece ? body.subarray(piece.start, piece.end) : piece));
-    return joinKeepingLines(parts, target.codec, lineEnding);
+    const { shiftBetween } = target.codec;
+    const parts = shiftBetween ? yield* shiftBetween(pieces, converts ? NO_BYTES : body) : yield* bytesOf(pieces, body);
+    return yield* joinKeepingLines(parts, target.codec, lineEnding);
+}
+
+function* bytesOf(pieces: Piece[], original: Uint8Array): Steps<Uint8Array[]> {
+    const parts: Uint8Array[] = [];
+    yield* forEachInSteps(pieces, (piece) =>
+        parts.push('start' in piece ? original.subarray(piece.start, piece.end) : piece),
+    );
+    return parts;
 }
 
 /** Finds the characters whose bytes depend on where in the file they came from. */

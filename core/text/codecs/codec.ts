@@ -1,3 +1,4 @@
+import type { Steps } from '../../steps';
 import { markOfByte } from '../damagedBytes';
 
 /** The smallest run of bytes that means something: a character, a damaged code, or an escape, which has no text. */
@@ -35,7 +36,7 @@ export interface Codec {
     /** How text reads back once saved, where two characters share a code. The length stays the same. */
     fold?(text: string): string;
     /** For an encoding with shift states: the bytes of the pieces, with the escapes that they need between them. */
-    shiftBetween?(pieces: Piece[], original: Uint8Array): Uint8Array[];
+    shiftBetween?(pieces: Piece[], original: Uint8Array): Steps<Uint8Array[]>;
 }
 
 /** The libraries refuse input with a TypeError. */

@@ -1,3 +1,4 @@
+import { REST, type Steps } from '../../steps';
 import type { Encoding } from '../encodings';
 import type { Codec } from './codec';
 import { iso2022jp } from './iso2022jp';
@@ -7,12 +8,19 @@ import { utf16, utf32, utf8 } from './unicode';
 import { windows1258 } from './vietnamese';
 
 const codecs = new Map<Encoding, Codec>();
+const unbuiltTables = new Set<Encoding>(['shift_jis', 'euc-jp', 'iso-2022-jp', 'gbk', 'gb18030', 'big5', 'euc-kr']);
 
 /** Tables are built on first use. */
 export function codecOf(encoding: Encoding): Codec {
     const codec = codecs.get(encoding) ?? createCodec(encoding);
     codecs.set(encoding, codec);
     return codec;
+}
+
+/** For a step that goes on to use the codec. The library builds a large table in one call, which takes a whole turn. */
+export function* codecInSteps(encoding: Encoding): Steps<Codec> {
+    if (unbuiltTables.delete(encoding)) yield REST;
+    return codecOf(encoding);
 }
 
 function createCodec(encoding: Encoding): Codec {

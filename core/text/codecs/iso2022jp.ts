@@ -1,5 +1,5 @@
 import { createMultibyteDecoder } from '@exodus/bytes/multi-byte.js';
-import { atOnce } from '../../steps';
+import { atOnce, endsStep, type Steps } from '../../steps';
 import { hasBytesAt, joinBytes } from '../bytes';
 import { decodeBlocks } from '../decodeBytes';
 import { type Character, type CharacterReader, characterOf, type Codec, orNull, type Piece } from './codec';
@@ -7,6 +7,7 @@ import { exactEncoder, foldJapanese } from './multiByte';
 
 const ESC = 0x1b;
 const ESCAPE_SIZE = 3;
+const FEW_RUNS = 16;
 
 // The character sets, as indexes of the escapes that select them.
 const [ASCII, ROMAN, KANJI, KANJI_1978] = [0, 1, 3, 4];
@@ -54,18 +55,27 @@ function forEachRun(bytes: Uint8Array, visit: (set: number, start: number, end: 
     visit(set, start, bytes.length);
 }
 
-/** The set in force at each offset, and at the end. */
-function setsOf(bytes: Uint8Array): Uint8Array {
-    const sets = new Uint8Array(bytes.length + 1);
-    forEachRun(bytes, (set, start, end) => sets.fill(set, start, end + 1));
-    return sets;
+/** Finds the set in force at an offset, or at the end, by looking back to an escape or to an earlier answer. */
+function setFinder(bytes: Uint8Array): (offset: number) => number {
+    const sets = new Int8Array(bytes.length + 1).fill(-1);
+    sets[0] = ASCII;
+    return (offset) => {
+        let at = offset;
+        let set = sets[offset]!;
+        for (; set < 0; at--) {
+            if (bytes[at - ESCAPE_SIZE] === ESC && (set = escapeAt(bytes, at - ESCAPE_SIZE)) >= 0) break;
+            set = sets[at - 1]!;
+        }
+        for (; at <= offset; at++) sets[at] = set;
+        return set;
+    };
 }
 
 const isGraphic = (byte = 0): boolean => byte > 0x20 && byte < 0x7f;
 
 function readerOf(bytes: Uint8Array): CharacterReader {
     const decode = orNull<Uint8Array, string>(createMultibyteDecoder('iso-2022-jp'));
-    const sets = setsOf(bytes);
+    const setAt = setFinder(bytes);
     const known = new Map<number, Character>();
 
     function read(set: number, code: Uint8Array): Character {
@@ -85,7 +95,7 @@ function readerOf(bytes: Uint8Array): CharacterReader {
             if (bytes[offset - 1] === 0x0d) while (escapeAt(bytes, next) >= 0) next += ESCAPE_SIZE;
             return characterOf(ESCAPES[escape]!, bytes[next] === 0x0a ? '\n' : '');
         }
-        const set = Math.min(sets[offset]!, KANJI);
+        const set = Math.min(setAt(offset), KANJI);
         const isPair = set === KANJI && isGraphic(bytes[offset]) && isGraphic(bytes[offset + 1]);
         const key = (set << 16) | (bytes[offset]! << 8) | (isPair ? bytes[offset + 1]! : 0);
         if (!known.has(key))
@@ -100,8 +110,8 @@ function readsTheSame(run: Uint8Array, set: number, current: number): boolean {
     return set === current || (set === KANJI && current === KANJI_1978);
 }
 
-function shiftBetween(pieces: Piece[], original: Uint8Array): Uint8Array[] {
-    const sets = setsOf(original);
+function* shiftBetween(pieces: Piece[], original: Uint8Array): Steps<Uint8Array[]> {
+    const setAt = setFinder(original);
     const output: Uint8Array[] = [];
     let current = ASCII;
 
@@ -110,22 +120,27 @@ function shiftBetween(pieces: Piece[], original: Uint8Array): Uint8Array[] {
         current = set;
     }
 
-    for (const piece of pieces) {
+    for (const [index, piece] of pieces.entries()) {
+        if (endsStep(index)) yield;
         if (!('start' in piece)) {
+            const first = output.length;
             forEachRun(piece, (set, start, end) => {
                 const run = piece.subarray(start, end);
                 if (run.length > 0 && !readsTheSame(run, set, current)) shiftTo(set);
                 output.push(run);
             });
+            if (output.length - first < FEW_RUNS) continue;
+            output.push(joinBytes(output.splice(first)));
+            yield;
         } else if (piece.end > piece.start) {
-            const setBefore = sets[piece.start]!;
+            const setBefore = setAt(piece.start);
             const ownEscape = escapeAt(original, piece.start);
             if (ownEscape < 0) shiftTo(setBefore);
             const editMadeItNeedless = ownEscape === current && setBefore !== current;
             output.push(original.subarray(piece.start + (editMadeItNeedless ? ESCAPE_SIZE : 0), piece.end));
-            current = sets[piece.end]!;
+            current = setAt(piece.end);
         }
     }
-    if (current !== sets[original.length]) shiftTo(ASCII);
+    if (current !== setAt(original.length)) shiftTo(ASCII);
     return output;
 }
