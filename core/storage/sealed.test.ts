@@ -1,3 +1,4 @@
+import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { expect, test } from 'vitest';
 import { createMemoryPlatform } from '../testing/memoryPlatform';
 import { createMemorySecrets } from './memorySecrets';
@@ -35,6 +36,32 @@ test('a value that is altered, cut, renamed or without its key does not open', a
             await expect(store().read('a')).rejects.toThrow(BrokenSeal);
         }
     }
+});
+
+const PIECE = 16 * 1024;
+const LARGE = Uint8Array.from({ length: 3 * PIECE }, (_, index) => index % 251);
+
+test('a large value opens only with all its pieces in their order', async () => {
+    const { drafts, store } = start();
+    for (const size of [PIECE, PIECE + 1, LARGE.length]) {
+        await store().write('a', LARGE.subarray(0, size));
+        expect(Buffer.compare(await store().read('a'), LARGE.subarray(0, size))).toBe(0);
+    }
+    const good = await drafts.read('a');
+    const piece = (index: number) => good.subarray(25 + index * (PIECE + 16)).subarray(0, PIECE + 16);
+    for (const order of [[0], [0, 1], [0, 2], [2], [1, 0, 2], [0, 1, 2, 2]]) {
+        await drafts.write('a', Buffer.concat([good.subarray(0, 25), ...order.map(piece)]));
+        await expect(store().read('a')).rejects.toThrow(BrokenSeal);
+    }
+});
+
+test('a large value that was sealed whole opens', async () => {
+    const { drafts, secrets, store } = start();
+    const [key, nonce] = [Buffer.alloc(32, 1), Buffer.alloc(24, 2)];
+    await secrets.set('sealing-key', key.toString('hex'));
+    const cipher = xchacha20poly1305(key, nonce, Buffer.from('a'));
+    await drafts.write('a', Buffer.concat([Uint8Array.of(1), nonce, cipher.encrypt(LARGE)]));
+    expect(Buffer.compare(await store().read('a'), LARGE)).toBe(0);
 });
 
 test('nothing is written while the keychain refuses the key', async () => {

@@ -1,10 +1,16 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
-import { bytesToHex, concatBytes, hexToBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
+import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
 import { Failure } from '../failure';
 import type { BlobStore, SecretStore } from '../platform';
+import { inTurns, type Steps } from '../steps';
+import { joinBytes } from '../text/bytes';
 
-/** A sealed value is this byte, a nonce, then the XChaCha20-Poly1305 ciphertext. */
-const FORMAT = 1;
+/** A sealed value is one of these bytes, a nonce, then XChaCha20-Poly1305 ciphertext: one, or one for each piece. */
+const WHOLE = 1;
+const IN_PIECES = 2;
+/** The cipher is JavaScript, which without a JIT takes seconds over a large file. */
+const PIECE_BYTES = 16 * 1024;
+const TAG_BYTES = 16;
 const NONCE_BYTES = 24;
 const KEY_BYTES = 32;
 const KEY_NAME = 'sealing-key';
@@ -13,6 +19,25 @@ const KEY_NAME = 'sealing-key';
 export class BrokenSeal extends Failure {
     constructor() {
         super('other', 'The stored copy is encrypted, and its key is gone or the copy is damaged.');
+    }
+}
+
+/** A piece's nonce tells its place and whether more follow, so that none can be moved or dropped. */
+function* inPieces(
+    bytes: Uint8Array,
+    size: number,
+    nonce: Uint8Array,
+    convert: (piece: Uint8Array, nonce: Uint8Array) => Uint8Array,
+): Steps<Uint8Array[]> {
+    const pieces: Uint8Array[] = [];
+    for (let from = 0; ; from += size) {
+        const goesOn = from + size < bytes.length;
+        const own = new Uint8Array(nonce);
+        const view = new DataView(own.buffer);
+        view.setUint32(0, view.getUint32(0) ^ (pieces.length * 2 + Number(goesOn)));
+        pieces.push(convert(bytes.subarray(from, from + size), own));
+        if (!goesOn) return pieces;
+        yield;
     }
 }
 
@@ -45,17 +70,29 @@ export function sealed(blobs: BlobStore, secrets: SecretStore, randomBytes: (cou
         remove: (name) => blobs.remove(name),
         async write(name, bytes) {
             const nonce = randomBytes(NONCE_BYTES);
-            const cipher = xchacha20poly1305(await sealingKey(), nonce, utf8ToBytes(name));
-            await blobs.write(name, concatBytes(Uint8Array.of(FORMAT), nonce, cipher.encrypt(bytes)));
+            const key = await sealingKey();
+            const pieces = await inTurns(
+                inPieces(bytes, PIECE_BYTES, nonce, (piece, own) =>
+                    xchacha20poly1305(key, own, utf8ToBytes(name)).encrypt(piece),
+                ),
+            );
+            await blobs.write(
+                name,
+                joinBytes([Uint8Array.of(pieces.length > 1 ? IN_PIECES : WHOLE), nonce, ...pieces]),
+            );
         },
         async read(name) {
             const stored = await blobs.read(name);
             if (!stored) return null;
-            if (stored[0] !== FORMAT) throw new BrokenSeal();
+            if (stored[0] !== WHOLE && stored[0] !== IN_PIECES) throw new BrokenSeal();
             const key = await sealingKey();
             try {
                 const nonce = stored.subarray(1, 1 + NONCE_BYTES);
-                return xchacha20poly1305(key, nonce, utf8ToBytes(name)).decrypt(stored.subarray(1 + NONCE_BYTES));
+                const size = stored[0] === WHOLE ? stored.length : PIECE_BYTES + TAG_BYTES;
+                const pieces = inPieces(stored.subarray(1 + NONCE_BYTES), size, nonce, (piece, own) =>
+                    xchacha20poly1305(key, own, utf8ToBytes(name)).decrypt(piece),
+                );
+                return joinBytes(await inTurns(pieces));
             } catch {
                 throw new BrokenSeal();
             }
