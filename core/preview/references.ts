@@ -1,3 +1,4 @@
+import { inTurns, type Steps } from '../steps';
 import { guardLoops } from './guardLoops';
 import { loadCssParser, loadHtmlParser } from './loadParsers.cjs';
 
@@ -13,6 +14,7 @@ interface Patch {
     text: Promise<string> | string;
 }
 
+const HTML_PER_STEP = 4096;
 const PICTURE_ATTRIBUTE = /^(?:(?:img|input) src|video poster|image (?:xlink:)?href|(?:body|table|td|th) background)$/;
 const OTHER_ATTRIBUTE = /^(?:(?:i?frame|embed|video|audio|source|track) src|object data|use (?:xlink:)?href)$/;
 /** The page's own policy would refuse data addresses, and a refresh would leave the page. */
@@ -61,7 +63,11 @@ function rewriteSrcset(srcset: string, replace: Replace): Promise<string> {
 }
 
 /** What needs no change stays exactly as it was written. */
-export function rewriteHtml(html: string, replace: Replace): Promise<string> {
+export async function rewriteHtml(html: string, replace: Replace): Promise<string> {
+    return patched(html, await inTurns(patchesFor(html, replace)));
+}
+
+function* patchesFor(html: string, replace: Replace): Steps<Patch[]> {
     const patches: Patch[] = [];
     let base = '';
     let codeStart: number | null = null;
@@ -104,8 +110,15 @@ export function rewriteHtml(html: string, replace: Replace): Promise<string> {
             patches.push({ from, to, text: tag === 'style' ? rewriteCss(code, fromBase) : guardLoops(code) });
         },
     });
-    parser.end(html);
-    return patched(html, patches);
+    for (let from = 0; from < html.length; from += HTML_PER_STEP) {
+        const known = patches.length;
+        parser.write(html.slice(from, from + HTML_PER_STEP));
+        // A failure is heard once the whole page has been read, and must not count as unhandled before.
+        for (const { text } of patches.slice(known)) if (typeof text !== 'string') text.catch(() => {});
+        yield;
+    }
+    parser.end();
+    return patches;
 }
 
 function attribute(name: string, value: string): string {
