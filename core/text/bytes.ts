@@ -1,6 +1,8 @@
 export const NO_BYTES: Uint8Array = new Uint8Array(0);
 /** How many bytes or characters are dealt with in one step. */
 export const BLOCK_SIZE = 32 * 1024;
+/** The same, where they are read one character at a time. */
+export const SLOW_BLOCK_SIZE = 8 * 1024;
 
 export function hasBytesAt(bytes: Uint8Array, offset: number, expected: ArrayLike<number>): boolean {
     for (let index = 0; index < expected.length; index++) {

@@ -1,6 +1,6 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { atOnce, type Steps } from '../steps';
-import { BLOCK_SIZE, skipAscii } from './bytes';
+import { BLOCK_SIZE, SLOW_BLOCK_SIZE, skipAscii } from './bytes';
 import type { Codec } from './codecs/codec';
 
 export interface DecodedBytes {
@@ -53,7 +53,7 @@ export function* decodeBlocks(bytes: Uint8Array, codec: Codec, untilDamage = fal
             offset += size;
             return clean;
         }
-        return readUntil(offset + (sizes[0] ?? block.length));
+        return readUntil(offset + (sizes[0] ?? Math.min(block.length, SLOW_BLOCK_SIZE)));
     }
 
     const blocks: string[] = [];

@@ -1,5 +1,5 @@
 import { endsStep, type Steps } from '../steps';
-import { BLOCK_SIZE, hasBytesAt, skipAscii } from './bytes';
+import { hasBytesAt, skipAscii, SLOW_BLOCK_SIZE } from './bytes';
 import type { Character, Codec } from './codecs/codec';
 import type { Spellings } from './codecs/spellOut';
 import { markOfByte } from './damagedBytes';
@@ -26,7 +26,7 @@ function* distinctCharacters(bytes: Uint8Array, codec: Codec): Steps<Character[]
     const read = codec.reader(bytes);
     const characters = new Set<Character>();
     for (let offset = 0; offset < bytes.length; yield) {
-        const end = Math.min(offset + BLOCK_SIZE, bytes.length);
+        const end = Math.min(offset + SLOW_BLOCK_SIZE, bytes.length);
         while (offset < end) {
             if (codec.plainAscii && bytes[offset]! < 0x80) {
                 offset = skipAscii(bytes, offset, end);

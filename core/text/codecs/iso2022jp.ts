@@ -1,6 +1,6 @@
 import { createMultibyteDecoder } from '@exodus/bytes/multi-byte.js';
 import { atOnce, endsStep, type Steps } from '../../steps';
-import { hasBytesAt, joinBytes } from '../bytes';
+import { joinBytes } from '../bytes';
 import { decodeBlocks } from '../decodeBytes';
 import { type Character, type CharacterReader, characterOf, type Codec, orNull, type Piece } from './codec';
 import { exactEncoder, foldJapanese } from './multiByte';
@@ -14,6 +14,8 @@ const [ASCII, ROMAN, KANJI, KANJI_1978] = [0, 1, 3, 4];
 const ESCAPES = ['(B', '(J', '(I', '$B', '$@'].map((name) =>
     Uint8Array.of(ESC, name.charCodeAt(0), name.charCodeAt(1)),
 );
+
+const SETS_BY_ESCAPE = new Map(ESCAPES.map((escape, set) => [(escape[1]! << 8) | escape[2]!, set]));
 
 /** The library would write these as full-width. */
 const HALF_WIDTH_KATAKANA = /[\uff61-\uff9f]/;
@@ -38,7 +40,7 @@ export function iso2022jp(): Codec {
 
 /** The set that an escape at this offset selects, or -1. */
 function escapeAt(bytes: Uint8Array, offset: number): number {
-    return bytes[offset] === ESC ? ESCAPES.findIndex((escape) => hasBytesAt(bytes, offset, escape)) : -1;
+    return bytes[offset] === ESC ? (SETS_BY_ESCAPE.get((bytes[offset + 1]! << 8) | bytes[offset + 2]!) ?? -1) : -1;
 }
 
 /** Visits the stretches between escapes, empty ones too. */
@@ -71,12 +73,13 @@ function setFinder(bytes: Uint8Array): (offset: number) => number {
     };
 }
 
-const isGraphic = (byte = 0): boolean => byte > 0x20 && byte < 0x7f;
+const isGraphic = (byte: number | undefined): boolean => byte !== undefined && byte > 0x20 && byte < 0x7f;
 
 function readerOf(bytes: Uint8Array): CharacterReader {
     const decode = orNull<Uint8Array, string>(createMultibyteDecoder('iso-2022-jp'));
     const setAt = setFinder(bytes);
     const known = new Map<number, Character>();
+    const escapes = ESCAPES.map((escape) => characterOf(escape, ''));
 
     function read(set: number, code: Uint8Array): Character {
         const byte = code[0]!;
@@ -88,19 +91,24 @@ function readerOf(bytes: Uint8Array): CharacterReader {
     }
 
     return (offset) => {
-        const escape = escapeAt(bytes, offset);
+        const byte = bytes[offset]!;
+        const escape = byte === ESC ? escapeAt(bytes, offset) : -1;
         if (escape >= 0) {
             // A CR and an LF with escapes between them are two line breaks in the bytes, so they must be in the text.
             let next = offset;
             if (bytes[offset - 1] === 0x0d) while (escapeAt(bytes, next) >= 0) next += ESCAPE_SIZE;
-            return characterOf(ESCAPES[escape]!, bytes[next] === 0x0a ? '\n' : '');
+            return bytes[next] === 0x0a ? characterOf(ESCAPES[escape]!, '\n') : escapes[escape]!;
         }
-        const set = Math.min(setAt(offset), KANJI);
-        const isPair = set === KANJI && isGraphic(bytes[offset]) && isGraphic(bytes[offset + 1]);
-        const key = (set << 16) | (bytes[offset]! << 8) | (isPair ? bytes[offset + 1]! : 0);
-        if (!known.has(key))
-            known.set(key, read(set, new Uint8Array(bytes.subarray(offset, offset + (isPair ? 2 : 1)))));
-        return known.get(key)!;
+        const found = setAt(offset);
+        const set = found === KANJI_1978 ? KANJI : found;
+        const isPair = set === KANJI && isGraphic(byte) && isGraphic(bytes[offset + 1]);
+        const key = (set << 16) | (byte << 8) | (isPair ? bytes[offset + 1]! : 0);
+        let character = known.get(key);
+        if (!character) {
+            character = read(set, new Uint8Array(bytes.subarray(offset, offset + (isPair ? 2 : 1))));
+            known.set(key, character);
+        }
+        return character;
     };
 }
 
