@@ -4,7 +4,7 @@ import type { WindowContext } from '../createWindowServices';
 import { applyInSteps, type ChangeParts } from '../documents/applyInSteps';
 import { Failure, isFailure, messageOf } from '../failure';
 import type { Platform } from '../platform';
-import { changeSetOf } from '../search/bulkChanges';
+import { changeSetOf, inverseParts } from '../search/bulkChanges';
 import type { SearchQuery } from '../search/searchQuery';
 import { versionOf } from '../sources/version';
 import { inTurns, rest } from '../steps';
@@ -120,6 +120,7 @@ export class Replace {
         const edits = await this.session.run('editsInText', { query, count: listed.count, text: content });
         const changes = changeSetOf(edits, text.length);
         if (changes.empty) return false;
+        await rest();
 
         const edited = await inTurns(applyInSteps(changes.toJSON() as ChangeParts, text)).finally(rest);
         const note = {
@@ -127,7 +128,7 @@ export class Replace {
             realPath: listed.realPath,
             before: await hashOfText(platform, text).finally(rest),
             after: await hashOfText(platform, edited.text).finally(rest),
-            inverse: JSON.stringify(changes.invert(text)),
+            inverse: JSON.stringify(inverseParts(edits, content)),
         };
         const secret = (document.fileRef.sudo ?? listed.fileRef.sudo) !== undefined;
         const key = await keep({ note, bytes: dirty ? null : base.bytes }, secret).finally(rest);

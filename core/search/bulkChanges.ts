@@ -29,6 +29,14 @@ export function parseChanges(json: string): ChangeSet {
     return changeSetOf(editsOf(changes), changes.length);
 }
 
+/** What takes back `edits` to this text, as the JSON of a `ChangeSet`. It spares the work of building one. */
+export function inverseParts(edits: EditList, text: string): unknown[] {
+    const inverse = inverted(edits, { sliceString: (from, to) => text.slice(from, to) });
+    let length = text.length;
+    forEachEdit(edits, (from, to, insert) => (length += insert.length - (to - from)));
+    return serialized(inverse, length);
+}
+
 function editsOf(changes: ChangeSet): EditList {
     const edits: EditList = { offsets: [], inserts: [] };
     changes.iterChanges((from, to, _start, _end, insert) => {
@@ -94,7 +102,7 @@ function applied(edits: AnyEditList, doc: Text): Text {
     return doc.replace(start, end, textOf(text));
 }
 
-function inverted(edits: AnyEditList, doc: Text): EditList {
+function inverted(edits: AnyEditList, doc: Pick<Text, 'sliceString'>): EditList {
     const [start, end] = extentOf(edits);
     const old = doc.sliceString(start, end);
     const inverse: EditList = { offsets: [], inserts: [] };
