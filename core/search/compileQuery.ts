@@ -10,6 +10,7 @@ const WORD_EDGE = `(?!(?<=${WORD_CHARACTER})${WORD_CHARACTER})`;
 
 /** Throws a `Failure` for an invalid pattern. Matching can run without end: do it in a worker that can be stopped. */
 export function compileQuery(query: SearchQuery, compilePcre: PcreCompiler): Pattern {
+    if (isExactText(query)) return onIndexOf(query.pattern);
     const translation = translate(pcreSourceOf(query));
     return translation ? onRegExp(translation, query) : onPcre(query, compilePcre);
 }
@@ -18,7 +19,7 @@ function pcreSourceOf({ pattern, regex }: SearchQuery): string {
     return regex ? toPcreSyntax(pattern) : literalPattern(pattern);
 }
 
-/** What a query means: the faster way is tested against this one. */
+/** What a query means: the faster ways are tested against this one. */
 export function onPcre(query: SearchQuery, compilePcre: PcreCompiler): Pattern {
     const source = pcreSourceOf(query);
     // Compiled alone first, since the brackets below would balance `a)(b`.
@@ -26,6 +27,22 @@ export function onPcre(query: SearchQuery, compilePcre: PcreCompiler): Pattern {
     if (!query.wholeWord) return alone;
     // `\E` ends an open quote, and the line break an open comment.
     return compilePcre(`${WORD_EDGE}(?:${source}\\E(?x)\n)${WORD_EDGE}`, query.caseSensitive);
+}
+
+/** A lone surrogate is left to the engines, since `indexOf` would find it in half of a pair. */
+function isExactText({ pattern, regex, caseSensitive, wholeWord }: SearchQuery): boolean {
+    return !regex && caseSensitive && !wholeWord && pattern !== '' && !/\p{Cs}/u.test(pattern);
+}
+
+function onIndexOf(needle: string): Pattern {
+    const groups = [needle];
+    return {
+        groupNames: new Map(),
+        next(text, previous) {
+            const from = text.indexOf(needle, previous?.to ?? 0);
+            return from < 0 ? null : { from, to: from + needle.length, groups };
+        },
+    };
 }
 
 function onRegExp({ source, groupNames }: Translation, { caseSensitive, wholeWord }: SearchQuery): Pattern {

@@ -16,7 +16,8 @@ export interface SearchRequest {
 }
 
 export type ActionOutcome =
-    | { kind: 'select'; match: Span | null }
+    /** `progress` is how things stand once the match is selected, unless the search stopped short at it. */
+    | { kind: 'select'; match: Span | null; progress: SearchProgress | null }
     /** `end` is where the replacement ends in the new text. */
     | { kind: 'replace'; edit: TextEdit; end: number }
     | { kind: 'replace-all'; edits: EditList<Uint32Array> };
@@ -33,7 +34,7 @@ export interface SearchProgress {
 
 export type SearchAnswer = ActionOutcome | SearchProgress;
 
-const SLICE_MILLISECONDS = 25;
+const SLICE_MILLISECONDS = 40;
 /** Reading the clock can cost as much as finding a match, so it is read once in this many characters. */
 const CLOCK_STRIDE = 4096;
 
@@ -59,12 +60,10 @@ export class DocumentSearch {
 
         const matches = (this.matches ??= new MatchList(pattern, this.text));
         const deadline = Date.now() + SLICE_MILLISECONDS;
-        let clockAt = 0;
-        while (!matches.complete && !(action && matches.covers(selection.to) && action !== 'previous')) {
-            matches.findOneMore();
-            if (matches.reach < clockAt) continue;
-            if (Date.now() > deadline) break;
-            clockAt = matches.reach + CLOCK_STRIDE;
+        // A new query's first answer is `nearest`, and brings the count with it if one slice is enough.
+        const isLocal = action === 'next' || action === 'replace';
+        while (!matches.complete && !(isLocal && matches.covers(selection.to)) && Date.now() <= deadline) {
+            matches.findTowards(Math.min(matches.reach + CLOCK_STRIDE, isLocal ? selection.to : Infinity));
         }
 
         const current = indexOfSpan(matches, selection);
@@ -76,10 +75,12 @@ export class DocumentSearch {
         if (action && matches.covers(selection.to)) {
             const index = indexToSelect(matches, action, selection, current);
             const match = matches.at(matches.complete ? (index + matches.count) % matches.count : index);
-            if (match || matches.complete) return { kind: 'select', match };
+            if (match || matches.complete) {
+                const progress = isLocal ? null : progressOf(matches, match ?? selection, visible);
+                return { kind: 'select', match, progress };
+            }
         }
-        const { complete, count } = matches;
-        return { kind: 'progress', complete, count, current, visible: matchesWithin(matches, visible) };
+        return progressOf(matches, selection, visible);
     }
 
     private patternFor(query: SearchQuery): Pattern {
@@ -89,6 +90,12 @@ export class DocumentSearch {
         }
         return this.compiled.pattern;
     }
+}
+
+function progressOf(matches: MatchList, selection: Span, visible: readonly Span[]): SearchProgress {
+    const { complete, count } = matches;
+    const current = indexOfSpan(matches, selection);
+    return { kind: 'progress', complete, count, current, visible: matchesWithin(matches, visible) };
 }
 
 function indexOfSpan(matches: MatchList, { from, to }: Span): number | null {

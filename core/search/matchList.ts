@@ -1,4 +1,4 @@
-import { matchesOf, type Pattern, type Span } from './pattern';
+import type { Pattern, Span } from './pattern';
 
 const PAGE_SIZE = 1024;
 /** A page that covers less text than this is quick to find again, so its matches are not kept. */
@@ -6,15 +6,16 @@ const DENSE_PAGE_LENGTH = 32 * PAGE_SIZE;
 
 interface Page {
     last: Span;
-    matches: Span[] | null;
+    /** The start and end of each match. As objects, they would take longer to keep than to find. */
+    offsets: Uint32Array | null;
 }
 
-/** The matches of a pattern in a text, found one by one. Its memory depends on the text's length, not their number. */
+/** The matches of a pattern in a text, found a few at a time. Its memory depends on the text's length, not their number. */
 export class MatchList {
     count = 0;
     complete = false;
     private readonly pages: Page[] = [];
-    private refound: { page: number; matches: Span[] } | null = null;
+    private refound: { page: number; offsets: Uint32Array } | null = null;
 
     constructor(
         private readonly pattern: Pattern,
@@ -31,45 +32,61 @@ export class MatchList {
         return this.complete || this.reach > offset;
     }
 
-    findOneMore(): void {
-        const page = this.pages.at(-1);
-        const match = this.pattern.next(this.text, page?.last ?? null);
-        if (!match) {
-            this.complete = true;
-            return;
-        }
-        const span = { from: match.from, to: match.to };
-        if (page?.matches && page.matches.length < PAGE_SIZE) {
-            page.matches.push(span);
-            page.last = span;
-        } else {
-            const pageStart = this.pages.at(-2)?.last.to ?? 0;
-            if (page && page.last.to - pageStart < DENSE_PAGE_LENGTH) page.matches = null;
-            this.pages.push({ last: span, matches: [span] });
-        }
-        this.count++;
+    /** Finds matches until one starts after `offset`, or a page is full. */
+    findTowards(offset: number): void {
+        const page = Math.floor(this.count / PAGE_SIZE);
+        const offsets = this.pages[page]?.offsets ?? new Uint32Array(2 * PAGE_SIZE);
+        const start = this.count % PAGE_SIZE;
+        const end = this.fill(offsets, start, this.pages.at(-1)?.last ?? null, offset);
+        if (end === start) return;
+
+        this.count += end - start;
+        const last = spanAt(offsets, end - 1);
+        const isDense = end === PAGE_SIZE && last.to - offsets[0]! < DENSE_PAGE_LENGTH;
+        this.pages[page] = { last, offsets: isDense ? null : offsets };
     }
 
     at(index: number): Span | null {
-        return index >= 0 && index < this.count ? this.page(Math.floor(index / PAGE_SIZE))[index % PAGE_SIZE]! : null;
+        const exists = index >= 0 && index < this.count;
+        return exists ? spanAt(this.offsetsOf(Math.floor(index / PAGE_SIZE)), index % PAGE_SIZE) : null;
     }
 
     /** The index of the first match to pass a test that all later ones pass too, or `count`. */
     firstIndex(test: (match: Span) => boolean): number {
         const page = this.pages.findIndex(({ last }) => test(last));
-        return page < 0 ? this.count : page * PAGE_SIZE + this.page(page).findIndex(test);
+        if (page < 0) return this.count;
+        let index = page * PAGE_SIZE;
+        while (!test(this.at(index)!)) index++;
+        return index;
     }
 
-    private page(page: number): Span[] {
-        const kept = this.pages[page]?.matches;
+    /** Writes the matches that follow `previous` into a page, and returns how many the page then has. */
+    private fill(offsets: Uint32Array, count: number, previous: Span | null, limit: number): number {
+        const { pattern, text } = this;
+        do {
+            previous = pattern.next(text, previous);
+            if (!previous) {
+                this.complete = true;
+                break;
+            }
+            offsets[2 * count] = previous.from;
+            offsets[2 * count + 1] = previous.to;
+        } while (++count < PAGE_SIZE && previous.from <= limit);
+        return count;
+    }
+
+    private offsetsOf(page: number): Uint32Array {
+        const kept = this.pages[page]?.offsets;
         if (kept) return kept;
         if (this.refound?.page !== page) {
-            const matches: Span[] = [];
-            for (const { from, to } of matchesOf(this.pattern, this.text, this.pages[page - 1]?.last)) {
-                if (matches.push({ from, to }) === PAGE_SIZE) break;
-            }
-            this.refound = { page, matches };
+            const offsets = new Uint32Array(2 * PAGE_SIZE);
+            this.fill(offsets, 0, this.pages[page - 1]?.last ?? null, Infinity);
+            this.refound = { page, offsets };
         }
-        return this.refound.matches;
+        return this.refound.offsets;
     }
+}
+
+function spanAt(offsets: Uint32Array, index: number): Span {
+    return { from: offsets[2 * index]!, to: offsets[2 * index + 1]! };
 }

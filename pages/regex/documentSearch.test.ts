@@ -27,14 +27,25 @@ test.each([
     ['|c', 'next', [0, 0], [0, 1]],
     ['|c', 'previous', [0, 1], [0, 0]],
 ])('%s: %s from %j selects %j', (pattern, action, selection, [from, to]) => {
-    expect(searchOf('cat\ncat\ncat').ask(regex(pattern), selection, action)).toEqual({
+    expect(searchOf('cat\ncat\ncat').ask(regex(pattern), selection, action)).toMatchObject({
         kind: 'select',
         match: { from, to },
     });
 });
 
+test('a selection comes with the count, its own place in it and the matches on show', () => {
+    const { ask } = searchOf('cat\ncat\ncat');
+    const visible = [{ from: 8, to: 11 }];
+    ask(regex('cat'), [0, 0]);
+    expect(ask(regex('cat'), [1, 1], 'nearest', visible)).toEqual({
+        kind: 'select',
+        match: { from: 4, to: 7 },
+        progress: { kind: 'progress', complete: true, count: 3, current: 1, visible },
+    });
+});
+
 test('with no match there is nothing to select', () => {
-    expect(searchOf('dog').ask(regex('cat'), [0, 0], 'previous')).toEqual({ kind: 'select', match: null });
+    expect(searchOf('dog').ask(regex('cat'), [0, 0], 'previous')).toMatchObject({ kind: 'select', match: null });
 });
 
 test('Replace sees the text around the selected match', () => {
@@ -48,6 +59,16 @@ test('the count follows an edit, and outlives an invalid pattern', () => {
     expect(() => ask(regex('('), [0, 0])).toThrow(/Invalid pattern/);
     search.edit({ from: 4, to: 7, insert: 'cat' });
     expect(ask(regex('cat'), [4, 7])).toMatchObject({ count: 2, current: 1 });
+});
+
+test.each([1023, 1024, 1025, 2048])('%i matches, dense or sparse, can be stepped through', (count) => {
+    for (const line of ['a', 'a'.padEnd(50)]) {
+        const { ask } = searchOf(line.repeat(count));
+        const last = line.length * (count - 1);
+        expect(ask(regex('a'), [last, last], 'next').match).toEqual({ from: last, to: last + 1 });
+        expect(ask(regex('a'), [last, last + 1], 'next').match).toEqual({ from: 0, to: 1 });
+        expect(ask(regex('a'), [last, last + 1])).toMatchObject({ count, current: count - 1 });
+    }
 });
 
 test.each(['a', '\\w??'])('dense matches of %s are found again where they are on show', (pattern) => {

@@ -1,5 +1,5 @@
 import type { ViewUpdate } from '@codemirror/view';
-import type { SearchAction, SearchProgress } from '@text-editor/core/search/documentSearch';
+import type { ActionOutcome, SearchAction, SearchProgress } from '@text-editor/core/search/documentSearch';
 import { isSameSearch, type SearchQuery } from '@text-editor/core/search/searchQuery';
 import type { WorkerReply } from '../../regex/workerMessages';
 import { ActionQueue, type Press } from './actionQueue';
@@ -126,19 +126,25 @@ export class FindSession {
     }
 
     private accept(reply: WorkerReply, press: Press | undefined): void {
-        if (reply.kind === 'progress' || reply.kind === 'failed') {
-            const isOnShow = !press || isSameSearch(press.query, this.query);
-            if (reply.kind === 'failed') {
-                if (!isOnShow && this.queue.hasReplace) this.reportLoss(reply.message);
-                this.queue.clear();
-            }
-            if (!isOnShow) return;
-            return reply.kind === 'failed' ? this.showFailure(reply.message) : this.showProgress(reply);
+        const isOnShow = !press || isSameSearch(press.query, this.query);
+        if (reply.kind === 'failed') {
+            if (!isOnShow && this.queue.hasReplace) this.reportLoss(reply.message);
+            this.queue.clear();
+            if (isOnShow) this.showFailure(reply.message);
+            return;
         }
-        this.queue.finish(press && reply.kind === 'replace' ? { action: 'next', query: press.query } : undefined);
-        if (reply.kind === 'replace-all') this.replaced = reply.edits.inserts.length;
+        const progress = reply.kind === 'progress' ? reply : reply.kind === 'select' ? reply.progress : null;
+        // Reported first, so that the app draws the count while the page draws the matches.
+        if (progress && isOnShow) this.reportProgress(progress);
+        if (reply.kind !== 'progress') this.carryOut(reply, press);
+        if (progress && isOnShow) this.pane.show(progress.visible ?? []);
+    }
+
+    private carryOut(outcome: ActionOutcome, press: Press | undefined): void {
+        this.queue.finish(press && outcome.kind === 'replace' ? { action: 'next', query: press.query } : undefined);
+        if (outcome.kind === 'replace-all') this.replaced = outcome.edits.inserts.length;
         this.outdated = true;
-        applyOutcome(this.pane.view, reply);
+        applyOutcome(this.pane.view, outcome);
     }
 
     private showFailure(message: string): void {
@@ -148,9 +154,8 @@ export class FindSession {
         this.report({ state: 'failed', message });
     }
 
-    private showProgress({ complete, count, current, visible }: SearchProgress): void {
+    private reportProgress({ complete, count, current }: SearchProgress): void {
         if (!complete) this.outdated = true;
-        this.pane.show(visible ?? []);
         this.report(
             complete
                 ? { state: 'found', count, current: current === null ? null : current + 1, replaced: this.replaced }

@@ -23,8 +23,15 @@ export function FindPanel({ editor }: { editor: EditorHandle }): ReactNode {
     const code = width >= ROOM_FOR_CODE_FONT;
     const patternField = useRef<TextInput>(null);
 
-    useLayoutEffect(() => editor.find(query), [editor, query]);
-    useLayoutEffect(() => () => editor.find(null), [editor]);
+    useLayoutEffect(() => {
+        editor.find(useFindPanel.getState().query);
+        // Straight from the store, so that the search runs while the panel renders.
+        const unsubscribe = useFindPanel.subscribe((panel) => editor.find(panel.query));
+        return () => {
+            unsubscribe();
+            editor.find(null);
+        };
+    }, [editor]);
     useLayoutEffect(() => {
         if (patternField.current) focusAndSelect(patternField.current, useFindPanel.getState().query.pattern);
     }, [summons]);
