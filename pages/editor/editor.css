@@ -15,6 +15,13 @@ body.split.stacked {
 section {
     position: relative;
     overflow: hidden;
+    /* The grid sizes a pane, so a keystroke need not lay the grid out again. */
+    contain: strict;
+}
+
+/* The browser then repaints only the line that changed. */
+.cm-line {
+    isolation: isolate;
 }
 
 section.focused {

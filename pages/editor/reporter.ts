@@ -1,4 +1,5 @@
 import type { EditorView } from '@codemirror/view';
+import { afterPaint } from './afterPaint';
 import type { PaneStatus, Send } from './messages';
 import type { PaneView } from './paneView';
 import { cursorOf, positionOf } from './positions';
@@ -18,7 +19,8 @@ export class Reporter {
     ) {}
 
     moved(tab: Tab, view: EditorView): void {
-        this.status();
+        // The app draws its status bar once the text is drawn, so that the two don't compete for the processor.
+        afterPaint(() => this.status());
         this.unreported.set(tab, view);
         clearTimeout(this.timer);
         this.timer = window.setTimeout(() => this.positions(), POSITION_DELAY_MS);
