@@ -125,20 +125,48 @@ test('Replace all keeps every untouched byte', async ({ app }) => {
     await expectSaved(app, 'mixed.txt', file('old'));
 });
 
+/** Keeps the next Replace all from its worker until released, and stops the clock that would give up on it. */
+async function holdReplaceAll(app: App) {
+    const hold = await app.editor.locator('body').evaluateHandle(() => {
+        const { postMessage } = Worker.prototype;
+        const { setTimeout } = window;
+        const waiting: (() => void)[] = [];
+        let lastTimer = 0;
+        Object.assign(window, { setTimeout: (work, delay) => (lastTimer = setTimeout(work, delay)) });
+        Worker.prototype.postMessage = function (message) {
+            if (message.request?.action !== 'replace-all') return postMessage.call(this, message);
+            clearTimeout(lastTimer);
+            waiting.push(() => postMessage.call(this, message));
+            Worker.prototype.postMessage = postMessage;
+            window.setTimeout = setTimeout;
+        };
+        return waiting;
+    });
+    return {
+        reached: () => expect.poll(() => hold.evaluate((waiting) => waiting.length)).toBe(1),
+        release: () => hold.evaluate(([send]) => send()),
+    };
+}
+
 test('a Replace all that is still searching survives typing and a change of tab', async ({ app }) => {
-    const file = (host: string) => `${'some words that take a while to pass '.repeat(20)}bob@${host}\n`.repeat(2000);
+    const file = (host: string) => `mail for bob@${host}\n`.repeat(200);
     await app.edit({ 'other.txt': 'bob@old', 'mail.txt': file('old') });
     const { find, replacement, count } = await openPanel(app, 'Regex');
     await replacement.fill('new');
-    await find.fill('[\\w ]{1,9}@\\Kold');
+    await find.fill('\\w+@\\Kold');
+    const search = await holdReplaceAll(app);
     await app.button('Replace all').click();
+    await search.reached();
     await pressInText(app, 'Control+Home');
     await app.page.keyboard.type('top ');
+    await expect(app.text()).toContainText('top mail for bob@old');
     await app.tab('other.txt').click();
     await expect(count).toHaveText('1 match');
-    await expect(app.text()).toHaveText('bob@old');
+    await search.release();
     await app.tab('mail.txt').click();
     await expectSaved(app, 'mail.txt', `top ${file('new')}`);
+    await app.tab('other.txt').click();
+    await expect(app.text()).toHaveText('bob@old');
 });
 
 test('a runaway pattern leaves the editor usable, and is stopped with a message', async ({ app }) => {
