@@ -1,0 +1,60 @@
+import type { ShortcutId } from '@text-editor/pages/shared/shortcuts';
+import { type ReactNode, type Ref, useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CheckPanel } from '@/components/checks/CheckPanel';
+import { WithPreview } from '@/components/preview/WithPreview';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { EditBar } from './EditBar';
+import type { EditorActions } from './editorActions';
+import type { EditorHandle } from './editorHandle';
+import { EncodingNoticeBar } from './EncodingNoticeBar';
+import { FindPanel } from './find/FindPanel';
+import { useFindPanel } from './find/findPanelState';
+import { RemoteNotices } from './remote/RemoteNotices';
+import { Panes } from './split/Panes';
+import { StatusBar } from './StatusBar';
+import { TAB_STRIP_HEIGHT, TabStrip } from './tabs/TabStrip';
+
+/** With less height than this, as above the keyboard of a small or sideways phone, the tabs give way to the text. */
+const ROOM_FOR_TABS = { editing: 240, finding: 400 };
+
+interface Props {
+    editor: EditorHandle | null;
+    editorRef: Ref<EditorHandle>;
+    actions: EditorActions | null;
+    onShortcut: (id: ShortcutId) => void;
+}
+
+/** The text, with as many of its bars and panels as there is room for. */
+export function Workbench({ editor, editorRef, actions, onShortcut }: Props): ReactNode {
+    const [height, setHeight] = useState(Infinity);
+    const empty = useWorkspace(({ workspace }) => workspace.tabIds.length === 0);
+    const finding = useFindPanel((panel) => panel.open);
+    const roomy = height >= ROOM_FOR_TABS[finding ? 'finding' : 'editing'];
+
+    const editing = editor && actions && !empty;
+    // The first file's text does not wait for the bars to mount. The tabs' room is kept, so that it does not move.
+    const withBars = useDeferredValue(!empty) && editing;
+    return (
+        <View
+            aria-hidden={empty}
+            onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+            style={styles.fill}
+        >
+            {roomy && <View style={styles.tabs}>{withBars && <TabStrip actions={actions} />}</View>}
+            {editing && roomy && <EncodingNoticeBar actions={actions} />}
+            {editing && roomy && <RemoteNotices actions={actions} />}
+            <WithPreview editor={editor} roomy={roomy}>
+                <Panes editorRef={editorRef} onShortcut={onShortcut} />
+            </WithPreview>
+            {editing && (roomy || !finding) && (
+                <CheckPanel actions={actions} height={height} onJump={() => editor.focus()} />
+            )}
+            {editing && finding && <FindPanel editor={editor} />}
+            {withBars && (roomy || !finding) && <StatusBar actions={actions} />}
+            {editor && <EditBar editor={editor} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, tabs: { minHeight: TAB_STRIP_HEIGHT } });
