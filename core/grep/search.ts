@@ -11,11 +11,12 @@ import { type DecodeOptions, looksBinary } from '../text/decodeFile';
 import type { Encoding } from '../text/encodings';
 import type { WorkerSession } from '../worker/worker';
 import { type GlobFilter, globFilter } from './globFilter';
-import type { Subject } from './grepJobs';
+import type { Finding, Subject } from './grepJobs';
 import { type FileHits, type GrepRequest, MAX_FILE_BYTES, MAX_HITS, type Skipped } from './grepService';
 import { type FindOpenFile, loadedOf, openFilesIn } from './openFiles';
 import { createPacer } from '../pacer';
 import { batchesOf, readAll, readContent, TOO_LARGE } from './reading';
+import { Reporter } from './reporter';
 import { type Found, walk } from './walk';
 
 /** How far reading runs ahead of matching. A server is also asked for only so many files at once. */
@@ -42,6 +43,11 @@ interface Candidate {
     open?: Pick<Listed, 'text' | 'version' | 'encoding'>;
 }
 
+interface Matched {
+    candidates: Candidate[];
+    findings: Finding[];
+}
+
 /** One search, and afterwards what it listed. */
 export class Search {
     readonly listed = new Map<string, Listed>();
@@ -49,6 +55,7 @@ export class Search {
     private readonly filter: GlobFilter;
     private readonly session: WorkerSession;
     private readonly skipped: Skipped[] = [];
+    private readonly reporter = new Reporter((progress) => this.context.emit({ type: 'grep', progress }));
     private settle: (ending: Ending) => void = () => {};
     private isOver = false;
     private room = MAX_HITS;
@@ -77,6 +84,7 @@ export class Search {
     /** Takes effect at once: nothing more is listed, though reads that are under way run out. */
     end(ending: Ending): void {
         this.isOver = true;
+        this.reporter.flush();
         this.settle(ending);
         this.session.stop();
     }
@@ -100,11 +108,10 @@ export class Search {
                 const reading = readAll(site, files, pace, (file) =>
                     this.read(site, file, findOpen, decoding(locationAt(this.request.root, file.path))),
                 );
-                reading.catch(fail);
-                ahead.push({
-                    size,
-                    matched: turns.run(async () => this.match(site, (await reading).flat())).catch(fail),
-                });
+                // The worker has its next batch before it answers, so that it never waits for this thread.
+                const matching = reading.then((candidates) => this.match(candidates.flat()));
+                matching.catch(fail);
+                ahead.push({ size, matched: turns.run(async () => this.list(site, await matching)).catch(fail) });
                 if (!site.isRemote) await reading;
             }
             await pace();
@@ -134,18 +141,24 @@ export class Search {
         return { file, subject: { size: bytes.length, options }, bytes };
     }
 
-    private async match(site: Site, candidates: Candidate[]): Promise<void> {
-        const findings = await this.session.run('searchFiles', {
-            query: this.request.query,
-            subjects: candidates.map(({ subject }) => subject),
-            bytes: joinBytes(candidates.map(({ bytes }) => bytes)),
-            // One more tells a list that was cut from one that is just full.
-            limit: this.room + 1,
-        });
+    private async match(candidates: Candidate[]): Promise<Matched> {
+        const pieces = candidates.map(({ bytes }) => bytes);
+        const bytes = joinBytes(pieces);
+        const isCopy = bytes.length > 0 && !pieces.includes(bytes);
+        const subjects = candidates.map(({ subject }) => subject);
+        // One more tells a list that was cut from one that is just full.
+        const job = { query: this.request.query, subjects, bytes, limit: this.room + 1 };
+        const findings = await this.session.run('searchFiles', job, isCopy ? [bytes.buffer as ArrayBuffer] : []);
+        return { candidates, findings };
+    }
+
+    private async list(site: Site, { candidates, findings }: Matched): Promise<void> {
         const files: FileHits[] = [];
         const listing: Listed[] = [];
         this.searchedFiles += candidates.length;
         for (const finding of findings) {
+            // Batches before this one may have taken the room that it was matched for.
+            if (this.room < 0) break;
             const { file, bytes, open } = candidates[finding.index]!;
             if ('problem' in finding) {
                 this.searchedFiles--;
@@ -179,6 +192,6 @@ export class Search {
             skipped: this.skipped.splice(0),
             searchedFiles: this.searchedFiles,
         };
-        if (!this.isOver) this.context.emit({ type: 'grep', progress });
+        if (!this.isOver) this.reporter.add(progress);
     }
 }

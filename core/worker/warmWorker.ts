@@ -26,7 +26,7 @@ export function keepingWarm(worker: Worker): () => WorkerSession {
         const taken = take();
         let session: WorkerSession | undefined = taken?.isIdle() ? taken : worker.start();
         return {
-            run: (name, input) => session?.run(name, input) ?? Promise.reject(new Failure('cancelled', STOPPED)),
+            run: (...job) => session?.run(...job) ?? Promise.reject(new Failure('cancelled', STOPPED)),
             isIdle: () => session?.isIdle() ?? false,
             stop() {
                 if (session) keep(session);

@@ -4,7 +4,12 @@ import type { JobReply, JobRequest, Jobs } from './jobs';
 
 type Input<Name extends keyof Jobs> = Parameters<Jobs[Name]> extends [infer Value, ...unknown[]] ? Value : null;
 
-export type RunJob = <Name extends keyof Jobs>(name: Name, input: Input<Name>) => Promise<ReturnType<Jobs[Name]>>;
+/** `given` are buffers of the input that the caller is done with. They may be moved, which leaves them empty here. */
+export type RunJob = <Name extends keyof Jobs>(
+    name: Name,
+    input: Input<Name>,
+    given?: ArrayBuffer[],
+) => Promise<ReturnType<Jobs[Name]>>;
 
 /** One thread for many jobs, which it does in turn. */
 export interface WorkerSession {
@@ -22,9 +27,11 @@ export interface Worker {
     start(): WorkerSession;
 }
 
-/** A runtime's thread. It is sent a request only once it has replied to the last. */
+/** A runtime's thread. */
 export interface Thread {
-    send(request: JobRequest): void;
+    /** Whether requests can wait in the thread itself. If not, it is sent one only once it has replied to the last. */
+    queues?: boolean;
+    send(request: JobRequest, given?: ArrayBuffer[]): void;
     end(): void;
 }
 
@@ -39,20 +46,20 @@ export function createWorker(startThread: (listener: ThreadListener) => Thread):
     const start = (): WorkerSession => startSession(startThread);
     return {
         start,
-        run(name, input) {
+        run(...job) {
             const session = start();
-            return session.run(name, input).finally(() => session.stop());
+            return session.run(...job).finally(() => session.stop());
         },
     };
 }
 
 function startSession(startThread: (listener: ThreadListener) => Thread): WorkerSession {
     const turns = createQueue();
-    let answer: ((reply: JobReply) => void) | undefined;
+    const answers: ((reply: JobReply) => void)[] = [];
     let lastWord: JobReply | undefined;
     let jobs = 0;
     const thread = startThread({
-        replied: (reply) => answer?.(reply),
+        replied: (reply) => answers.shift()?.(reply),
         died: () => end({ code: 'other', message: 'The work was interrupted. Try again.' }),
     });
 
@@ -60,21 +67,22 @@ function startSession(startThread: (listener: ThreadListener) => Thread): Worker
         if (lastWord) return;
         lastWord = reply;
         thread.end();
-        answer?.(reply);
+        for (const answer of answers.splice(0)) answer(reply);
     }
 
-    function ask(request: JobRequest): Promise<JobReply> {
+    function ask(request: JobRequest, given?: ArrayBuffer[]): Promise<JobReply> {
         return new Promise((resolve) => {
-            answer = resolve;
-            if (lastWord) resolve(lastWord);
-            else thread.send(request);
+            if (lastWord) return resolve(lastWord);
+            answers.push(resolve);
+            thread.send(request, given);
         });
     }
 
     return {
-        async run(name, input) {
+        async run(name, input, given) {
             jobs++;
-            const reply = await turns.run(() => ask({ name, input })).finally(() => jobs--);
+            const send = (): Promise<JobReply> => ask({ name, input }, given);
+            const reply = await (thread.queues ? send() : turns.run(send)).finally(() => jobs--);
             if ('code' in reply) throw new Failure(reply.code, reply.message);
             return reply.output as never;
         },

@@ -8,6 +8,10 @@ export function createThreadWorker(script?: string): Worker {
         const thread = new Thread(script ?? new URL('worker.js', import.meta.url));
         thread.on('message', (reply: JobReply) => listener.replied(reply));
         thread.on('error', () => listener.died());
-        return { send: (request) => thread.postMessage(request), end: () => void thread.terminate() };
+        return {
+            queues: true,
+            send: (request, given) => thread.postMessage(request, given),
+            end: () => void thread.terminate(),
+        };
     });
 }
