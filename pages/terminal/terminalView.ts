@@ -142,7 +142,9 @@ export class TerminalView {
         if (this.live) this.echo.typed(data);
         this.surroundings.send({ type: 'input', id: this.id, data });
         this.endGestures();
-        this.terminal.scrollToBottom();
+        // It draws every row again, even if there is nowhere to go.
+        const { viewportY, baseY } = this.terminal.buffer.active;
+        if (viewportY < baseY) this.terminal.scrollToBottom();
     }
 
     /** xterm.js takes the focus, and reports the click to a program that asked for the mouse. */

@@ -35,5 +35,5 @@ export function drawGuesses(overlay: HTMLElement, terminal: Terminal, guesses: s
         fontFamily: options.fontFamily,
         fontSize: `${options.fontSize}px`,
     });
-    terminal.element?.querySelector('.xterm-screen')?.prepend(overlay);
+    if (!overlay.isConnected) terminal.element?.querySelector('.xterm-screen')?.prepend(overlay);
 }
