@@ -8,6 +8,8 @@ import { changeSetOf, inverseParts } from '../search/bulkChanges';
 import type { SearchQuery } from '../search/searchQuery';
 import { versionOf } from '../sources/version';
 import { inTurns, rest } from '../steps';
+import { codecOf } from '../text/codecs/codecOf';
+import { encodeBlocks } from '../text/encodeBlocks';
 import { sliceInSteps } from '../text/sliceInSteps';
 import type { WorkerSession } from '../worker/worker';
 import { MAX_FILE_BYTES, type ReplaceReport } from './grepService';
@@ -18,7 +20,8 @@ import type { KeepCopy, UndoCopies } from './undoCopies';
 const changed = (): Failure => new Failure('other', 'Changed since the search');
 
 export async function hashOfText({ sha256 }: Platform, text: Text): Promise<string> {
-    return sha256(utf8fromStringLoose(await inTurns(sliceInSteps(text))));
+    const loosely = { codec: codecOf('utf-8'), encode: (content: string) => utf8fromStringLoose(content) };
+    return sha256((await inTurns(encodeBlocks(text, '\n', loosely)))!);
 }
 
 /** After one of these, every other file would fail alike, each after its own wait or question. */

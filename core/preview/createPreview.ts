@@ -3,14 +3,25 @@ import { Failure } from '../failure';
 import { createQueue, type Queue } from '../queue';
 import { type FileLocation, locationId } from '../sources/fileRef';
 import { joinPath, parentPath } from '../sources/paths';
-import { inTurns } from '../steps';
+import { inTurns, type Steps } from '../steps';
+import { BLOCK_SIZE } from '../text/bytes';
 import { markdownToHtml } from '../text/markdown/markdownToHtml';
 import { type AssetParts, Assets, NOT_CONNECTED } from './assets';
 import { inlineFiles } from './inlineFiles';
 import { PageSite, pathOf, type SiteFiles } from './pageSite';
 import { PREVIEW_LIMITS, type PreviewService } from './previewService';
 
-const MAY_RUN_SCRIPT = /<(?:script|i?frame|object|embed)|\bon[a-z]{3,30}\s*=/i;
+const MAY_RUN_SCRIPT = /<(?:script|i?frame|object|embed)|\bon[a-z]{3,30}\s*(?:=|$)/i;
+/** More than a match takes before its white space. */
+const OVERLAP = 64;
+
+function* mayRunScript(html: string): Steps<boolean> {
+    for (let from = 0; from < html.length; from += BLOCK_SIZE) {
+        if (MAY_RUN_SCRIPT.test(html.slice(from, from + BLOCK_SIZE + OVERLAP))) return true;
+        yield;
+    }
+    return false;
+}
 
 export interface PreviewContext {
     files: SiteFiles & AssetParts['files'];
@@ -66,7 +77,8 @@ export function createPreview({ files, documents, randomId }: PreviewContext): P
                 const html = language === 'markdown' ? await inTurns(markdownToHtml(text)) : text;
                 const page = await inlineFiles(html, assetsIn(folder, fresh));
                 // A script that never ends can stop the editor, so the drafts are written before it runs.
-                if (language !== 'markdown' && MAY_RUN_SCRIPT.test(text)) await documents.flush().catch(() => {});
+                if (language !== 'markdown' && (await inTurns(mayRunScript(text))))
+                    await documents.flush().catch(() => {});
                 return { ...page, secret: randomId() };
             });
         },

@@ -4,7 +4,11 @@ import { BLOCK_SIZE, joinBytes, NO_BYTES } from './bytes';
 import type { Target } from './spliceFile';
 
 /** The whole text with one kind of line break. Null if some character cannot be written. */
-export function* encodeBlocks(text: Text, lineBreak: string, { codec, encode }: Target): Steps<Uint8Array | null> {
+export function* encodeBlocks(
+    text: Text,
+    lineBreak: string,
+    { codec, encode }: Omit<Target, 'spellings'>,
+): Steps<Uint8Array | null> {
     const pieces: Uint8Array[] = [];
     for (let from = 0, to = 0; from < text.length; from = to) {
         to = from + BLOCK_SIZE;
