@@ -6,9 +6,11 @@ import type { FileRef } from '../sources/fileRef';
 import { locationAt, toRef } from '../sources/places';
 import type { Site } from '../sources/site';
 import { versionOf } from '../sources/version';
+import { inTurns } from '../steps';
 import { joinBytes, NO_BYTES } from '../text/bytes';
 import { type DecodeOptions, looksBinary } from '../text/decodeFile';
 import type { Encoding } from '../text/encodings';
+import { sliceInSteps } from '../text/sliceInSteps';
 import type { WorkerSession } from '../worker/worker';
 import { type GlobFilter, globFilter } from './globFilter';
 import type { Finding, Subject } from './grepJobs';
@@ -132,7 +134,7 @@ export class Search {
         if (buffer) {
             const { text, dirty, version, base } = buffer;
             const open = { text, version: dirty ? null : version, encoding: base.format.encoding };
-            return { file, subject: { text: text.toString() }, bytes: NO_BYTES, open };
+            return { file, subject: { text: await inTurns(sliceInSteps(text)) }, bytes: NO_BYTES, open };
         }
         const isBinary = (bytes: Uint8Array): boolean => !options.chosen && looksBinary(bytes);
         const bytes = await readContent(site, file, (start) => this.isOver || isBinary(start));
