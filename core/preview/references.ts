@@ -1,4 +1,4 @@
-import { inTurns, type Steps } from '../steps';
+import { inTurns, REST, type Steps } from '../steps';
 import { guardLoops } from './guardLoops';
 import { loadCssParser, loadHtmlParser } from './loadParsers.cjs';
 
@@ -21,6 +21,8 @@ const OTHER_ATTRIBUTE = /^(?:(?:i?frame|embed|video|audio|source|track) src|obje
 const DROPPED_HEADER = /^\s*(?:content-security-policy|refresh)\s*$/i;
 /** An address may hold commas, as a data address does, but ends at white space. */
 const SRCSET_CANDIDATE = /([^\s,](?:\S*[^\s,])?)[^,]*/g;
+
+let parserIsLoaded = false;
 
 async function patched(text: string, patches: Patch[]): Promise<string> {
     const texts = await Promise.all(patches.map(async (patch) => patch.text));
@@ -68,6 +70,13 @@ export async function rewriteHtml(html: string, replace: Replace): Promise<strin
 }
 
 function* patchesFor(html: string, replace: Replace): Steps<Patch[]> {
+    if (!parserIsLoaded) {
+        parserIsLoaded = true;
+        // Loading it takes a whole turn.
+        yield REST;
+        loadHtmlParser();
+        yield;
+    }
     const patches: Patch[] = [];
     let base = '';
     let codeStart: number | null = null;
