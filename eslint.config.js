@@ -34,7 +34,7 @@ export default defineConfig(
     },
     { files: ['mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
     {
-        files: ['**/*.cjs', 'mobile/**/*.js', 'mobile/**/*.expo.test.*'],
+        files: ['**/*.cjs', 'mobile/**/*.js', 'mobile/**/*.expo.test.*', 'mobile/testing/**'],
         rules: { '@typescript-eslint/no-require-imports': 'off' },
     },
     forbidImports(

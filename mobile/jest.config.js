@@ -5,6 +5,7 @@ const project = (system) => {
         preset: `jest-expo/${system}`,
         displayName: system,
         testMatch: ['**/*.expo.test.ts?(x)'],
+        setupFiles: ['<rootDir>/testing/nativeModules.ts'],
         moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', ...preset.moduleNameMapper },
         transformIgnorePatterns: [],
     };

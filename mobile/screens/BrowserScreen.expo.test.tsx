@@ -9,10 +9,6 @@ import { BrowserScreen } from './BrowserScreen';
 const mockWebView = { goBack: jest.fn(), goForward: jest.fn(), reload: jest.fn(), injectJavaScript: jest.fn() };
 const mockOpenFile = jest.fn();
 
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 jest.mock('@/hooks/useOpenFile', () => ({ useOpenFile: () => mockOpenFile }));
 jest.mock('react-native-webview', () => ({

@@ -1,4 +1,3 @@
-import 'react-native-gesture-handler/jestSetup';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
@@ -12,13 +11,6 @@ import { EditorScreen } from './EditorScreen';
 
 const mockEditor = { settle: jest.fn(async () => {}), run: jest.fn(), blur: jest.fn() };
 
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => ({
-    ...require('react-native-reanimated/mock'),
-    useReducedMotion: () => true,
-}));
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 jest.mock('@/components/page/ForeignView', () => ({ ForeignView: () => null }));
 jest.mock('@/components/editor/EditorSurface', () => ({

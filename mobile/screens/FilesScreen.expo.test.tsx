@@ -1,4 +1,3 @@
-import 'react-native-gesture-handler/jestSetup';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { driveRoot } from '@text-editor/core/cloud/cloudService';
@@ -13,14 +12,6 @@ import { useServers } from '@/hooks/useServers';
 import { ServicesContext } from '@/hooks/useServices';
 import { FilesScreen } from './FilesScreen';
 
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => ({
-    ...require('react-native-reanimated/mock'),
-    useReducedMotion: () => true,
-}));
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 jest.mock('@text-editor/core/sources/remote/createServers', () => ({ createServers: () => ({}) }));
 jest.mock('@/components/connections/ConnectionList', () => ({}));

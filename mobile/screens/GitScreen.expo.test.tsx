@@ -6,9 +6,6 @@ import { ServicesContext } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
 import { GitScreen } from './GitScreen';
 
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('react-native-reanimated', () => ({}));
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 
 const Stack = createNativeStackNavigator();

@@ -4,10 +4,6 @@ import { WorkerPages } from './WorkerPages';
 
 const mockPosted = [];
 jest.mock('@text-editor/pages/html/worker', () => '', { virtual: true });
-jest.mock('react-native-quick-base64', () => ({
-    fromByteArray: (bytes) => Buffer.from(bytes).toString('base64'),
-    toByteArray: (text) => new Uint8Array(Buffer.from(text, 'base64')),
-}));
 jest.mock('react-native-webview', () => ({
     WebView: function WebView({ ref, onMessage }) {
         const { View } = require('react-native');

@@ -4,9 +4,6 @@ import { Modal, Platform } from 'react-native';
 import { OverlayHost } from './OverlayHost';
 import { ask, askText, attempt } from './overlays';
 
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('react-native-reanimated', () => ({ useReducedMotion: () => true }));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('./Icon', () => ({ Icon: () => null }));
 jest.useFakeTimers();
 

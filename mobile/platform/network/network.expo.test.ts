@@ -1,11 +1,6 @@
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 import { network } from './network';
 
-jest.mock('react-native-quick-base64', () => ({
-    fromByteArray: (bytes) => Buffer.from(bytes).toString('base64'),
-    toByteArray: (text) => new Uint8Array(Buffer.from(text, 'base64')),
-}));
-
 const METHODS = ['connect', 'setNoDelay', 'write', 'pause', 'resume', 'destroy', 'addListener', 'removeListeners'];
 const settle = () => jest.advanceTimersByTimeAsync(0);
 let native;

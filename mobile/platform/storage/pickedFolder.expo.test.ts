@@ -10,24 +10,6 @@ import { createPlatform } from '../createPlatform';
 import { openPickedFolder, pickFolderInSystem } from './pickedFolder';
 import { device, DRIVE, drive } from './testing/nativeFileSystem';
 
-jest.mock('expo-modules-core', () =>
-    require('./testing/nativeFileSystem').withNativeFileSystem(jest.requireActual('expo-modules-core')),
-);
-jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./testing/nativeSecureStore').nativeModule);
-jest.mock('../network/network', () => ({}));
-jest.mock('../pageWorker', () => ({}));
-jest.mock('@text-editor/core/sources/remote/createServers', () => ({
-    createServers: () => ({
-        placeOf() {
-            throw require('@text-editor/core/sources/places').notConnected();
-        },
-    }),
-}));
-jest.mock('react-native-quick-crypto', () => require('node:crypto'));
-jest.mock('@react-native-async-storage/async-storage', () =>
-    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-
 const isIos = Platform.OS === 'ios';
 
 async function start() {

@@ -238,12 +238,3 @@ export const nativeModule = {
         return freeBytes();
     },
 };
-
-/** For `jest.mock` of expo-modules-core. Only the native half is replaced, so the package's own code is tested too. */
-export function withNativeFileSystem(actual: { requireNativeModule(name: string): unknown }) {
-    return {
-        ...actual,
-        requireNativeModule: (name: string) =>
-            name === 'FileSystem' ? nativeModule : actual.requireNativeModule(name),
-    };
-}
