@@ -9,9 +9,9 @@ import { OptionFields } from '@/components/connections/OptionFields';
 import { ServerFields } from '@/components/connections/ServerFields';
 import { TestBar } from '@/components/connections/TestBar';
 import { useConnectionForm } from '@/components/connections/useConnectionForm';
+import { BackButton } from '@/components/ui/BackButton';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
-import { IconButton } from '@/components/ui/IconButton';
 import { ask, attempt } from '@/components/ui/overlays';
 import { Page } from '@/components/ui/Page';
 import { GUTTER } from '@/constants/theme';
@@ -71,7 +71,7 @@ export function ConnectionScreen({ route }: StaticScreenProps<RootRoutes['Connec
         <Page grouped>
             <Header
                 title={id === undefined ? 'New connection' : 'Edit connection'}
-                leading={<IconButton icon="back" label="Back" onPress={() => navigation.goBack()} />}
+                leading={<BackButton />}
                 trailing={<Button label="Save" variant="filled" disabled={saving} onPress={() => void save()} />}
             />
             <KeyboardAwareScrollView

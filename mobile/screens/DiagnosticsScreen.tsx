@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Log } from '@text-editor/core/diagnostics/entries';
 import { describeEvent, describeMinute, logText } from '@text-editor/core/diagnostics/logText';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackButton } from '@/components/ui/BackButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Group } from '@/components/ui/Group';
 import { Header } from '@/components/ui/Header';
@@ -21,7 +21,6 @@ const share = (log: Log): Promise<void> =>
     shareFile('text-editor-diagnostics.txt', new TextEncoder().encode(logText(log, APP_VERSION)));
 
 export function DiagnosticsScreen(): ReactNode {
-    const navigation = useNavigation();
     const { bottom } = useSafeAreaInsets();
     const { diagnostics } = useServices();
     const [log, setLog] = useState<Log | null>();
@@ -33,7 +32,7 @@ export function DiagnosticsScreen(): ReactNode {
         <Page grouped>
             <Header
                 title="Diagnostics"
-                leading={<IconButton icon="back" label="Back" onPress={() => navigation.goBack()} />}
+                leading={<BackButton />}
                 trailing={
                     log && <IconButton icon="share" label="Share log" onPress={() => void attempt(() => share(log))} />
                 }

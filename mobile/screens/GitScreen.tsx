@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { locationIn, repositoryName, useRepository } from '@/components/git/gitState';
 import { RepositoryView } from '@/components/git/RepositoryView';
+import { BackButton } from '@/components/ui/BackButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -12,7 +13,7 @@ import { Page } from '@/components/ui/Page';
 import { useShowFiles } from '@/hooks/useShowFiles';
 import type { RootRoutes } from '@/navigation/routes';
 
-export function GitScreen({ navigation, route }: NativeStackScreenProps<RootRoutes, 'Git'>): ReactNode {
+export function GitScreen({ route }: NativeStackScreenProps<RootRoutes, 'Git'>): ReactNode {
     const { bottom } = useSafeAreaInsets();
     const showFiles = useShowFiles();
     const repository = useRepository(route.params.id);
@@ -23,7 +24,7 @@ export function GitScreen({ navigation, route }: NativeStackScreenProps<RootRout
                 <Header
                     title="Git"
                     subtitle={repository && repositoryName(repository)}
-                    leading={<IconButton icon="back" label="Back" variant="tonal" onPress={navigation.goBack} />}
+                    leading={<BackButton />}
                     trailing={
                         repository && (
                             <IconButton

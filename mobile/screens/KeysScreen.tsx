@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { KeyInfo } from '@text-editor/core/keys/keyService';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -6,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AddKeyButtons } from '@/components/sshKeys/AddKeyButtons';
 import { KeyList } from '@/components/sshKeys/KeyList';
 import { KeySheet } from '@/components/sshKeys/KeySheet';
+import { BackButton } from '@/components/ui/BackButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
-import { IconButton } from '@/components/ui/IconButton';
 import { showSheet } from '@/components/ui/overlays';
 import { Page } from '@/components/ui/Page';
 import { GUTTER } from '@/constants/theme';
@@ -19,15 +18,11 @@ function showKey({ id }: KeyInfo): void {
 }
 
 export function KeysScreen(): ReactNode {
-    const navigation = useNavigation();
     const { bottom } = useSafeAreaInsets();
     const empty = useServers(({ keys }) => keys.length === 0);
     return (
         <Page grouped>
-            <Header
-                title="Keys"
-                leading={<IconButton icon="back" label="Back" onPress={() => navigation.goBack()} />}
-            />
+            <Header title="Keys" leading={<BackButton />} />
             {empty ? (
                 <EmptyState title="No keys yet" message="A key logs you in to a server without a password.">
                     <AddKeyButtons onAdded={showKey} />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { hostLabel } from '@text-editor/core/connections/address';
 import { messageOf } from '@text-editor/core/failure';
 import type { PinnedHost } from '@text-editor/core/ssh/loginService';
@@ -7,11 +6,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FieldBlock } from '@/components/connections/FieldBlock';
 import { Fingerprints } from '@/components/login/Fingerprints';
+import { BackButton } from '@/components/ui/BackButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Group } from '@/components/ui/Group';
 import { Header } from '@/components/ui/Header';
-import { IconButton } from '@/components/ui/IconButton';
 import { ask, attempt } from '@/components/ui/overlays';
 import { Page } from '@/components/ui/Page';
 import { Row } from '@/components/ui/Row';
@@ -19,7 +18,6 @@ import { GUTTER } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 
 export function KnownHostsScreen(): ReactNode {
-    const navigation = useNavigation();
     const { bottom } = useSafeAreaInsets();
     const { logins } = useServices();
     const [{ hosts, error }, setListing] = useState<{ hosts?: PinnedHost[]; error?: string }>({});
@@ -47,10 +45,7 @@ export function KnownHostsScreen(): ReactNode {
 
     return (
         <Page grouped>
-            <Header
-                title="Known hosts"
-                leading={<IconButton icon="back" label="Back" onPress={() => navigation.goBack()} />}
-            />
+            <Header title="Known hosts" leading={<BackButton />} />
             <ScrollView contentContainerStyle={[styles.hosts, { paddingBottom: bottom + GUTTER }]}>
                 {error && (
                     <EmptyState title="Could not read the host keys" message={error}>

@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { keyCaps, type Shortcut, SHORTCUTS } from '@text-editor/pages/shared/shortcuts';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { APPLE_KEYBOARD } from '@/components/editor/shortcutKeys';
+import { BackButton } from '@/components/ui/BackButton';
 import { Group } from '@/components/ui/Group';
 import { Header } from '@/components/ui/Header';
-import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { GUTTER, READABLE_WIDTH } from '@/constants/theme';
@@ -33,15 +32,10 @@ function Caps({ shortcut }: { shortcut: Shortcut }): ReactNode {
 
 export function ShortcutsScreen(): ReactNode {
     const { colors } = useTheme();
-    const navigation = useNavigation();
     const { bottom, left, right } = useSafeAreaInsets();
     return (
         <View style={[styles.screen, { backgroundColor: colors.sheet, paddingLeft: left, paddingRight: right }]}>
-            <Header
-                title="Keyboard shortcuts"
-                leading={<IconButton icon="back" label="Back" onPress={() => navigation.goBack()} />}
-                style={styles.column}
-            />
+            <Header title="Keyboard shortcuts" leading={<BackButton />} style={styles.column} />
             <ScrollView contentContainerStyle={[styles.column, styles.groups, { paddingBottom: bottom + GUTTER }]}>
                 {GROUPS.map((name) => (
                     <Group key={name} label={name}>

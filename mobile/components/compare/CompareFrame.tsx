@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackButton } from '@/components/ui/BackButton';
 import { Header } from '@/components/ui/Header';
-import { IconButton } from '@/components/ui/IconButton';
 import { GUTTER } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -18,15 +17,10 @@ interface Props {
 export function CompareFrame({ sides, children, ...header }: Props): ReactNode {
     const { colors } = useTheme();
     const { left, right } = useSafeAreaInsets();
-    const navigation = useNavigation();
     return (
         <View style={[styles.screen, { paddingLeft: left, paddingRight: right, backgroundColor: colors.page }]}>
             <View style={{ backgroundColor: colors.sheet }}>
-                <Header
-                    {...header}
-                    title="Compare"
-                    leading={<IconButton icon="back" label="Back" onPress={() => navigation.goBack()} />}
-                />
+                <Header {...header} title="Compare" leading={<BackButton />} />
                 <View style={styles.sides}>{sides}</View>
             </View>
             {children}

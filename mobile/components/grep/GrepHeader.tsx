@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeServer } from '@/components/files/fileWords';
 import { folderName } from '@/components/files/folderTrail';
 import { pickFolder } from '@/components/files/pickLocation';
+import { BackButton } from '@/components/ui/BackButton';
 import { Header } from '@/components/ui/Header';
 import { ChoiceButton } from '@/components/ui/ChoiceButton';
-import { IconButton } from '@/components/ui/IconButton';
 import { useConnection } from '@/hooks/useConnection';
 import { driveOf } from '@/hooks/useDrive';
 import { useHome } from '@/hooks/useHome';
@@ -16,7 +15,6 @@ import { moveRoot } from './grepFlows';
 
 export function GrepHeader({ root }: { root: FileLocation }): ReactNode {
     const { grep } = useServices();
-    const navigation = useNavigation();
     const home = useHome();
     const connection = useConnection(root.connectionId);
     const name = home ? folderName(root, home) : '';
@@ -30,7 +28,7 @@ export function GrepHeader({ root }: { root: FileLocation }): ReactNode {
         <Header
             title="Grep"
             subtitle={connection ? describeServer(connection) : driveOf(root)?.displayName}
-            leading={<IconButton icon="back" label="Back" variant="tonal" onPress={() => navigation.goBack()} />}
+            leading={<BackButton />}
             trailing={
                 <ChoiceButton
                     label="Root folder"
