@@ -39,3 +39,22 @@ it.each([
     await expect(download).rejects.toThrow('maxContentLength size of 1000 exceeded');
     await hungUp;
 });
+
+it('keeps requests out of the system’s cache, on the phone', async () => {
+    nativeFetch.mockResolvedValueOnce(new Response(''));
+    await http().get('http://127.0.0.1/', { headers: { Authorization: 'Bearer secret' } });
+    expect(Object.fromEntries(nativeFetch.mock.lastCall[1].headers)).toMatchObject({
+        authorization: 'Bearer secret',
+        'cache-control': 'no-cache, no-store',
+    });
+});
+
+it('refuses a body that ends before its length, on the phone', async () => {
+    const ask = (method, headers) => {
+        nativeFetch.mockResolvedValueOnce(new Response('half', { headers: { 'content-length': '8', ...headers } }));
+        return http().request({ url: 'http://127.0.0.1/', method });
+    };
+    await expect(ask('get')).rejects.toThrow('The download was cut short.');
+    await expect(ask('head')).resolves.toMatchObject({ status: 200 });
+    await expect(ask('get', { 'content-encoding': 'gzip' })).resolves.toMatchObject({ data: 'half' });
+});

@@ -3,6 +3,11 @@ import { fetch } from 'expo/fetch';
 
 type Options = RequestInit & { maxContentLength?: number };
 
+/** Android passes a body off as whole if its link broke before the first read. */
+function promisedBytes({ ok, headers }: Pick<Response, 'ok' | 'headers'>, method?: string): number {
+    return ok && method !== 'HEAD' && !headers.has('content-encoding') ? Number(headers.get('content-length')) : 0;
+}
+
 /** Stops a download as it passes the limit. Left to itself, axios would measure it only once all has arrived. */
 async function fetchWithinLimit(url: string | URL | Request, options: Options = {}): Promise<Response> {
     const { maxContentLength = -1, signal, ...init } = options;
@@ -11,7 +16,11 @@ async function fetchWithinLimit(url: string | URL | Request, options: Options = 
     if (signal?.aborted) stop.abort();
     signal?.addEventListener('abort', () => stop.abort());
 
-    const response = await fetch(url, { ...init, signal: stop.signal, credentials: 'omit' });
+    // Both systems keep a cache on disk, and that of iOS holds each request's headers, with their passwords.
+    const headers = new Headers(init.headers);
+    headers.set('Cache-Control', 'no-cache, no-store');
+
+    const response = await fetch(url, { ...init, headers, signal: stop.signal, credentials: 'omit' });
     // A clone reads its body as a stream. On Android, the original's reader never settles if the body is cut short.
     const clone = response.clone();
     const announced = Number(response.headers.get('content-length'));
@@ -19,8 +28,9 @@ async function fetchWithinLimit(url: string | URL | Request, options: Options = 
     let received = 0;
     while (Math.max(announced, received) <= limit) {
         const piece = await reader?.read();
-        if (!piece || piece.done) return clone;
-        received += piece.value.length;
+        if (piece && !piece.done) received += piece.value.length;
+        else if (received < promisedBytes(response, init.method)) throw new Error('The download was cut short.');
+        else return clone;
     }
     stop.abort();
     throw new Error(`maxContentLength size of ${limit} exceeded`);
