@@ -55,8 +55,7 @@ export function openGitFolder(site: Site, gitdir: string): GitFolder {
     }
 
     async function writeFile(path: string, content: Uint8Array | string): Promise<void> {
-        // The phone's native module takes no subclass of Uint8Array, nor a view of part of a buffer.
-        const bytes = typeof content === 'string' ? utf8fromStringLoose(content) : new Uint8Array(content);
+        const bytes = typeof content === 'string' ? utf8fromStringLoose(content) : content;
         if (await makeWay(path)) return replaceFile(site, path, (staged) => source.createFile(staged, bytes));
         const temporary = joinPath(gitdir, `tmp_${site.randomId()}`);
         try {
@@ -69,7 +68,7 @@ export function openGitFolder(site: Site, gitdir: string): GitFolder {
     }
 
     const stat = confined(async (path) => {
-        // The library asks about `.git` at every call, and a phone answers by adding up all that a folder holds.
+        // The library asks about `.git` at every call.
         const facts = path === gitdir ? A_FOLDER : await source.stat(path);
         if (!facts) throw fileFailure('not-found', path);
         const isFolder = facts.kind === 'folder';

@@ -1,5 +1,7 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { concerning, writeNew } from './storage/nativeFiles';
+import { uriBelow } from './storage/uris';
 
 /** Hands a copy to the system's share sheet, so a file from any source can be shared. */
 export async function shareFile(name: string, bytes: Uint8Array): Promise<void> {
@@ -7,7 +9,7 @@ export async function shareFile(name: string, bytes: Uint8Array): Promise<void> 
     const folder = new Directory(Paths.cache, 'shared');
     if (folder.exists) folder.delete();
     folder.create();
-    const copy = new File(folder, name);
-    copy.write(bytes);
-    await shareAsync(copy.uri, { dialogTitle: name });
+    const uri = uriBelow(folder.uri, `/${name}`);
+    await concerning(name, () => writeNew(uri, bytes));
+    await shareAsync(uri, { dialogTitle: name });
 }

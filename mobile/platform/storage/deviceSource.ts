@@ -2,6 +2,7 @@ import { assertReadable, fileFailure } from '@text-editor/core/sources/fileFailu
 import type { FileFacts, FileSource } from '@text-editor/core/sources/fileSource';
 import { parentPath } from '@text-editor/core/sources/paths';
 import { Directory, File } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { concerning, writeNew } from './nativeFiles';
 import { openReader, receive } from './pieces';
 import { localUri, nameIn } from './uris';
@@ -86,9 +87,16 @@ export function sourceAt(uriOf: (path: string) => string): FileSource {
     };
 }
 
-/** A folder has no time: the module tells it only after measuring all that the folder holds, while the screen waits. */
+/**
+ * A `Directory` tells its time only after measuring all that it holds, so a `File` at its address is asked. On Android
+ * that refuses `modificationTime`, but Java gives the same for `creationTime`. A drive's folder has none there.
+ */
+function folderTime({ uri }: Directory): number {
+    return new File(uri)[Platform.OS === 'ios' ? 'modificationTime' : 'creationTime'] ?? 0;
+}
+
 export function factsOf(item: File | Directory): FileFacts {
-    if (item instanceof Directory) return { kind: 'folder', size: 0, modified: 0 };
+    if (item instanceof Directory) return { kind: 'folder', size: 0, modified: folderTime(item) };
     const { size = 0, modificationTime } = item.info();
     return { kind: 'file', size, modified: modificationTime ?? 0 };
 }

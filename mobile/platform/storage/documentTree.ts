@@ -9,7 +9,7 @@ import { joinBytes } from '@text-editor/core/text/bytes';
 import { Directory, File, FileMode } from 'expo-file-system';
 import { describeItems, factsOf } from './deviceSource';
 import { createNamer, documentId, type Item } from './documentNames';
-import { concerning, writeOver } from './nativeFiles';
+import { concerning, plainView, writeOver } from './nativeFiles';
 
 /** For any other type, a provider adds its extension to the name. */
 const ANY_TYPE = 'application/octet-stream';
@@ -25,7 +25,7 @@ async function fill(file: File, bytes: Uint8Array): Promise<void> {
     if ((await file.bytes()).length === bytes.length) return;
     const handle = file.open(FileMode.Truncate);
     try {
-        if (bytes.length > 0) handle.writeBytes(bytes);
+        if (bytes.length > 0) handle.writeBytes(plainView(bytes));
     } finally {
         handle.close();
     }

@@ -22,11 +22,19 @@ export function toFailure(error: unknown, path: string): Failure {
     return isFull ? fileFailure('disk-full', path) : otherFailure(path, cause);
 }
 
+/**
+ * The same memory as a plain `Uint8Array`. Expo tells an array's kind by the name of its constructor, and the `Buffer`
+ * that SSH and Git give would end the app.
+ */
+export function plainView(bytes: Uint8Array): Uint8Array {
+    return new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
+}
+
 /** Writes a file that does not exist yet. */
 export function writeNew(uri: string, bytes: Uint8Array): void {
     const file = new File(uri);
     file.create();
-    if (bytes.length > 0) file.write(bytes);
+    if (bytes.length > 0) file.write(plainView(bytes));
     // iOS does not report a failed `create`, and Android stops short without a word when the disk fills.
     if (!file.exists) throw new Error('it could not be created.');
     if (file.size !== bytes.length) throw new Error('ENOSPC');
@@ -34,5 +42,5 @@ export function writeNew(uri: string, bytes: Uint8Array): void {
 
 /** Writes over a file in place. An empty array may have no memory for the native side to point at. */
 export function writeOver(file: File, bytes: Uint8Array): void {
-    file.write(bytes.length > 0 ? bytes : '');
+    file.write(bytes.length > 0 ? plainView(bytes) : '');
 }

@@ -1,7 +1,7 @@
 import type { Reader } from '@text-editor/core/sources/fileSource';
 import { forEachPiece, PIECE_BYTES } from '@text-editor/core/sources/readers';
 import { File, FileMode } from 'expo-file-system';
-import { concerning, writeNew } from './nativeFiles';
+import { concerning, plainView, writeNew } from './nativeFiles';
 
 export function openReader(path: string, uri: string): Reader {
     const handle = new File(uri).open(FileMode.ReadOnly);
@@ -20,7 +20,7 @@ export async function receive(uri: string, content: Reader): Promise<void> {
     writeNew(uri, new Uint8Array());
     const handle = new File(uri).open(FileMode.WriteOnly);
     try {
-        await forEachPiece(content, (piece) => handle.writeBytes(piece));
+        await forEachPiece(content, (piece) => handle.writeBytes(plainView(piece)));
     } finally {
         handle.close();
     }

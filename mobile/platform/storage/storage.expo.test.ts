@@ -1,9 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { piecesOf } from '@text-editor/core/sources/readers';
 import { CHANGES } from '@text-editor/core/testing/interruptions';
 import { platformContract } from '@text-editor/core/testing/platformContract';
 import { bytesOf, startFiles } from '@text-editor/core/testing/startFiles';
+import { shareAsync } from 'expo-sharing';
 import { createPlatform } from '../createPlatform';
-import { device } from './testing/nativeFileSystem';
+import { shareFile } from '../shareFile';
+import { device, MODIFIED } from './testing/nativeFileSystem';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 async function install() {
     device.reset();
@@ -77,4 +82,28 @@ it('gives paths that name no container and cannot leave the user’s folder', as
     const { home, stat, at } = await startFiles(await install());
     expect((await home()).path).toBe('/');
     expect([await stat(at('../drafts')), await stat(at('%2e%2e/drafts'))]).toEqual([null, null]);
+});
+
+it('writes the part of a Buffer that SSH or Git gives', async () => {
+    const { localFiles } = await install();
+    const part = Buffer.from('<text>').subarray(1, -1);
+    await localFiles.createFile('/whole', part);
+    await localFiles.receive('/pieces', piecesOf(part));
+    for (const path of ['/whole', '/pieces']) expect((await localFiles.read(path, 9)).bytes).toEqual(bytesOf('text'));
+});
+
+it('tells when a folder last changed', async () => {
+    const { localFiles } = await install();
+    await localFiles.createFolder('/notes');
+    expect(await localFiles.list('/')).toMatchObject([{ name: 'notes', kind: 'folder', modified: MODIFIED }]);
+});
+
+it.each(['[id] | 100% #1.tsx', 'empty'])('shares a copy of %s, and keeps no earlier one', async (name) => {
+    await install();
+    const text = name === 'empty' ? '' : 'text';
+    await shareFile('earlier', bytesOf('old'));
+    await shareFile(name, Buffer.from(text));
+    const path = decodeURIComponent(new URL(shareAsync.mock.lastCall[0]).pathname);
+    expect([...device.items].filter(([other]) => other.includes('/shared/'))).toEqual([[path, bytesOf(text)]]);
+    expect(path.endsWith(`/${name}`)).toBe(true);
 });

@@ -5,6 +5,8 @@ import { Platform } from 'react-native';
 
 const isIos = Platform.OS === 'ios';
 const CONTAINER = '/app/files';
+const CACHE = '/app/cache';
+export const MODIFIED = 1.7e12;
 
 /** The one folder outside the app that the system's picker offers. */
 export const DRIVE = '/drive/Notes';
@@ -25,7 +27,11 @@ export const device = {
     /** Changes to the disk until the app dies. After that, nothing more is changed. */
     stepsLeft: Infinity,
     reset() {
-        Object.assign(device, { items: new Map([[CONTAINER, null]]), capacity: Infinity, stepsLeft: Infinity });
+        Object.assign(device, {
+            items: new Map([CONTAINER, CACHE].map((path) => [path, null])),
+            capacity: Infinity,
+            stepsLeft: Infinity,
+        });
         Object.assign(drive, { isGranted: false, isDeclined: false, ids: null });
     },
 };
@@ -68,6 +74,11 @@ function requireParent(path: string) {
     if (device.items.get(parentPath(path)) !== null) throw new Error('No such file or directory');
 }
 
+/** Expo looks an array's kind up by the name of its constructor. */
+function requirePlain({ constructor }: Uint8Array | string) {
+    if (!['Uint8Array', 'String'].includes(constructor.name)) throw new Error('unordered_map::at: key not found');
+}
+
 function remove(path: string) {
     for (const [other] of tree(path).reverse()) step(() => device.items.delete(other));
 }
@@ -99,7 +110,7 @@ abstract class Item {
         return {
             exists: true,
             size: this.size,
-            modificationTime: 1.7e12,
+            modificationTime: MODIFIED,
             files: children(this.path).map(([path]) => baseName(path)),
         };
     }
@@ -144,6 +155,17 @@ class FileSystemFile extends Item {
         return !!device.items.get(this.path) && !isBarred(this.path);
     }
 
+    get modificationTime() {
+        if (!isIos && device.items.get(this.path) === null)
+            throw new Error('A folder with the same name already exists');
+        return MODIFIED;
+    }
+
+    /** Android's file systems give Java no time of birth, so it answers with the last change. */
+    get creationTime() {
+        return isIos ? MODIFIED - 1e6 : isDocument(this.path) ? null : MODIFIED;
+    }
+
     create() {
         if (device.items.has(this.path)) throw new Error('it already exists');
         requireParent(this.path);
@@ -151,6 +173,7 @@ class FileSystemFile extends Item {
     }
 
     write(content: Uint8Array | string) {
+        requirePlain(content);
         const bytes = new Uint8Array(Buffer.from(content));
         if (isDocument(this.path)) {
             // A provider need not truncate for the mode "w".
@@ -172,6 +195,7 @@ class FileSystemFile extends Item {
                 return content().slice(offset, (offset += length));
             },
             writeBytes: (bytes: Uint8Array) => {
+                requirePlain(bytes);
                 if (mode === 'r') throw new Error('File opened read-only');
                 if (bytes.length > freeBytes()) throw new Error('No space left on device');
                 step(() => device.items.set(this.path, new Uint8Array(Buffer.concat([content(), bytes]))));
@@ -227,6 +251,7 @@ export const nativeModule = {
     FileSystemFile,
     FileSystemDirectory,
     documentDirectory: `${uriOf(CONTAINER)}/`,
+    cacheDirectory: `${uriOf(CACHE)}/`,
     async pickDirectoryAsync() {
         if (drive.isDeclined)
             throw new Error(`${isIos ? 'File picking' : 'The file picker'} was cancelled by the user`);
