@@ -53,6 +53,11 @@ test('a large value opens only with all its pieces in their order', async () => 
         await drafts.write('a', Buffer.concat([good.subarray(0, 25), ...order.map(piece)]));
         await expect(store().read('a')).rejects.toThrow(BrokenSeal);
     }
+    // Each piece alone, under the nonce that it was sealed with.
+    for (const [index, place] of [1, 3, 4].entries()) {
+        await drafts.write('a', Buffer.concat([good.subarray(0, 25).with(4, good[4] ^ place), piece(index)]));
+        await expect(store().read('a')).rejects.toThrow(BrokenSeal);
+    }
 });
 
 test('a large value that was sealed whole opens', async () => {

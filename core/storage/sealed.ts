@@ -22,20 +22,23 @@ export class BrokenSeal extends Failure {
     }
 }
 
-/** A piece's nonce tells its place and whether more follow, so that none can be moved or dropped. */
+/** Each piece is bound to its place and to whether more follow, so that none can be moved or dropped. */
 function* inPieces(
     bytes: Uint8Array,
     size: number,
-    nonce: Uint8Array,
-    convert: (piece: Uint8Array, nonce: Uint8Array) => Uint8Array,
+    { key, nonce, name }: { key: Uint8Array; nonce: Uint8Array; name: string },
+    direction: 'encrypt' | 'decrypt',
 ): Steps<Uint8Array[]> {
     const pieces: Uint8Array[] = [];
     for (let from = 0; ; from += size) {
         const goesOn = from + size < bytes.length;
+        const place = pieces.length * 2 + Number(goesOn);
         const own = new Uint8Array(nonce);
         const view = new DataView(own.buffer);
-        view.setUint32(0, view.getUint32(0) ^ (pieces.length * 2 + Number(goesOn)));
-        pieces.push(convert(bytes.subarray(from, from + size), own));
+        view.setUint32(0, view.getUint32(0) ^ place);
+        // The nonce alone would not do: the stored one can be changed to suit another place.
+        const label = utf8ToBytes(place === 0 ? name : `${name}\0${place}`);
+        pieces.push(xchacha20poly1305(key, own, label)[direction](bytes.subarray(from, from + size)));
         if (!goesOn) return pieces;
         yield;
     }
@@ -71,11 +74,7 @@ export function sealed(blobs: BlobStore, secrets: SecretStore, randomBytes: (cou
         async write(name, bytes) {
             const nonce = randomBytes(NONCE_BYTES);
             const key = await sealingKey();
-            const pieces = await inTurns(
-                inPieces(bytes, PIECE_BYTES, nonce, (piece, own) =>
-                    xchacha20poly1305(key, own, utf8ToBytes(name)).encrypt(piece),
-                ),
-            );
+            const pieces = await inTurns(inPieces(bytes, PIECE_BYTES, { key, nonce, name }, 'encrypt'));
             await blobs.write(
                 name,
                 joinBytes([Uint8Array.of(pieces.length > 1 ? IN_PIECES : WHOLE), nonce, ...pieces]),
@@ -89,9 +88,7 @@ export function sealed(blobs: BlobStore, secrets: SecretStore, randomBytes: (cou
             try {
                 const nonce = stored.subarray(1, 1 + NONCE_BYTES);
                 const size = stored[0] === WHOLE ? stored.length : PIECE_BYTES + TAG_BYTES;
-                const pieces = inPieces(stored.subarray(1 + NONCE_BYTES), size, nonce, (piece, own) =>
-                    xchacha20poly1305(key, own, utf8ToBytes(name)).decrypt(piece),
-                );
+                const pieces = inPieces(stored.subarray(1 + NONCE_BYTES), size, { key, nonce, name }, 'decrypt');
                 return joinBytes(await inTurns(pieces));
             } catch {
                 throw new BrokenSeal();
