@@ -148,6 +148,7 @@ export function createDocuments(shared: SharedDocuments, emit: Emit): WindowDocu
         slice: (id, from, to) => withLoaded(id, (document) => inTurns(document.slice(from, to))),
         async edit(id, edit) {
             const document = tabs.get(id);
+            opener.noteEdit();
             const wasDirty = document.dirty;
             const applied = document.edit(edit);
             const isLong = document.backlog.busy;

@@ -8,6 +8,9 @@ import { withSudo } from './movedFile';
 import { OpenDocument } from './openDocument';
 import { showTab } from './workspace';
 
+/** An edit that arrives this soon after an open began may have been typed before it. */
+const EDIT_LAG_MS = 500;
+
 /** Gives files their tabs, and restored tabs their text. */
 export class DocumentOpener {
     /** Restored tabs that the user has asked for, so that reading them may start a login. */
@@ -15,12 +18,14 @@ export class DocumentOpener {
     /** The user's choices of what to see are numbered, so that a slow one cannot undo a later one. */
     private choices = 0;
     private shownChoice = 0;
+    private lastOpenAt = 0;
 
     constructor(private readonly parts: DocumentParts) {}
 
     async open(file: FileLocation, { allowBinary = false, create = false } = {}): Promise<OpenResult> {
         const { tabs, reader, history, origins, storage } = this.parts;
         const choice = ++this.choices;
+        this.lastOpenAt = Date.now();
         const present = this.tabOf(file);
         if (present) {
             if (present.remote) await this.catchUp(present, file);
@@ -48,6 +53,11 @@ export class DocumentOpener {
         this.shownChoice = ++this.choices;
         tabs.workspace = showTab(tabs.workspace, document.id, pane);
         changed();
+    }
+
+    /** Typing is a choice too: the next keys must not land in a file that was slow to open. */
+    noteEdit(): void {
+        if (Date.now() - this.lastOpenAt > EDIT_LAG_MS) this.shownChoice = ++this.choices;
     }
 
     /** Reads a restored tab's file. Merely being on show at start-up asks the user for nothing. */

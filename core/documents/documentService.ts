@@ -80,7 +80,7 @@ export interface Edit {
     changes: string;
 }
 
-/** `behind`: the user chose another file or tab in the meantime, which keeps the focus. */
+/** `behind`: the user chose or typed in another tab in the meantime, which keeps the focus. */
 export type OpenResult = { outcome: 'opened'; id: string; behind?: true } | { outcome: 'binary' };
 
 export interface SaveOptions {

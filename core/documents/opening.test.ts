@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { Failure } from '../failure';
 import { createMemoryPlatform } from '../testing/memoryPlatform';
 import { at, startRun, startWith } from './testing/editorRun';
@@ -120,24 +120,38 @@ test('what is remembered of files is bounded', async () => {
     expect([recentFiles.length, encodings.length, recentFiles[0].name]).toEqual([20, 500, '509']);
 });
 
-test.each(['opened', 'chosen'])('a slow open leaves the focus with a file that was %s since', async (how) => {
-    const disk = createMemoryPlatform();
-    for (const name of ['first', 'other', 'slow']) disk.putFile(`/${name}`, name);
-    let release!: () => void;
-    const released = new Promise<void>((resolve) => (release = resolve));
-    const { read } = disk.localFiles;
-    disk.localFiles.read = async (path, maxBytes) => {
-        if (path === '/slow') await released;
-        return read(path, maxBytes);
-    };
-    const run = await startRun(disk);
-    const first = await run.open('/first');
+test.each(['opened', 'chosen', 'typed in'])(
+    'a slow open leaves the focus with a file that was %s since',
+    async (how) => {
+        const disk = createMemoryPlatform();
+        for (const name of ['first', 'other', 'slow']) disk.putFile(`/${name}`, name);
+        let release!: () => void;
+        const released = new Promise<void>((resolve) => (release = resolve));
+        const { read } = disk.localFiles;
+        disk.localFiles.read = async (path, maxBytes) => {
+            if (path === '/slow') await released;
+            return read(path, maxBytes);
+        };
+        const run = await startRun(disk);
+        const first = await run.open('/first');
 
-    const slow = run.documents.open(at('/slow'));
-    const since = how === 'opened' ? await run.open('/other') : await run.documents.show(first).then(() => first);
-    release();
-    expect(await slow).toMatchObject({ outcome: 'opened', behind: true });
-    expect((await run.documents.state()).workspace.activeTabId).toBe(since);
-    expect(await run.names()).toContain('slow');
-    expect(await run.documents.open(at('/slow'))).not.toHaveProperty('behind');
-});
+        const slow = run.documents.open(at('/slow'));
+        vi.setSystemTime(Date.now() + 1000);
+        onTestFinished(() => void vi.useRealTimers());
+        if (how === 'chosen') await run.documents.show(first);
+        if (how === 'typed in') await run.edit(first, { from: 0, insert: 'x' });
+        const since = how === 'opened' ? await run.open('/other') : first;
+        release();
+        expect(await slow).toMatchObject({ outcome: 'opened', behind: true });
+        expect((await run.documents.state()).workspace.activeTabId).toBe(since);
+        expect(await run.names()).toContain('slow');
+
+        // An edit that was already on its way is no choice.
+        const head = await run.documents.head(first);
+        const next = run.documents.open(at('/second'), { create: true });
+        const { generation, revision, length } = head;
+        await run.documents.edit(first, { generation, revision: revision + 1, changes: `[[0,"y"],${length}]` });
+        expect(await next).not.toHaveProperty('behind');
+        expect(await run.documents.open(at('/slow'))).not.toHaveProperty('behind');
+    },
+);
