@@ -1,30 +1,37 @@
+#!/usr/bin/env node
 import { randomBytes } from 'node:crypto';
-import { mkdir } from 'node:fs/promises';
+import { access, constants, mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import { messageOf } from '@text-editor/core/failure';
 import { createWindows } from '@text-editor/core/windows/createWindows';
 import { openWindow } from './appWindow';
 import { readCommandLine } from './commandLine';
 import { createPlatform } from './platform/createPlatform';
+import { hasCode, reasonOf } from './platform/systemFailure';
 import { listen } from './server';
+import { fail, flushBeforeExit } from './shutdown';
 import { claim, handOver, type HostAddress } from './singleHost';
 import { WindowSockets } from './windowSockets';
 
 const urlOf = ({ origin, token }: HostAddress): string => `${origin}/#${token}`;
-
-function fail(error: unknown): never {
-    console.error(`text-editor: ${messageOf(error)}`);
-    process.exit(1);
-}
 
 function leaveTo(running: HostAddress): never {
     console.log(`Text Editor is already running on this data folder.\nReady at ${urlOf(running)}`);
     process.exit(0);
 }
 
+async function openDataFolder(dataDir: string): Promise<void> {
+    try {
+        await mkdir(dataDir, { recursive: true, mode: 0o700 });
+        await access(dataDir, constants.W_OK);
+    } catch (error) {
+        const reason = hasCode(error, 'EEXIST') ? 'it is not a folder' : reasonOf(error);
+        throw new Error(`Cannot keep data in ${dataDir}: ${reason}. Choose another folder with --data-dir.`);
+    }
+}
+
 async function main(): Promise<void> {
     const { window, port, dataDir, targets } = await readCommandLine(process.argv.slice(2), process.cwd());
-    await mkdir(dataDir, { recursive: true, mode: 0o700 });
+    await openDataFolder(dataDir);
     const running = await handOver(dataDir, targets);
     if (running) leaveTo(running);
 
@@ -45,8 +52,7 @@ async function main(): Promise<void> {
 
     const windows = await createWindows(await createPlatform(dataDir));
     pages.open(windows);
-    const quit = (): void => void windows.flush().then(() => process.exit(0), fail);
-    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(signal, quit);
+    const quit = flushBeforeExit(windows.flush);
     console.log(`Ready at ${urlOf(address)}`);
     // A browser that is still open from an earlier launch takes the window over and exits at once.
     const quitIfUnused = (): void => void setTimeout(() => pages.anyOpen || quit(), 3000);

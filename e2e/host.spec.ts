@@ -56,6 +56,8 @@ test('names what is wrong with a command line', async ({ app }) => {
         status: 1,
         stderr: `text-editor: Cannot open missing/a.txt: there is no folder ${app.path('missing')}.\n`,
     });
+    app.write('a.txt', '');
+    expect(launch(app, '--data-dir', 'a.txt').stderr).toContain(`${app.path('a.txt')}: it is not a folder.`);
 });
 
 test('opens targets at their line and column, and creates a new name on its first save', async ({ app, page }) => {

@@ -41,8 +41,15 @@ function isSystemError(error: unknown): error is NodeJS.ErrnoException {
     return !(error instanceof Failure) && typeof (error as NodeJS.ErrnoException).code === 'string';
 }
 
-function toFailure({ code = '', errno = 0, message }: NodeJS.ErrnoException, path: string): Failure {
+/** The system's words for an error, such as "permission denied". */
+export function reasonOf(error: unknown): string {
+    const { errno = 0, message } = error as NodeJS.ErrnoException;
+    return getSystemErrorMap().get(errno)?.[1] ?? message;
+}
+
+function toFailure(error: NodeJS.ErrnoException, path: string): Failure {
+    const { code = '', errno = 0 } = error;
     // Node 20 has no name for an exceeded quota.
     const cause = CAUSES[-errno === constants.errno.EDQUOT ? 'EDQUOT' : code];
-    return cause ? fileFailure(cause, path) : otherFailure(path, `${getSystemErrorMap().get(errno)?.[1] ?? message}.`);
+    return cause ? fileFailure(cause, path) : otherFailure(path, `${reasonOf(error)}.`);
 }
