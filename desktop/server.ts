@@ -4,9 +4,10 @@ import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import type { Target } from '@text-editor/core/targets/target';
 import type { PageNames } from '@text-editor/core/windows/createWindows';
-import sirv from 'sirv';
 import { type WebSocket, WebSocketServer } from 'ws';
 import { isFromOwnOrigin, isToken } from './guards';
+import { hasCode, reasonOf } from './platform/systemFailure';
+import { loadScreenFiles } from './screenFiles';
 
 export interface ServerOptions {
     port: number;
@@ -23,7 +24,7 @@ const MAX_MESSAGE_BYTES = 1 << 30;
 
 /** Resolves to the origin it listens on. */
 export async function listen({ port, token, webRoot, onWindow, onLaunch }: ServerOptions): Promise<string> {
-    const serveFile = sirv(webRoot, { etag: true });
+    const serveFile = loadScreenFiles(webRoot);
     const server = createServer((request, response) => {
         const answer = (status: number): void => void response.writeHead(status).end();
         if (!isFromOwnOrigin(request)) return answer(403);
@@ -59,8 +60,9 @@ export async function listen({ port, token, webRoot, onWindow, onLaunch }: Serve
         ),
     );
 
-    await once(server.listen(port, '127.0.0.1'), 'listening').catch((error: NodeJS.ErrnoException) => {
-        throw error.code === 'EADDRINUSE' ? new Error(`Port ${port} is in use. Choose another with --port.`) : error;
+    await once(server.listen(port, '127.0.0.1'), 'listening').catch((error: unknown) => {
+        const reason = hasCode(error, 'EADDRINUSE') ? 'it is in use' : reasonOf(error);
+        throw new Error(`Cannot listen on port ${port}: ${reason}. Choose another with --port.`);
     });
     return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 }
