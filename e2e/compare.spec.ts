@@ -23,7 +23,10 @@ async function compare(app: App, left: string[], right: string[]) {
     await choose(app, 'Choose the second file', 'b.txt');
 }
 
-test('of two files that differ on one line, exactly that line is marked as changed', async ({ app, page }) => {
+test('acceptance check 9: of two files that differ on one line, exactly that line is marked as changed', async ({
+    app,
+    page,
+}) => {
     await compare(app, ['one', 'port = 80', 'three', ''], ['one', 'port = 8080', 'three', '']);
     await expect(page.getByText('1 difference')).toBeVisible();
     await expect(marked(app, 'Left')).toHaveText(['port = 80']);

@@ -4,7 +4,7 @@ import { expect, test } from './support/test';
 const tabsOf = (page) => page.getByRole('tablist', { name: 'Open files' }).getByRole('tab');
 const widthOf = async (control) => (await control.boundingBox()).width;
 
-test('a new file is dirty once typed in, and Save clears the mark', async ({ app, page }) => {
+test('acceptance check 1: a new file is dirty once typed in, and Save clears the mark', async ({ app, page }) => {
     await app.start();
     await expect(page.getByText('No files yet')).toBeVisible();
     await app.button('New file').click();
@@ -29,7 +29,7 @@ test('a new file is dirty once typed in, and Save clears the mark', async ({ app
     await expect(app.text('a.md')).toHaveText('# Hi');
 });
 
-test('Split edits two files side by side, and its divider moves', async ({ app, page }) => {
+test('acceptance check 2: Split edits two files side by side, and its divider moves', async ({ app, page }) => {
     await app.edit({ 'a.txt': 'a', 'b.txt': 'b' });
     await fromMenu(app, 'Split');
     for (const name of ['a.txt', 'b.txt']) {

@@ -18,7 +18,10 @@ async function openWithDefault(app, encoding, name, content) {
     await expect(app.text(name)).toBeFocused();
 }
 
-test('a Shift JIS file converts to UTF-8 with CRLF, and its text is unchanged', async ({ app, page }) => {
+test('acceptance check 5: a Shift JIS file converts to UTF-8 with CRLF, and its text is unchanged', async ({
+    app,
+    page,
+}) => {
     await app.edit({ 'jp.txt': SHIFT_JIS });
     await expect(app.text()).toHaveText(JAPANESE.join(''));
     await expect(page.getByLabel('Encoding notice')).toContainText('Opened as Shift JIS');

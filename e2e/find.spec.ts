@@ -29,7 +29,9 @@ async function pressInText(app: App, key: string) {
     await app.page.keyboard.press(key);
 }
 
-test('matches and their count follow the pattern and the text, and Next and Previous wrap', async ({ app }) => {
+test('acceptance check 3: matches and their count follow the pattern and the text, and Next and Previous wrap', async ({
+    app,
+}) => {
     await app.edit({ 'cats.txt': 'cat1 cat22' });
     const { find, count, error, matches, current } = await openPanel(app, 'Regex');
     await find.pressSequentially('cat\\d');

@@ -23,7 +23,11 @@ async function changeConnection(app: App, changes: object) {
 }
 
 for (const kind of ['openSsh', 'dropbear'] as const) {
-    test(`${kind}: a save updates the server, and asks if the file changed or went`, async ({ app, page, servers }) => {
+    test(`acceptance check 6: on ${kind}, a save updates the server, and asks if the file changed or went`, async ({
+        app,
+        page,
+        servers,
+    }) => {
         const server = await servers[kind]();
         const file = serverFile(server, 'a.txt', 'alpha beta gamma\n');
         await openRemote(app, server, file.path);
@@ -89,6 +93,28 @@ for (const kind of ['openSsh', 'dropbear'] as const) {
         await expect.poll(() => readdirSync(server.home)).toEqual(names);
     });
 }
+
+test('acceptance check 7: offline, a save says "Not saved", and its text outlives a restart', async ({
+    app,
+    servers,
+}) => {
+    const server = await servers.openSsh();
+    const relay = await servers.relay(server.port);
+    const file = serverFile(server, 'a.txt', 'old');
+    await openRemote(app, server, file.path, relay.port);
+    await prepend(app, 'a.txt', 'new ');
+    // Airplane mode: the link is gone, and no new one can be made.
+    relay.refuse();
+    relay.drop();
+    await app.button('Save').click();
+    await expect(failure(app).getByText(UNREACHABLE, { exact: true })).toBeVisible();
+    await expect(dirtyMark(app, 'a.txt')).toBeVisible();
+
+    await app.restart('SIGKILL');
+    await expect(app.text('a.txt')).toHaveText('new old');
+    await expect(dirtyMark(app, 'a.txt')).toBeVisible();
+    expect(file.read()).toBe('old');
+});
 
 test('on a silent link typing goes on, the save fails, and the next works', async ({ app, page, servers }) => {
     test.slow();

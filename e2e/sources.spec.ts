@@ -49,7 +49,11 @@ const inCloudFolder: StartSource = async (app) => {
 const SOURCES = { FTP: onServer('FTP'), FTPS: onServer('FTPS'), SMB: onServer('SMB'), 'a cloud folder': inCloudFolder };
 
 for (const [kind, start] of Object.entries(SOURCES)) {
-    test(`acceptance checks 6 and 7 on ${kind}`, async ({ app, page, servers }) => {
+    test(`on ${kind}, a save asks if the file changed, and offline its text is kept`, async ({
+        app,
+        page,
+        servers,
+    }) => {
         const source = await start(app, servers);
         const path = `${source.folder}/${NAME}`;
         const names = readdirSync(source.folder);
@@ -63,7 +67,7 @@ for (const [kind, start] of Object.entries(SOURCES)) {
         };
         await app.button(NAME).click();
 
-        await test.step('6: a save updates the file, and asks once somebody else has changed it', async () => {
+        await test.step('a save updates the file, and asks once somebody else has changed it', async () => {
             await type('one ');
             await app.button('Save').click();
             await expectSaved('one old');
@@ -84,7 +88,7 @@ for (const [kind, start] of Object.entries(SOURCES)) {
             await expectSaved('two one old');
         });
 
-        await test.step('7: offline, a save fails, and the text stays unsaved across a restart', async () => {
+        await test.step('offline, a save fails, and the text stays unsaved across a restart', async () => {
             source.goOffline();
             await type('three ');
             await app.button('Save').click();
