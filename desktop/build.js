@@ -1,4 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { build } from 'esbuild';
+
+const { dependencies } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url), 'utf8'));
 
 await build({
     absWorkingDir: import.meta.dirname,
@@ -9,8 +12,8 @@ await build({
     format: 'esm',
     target: 'node20',
     loader: { '.wasm': 'binary' },
-    // Each needs a file that lies beside it: a script or a native library.
-    external: ['open', '@napi-rs/keyring', 'ssh2'],
+    // The package installs only what cannot be bundled: each of these needs a script or a native library beside it.
+    external: Object.keys(dependencies),
     // CommonJS dependencies require Node's own modules.
     banner: { js: "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);" },
 });

@@ -7,6 +7,8 @@ import { type Host, startHost } from './host';
 /** A fresh install: a data folder, a host on it, and its window. Relative names are in the documents folder. */
 export class App {
     host?: Host;
+    /** What starts the host, if not the checkout's own build. */
+    command?: string[];
 
     constructor(
         readonly page: Page,
@@ -34,7 +36,7 @@ export class App {
 
     /** Starts the host with these command-line targets, and loads its window. */
     async start(...targets: string[]) {
-        this.host = await startHost(this.dataDir, targets, this.path());
+        this.host = await startHost(this.dataDir, targets, this.path(), this.command);
         await this.page.goto(this.host.url);
     }
 

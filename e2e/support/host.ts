@@ -11,9 +11,14 @@ export interface Host {
     stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
-/** Starts the built desktop host as a user's script would. */
-export async function startHost(dataDir: string, args: string[] = [], cwd = dataDir): Promise<Host> {
-    const child = spawn(process.execPath, [HOST_SCRIPT, '--no-window', '--data-dir', dataDir, ...args], {
+/** Starts the built desktop host, or another command that runs one, as a user's script would. */
+export async function startHost(
+    dataDir: string,
+    args: string[] = [],
+    cwd = dataDir,
+    [program, ...leading] = [process.execPath, HOST_SCRIPT],
+): Promise<Host> {
+    const child = spawn(program, [...leading, '--no-window', '--data-dir', dataDir, ...args], {
         cwd,
         env: { ...process.env, TEXT_EDITOR_KEYCHAIN: 'off' },
         stdio: ['ignore', 'pipe', 'inherit'],
