@@ -1,12 +1,12 @@
 import type { WindowContext } from '../createWindowServices';
 import { Failure } from '../failure';
 import { createQueue } from '../queue';
-import { keepingWarm } from '../worker/warmWorker';
 import type { GrepService } from './grepService';
 import { Replace } from './replace';
 import { Search } from './search';
 import { UndoCopies } from './undoCopies';
 import { undoReplace } from './undoReplace';
+import { keepingWarm } from './warmWorker';
 
 export function createGrep(context: WindowContext): GrepService {
     const copies = new UndoCopies(context);

@@ -1,4 +1,4 @@
-import type { Timer } from '../ssh/timing';
+import type { Timer } from '../async/timer';
 import type { GrepProgress } from './grepService';
 
 /** The screen draws its list again for each report, which takes longer than a batch of local files does. */

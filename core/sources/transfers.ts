@@ -1,6 +1,6 @@
+import type { Timer } from '../async/timer';
 import { Failure } from '../failure';
 import type { Publish } from '../serversState';
-import type { Timer } from '../ssh/timing';
 import type { Transfer } from './fileService';
 
 const PUBLISH_EVERY_MS = 150;

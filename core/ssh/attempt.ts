@@ -1,8 +1,8 @@
+import type { Timer } from '../async/timer';
 import type { ServerAddress } from '../connections/connection';
 import { usesSsh } from '../connections/protocols';
 import { codeOf, Failure, type FailureCode, messageOf } from '../failure';
 import type { LoginStep } from './loginService';
-import type { Timer } from './timing';
 
 /** Only one whose code is `unreachable` is worth another try without the user. */
 export class LoginFailure extends Failure {

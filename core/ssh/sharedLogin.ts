@@ -1,9 +1,10 @@
+import type { Timer } from '../async/timer';
 import { Failure, isFailure, messageOf } from '../failure';
 import { Attempt } from './attempt';
 import type { LoginMemory } from './credentials';
 import type { LinkStatus } from './link';
 import type { Route } from './route';
-import type { Timer, Timing } from './timing';
+import type { Timing } from './timing';
 
 export const NOT_CONNECTED: LinkStatus<never> = { state: 'stopped', reason: 'Not connected.' };
 

@@ -22,5 +22,3 @@ export const TIMING: Timing = {
     steady: 10_000,
     linger: 5000,
 };
-
-export type Timer = ReturnType<typeof setTimeout> | undefined;

@@ -1,6 +1,6 @@
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
+import type { Timer } from '../async/timer';
 import type { Channel, ChannelEnd, RemoteFs, TerminalSize } from '../sources/remoteFs';
-import type { Timer } from '../ssh/timing';
 import { type Launch, launchCommand } from './launcher';
 import { PromptWatch } from './promptWatch';
 import { type Report, ReportReader } from './reports';

@@ -1,3 +1,4 @@
+import type { Timer } from '../async/timer';
 import { createSharedServices } from '../createSharedServices';
 import { createWindowServices } from '../createWindowServices';
 import { createDocuments } from '../documents/createDocuments';
@@ -9,7 +10,6 @@ import { createQueue } from '../queue';
 import type { Emit, Services } from '../services';
 import { quotedName } from '../sources/fileFailure';
 import type { LoginService } from '../ssh/loginService';
-import type { Timer } from '../ssh/timing';
 import type { Storage } from '../storage/storedRecord';
 import { Outlet } from './outlet';
 import { Switchboard } from './switchboard';

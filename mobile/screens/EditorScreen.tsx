@@ -8,7 +8,7 @@ import { useEditorRoute } from '@/components/editor/useEditorRoute';
 import { useWindowShortcuts } from '@/components/editor/useWindowShortcuts';
 import { Workbench } from '@/components/editor/Workbench';
 import { useShowGrep } from '@/components/grep/useShowGrep';
-import { KeyboardFrame } from '@/components/keys/KeyboardFrame';
+import { KeyboardFrame } from '@/components/keyboard/KeyboardFrame';
 import { useSides } from '@/components/terminal/useSides';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -2,7 +2,7 @@ import { keyCaps, type Shortcut, SHORTCUTS } from '@text-editor/pages/shared/sho
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { APPLE_KEYBOARD } from '@/components/editor/shortcutKeys';
+import { APPLE_KEYBOARD } from '@/components/keyboard/shortcutKeys';
 import { BackButton } from '@/components/ui/BackButton';
 import { Group } from '@/components/ui/Group';
 import { Header } from '@/components/ui/Header';

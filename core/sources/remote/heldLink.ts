@@ -1,6 +1,6 @@
+import type { Timer } from '../../async/timer';
 import { Failure } from '../../failure';
 import type { Link, Links, LinkStatus } from '../../ssh/link';
-import type { Timer } from '../../ssh/timing';
 
 /** How long a login outlasts the last use of its files. */
 const IDLE_MS = 2 * 60 * 1000;

@@ -1,5 +1,5 @@
+import type { Timer } from '../../async/timer';
 import { Failure } from '../../failure';
-import type { Timer } from '../../ssh/timing';
 import { joinBytes } from '../../text/bytes';
 import { DAMAGED_BYTE_MARK } from '../../text/damagedBytes';
 import type { Channel } from '../remoteFs';

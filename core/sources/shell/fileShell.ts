@@ -1,5 +1,5 @@
+import type { Timer } from '../../async/timer';
 import { Failure } from '../../failure';
-import type { Timer } from '../../ssh/timing';
 import { hasBytesAt, joinBytes, NO_BYTES } from '../../text/bytes';
 import type { Channel, RemoteFs } from '../remoteFs';
 import type { AskSudoPassword } from '../serverCommands';

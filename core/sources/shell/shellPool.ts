@@ -1,5 +1,5 @@
+import type { Timer } from '../../async/timer';
 import { isFailure } from '../../failure';
-import type { Timer } from '../../ssh/timing';
 import type { FileShell } from './fileShell';
 import { closedLink, PATIENCE_MS } from './wire';
 

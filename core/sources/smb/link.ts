@@ -1,6 +1,6 @@
+import type { Timer } from '../../async/timer';
 import { Failure, messageOf } from '../../failure';
 import type { Socket } from '../../network';
-import type { Timer } from '../../ssh/timing';
 import { joinBytes } from '../../text/bytes';
 import { PIECE_BYTES } from '../readers';
 import { malformed, zeros } from './fields';

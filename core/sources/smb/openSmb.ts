@@ -1,5 +1,5 @@
+import type { Timer } from '../../async/timer';
 import { Failure, isFailure, messageOf } from '../../failure';
-import type { Timer } from '../../ssh/timing';
 import type { FileServerLogin, FileServerSession, OpenFileServer } from '../fileServer/fileServer';
 import { piecesOf } from '../readers';
 import { Link } from './link';

@@ -3,11 +3,11 @@ import { onTestFinished } from 'vitest';
 import type { SshServer } from '../../../testing/servers';
 import { BLANK_CONNECTION, type ConnectionForm } from '../../connections/connection';
 import { createConnections } from '../../connections/createConnections';
+import { createLogins, type LoginContext } from '../../createLogins';
 import { createKeys } from '../../keys/createKeys';
 import { NO_SERVERS, type Publish } from '../../serversState';
 import type { Channel, RemoteFs } from '../../sources/remoteFs';
 import { createMemoryPlatform } from '../../testing/memoryPlatform';
-import { createLogins, type LoginContext } from '../createLogins';
 import type { LoginPrompt, PromptAnswer } from '../loginService';
 import type { Timing } from '../timing';
 

@@ -1,7 +1,7 @@
 import type { AssistantSetup, SetupForm } from '@text-editor/core/assistant/assistantService';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useKeepsSecrets } from '@/components/connections/useKeepsSecrets';
-import { useSubmit } from '@/components/sshKeys/useSubmit';
+import { useSubmit } from '@/hooks/useSubmit';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ask, attempt } from '@/components/ui/overlays';

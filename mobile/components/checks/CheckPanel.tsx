@@ -1,9 +1,9 @@
 import type { CheckReport } from '@text-editor/core/checks/checkService';
 import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Chip } from '@/components/editor/Chip';
 import type { EditorActions } from '@/components/editor/editorActions';
-import { keepFocus } from '@/components/keys/keepFocus';
+import { keepFocus } from '@/components/keyboard/keepFocus';
+import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { attempt } from '@/components/ui/overlays';

@@ -3,9 +3,9 @@ import { messageOf } from '@text-editor/core/failure';
 import type { FileRef } from '@text-editor/core/sources/fileRef';
 import { parentPath } from '@text-editor/core/sources/paths';
 import { type ReactNode, useEffect, useState } from 'react';
-import { SwitchLine } from '@/components/login/SwitchLine';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { SwitchLine } from '@/components/ui/SwitchLine';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 

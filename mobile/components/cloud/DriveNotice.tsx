@@ -1,7 +1,7 @@
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import type { ReactNode } from 'react';
-import { Chip } from '@/components/editor/Chip';
 import { NoticeBar } from '@/components/editor/remote/NoticeBar';
+import { Chip } from '@/components/ui/Chip';
 import { useDrive } from '@/hooks/useDrive';
 import { useServices } from '@/hooks/useServices';
 import { connectDrive } from './connectDrive';

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Key } from '@/components/keys/Key';
-import { KeyBar } from '@/components/keys/KeyBar';
+import { Key } from '@/components/keyboard/Key';
+import { KeyBar } from '@/components/keyboard/KeyBar';
 import { useSides } from '@/components/terminal/useSides';
 import { useEditorStatus } from '@/hooks/useEditorStatus';
 import type { EditorHandle } from './editorHandle';

@@ -1,6 +1,7 @@
 import { isOnServer } from '@text-editor/core/sources/fileRef';
 import { shortcutById, type ShortcutId } from '@text-editor/pages/shared/shortcuts';
 import type { ReactNode } from 'react';
+import { shortcutText } from '@/components/keyboard/shortcutKeys';
 import { usePreviewItem } from '@/components/preview/previewState';
 import { useBrowserItem } from '@/components/browser/useBrowserItem';
 import { useGitItems } from '@/components/git/useGitItems';
@@ -12,7 +13,6 @@ import { useSettings } from '@/hooks/useSettings';
 import { focusedDocument, useWorkspace } from '@/hooks/useWorkspace';
 import { NEW_WINDOW_ITEMS } from './newWindowItems';
 import type { EditorActions } from './editorActions';
-import { shortcutText } from './shortcutKeys';
 
 /** The menu item that does what a shortcut does. */
 export function shortcutItem(actions: EditorActions, id: ShortcutId, icon: IconName): MenuItem {

@@ -3,11 +3,11 @@ import type { EncodingNotice } from '@text-editor/core/text/textFormat';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { counted } from '@/components/files/fileWords';
+import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { GUTTER } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { focusedDocument, useWorkspace } from '@/hooks/useWorkspace';
-import { Chip } from './Chip';
 import type { EditorActions } from './editorActions';
 
 function describe({ reason, damagedBytes }: EncodingNotice, encoding: string): string {

@@ -1,7 +1,7 @@
 import { LANGUAGE_LABELS } from '@text-editor/core/text/languages';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { keepFocus } from '@/components/keys/keepFocus';
+import { keepFocus } from '@/components/keyboard/keepFocus';
 import { IconButton } from '@/components/ui/IconButton';
 import { Menu } from '@/components/ui/Menu';
 import { Text } from '@/components/ui/Text';

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { SILENCE_LIMIT_MS } from '@/components/page/pageQuestions';
 import { EditorBridge } from './editorBridge';
-import { SILENCE_LIMIT_MS } from './pageQuestions';
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());

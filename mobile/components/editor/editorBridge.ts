@@ -2,10 +2,10 @@ import type { DocumentService, WorkspaceState } from '@text-editor/core/document
 import type { FromEditor, HeldKey, Layout, ToEditor } from '@text-editor/pages/editor/messages';
 import type { Appearance } from '@text-editor/pages/shared/appearance';
 import type { ShortcutId } from '@text-editor/pages/shared/shortcuts';
+import { PageQuestions } from '@/components/page/pageQuestions';
 import type { PageHandle } from '@/components/page/pageViewProps';
 import type { EditorStatus } from '@/hooks/useEditorStatus';
 import type { EditorHandle } from './editorHandle';
-import { PageQuestions } from './pageQuestions';
 import { TextFeed } from './textFeed';
 
 type Standing = Extract<ToEditor, { type: 'appearance' | 'splitRatio' | 'layout' | 'find' }>;

@@ -1,6 +1,6 @@
+import { shortcutText } from '@/components/keyboard/shortcutKeys';
 import type { MenuItem } from '@/components/ui/menuItems';
 import { newWindow } from '@/platform/newWindow';
-import { shortcutText } from './shortcutKeys';
 
 /** Empty where the app has one window. */
 export const NEW_WINDOW_ITEMS: MenuItem[] = newWindow

@@ -8,11 +8,11 @@ import {
     typedText,
 } from '@text-editor/pages/shared/shortcuts';
 import { useEffect, useEffectEvent } from 'react';
+import { APPLE_KEYBOARD } from '@/components/keyboard/shortcutKeys';
 import { useTerminalPane } from '@/components/terminal/paneState';
 import type { EditorHandle } from './editorHandle';
 import { useFindPanel } from './find/findPanelState';
 import { covered, KeyRelay } from './keyRelay';
-import { APPLE_KEYBOARD } from './shortcutKeys';
 
 const isHistory = ({ id }: Shortcut): boolean => id === 'undo' || id === 'redo';
 

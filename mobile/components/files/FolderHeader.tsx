@@ -1,7 +1,7 @@
 import { usesSsh } from '@text-editor/core/connections/protocols';
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import type { ReactNode } from 'react';
-import { shortcutText } from '@/components/editor/shortcutKeys';
+import { shortcutText } from '@/components/keyboard/shortcutKeys';
 import { useGitItems } from '@/components/git/useGitItems';
 import { useShowGrep } from '@/components/grep/useShowGrep';
 import { NEW_WINDOW_ITEMS } from '@/components/editor/newWindowItems';

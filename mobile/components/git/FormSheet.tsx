@@ -1,11 +1,11 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
-import { type Problem, useSubmit } from '@/components/sshKeys/useSubmit';
 import { Button } from '@/components/ui/Button';
 import { ask, showSheet } from '@/components/ui/overlays';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { type Problem, useSubmit } from '@/hooks/useSubmit';
 import { WorkProgress } from './WorkProgress';
 
 export type Field<Name> = { name: Name } & ComponentProps<typeof TextField>;

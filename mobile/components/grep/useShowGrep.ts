@@ -5,7 +5,7 @@ import { useCallback, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { covered } from '@/components/editor/keyRelay';
-import { APPLE_KEYBOARD } from '@/components/editor/shortcutKeys';
+import { APPLE_KEYBOARD } from '@/components/keyboard/shortcutKeys';
 import { useServices } from '@/hooks/useServices';
 import { moveRoot } from './grepFlows';
 

@@ -2,9 +2,9 @@ import { hostLabel } from '@text-editor/core/connections/address';
 import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { SwitchLine } from '@/components/ui/SwitchLine';
 import { Fingerprints } from './Fingerprints';
 import type { PromptProps } from './promptProps';
-import { SwitchLine } from './SwitchLine';
 
 /** Replacing the pin takes a button, a switch and a button, so that neither keys typed ahead nor stray taps can do it. */
 export function ChangedKeyDialog({ prompt, onAnswer }: PromptProps<'changed-key'>): ReactNode {

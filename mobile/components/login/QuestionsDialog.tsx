@@ -4,9 +4,9 @@ import type { TextInput, TextInputProps } from 'react-native';
 import { useKeepsSecrets } from '@/components/connections/useKeepsSecrets';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { SwitchLine } from '@/components/ui/SwitchLine';
 import { TextField } from '@/components/ui/TextField';
 import type { PromptProps } from './promptProps';
-import { SwitchLine } from './SwitchLine';
 
 type Props = PromptProps<'password' | 'passphrase' | 'questions' | 'sudo'>;
 

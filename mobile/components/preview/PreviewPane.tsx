@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { Missing } from '@text-editor/core/preview/previewService';
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { keepFocus } from '@/components/keys/keepFocus';
+import { keepFocus } from '@/components/keyboard/keepFocus';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';

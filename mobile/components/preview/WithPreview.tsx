@@ -1,6 +1,7 @@
 import { focusedTabId } from '@text-editor/core/documents/documentService';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Divider } from '@/components/ui/Divider';
 import { attempt } from '@/components/ui/overlays';
 import { WIDE_LAYOUT } from '@/constants/theme';
 import { useEditorStatus } from '@/hooks/useEditorStatus';
@@ -8,7 +9,6 @@ import { useServices } from '@/hooks/useServices';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { EditorHandle } from '../editor/editorHandle';
 import { useFindPanel } from '../editor/find/findPanelState';
-import { Divider } from '../editor/split/Divider';
 import { PreviewPane } from './PreviewPane';
 import { usePreview } from './previewState';
 

@@ -7,9 +7,9 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/hooks/useServices';
+import { useSubmit } from '@/hooks/useSubmit';
 import { shareFile } from '@/platform/shareFile';
 import { keyFileName, NO_KEYCHAIN } from './keyWords';
-import { useSubmit } from './useSubmit';
 
 type Field = 'passphrase' | 'repeated' | 'file';
 

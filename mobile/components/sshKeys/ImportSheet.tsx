@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useServers } from '@/hooks/useServers';
 import { useServices } from '@/hooks/useServices';
+import { type Problem, useSubmit } from '@/hooks/useSubmit';
 import { pickDocuments } from '@/platform/pickDocuments';
-import { type Problem, useSubmit } from './useSubmit';
 
 type Field = 'key' | 'passphrase';
 

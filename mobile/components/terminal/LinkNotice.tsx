@@ -1,7 +1,7 @@
 import type { TerminalInfo } from '@text-editor/core/terminal/terminalService';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
-import { keepFocus } from '@/components/keys/keepFocus';
+import { keepFocus } from '@/components/keyboard/keepFocus';
 import { Button } from '@/components/ui/Button';
 import { attempt } from '@/components/ui/overlays';
 import { Text } from '@/components/ui/Text';

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Divider } from '@/components/editor/split/Divider';
+import { Divider } from '@/components/ui/Divider';
 import { useEditorStatus } from '@/hooks/useEditorStatus';
 import { useTerminalStatus } from '@/hooks/useTerminalStatus';
 import { BLACK_THEME, FixedTheme, useTheme } from '@/hooks/useTheme';

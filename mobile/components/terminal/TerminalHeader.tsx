@@ -1,8 +1,8 @@
 import type { TerminalInfo } from '@text-editor/core/terminal/terminalService';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shortcutText } from '@/components/editor/shortcutKeys';
-import { keepFocus } from '@/components/keys/keepFocus';
+import { keepFocus } from '@/components/keyboard/keepFocus';
+import { shortcutText } from '@/components/keyboard/shortcutKeys';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuButton } from '@/components/ui/MenuButton';
 import type { MenuItem } from '@/components/ui/menuItems';

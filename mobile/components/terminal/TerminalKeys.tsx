@@ -1,8 +1,8 @@
 import type { Modifier, Modifiers, NamedKey } from '@text-editor/pages/terminal/keys';
 import { memo, type ReactNode, useRef } from 'react';
 import { Keyboard } from 'react-native';
-import { Key } from '@/components/keys/Key';
-import { KeyBar } from '@/components/keys/KeyBar';
+import { Key } from '@/components/keyboard/Key';
+import { KeyBar } from '@/components/keyboard/KeyBar';
 import { useTerminalStatus } from '@/hooks/useTerminalStatus';
 import { pasteClipboard, pickSnippet, toggleComposeLine, typeCharacter } from './input';
 import { afterTap } from './modifierTaps';

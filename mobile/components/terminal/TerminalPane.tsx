@@ -1,7 +1,7 @@
 import type { TerminalInfo } from '@text-editor/core/terminal/terminalService';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardFrame } from '@/components/keys/KeyboardFrame';
+import { KeyboardFrame } from '@/components/keyboard/KeyboardFrame';
 import { useOverlays } from '@/components/ui/overlayStack';
 import { useServers } from '@/hooks/useServers';
 import { ComposeLine } from './ComposeLine';

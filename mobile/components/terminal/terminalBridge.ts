@@ -2,7 +2,7 @@ import type { TerminalSize } from '@text-editor/core/sources/remoteFs';
 import type { TerminalOutput, TerminalService } from '@text-editor/core/terminal/terminalService';
 import type { Modifiers } from '@text-editor/pages/terminal/keys';
 import type { FromTerminal, TapTarget, TerminalSetup, ToTerminal } from '@text-editor/pages/terminal/messages';
-import { PageQuestions } from '@/components/editor/pageQuestions';
+import { PageQuestions } from '@/components/page/pageQuestions';
 import type { PageHandle } from '@/components/page/pageViewProps';
 import type { useTerminalStatus } from '@/hooks/useTerminalStatus';
 import type { TerminalHandle } from './terminalHandle';

@@ -2,7 +2,7 @@ import { shortcutOf } from '@text-editor/pages/shared/shortcuts';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { covered } from '@/components/editor/keyRelay';
-import { APPLE_KEYBOARD } from '@/components/editor/shortcutKeys';
+import { APPLE_KEYBOARD } from '@/components/keyboard/shortcutKeys';
 import { useTerminalPane } from './paneState';
 import { useSides } from './useSides';
 

@@ -1,12 +1,12 @@
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
-import { keepFocus } from '@/components/keys/keepFocus';
+import { keepFocus } from '@/components/keyboard/keepFocus';
+import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { TOUCH_TARGET, WIDE_LAYOUT } from '@/constants/theme';
 import { useEditorStatus } from '@/hooks/useEditorStatus';
-import { Chip } from '../Chip';
 import type { EditorHandle } from '../editorHandle';
 import { changeQuery, closeFind, replace, useFindPanel } from './findPanelState';
 import { MatchCount } from './MatchCount';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { keepFocus } from '@/components/keys/keepFocus';
+import { keepFocus } from '@/components/keyboard/keepFocus';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { GUTTER } from '@/constants/theme';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { DriveNotice } from '@/components/cloud/DriveNotice';
 import { useKeepsSecrets } from '@/components/connections/useKeepsSecrets';
+import { Chip } from '@/components/ui/Chip';
 import { useServers } from '@/hooks/useServers';
 import { focusedDocument, useWorkspace } from '@/hooks/useWorkspace';
-import { Chip } from '../Chip';
 import type { EditorActions } from '../editorActions';
 import { NoticeBar } from './NoticeBar';
 import { connectionOf, serverOf } from './serverOf';

@@ -1,13 +1,13 @@
 import type { ShortcutId } from '@text-editor/pages/shared/shortcuts';
 import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from '@/components/ui/Divider';
 import { attempt } from '@/components/ui/overlays';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { EditorHandle } from '../editorHandle';
 import { EditorSurface } from '../EditorSurface';
-import { Divider } from './Divider';
 import { PaneTitle } from './PaneTitle';
 
 interface Props {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/ui/Text';
-import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/useTheme';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
 
 /** A button slim enough for a bar, with a full-sized target around it. */
 export function Chip({ label, ...props }: Omit<TouchableProps, 'children'> & { label: string }): ReactNode {

@@ -1,6 +1,6 @@
+import type { Timer } from '../async/timer';
 import { Failure } from '../failure';
-import type { Timer } from '../ssh/timing';
-import { STOPPED, type Worker, type WorkerSession } from './worker';
+import { STOPPED, type Worker, type WorkerSession } from '../worker/worker';
 
 const IDLE_MS = 60_000;
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { Switch, type SwitchProps } from '@/components/ui/Switch';
-import { Text } from '@/components/ui/Text';
+import { Switch, type SwitchProps } from './Switch';
+import { Text } from './Text';
 
 interface Props extends SwitchProps {
     detail?: string;
