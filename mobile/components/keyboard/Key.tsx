@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { createContext, type ReactNode, use, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/icons';
@@ -24,6 +24,9 @@ interface Props {
     onLongPress?: () => void;
 }
 
+/** The width that a row gives each of its keys. Without one, a key is as wide as its legend. */
+export const KeyWidth = createContext<number | null>(null);
+
 const LATCH_WORDS = { off: 'off', once: 'on for one key', locked: 'locked' };
 const REPEAT_DELAY_MS = 350;
 const REPEAT_INTERVAL_MS = 55;
@@ -32,6 +35,7 @@ const REPEAT_INTERVAL_MS = 55;
 export function Key(props: Props): ReactNode {
     const { label, icon, legend = label, repeats, flat, grows, latch, disabled, onPress, onLongPress } = props;
     const { dark, colors } = useTheme();
+    const width = use(KeyWidth);
     const [held, setHeld] = useState(false);
     const press = useEffectEvent(onPress);
     useEffect(() => {
@@ -58,10 +62,14 @@ export function Key(props: Props): ReactNode {
             onPress={onPress}
             onLongPress={repeats ? () => setHeld(true) : onLongPress}
             onPressOut={() => setHeld(false)}
-            style={grows && styles.growing}
+            style={grows ? styles.growing : { width }}
         >
             <View
-                style={[styles.cap, grows && styles.snug, !flat && { backgroundColor: on ? colors.accent : resting }]}
+                style={[
+                    styles.cap,
+                    (grows || width !== null) && styles.snug,
+                    !flat && { backgroundColor: on ? colors.accent : resting },
+                ]}
             >
                 {icon ? (
                     <Icon name={icon} size={20} />
@@ -70,6 +78,7 @@ export function Key(props: Props): ReactNode {
                         variant="code"
                         tone={on ? 'onAccent' : 'text'}
                         numberOfLines={1}
+                        adjustsFontSizeToFit
                         maxFontSizeMultiplier={1.3}
                         style={legend.length === 1 && styles.character}
                     >

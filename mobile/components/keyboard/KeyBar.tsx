@@ -1,12 +1,12 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, startTransition, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { keepFocus } from './keepFocus';
-import { Key } from './Key';
+import { Key, KeyWidth } from './Key';
 
 interface Props {
     label: string;
-    /** Runs of keys in one row, which scrolls. A key at its end jumps to the next run. */
+    /** Runs of keys in one row, which scrolls. A key at its end turns to the next keys, stopping where a run begins. */
     runs: ReactNode[];
     /** Keys that stay in view. */
     pinned: ReactNode;
@@ -14,17 +14,23 @@ interface Props {
     below?: ReactNode;
 }
 
+/** Room for a legend of four letters. */
+const NARROWEST_KEY = 46;
+
 /** A row of keys that never takes the focus. As the last child of a `KeyboardFrame` it sits on the keyboard. */
 export function KeyBar({ label, runs, pinned, below }: Props): ReactNode {
     const { colors } = useTheme();
     const row = useRef<ScrollView>(null);
     const starts = useRef<number[]>([]);
     const scrolled = useRef({ x: 0, atEnd: false });
+    const [room, setRoom] = useState(0);
+    // So that the row ends with a whole key.
+    const keyWidth = room < NARROWEST_KEY ? null : room / Math.floor(room / NARROWEST_KEY);
 
-    function showNextRun(): void {
+    function showMore(): void {
         const { x, atEnd } = scrolled.current;
-        const next = atEnd ? 0 : starts.current.find((start) => start > x + 1);
-        row.current?.scrollTo({ x: next ?? 0, animated: false });
+        const next = Math.min(x + room, ...starts.current.filter((start) => start > x + 1));
+        row.current?.scrollTo({ x: atEnd ? 0 : next, animated: false });
     }
 
     return (
@@ -33,6 +39,12 @@ export function KeyBar({ label, runs, pinned, below }: Props): ReactNode {
                 <ScrollView
                     ref={row}
                     horizontal
+                    tabIndex={0}
+                    snapToInterval={keyWidth ?? undefined}
+                    onLayout={({ nativeEvent: { layout } }) => {
+                        // A hidden bar has no width, and keeps its keys as they are.
+                        if (layout.width > 0) startTransition(() => setRoom(layout.width));
+                    }}
                     showsHorizontalScrollIndicator={false}
                     keyboardShouldPersistTaps="always"
                     scrollEventThrottle={16}
@@ -45,14 +57,14 @@ export function KeyBar({ label, runs, pinned, below }: Props): ReactNode {
                         <View
                             key={index}
                             onLayout={({ nativeEvent }) => (starts.current[index] = nativeEvent.layout.x)}
-                            style={styles.run}
+                            style={styles.row}
                         >
-                            {keys}
+                            <KeyWidth value={keyWidth}>{keys}</KeyWidth>
                         </View>
                     ))}
                 </ScrollView>
                 <View style={[styles.edge, { backgroundColor: colors.divider }]} />
-                <Key flat label="More keys" legend="#+=" onPress={showNextRun} />
+                <Key flat label="More keys" legend="#+=" onPress={showMore} />
                 {pinned}
             </View>
             {below ? <View style={[styles.row, styles.below]}>{below}</View> : null}
@@ -61,9 +73,8 @@ export function KeyBar({ label, runs, pinned, below }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    bar: { paddingBottom: 2, paddingRight: 2 },
+    bar: { paddingBottom: 2, paddingLeft: 4, paddingRight: 2 },
     row: { flexDirection: 'row' },
-    below: { paddingLeft: 4, paddingRight: 2 },
-    edge: { width: StyleSheet.hairlineWidth, marginVertical: 3, marginRight: 2 },
-    run: { flexDirection: 'row', paddingHorizontal: 4 },
+    below: { paddingRight: 2 },
+    edge: { width: StyleSheet.hairlineWidth, marginVertical: 3, marginLeft: 1 },
 });
