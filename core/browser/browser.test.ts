@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { gzipSync } from 'node:zlib';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 import { createServices } from '../createServices';
 import { createHttp } from '../http/createHttp';
 import { createMemoryPlatform } from '../testing/memoryPlatform';
@@ -87,6 +87,14 @@ describe('the source of a page', () => {
         expect([...(await files.read(mine))]).toEqual([...bytesOf('mine')]);
         await files.remove(first.file);
         expect((await browser.editSource(`${site}/old`)).file.name).toBe('new 3.html');
+    });
+
+    test('is read once, whatever it declares', async () => {
+        answer = (response) => response.end('<meta charset=shift_jis>');
+        const disk = createMemoryPlatform();
+        const read = vi.spyOn(disk.localFiles, 'read');
+        await (await start(disk)).browser.editSource(site);
+        expect(read).toHaveBeenCalledOnce();
     });
 
     test('says so when the editor lacks its encoding', async () => {

@@ -53,8 +53,7 @@ export function createBrowser(http: Platform['http'], files: FileService, docume
             const declared = declaredEncoding(page);
             const encoding = ENCODING_IDS.find((id) => id === declared?.toLowerCase());
             const file = await saveAsNew(page);
-            const opened = await documents.open(file, { allowBinary: encoding !== undefined });
-            if (encoding && opened.outcome === 'opened') await documents.reopen(opened.id, encoding);
+            await documents.open(file, { encoding });
             return { file, url: page.url.href, status: page.status, missingEncoding: encoding ? null : declared };
         },
 

@@ -3,7 +3,7 @@ import { quotedName } from '../sources/fileFailure';
 import type { FileLocation } from '../sources/fileRef';
 import { looksBinary } from '../text/decodeFile';
 import type { DocumentParts } from './documentParts';
-import { focusedTabId, type OpenResult, type Pane } from './documentService';
+import { focusedTabId, type OpenOptions, type OpenResult, type Pane } from './documentService';
 import { withSudo } from './movedFile';
 import { OpenDocument } from './openDocument';
 import { showTab } from './workspace';
@@ -22,7 +22,7 @@ export class DocumentOpener {
 
     constructor(private readonly parts: DocumentParts) {}
 
-    async open(file: FileLocation, { allowBinary = false, create = false } = {}): Promise<OpenResult> {
+    async open(file: FileLocation, { allowBinary, create, encoding }: OpenOptions = {}): Promise<OpenResult> {
         const { tabs, reader, history, origins, storage } = this.parts;
         const choice = ++this.choices;
         this.lastOpenAt = Date.now();
@@ -35,6 +35,7 @@ export class DocumentOpener {
         const content = await reader.read(file, create);
         if (content.version === null) await reader.refuseIfNoFolder(file);
         const { fileRef } = content;
+        if (encoding) history.setEncoding(fileRef, encoding);
         if (!allowBinary && !history.encodingOf(fileRef) && looksBinary(content.bytes)) return { outcome: 'binary' };
         const buffer = await reader.decode(content);
         // Another call may have opened the file while this one was reading it.

@@ -80,6 +80,13 @@ export interface Edit {
     changes: string;
 }
 
+export interface OpenOptions {
+    allowBinary?: boolean;
+    create?: boolean;
+    /** Taken as the user's choice for a file that has no tab yet. */
+    encoding?: Encoding;
+}
+
 /** `behind`: the user chose or typed in another tab in the meantime, which keeps the focus. */
 export type OpenResult = { outcome: 'opened'; id: string; behind?: true } | { outcome: 'binary' };
 
@@ -104,7 +111,7 @@ export interface DocumentService {
     state(): Promise<WorkspaceState>;
 
     /** Shows the file in the focused pane, in its present tab if it has one. A missing file needs `create`. */
-    open(file: FileLocation, options?: { allowBinary?: boolean; create?: boolean }): Promise<OpenResult>;
+    open(file: FileLocation, options?: OpenOptions): Promise<OpenResult>;
     /** Drops the tab, its unsaved edits and its draft. */
     close(id: string): Promise<void>;
     /** Shows a tab in a pane, the focused one by default, and focuses that pane. Reading it may now start a login. */
