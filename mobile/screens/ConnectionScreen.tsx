@@ -4,6 +4,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { errorsOf, toForm } from '@/components/connections/formValues';
 import { LoginFields } from '@/components/connections/LoginFields';
 import { OptionFields } from '@/components/connections/OptionFields';
 import { ServerFields } from '@/components/connections/ServerFields';
@@ -35,6 +36,7 @@ export function ConnectionScreen({ route }: StaticScreenProps<RootRoutes['Connec
     const showFiles = useShowFiles();
     const form = useConnectionForm(useConnection(id), type);
     const fields = useRef<KeyboardAwareScrollViewRef>(null);
+    const serverFieldsHeight = useRef(0);
     const stored = useRef(false);
     const [saving, setSaving] = useState(false);
 
@@ -48,10 +50,18 @@ export function ConnectionScreen({ route }: StaticScreenProps<RootRoutes['Connec
         }).then((discard) => discard && navigation.dispatch(data.action));
     });
 
+    function showFirstError(): void {
+        const { host, username, port, keyId, startPath } = errorsOf(toForm(form.values));
+        const atTop = host ?? username ?? port;
+        if (!atTop && keyId) fields.current?.scrollTo({ y: serverFieldsHeight.current });
+        else if (!atTop && startPath) fields.current?.scrollToEnd();
+        else fields.current?.scrollTo({ y: 0 });
+    }
+
     function check(): ConnectionDraft | null {
         const draft = form.check();
         if (draft) Keyboard.dismiss();
-        else fields.current?.scrollTo({ y: 0 });
+        else showFirstError();
         return draft;
     }
 
@@ -80,7 +90,9 @@ export function ConnectionScreen({ route }: StaticScreenProps<RootRoutes['Connec
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.groups}
             >
-                <ServerFields form={form} />
+                <View onLayout={({ nativeEvent }) => (serverFieldsHeight.current = nativeEvent.layout.height)}>
+                    <ServerFields form={form} />
+                </View>
                 <LoginFields form={form} />
                 <OptionFields id={id} form={form} />
             </KeyboardAwareScrollView>

@@ -85,7 +85,7 @@ export function ConnectionList({ onOpen, newType = 'SSH', children }: Props): Re
             {children}
             {sorted.length === 0 ? (
                 <EmptyState
-                    title="No connections yet"
+                    title={newType === 'SSH' ? 'No SSH connections yet' : 'No connections yet'}
                     message={`Add a server to ${newType === 'SSH' ? 'open a terminal on it' : 'edit its files'}.`}
                 >
                     <Button label="New connection" icon="add" variant="filled" onPress={() => edit()} />
