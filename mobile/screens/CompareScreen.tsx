@@ -1,16 +1,19 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Services } from '@text-editor/core/services';
+import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import type { Side } from '@text-editor/pages/compare/messages';
 import type { ReactNode } from 'react';
 import { CompareFrame } from '@/components/compare/CompareFrame';
 import { ComparisonView } from '@/components/compare/ComparisonView';
 import { SideButton } from '@/components/compare/SideButton';
 import type { Texts } from '@/components/compare/useComparison';
+import { parentOf } from '@/components/files/folderTrail';
 import { pickFile } from '@/components/files/pickLocation';
 import { ChangeComparison } from '@/components/git/ChangeComparison';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useServices } from '@/hooks/useServices';
+import { useWorkspace } from '@/hooks/useWorkspace';
 import type { CompareSide, RootRoutes } from '@/navigation/routes';
 
 const PROMPTS = { left: 'Choose the first file', right: 'Choose the second file' };
@@ -29,6 +32,11 @@ async function textsOf(services: Services, sides: Record<Side, CompareSide>): Pr
     return { left, right };
 }
 
+function folderOf(side: CompareSide | undefined): FileLocation | undefined {
+    const file = side && ('file' in side ? side.file : useWorkspace.getState().documents[side.documentId]?.fileRef);
+    return file && parentOf(file);
+}
+
 export function CompareScreen({ navigation, route }: NativeStackScreenProps<RootRoutes, 'Compare'>): ReactNode {
     const services = useServices();
     const { left, right, change } = route.params;
@@ -36,7 +44,7 @@ export function CompareScreen({ navigation, route }: NativeStackScreenProps<Root
     const missing = left ? 'right' : 'left';
 
     async function choose(side: Side): Promise<void> {
-        const file = await pickFile({ title: PROMPTS[side] });
+        const file = await pickFile({ title: PROMPTS[side], start: folderOf(route.params[side] ?? left ?? right) });
         if (file) navigation.setParams({ [side]: { file } });
     }
 
