@@ -1,13 +1,17 @@
 import type { ShortcutId } from '@text-editor/pages/shared/shortcuts';
 import { type ReactNode, type Ref, useDeferredValue, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CheckPanel } from '@/components/checks/CheckPanel';
+import { usePreview } from '@/components/preview/previewState';
 import { WithPreview } from '@/components/preview/WithPreview';
+import { WIDE_LAYOUT } from '@/constants/theme';
+import { useEditorStatus } from '@/hooks/useEditorStatus';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { EditBar } from './EditBar';
 import type { EditorActions } from './editorActions';
 import type { EditorHandle } from './editorHandle';
 import { EncodingNoticeBar } from './EncodingNoticeBar';
+import { FailureBar } from './FailureBar';
 import { FindPanel } from './find/FindPanel';
 import { useFindPanel } from './find/findPanelState';
 import { RemoteNotices } from './remote/RemoteNotices';
@@ -16,7 +20,7 @@ import { StatusBar } from './StatusBar';
 import { TAB_STRIP_HEIGHT, TabStrip } from './tabs/TabStrip';
 
 /** With less height than this, as above the keyboard of a small or sideways phone, the tabs give way to the text. */
-const ROOM_FOR_TABS = { editing: 240, finding: 400 };
+const ROOM_FOR_TABS = { editing: 240, finding: 400, overPreview: 500 };
 
 interface Props {
     editor: EditorHandle | null;
@@ -31,6 +35,10 @@ export function Workbench({ editor, editorRef, actions, onShortcut }: Props): Re
     const empty = useWorkspace(({ workspace }) => workspace.tabIds.length === 0);
     const finding = useFindPanel((panel) => panel.open);
     const roomy = height >= ROOM_FOR_TABS[finding ? 'finding' : 'editing'];
+    const narrow = useWindowDimensions().width < WIDE_LAYOUT;
+    const sharing = usePreview(({ id }) => id !== null) && narrow && height < ROOM_FOR_TABS.overPreview;
+    const typingOverPreview = useEditorStatus(({ focused }) => sharing && focused);
+    const withTabs = roomy && !typingOverPreview;
 
     const editing = editor && actions && !empty;
     // The first file's text does not wait for the bars to mount. The tabs' room is kept, so that it does not move.
@@ -41,12 +49,13 @@ export function Workbench({ editor, editorRef, actions, onShortcut }: Props): Re
             onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
             style={styles.fill}
         >
-            {roomy && <View style={styles.tabs}>{withBars && <TabStrip actions={actions} />}</View>}
+            {withTabs && <View style={styles.tabs}>{withBars && <TabStrip actions={actions} />}</View>}
             {editing && roomy && <EncodingNoticeBar actions={actions} />}
             {editing && roomy && <RemoteNotices actions={actions} />}
-            <WithPreview editor={editor} roomy={roomy}>
+            <WithPreview editor={editor} roomy={withTabs}>
                 <Panes editorRef={editorRef} onShortcut={onShortcut} />
             </WithPreview>
+            {withBars && roomy && <FailureBar />}
             {editing && (roomy || !finding) && (
                 <CheckPanel actions={actions} height={height} onJump={() => editor.focus()} />
             )}

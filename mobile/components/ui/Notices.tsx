@@ -12,7 +12,8 @@ import { Touchable } from './Touchable';
 export function Notices({ children }: { children?: ReactNode }): ReactNode {
     const { colors } = useTheme();
     const { top } = useSafeAreaInsets();
-    const { toast, busy, overlays } = useOverlays();
+    const { toast, docked, busy, overlays } = useOverlays();
+    const shownElsewhere = toast?.failed && docked && overlays.length === 0;
     const pill = [styles.pill, { backgroundColor: colors.text }];
     return (
         <View style={[styles.area, { top: top + 104 }]}>
@@ -25,7 +26,7 @@ export function Notices({ children }: { children?: ReactNode }): ReactNode {
                     </Text>
                 </View>
             )}
-            {toast && (
+            {toast && !shownElsewhere && (
                 <Touchable
                     role={toast.failed ? 'alert' : 'status'}
                     tabIndex={-1}

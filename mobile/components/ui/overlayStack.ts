@@ -6,13 +6,21 @@ interface OverlayState {
     /** The last is in front. */
     overlays: { id: number; content: ReactNode }[];
     toast: { message: string; failed: boolean } | null;
+    /** The screen on show has a place of its own for a failure's toast. */
+    docked: boolean;
     /** How many slow pieces of work are under way. */
     busy: number;
     /** The dialog in front has its answer, and is checking it. */
     checking: boolean;
 }
 
-export const useOverlays = create<OverlayState>(() => ({ overlays: [], toast: null, busy: 0, checking: false }));
+export const useOverlays = create<OverlayState>(() => ({
+    overlays: [],
+    toast: null,
+    docked: false,
+    busy: 0,
+    checking: false,
+}));
 
 /** Whether the overlay around a component is the one in front. */
 export const InFront = createContext(false);
