@@ -44,6 +44,25 @@ document.title = [localStorage.getItem('a'), localStorage.length, sessionStorage
     }
     await expect(dirtyMark(app, 'index.html')).toBeVisible();
 
+    await test.step('an edit shows within a second, on a clock that load cannot move', async () => {
+        await app.button('Save').click();
+        await expect(dirtyMark(app, 'index.html')).toBeHidden();
+        await page.clock.install();
+        await page.clock.pauseAt(Date.now() + 60_000);
+        await page.keyboard.insertText('!');
+        await expect(dirtyMark(app, 'index.html')).toBeVisible();
+        let elapsed = 500;
+        await page.clock.runFor(elapsed);
+        // The new page needs a few frames once it has loaded.
+        await expect(async () => {
+            elapsed += 20;
+            await page.clock.runFor(20);
+            expect(await heading(app).textContent()).toBe('Hello there again!');
+        }).toPass({ timeout: 15_000 });
+        expect(elapsed).toBeLessThanOrEqual(1000);
+        await page.clock.resume();
+    });
+
     await app.tab('style.css').click();
     await prepend(app, 'style.css', 'h1 { font-size: 50px }');
     await expect(heading(app)).toHaveCSS('font-size', '50px');
