@@ -23,6 +23,6 @@ export function parseEndpoint(pasted: string): URL {
     if (url.username || url.password || KEY_IN_QUERY.test(url.search)) {
         throw refusal('Take the key or password out of the address, and enter it as the AI key.');
     }
-    const path = url.pathname.replace(/\/+$/, '') || '/v1';
+    const path = url.pathname.replace(/(?<!\/)\/+$/, '') || '/v1';
     return new URL(url.origin + (path.endsWith(COMPLETIONS) ? path : path + COMPLETIONS) + url.search);
 }

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addressLabel, parseServerUrl } from './address';
 import { readPastedAddress } from './pastedAddress';
@@ -65,6 +66,9 @@ test.each([
     ['ssh -J gate deploy@web', { username: 'deploy', host: 'web', indirect: true }],
     ['ftps://deploy@web:990/www', { username: 'deploy', host: 'web', port: 990, type: 'FTPS', path: '/www' }],
     ['\\\\nas\\team docs\\2024', { host: 'nas', type: 'SMB', path: '/team docs/2024' }],
+    ['ssh deploy@web -l root', { username: 'deploy', host: 'web' }],
+    ['ssh -l root deploy@web', { username: 'root', host: 'web' }],
+    ['ssh CORP\\\\ann@web', { username: 'CORP\\ann', host: 'web' }],
     ['ssh -p', null],
     ['deploy@', null],
     ['example.org:http', null],
@@ -72,4 +76,26 @@ test.each([
     ['https://example.org/', null],
 ])('pasting %j', (text, address) => {
     expect(readPastedAddress(text)).toEqual(address);
+});
+
+const spelt = (...pieces) => fc.string({ unit: fc.constantFrom(...pieces), minLength: 1 });
+
+test('an escaped user and path come back as they were, whatever the password', () => {
+    const text = spelt(...'a@:;%#?[]\\é😀');
+    const hosts = fc.constantFrom('web', '10.0.0.1', '[::1]');
+    const property = fc.property(text, text, hosts, text, (username, password, host, name) => {
+        const url = `sftp://${encodeURIComponent(username)}:${password}@${host}:2222/${encodeURIComponent(name)}`;
+        const server = { username, host: host.replace(/[[\]]/g, ''), port: 2222 };
+        expect(parseServerUrl(url)).toEqual({ type: 'SFTP', server, path: `/${name}` });
+    });
+    fc.assert(property, { seed: 1, numRuns: 200 });
+});
+
+test('no pasted text gives a host or user that could break a command’s line', () => {
+    const texts = spelt(...'a@:/[]"\\ \n\0', '%0d', '%0a', '%20', '%', ' -l ');
+    const property = fc.property(fc.constantFrom('', 'ssh ', 'ftp://', '\\\\'), texts, (start, text) => {
+        const { host = '', username = '' } = readPastedAddress(start + text) ?? {};
+        expect(host + username).not.toMatch(/\p{Cc}/u);
+    });
+    fc.assert(property, { seed: 1, numRuns: 800 });
 });

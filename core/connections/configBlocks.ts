@@ -1,22 +1,24 @@
+import { fitsInOrder } from '../text/wildcards';
 import { splitWords } from './words';
+
+/** The settings that an import uses. */
+const KEYWORDS = ['hostname', 'port', 'user', 'identityfile', 'proxyjump', 'proxycommand'];
 
 /** A `Host` line and the settings under it, with keywords in lower case. */
 export interface ConfigBlock {
     /** The patterns that name one host each. */
     names: string[];
     matches(name: string): boolean;
-    settings: [keyword: string, value: string][];
+    /** The first value of each, in the order written. */
+    settings: Map<string, string>;
 }
 
 function anyOf(patterns: string[]): (name: string) => boolean {
-    const sources = patterns.map((pattern) =>
-        pattern
-            .replace(/[\\^$.+()[\]{}|]/g, '\\$&')
-            .replace(/\*+/g, '.*')
-            .replace(/\?/g, '.'),
-    );
-    const expression = new RegExp(`^(?:${sources.join('|')})$`);
-    return (name) => expression.test(name);
+    const tests = patterns.map((pattern) => {
+        const escaped = pattern.replace(/[\\^$.+()[\]{}|]/g, '\\$&').replace(/\?/g, '.');
+        return fitsInOrder(`^${escaped}$`.split(/\*+/));
+    });
+    return (name) => tests.some((fits) => fits(name));
 }
 
 function hostBlock(patterns: string[]): ConfigBlock {
@@ -25,7 +27,7 @@ function hostBlock(patterns: string[]): ConfigBlock {
     return {
         names: patterns.filter((pattern) => !/^!|[*?]/.test(pattern)),
         matches: (name) => included(name) && !excluded(name),
-        settings: [],
+        settings: new Map(),
     };
 }
 
@@ -45,8 +47,9 @@ export function readBlocks(text: string): { blocks: ConfigBlock[]; skipped: stri
             if (!always) skipped.push(`Line ${index + 1}: the settings under Match are not applied.`);
         } else if (keyword === 'include') {
             skipped.push(`Line ${index + 1}: Include is not followed. Import ${values.join(', ')} separately.`);
-        } else if (values[0]) {
-            blocks.at(-1)?.settings.push([keyword, values[0]]);
+        } else if (values[0] && KEYWORDS.includes(keyword)) {
+            const { settings } = blocks.at(-1)!;
+            if (!settings.has(keyword)) settings.set(keyword, values[0]);
         }
     });
     return { blocks, skipped };

@@ -21,7 +21,7 @@ const LONG_NAMES: Record<string, string> = {
 
 function readCommand(words: string[]): PastedAddress {
     const options = new Map<string, string>();
-    let destination: string | undefined;
+    let destination: PartialAddress | undefined;
     for (let word = words.shift(); word !== undefined; word = words.shift()) {
         const [, letter, attached] = VALUED_OPTION.exec(word) ?? [];
         if (letter) {
@@ -32,12 +32,15 @@ function readCommand(words: string[]): PastedAddress {
         } else if (!word.startsWith('-')) {
             // What follows the destination is a command for the server.
             if (destination !== undefined) break;
-            destination = word;
+            destination = splitAddress(word);
+            // As in ssh, the first value given wins.
+            if (destination.username && !options.has('l')) options.set('l', destination.username);
+            if (destination.port && !options.has('p')) options.set('p', `${destination.port}`);
         }
     }
     const [port, username, keyFile, jump] = ['p', 'l', 'i', 'J'].map((letter) => options.get(letter));
     return {
-        ...splitAddress(destination ?? ''),
+        ...(destination ?? { host: '' }),
         ...(port && { port: parsePort(port) }),
         ...(username && { username }),
         ...(keyFile && { keyFile }),
@@ -58,10 +61,9 @@ export function readPastedAddress(text: string): PastedAddress | null {
     const command = /^(?:\$\s+)?ssh\s+(.*)$/s.exec(text.trim())?.[1];
     try {
         const address = command ? readCommand(splitWords(command.replace(/\\\s*\n/g, ' '))) : readAddress(text.trim());
-        const plausible =
-            addressSchema.partial().safeParse(address).success &&
-            (command || address.type === 'SMB' || !/\s/.test(text.trim()));
-        return plausible ? address : null;
+        const { data: trimmed } = addressSchema.partial().safeParse(address);
+        const plausible = trimmed && (command || address.type === 'SMB' || !/\s/.test(text.trim()));
+        return plausible ? { ...address, ...trimmed } : null;
     } catch {
         return null;
     }

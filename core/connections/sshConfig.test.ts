@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { readSshConfig, withJumps } from './sshConfig';
 
@@ -91,4 +92,27 @@ test('what cannot be followed is skipped and named', () => {
 test('too many hosts are refused', () => {
     const names = Array.from({ length: 1001 }, (_, index) => `h${index}`);
     expect(() => readSshConfig(`Host ${names.join(' ')}`)).toThrow('more than 1000');
+});
+
+test.each(['CORP\\ann', 'CORP\\\\ann', '"CORP\\\\ann"'])('the user %s has one backslash', (user) => {
+    expect(readSshConfig(`Host web\nUser ${user}`).hosts).toMatchObject([{ username: 'CORP\\ann' }]);
+});
+
+test('gets through patterns and tokens that multiply the work', () => {
+    const name = 'a'.repeat(200);
+    expect(readSshConfig(`Host ${name}\nHost ${'*a'.repeat(30)}b\nPort 1`).hosts).toMatchObject([{ port: 22 }]);
+    expect(readSshConfig(`Host a\nHost *\nProxyJump ${'%h'.repeat(20)}`).skipped).toEqual([
+        expect.stringContaining('characters long'),
+    ]);
+    expect(() => readSshConfig('Host *\n'.repeat(3000))).toThrow('Host lines');
+});
+
+test('a Host pattern fits the names that its expression does', () => {
+    const spelt = (letters) => fc.string({ unit: fc.constantFrom(...letters), minLength: 1, maxLength: 7 });
+    const property = fc.property(spelt('**?ab.'), spelt('aab.'), (pattern, name) => {
+        const expression = pattern.replaceAll('.', '\\.').replaceAll('?', '.').replaceAll('*', '.*');
+        const [{ port }] = readSshConfig(`Host ${name}\nHost ${pattern}\nPort 1`).hosts;
+        expect(port).toBe(new RegExp(`^${expression}$`).test(name) ? 1 : 22);
+    });
+    fc.assert(property, { seed: 1, numRuns: 400 });
 });

@@ -23,11 +23,15 @@ export interface SshConfig {
 
 const MOST_HOSTS = 1000;
 const MOST_JUMPS = 10;
+/** Tokens can multiply a name at each jump. */
+const LONGEST_VALUE = 1024;
 
 /** As in `ssh`, the first value found wins, and ProxyJump and ProxyCommand count as one setting. */
 function settingsOf(blocks: ConfigBlock[], name: string): Map<string, string> {
     const found = new Map<string, string>();
-    for (const [keyword, value] of blocks.filter((block) => block.matches(name)).flatMap(({ settings }) => settings)) {
+    for (const [keyword, value] of blocks
+        .filter((block) => block.matches(name))
+        .flatMap(({ settings }) => [...settings])) {
         const rivals = /^proxy(jump|command)$/.test(keyword) ? ['proxyjump', 'proxycommand'] : [keyword];
         if (!rivals.some((rival) => found.has(rival))) found.set(keyword, value);
     }
@@ -35,7 +39,12 @@ function settingsOf(blocks: ConfigBlock[], name: string): Map<string, string> {
 }
 
 function expandTokens(text: string, tokens: Record<string, string | undefined>): string {
-    return text.replace(/%(.)/g, (token, letter: string) => (letter === '%' ? '%' : (tokens[letter] ?? token)));
+    const expanded = text.replace(/%(.)/g, (token, letter: string) =>
+        letter === '%' ? '%' : (tokens[letter] ?? token),
+    );
+    if (expanded.length > LONGEST_VALUE)
+        throw new Error(`One of its settings is over ${LONGEST_VALUE} characters long.`);
+    return expanded;
 }
 
 /** `before` is the part of a ProxyJump list that leads to this host, and takes the place of its own way there. */
@@ -64,6 +73,8 @@ export function readSshConfig(text: string): SshConfig {
     const { blocks, skipped } = readBlocks(text);
     const names = new Set(blocks.flatMap((block) => block.names));
     if (names.size > MOST_HOSTS) throw new Failure('too-large', `This file names more than ${MOST_HOSTS} hosts.`);
+    if (blocks.length > 2 * MOST_HOSTS)
+        throw new Failure('too-large', `This file has more than ${2 * MOST_HOSTS} Host lines.`);
     const hosts: ConfigHost[] = [];
     for (const name of names) {
         try {

@@ -28,7 +28,7 @@ export function parseRemote(
     const username = given?.username || pasted.username;
     const password = given?.password || pasted.password;
     return {
-        url: url.origin + url.pathname.replace(/\/+$/, ''),
+        url: url.origin + url.pathname.replace(/(?<!\/)\/+$/, ''),
         credentials: username || password ? { username, password } : null,
     };
 }
