@@ -5,6 +5,8 @@ import type { FileFacts } from './fileSource';
 import { baseName, tidyPath } from './paths';
 import type { Place, Site } from './site';
 
+const LATEST_TIME = 8.64e15;
+
 export type Access = 'read' | 'write';
 
 /** Runs `work` at a location's site, with its path checked and tidied. */
@@ -53,7 +55,8 @@ export function locationAt({ source, connectionId, sudo }: FileLocation, path: s
 
 export function toRef(place: FileLocation, path: string, { size, modified }: FileFacts): FileRef {
     const location = locationAt(place, path);
-    const modifiedAt = new Date(modified).toISOString();
+    // A disk or server can give a time that no date holds.
+    const modifiedAt = new Date(Math.abs(modified) <= LATEST_TIME ? modified : 0).toISOString();
     return Object.assign(location, { id: locationId(location), name: baseName(path), size, modifiedAt });
 }
 

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { parseListing } from './listing';
 import { Names } from './names';
@@ -36,4 +37,19 @@ test('refuses a name that an unknown server could read as Telnet', () => {
     const names = new Names('windows-1251');
     expect(names.path('/моя')).toBe('/\xec\xee\xff');
     expect(() => names.path('/пять')).toThrow('Telnet');
+});
+
+test.each([
+    '-rw-r--r-- 1 u g 5 Jan 06 09:56 ',
+    '-rw-r--r--    1 1000     domain users      5  6 Jan  2020 ',
+    '-rw-r--r-- 1 u 5 2020-02-29 08:00 ',
+    '01-02-26  12:05AM       5 ',
+    'type=file;size=5;modify=20260102030405; ',
+])('takes nothing in a name for the facts in “%s”', (facts) => {
+    const pieces = [' 3 May 5 2021 ', ' 12 2020-01-02 10:30 ', ' <DIR> ', 'type=dir;', 'size=1; ', ' -> ', ...' 1a\n'];
+    const property = fc.property(fc.string({ unit: fc.constantFrom(...pieces) }), (middle) => {
+        const name = `a${middle}z`;
+        expect(parse(facts + name)).toMatchObject([{ name, kind: 'file', size: 5 }]);
+    });
+    fc.assert(property, { seed: 1, numRuns: 300 });
 });

@@ -5,8 +5,14 @@ import type { Names } from './names';
 
 const MONTHS = 'janfebmaraprmayjunjulaugsepoctnovdec';
 const DAY_MS = 24 * 60 * 60 * 1000;
-/** basic-ftp ends a name at a line break, so these characters, which no byte maps to, stand in while it parses. */
-const HIDDEN_BREAK = 0x100;
+/**
+ * basic-ftp ends a name at a line break, and takes a size and date within a name for the file's own. So while it
+ * parses, line breaks and a name's digits are moved this far, to characters that no byte maps to.
+ */
+const HIDDEN = 0x100;
+/** All that follows the first size and date of a Unix line. */
+const UNIX_NAME =
+    /^([-a-z][-rwxsStTL]{9}.*?\s\d+\s+(?:\d+[-/]\d+[-/]\d+|[^\s\d]{3}\s+\d\d?|\d\d?\s+[^\s\d]{3})\s+(?:\d{4}|\d+:\d+)\s)(.*)/;
 
 export interface Entry extends FileFacts {
     name: string;
@@ -27,11 +33,14 @@ export function parseListing(text: string, names: Names, now = Date.now()): Entr
 export function parseEntry(line: string, names: Names, now = Date.now()): Entry | 'none' | 'unknown' {
     const { parseList, FileType } = loadParsers();
     const shift = (by: number) => (character: string) => String.fromCharCode(character.charCodeAt(0) + by);
-    const text = (wire: string): string => names.text(wire.replace(/[\u010a\u010d]/g, shift(-HIDDEN_BREAK)));
+    const text = (wire: string): string => names.text(wire.replace(/[\u0100-\u01ff]/g, shift(-HIDDEN)));
+    const hidden = line
+        .replace(/[\r\n]/g, shift(HIDDEN))
+        .replace(UNIX_NAME, (_, facts: string, name: string) => facts + name.replace(/\d/g, shift(HIDDEN)));
     let info;
     try {
         // It also knows no mark of a security context after the mode.
-        [info] = parseList(line.replace(/[\r\n]/g, shift(HIDDEN_BREAK)).replace(/^([-\w]{10})[.@]/, '$1 '));
+        [info] = parseList(hidden.replace(/^([-\w]{10})[.@]/, '$1 '));
     } catch {
         return 'unknown';
     }

@@ -60,7 +60,7 @@ export function parseListing(output: Uint8Array, folder: string): (FileFacts & {
 /** A name can hold a line break, but never a slash. */
 function namedFacts(text: string): [string, FileFacts][] {
     const fields = text.split('/');
-    return Array.from({ length: Math.floor(fields.length / FIELDS) }, (_, index) => [
+    return Array.from({ length: Math.floor((fields.length - 1) / FIELDS) }, (_, index) => [
         fields[(index + 1) * FIELDS]!.slice(0, -1),
         factsAt(fields, index * FIELDS),
     ]);
