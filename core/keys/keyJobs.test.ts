@@ -108,3 +108,22 @@ it('exports a new key that ssh-keygen opens only with its passphrase', () => {
     expect(() => publicHalf(locked)).toThrow('incorrect passphrase');
     expect(generateKey().publicKey).not.toBe(publicKey);
 });
+
+it.each(['PEM', 'PKCS8'])('no wrong letter makes another key of an ECDSA key in %s', (format) => {
+    const { text, fingerprint } = sshKeygen(`-t ecdsa -m ${format}`);
+    for (let at = text.indexOf('\n'); at < text.length; at += 3) {
+        try {
+            expect(open(`${text.slice(0, at)}A${text.slice(at + 1)}`).fingerprint).toBe(fingerprint);
+        } catch (error) {
+            expect(error).toMatchObject({ code: 'invalid-input' });
+        }
+    }
+});
+
+it('refuses a PKCS#8 key whose passphrase would take too long', () => {
+    const [begin, ...rest] = openssl('pkcs8 -topk8 -iter 65536', sshKeygen('-t ecdsa -m PEM').text, PHRASE).split('\n');
+    const der = Buffer.from(rest.slice(0, -2).join(''), 'base64');
+    der.write('02037fffff', der.indexOf('0203010000', 0, 'hex'), 'hex');
+    const text = [begin, der.toString('base64'), rest.at(-2)].join('\n');
+    expect(() => openKey({ text, passphrase: PHRASE })).toThrow('rounds');
+});

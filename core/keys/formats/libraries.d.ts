@@ -18,6 +18,7 @@ declare module 'bcrypt-pbkdf' {
 
 declare module 'node-forge' {
     export interface Asn1 {
+        type: number;
         value: string | Asn1[];
     }
     interface ByteBuffer {

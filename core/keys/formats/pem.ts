@@ -1,7 +1,8 @@
 // PKCS#1 (RFC 8017), SEC1 (RFC 5915) and PKCS#8 (RFC 5958), with the two ways in which OpenSSL encrypts them.
-import { utf8ToBytes } from '@noble/ciphers/utils.js';
+import { equalBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
 import { bytesToNumberBE } from '@noble/curves/utils.js';
 import forge, { type Asn1, type Decipher } from 'node-forge';
+import { Failure } from '../../failure';
 import type { Armored } from './armor';
 import {
     CURVES,
@@ -21,6 +22,10 @@ const OIDS = {
     ed25519: '1.3.101.112',
     pbes2: '1.2.840.113549.1.5.13',
 };
+
+const PUBLIC_KEY_TAG = 1;
+/** OpenSSL's default is 2,048. */
+const MAX_ROUNDS = 5_000_000;
 
 const PEM_CIPHERS = new Map([
     ['AES-128-CBC', { algorithm: 'AES-CBC', keyLength: 16 }],
@@ -59,7 +64,13 @@ function ecKey(sec1: Asn1, parameters: Asn1): PrivateKey {
             : bytesToNumberBE(bytesAt(parameters, 4)) === math.Point.Fn.ORDER,
     );
     if (!curve) throw unsupportedType('a key on a curve that SSH does not use');
-    return ecdsaKey(curve, bytesAt(sec1, 1));
+    const key = ecdsaKey(curve, bytesAt(sec1, 1));
+    // Any number is a key, so only the public half, which comes last if at all, shows a wrong letter.
+    const last = child(sec1, sec1.value.length - 1);
+    if (last.type !== PUBLIC_KEY_TAG) return key;
+    const stated = curve.math.Point.fromBytes(bytesAt(last, 0).subarray(1));
+    if (!equalBytes(stated.toBytes(false), key.fields[1]!)) throw damaged();
+    return key;
 }
 
 function pkcs8Key(info: Asn1): PrivateKey {
@@ -95,6 +106,9 @@ function decryptPem(data: string, { cipher, iv }: NonNullable<Armored['encryptio
 function decryptPkcs8(info: Asn1, passphrase: string): Asn1 {
     const scheme = child(info, 0);
     const oid = oidOf(child(scheme, 0));
+    const derivation = oid === OIDS.pbes2 ? child(child(child(scheme, 1), 0), 1) : child(scheme, 1);
+    if (bytesToNumberBE(bytesAt(derivation, 1)) > MAX_ROUNDS)
+        throw new Failure('too-large', `This key’s passphrase takes more than ${MAX_ROUNDS} rounds.`);
     let decipher;
     try {
         // The older PKCS#12 schemes take characters, not bytes.
