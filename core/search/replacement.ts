@@ -71,5 +71,8 @@ function captured({ groups }: Match, numbers: number[]): string {
 
 function recase(text: string, change: CaseSwitch): string {
     if (change === 'E') return text;
-    return change === 'U' || change === 'u' ? text.toUpperCase() : text.toLowerCase();
+    if (change === 'L' || change === 'l') return text.toLowerCase();
+    const upper = text.toUpperCase();
+    // One letter can become two, as the ligature in “ﬁle” does.
+    return change === 'U' ? upper : upper.replace(/(?<=.).+/su, (rest) => rest.toLowerCase());
 }

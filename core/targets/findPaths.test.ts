@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { findPaths } from './findPaths';
 
@@ -39,4 +40,16 @@ test('a match spans the name and its place', () => {
 
 test.each(['a', '.', ' "', " '", '‘', '/', 'a:1', ': ', '://', '1'])('a megabyte of %j is got through', (piece) => {
     expect(findPaths(`${piece.repeat(1e6 / piece.length)} \n/etc/hosts`).at(-1)?.path).toBe('/etc/hosts');
+});
+
+test('in any line, matches lie in order within it and hide no path that follows', () => {
+    const pieces = [...'"\'‘’/:1a. ()%,😀', ' line ', 'file://', '://', 'a.b'];
+    const property = fc.property(fc.string({ unit: fc.constantFrom(...pieces), maxLength: 20 }), (noise) => {
+        const line = `${noise} /etc/hosts:3`;
+        const found = findPaths(line);
+        const ends = found.flatMap(({ from, to }) => [from, to]);
+        expect(ends).toEqual([...ends].sort((one, other) => one - other));
+        expect(found.at(-1)).toMatchObject({ path: '/etc/hosts', to: line.length, cursor: { line: 3 } });
+    });
+    fc.assert(property, { seed: 1, numRuns: 2000 });
 });
