@@ -8,7 +8,7 @@ import type { SearchQuery } from '../search/searchQuery';
 import { type EditList, editsForAll } from '../search/textEdits';
 import { decodeFile, type DecodeOptions, decodeText } from '../text/decodeFile';
 import type { Encoding } from '../text/encodings';
-import { assertEncodingIsSure } from './doubtfulEncoding';
+import { assertEncodingIsSure, assertIsAsGuessed, otherReadings } from './doubtfulEncoding';
 import { editedBytes } from './editedBytes';
 import type { GrepHit } from './grepService';
 import { hitsIn } from './hits';
@@ -25,15 +25,15 @@ export function searchFiles(
 ): Finding[] {
     const pattern = compileQuery(query, compilePcre);
     const findings: Finding[] = [];
+    const find = (text: string): GrepHit[] => hitsIn(text, pattern, limit);
     let offset = 0;
     for (const [index, subject] of subjects.entries()) {
         if (limit <= 0) break;
         try {
-            const { text, ...format } =
+            const { hits, ...format } =
                 'text' in subject
-                    ? subject
-                    : decodeText(bytes.subarray(offset, (offset += subject.size)), subject.options);
-            const hits = hitsIn(text, pattern, limit);
+                    ? { hits: find(subject.text) }
+                    : searchBytes(bytes.subarray(offset, (offset += subject.size)), subject.options, query, find);
             if (hits.length > 0) findings.push({ index, hits, ...format });
             limit -= hits.length;
         } catch (error) {
@@ -41,6 +41,22 @@ export function searchFiles(
         }
     }
     return findings;
+}
+
+function searchBytes(
+    bytes: Uint8Array,
+    options: DecodeOptions,
+    { pattern }: SearchQuery,
+    find: (text: string) => GrepHit[],
+): { hits: GrepHit[]; encoding: Encoding } {
+    const { text, encoding, notice } = decodeText(bytes, options);
+    const hits = find(text);
+    if (hits.length > 0 || options.chosen) return { hits, encoding };
+    for (const chosen of otherReadings(bytes, notice, pattern)) {
+        const found = find(decodeText(bytes, { ...options, chosen }).text);
+        if (found.length > 0) return { hits: found, encoding: chosen };
+    }
+    return { hits, encoding };
 }
 
 /** Only the first `count` matches are replaced: the cap may have kept the rest from being listed. */
@@ -69,6 +85,7 @@ export function replaceInFile(
     compilePcre: PcreCompiler,
 ): { bytes: Uint8Array } {
     let file = decodeFile(bytes, options);
+    if (encoding) assertIsAsGuessed(file, encoding);
     if (encoding && encoding !== file.format.encoding) file = decodeFile(bytes, { ...options, chosen: encoding });
     const edits = editsInText({ ...replacing, text: file.text.toString() }, compilePcre);
     const changes = changeSetOf(edits, file.text.length);

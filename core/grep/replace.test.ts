@@ -62,6 +62,24 @@ describe('in files', () => {
         expect(run.read('latin')).toBe('th\xe9');
     });
 
+    it.each([
+        ['сервер', 'koi8-r'],
+        ['порт', 'ibm866'],
+        ['다시', 'euc-kr'],
+        ['设置', 'gbk'],
+        ['łącze', 'windows-1250'],
+    ] as const)(
+        'lists %s in a short file in %s, which is guessed wrongly, and leaves it alone',
+        async (word, encoding) => {
+            const tree = { short: encoded(`# ${word}\nhost=old\n`, encoding) };
+            const run = await startGrep(tree);
+            expect((await (await run.search(word)).replace('new')).left).toEqual({
+                short: expect.stringMatching(/^It may be in /),
+            });
+            expect(run.contents()).toEqual(tree);
+        },
+    );
+
     it('replaces once in a file with several names, but in each of two equal files', async () => {
         const run = await startGrep({ a: 'foo', twin: 'foo' });
         linkSync(run.path('a'), run.path('hard'));

@@ -61,12 +61,15 @@ export function* decodeFileInSteps(bytes: Uint8Array, options: DecodeOptions): S
 }
 
 /** The same text as one string, for a file that is only read. */
-export function decodeText(bytes: Uint8Array, options: DecodeOptions): { text: string; encoding: Encoding } {
+export function decodeText(
+    bytes: Uint8Array,
+    options: DecodeOptions,
+): { text: string } & Pick<Detection, 'encoding' | 'notice'> {
     return atOnce(decodeTextInSteps(bytes, options));
 }
 
 export function* decodeTextInSteps(bytes: Uint8Array, options: DecodeOptions): Steps<ReturnType<typeof decodeText>> {
-    const { blocks, encoding } = yield* decodeContent(bytes, options);
+    const { blocks, encoding, notice } = yield* decodeContent(bytes, options);
     const pieces: string[] = [];
     let afterCr = false;
     for (const block of blocks) {
@@ -75,7 +78,7 @@ export function* decodeTextInSteps(bytes: Uint8Array, options: DecodeOptions): S
         if (block) afterCr = block.endsWith('\r');
         yield;
     }
-    return { text: pieces.join(''), encoding };
+    return { text: pieces.join(''), encoding, notice };
 }
 
 function decodeContent(
