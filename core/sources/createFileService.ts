@@ -1,6 +1,7 @@
 import type { Connection } from '../connections/connection';
 import { sourceOf } from '../connections/protocols';
 import { Failure } from '../failure';
+import { DAMAGED_BYTE_MARK } from '../text/damagedBytes';
 import { childPath } from './destination';
 import { quotedName } from './fileFailure';
 import type { FileEntry, FileLocation } from './fileRef';
@@ -63,7 +64,9 @@ export function createFileService({ visit, transfers, connection, onMoved }: Fil
 
     async function resolve(from: FileLocation, path: string): Promise<FileLocation> {
         const home = (): Promise<string> => visit({ ...from, sudo: undefined }, 'read', ({ source }) => source.home());
-        return locationAt(from, await resolvePath(checkedPath(from), path, home));
+        const found = locationAt(from, await resolvePath(checkedPath(from), path, home));
+        if (!DAMAGED_BYTE_MARK.test(path)) return found;
+        return locationAt(from, await visit(found, 'read', async ({ raw }, exact) => raw?.shownAs(exact) ?? exact));
     }
 
     return {

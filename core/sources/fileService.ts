@@ -7,7 +7,10 @@ export type OnExisting = 'fail' | 'replace' | 'keep-both';
 export interface FileService {
     /** The folder in which Local starts, or a connection's start path. */
     home(connectionId?: string): Promise<FileLocation>;
-    /** Makes a path that is absolute, `~/…` or relative into a location. A relative one starts in `from`. */
+    /**
+     * Makes a path that is absolute, `~/…` or relative into a location. A relative one starts in `from`. A name given
+     * by its bytes is spelt as `list` does.
+     */
     resolve(from: FileLocation, path: string): Promise<FileLocation>;
     list(folder: FileLocation): Promise<FileEntry[]>;
     stat(location: FileLocation): Promise<FileEntry | null>;

@@ -12,8 +12,8 @@ export interface Site extends Pick<Platform, 'sha256' | 'randomId'> {
     isRemote: boolean;
     /** One at a time, so that of two saves of a file the second sees the first. */
     saves: Queue;
-    /** Present where a path's bytes depend on what its folder holds: the source by exact paths, and a target's one. */
-    raw?: { source: FileSource; pathOf(target: string): Promise<string> };
+    /** Present where a path's bytes depend on what its folder holds: the source by exact paths, and the way to and from one. */
+    raw?: { source: FileSource; pathOf(target: string): Promise<string>; shownAs(raw: string): Promise<string> };
     /** Present where a provider checks the version and saves. */
     write?: CloudProvider['write'];
 }

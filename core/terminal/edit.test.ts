@@ -22,6 +22,7 @@ describe.each(['bash', 'zsh', 'sh'] as const)('edit in %s', (shell) => {
         await screen.reaches({ atPrompt: true });
         await screen.run('edit site new.txt:3:4 /etc/passwd; (cd site; edit -- *)');
         await screen.run(`printf 'a\\na\\n' | while read -r f; do edit $f; done | cat >/dev/null`);
+        await screen.run(`edit "$(printf 'caf\\351')"`);
         await eventually(() =>
             expect(edits.map(({ kind, path }) => [kind, path])).toEqual([
                 ['folder', `${home}/site`],
@@ -30,11 +31,12 @@ describe.each(['bash', 'zsh', 'sh'] as const)('edit in %s', (shell) => {
                 ['file', `${home}/site/${ODD_NAME}`],
                 ['name', `${home}/a`],
                 ['name', `${home}/a`],
+                ['name', `${home}/caf\u{10ffe9}`],
             ]),
         );
         await screen.run('edit; echo "status $?"; edit $(seq 101)');
         expect(screen.text()).toMatch(/Usage: edit FILE.*\nstatus 2 *\nedit: more than 100 files/);
-        expect(edits).toHaveLength(6);
+        expect(edits).toHaveLength(7);
         await screen.reaches({ atPrompt: true, folder: home });
     });
 

@@ -3,6 +3,7 @@ import type { FileLocation } from '../sources/fileRef';
 import type { FileService } from '../sources/fileService';
 import { joinPath, parentPath } from '../sources/paths';
 import { splitCursor, type Target } from '../targets/target';
+import { DAMAGED_BYTE_MARK } from '../text/damagedBytes';
 import type { Cursor } from '../text/textFormat';
 import type { EditRequest } from './terminalService';
 
@@ -32,15 +33,14 @@ export async function locate(files: Lookup, from: FileLocation, path: string): P
     return { ...from, path: here };
 }
 
-/** The shell has already looked, so this costs no round trip unless the path holds `..`. */
+/** The shell has already looked, so this costs no round trip unless the path holds `..` or is not UTF-8. */
 export async function targetOfEdit(files: Lookup, request: EditRequest): Promise<PathTarget> {
     const { connectionId, kind } = request;
     const { path, cursor } = kind === 'name' ? splitCursor(request.path) : { path: request.path, cursor: undefined };
     if (kind === 'name' && path.endsWith('/')) throw new Failure('not-found', `There is no folder “${path}”.`);
-    // The name without its lost bytes would be that of another file.
-    if (path.includes('\ufffd'))
-        throw new Failure('invalid-input', `The name “${path}” is not in UTF-8, so it cannot be opened.`);
-    const location = await locate(files, onServer(connectionId, '/'), path);
+    const exact = await locate(files, onServer(connectionId, '/'), path);
+    // Spelt as Files lists it, so that the file has one tab.
+    const location = DAMAGED_BYTE_MARK.test(exact.path) ? await files.resolve(exact, exact.path) : exact;
     return kind === 'folder' ? { kind, folder: location } : { kind: 'file', file: location, cursor };
 }
 

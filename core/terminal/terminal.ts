@@ -1,6 +1,6 @@
-import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import type { Connection } from '../connections/connection';
 import { isFailure, messageOf } from '../failure';
+import { toNames } from '../sources/nameBytes';
 import type { RemoteFs, TerminalSize } from '../sources/remoteFs';
 import type { Link } from '../ssh/link';
 import { EarlyKeys } from './earlyKeys';
@@ -174,9 +174,9 @@ export class Terminal {
             },
             onTurn: (kind) => this.flow.mark(kind === 'doubt' ? { kind } : { kind, folder: this.info.folder! }),
             onLines: (count) => this.flow.mark({ kind: 'lines', count }),
-            // Files are named in UTF-8, whatever the terminal's encoding.
+            // A path keeps its exact bytes, whatever the terminal's encoding.
             onEdit: (kind, path) =>
-                this.host.onEdit({ connectionId: this.info.connectionId, kind, path: utf8toStringLoose(path) }),
+                this.host.onEdit({ connectionId: this.info.connectionId, kind, path: toNames(path) }),
         });
     }
 

@@ -1,5 +1,6 @@
 import { mkdirSync, readdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { describe, expect, it, vi } from 'vitest';
+import { targetOfEdit } from '../../terminal/locate';
 import { createMemoryPlatform } from '../../testing/memoryPlatform';
 import { bytesOf } from '../../testing/startFiles';
 import type { Encoding } from '../../text/encodings';
@@ -50,6 +51,14 @@ describe.each(['OpenSSH', 'SFTP alone', 'Dropbear without SFTP'] as const)('%s',
         expect(await onDisk(JAPAN)).toEqual({ [JAPAN]: 'other' });
         await remove(at('日本'));
         expect(await onDisk()).toEqual({});
+    });
+
+    it('opens what `edit` names by its bytes, under the name that Files lists', async () => {
+        const files = await start('windows-1252', { 'th\xe9': '', 'caf\xe9': '', [utf8('café')]: '' });
+        const { connectionId } = files.at('');
+        const edit = (name) => targetOfEdit(files, { connectionId, kind: 'file', path: files.path(name) });
+        expect(await edit('th\u{10ffe9}')).toMatchObject({ file: files.at('thé') });
+        expect(await edit('caf\u{10ffe9}')).toMatchObject({ file: files.at('caf\u{10ffe9}') });
     });
 
     it('gives a new name the encoding of its folder, if that can spell it', async () => {

@@ -100,7 +100,11 @@ export class Server implements Place {
         const journal = journalOf({ connectionId: this.connectionId, sudo });
         const site: Site = {
             source: spelledSource(raw, spelling),
-            raw: { source: raw, pathOf: (target) => spelling.raw(target, true) },
+            raw: {
+                source: raw,
+                pathOf: (target) => spelling.raw(target, true),
+                shownAs: (path) => spelling.shown(path),
+            },
             journal,
             sha256,
             randomId,
