@@ -68,6 +68,15 @@ describe.each(SERVERS)('$name', { timeout: 60_000 }, ({ name: kind, tls = 'none'
         expect(readdirSync(folder)).toHaveLength(names.length - 1);
     });
 
+    test.each([0o4755, 0o2755])('keeps the mode %i, or does not save', async (mode) => {
+        const { site, at, given, folder } = await start();
+        chmodSync(given('run', 'old'), mode);
+        const saving = storeFile(site, at('run'), bytesOf('new'), 'any');
+        await (isProftpd ? saving : expect(saving).rejects.toThrow('set-user or set-group'));
+        expect([readFileSync(at('run'), 'utf8'), modeOf(at('run'))]).toEqual([isProftpd ? 'new' : 'old', mode]);
+        expect(readdirSync(folder)).toEqual(['run']);
+    });
+
     test('saves any length in place, keeping mode and links', async () => {
         const { site, source, at, given } = await start();
         linkSync(given('a', 'old content', 0o750), at('hard'));

@@ -1,9 +1,10 @@
-import { Failure } from '../../failure';
+import { Failure, isFailure } from '../../failure';
 import { NO_BYTES } from '../../text/bytes';
 import { assertReadable, fileFailure, otherFailure, quotedName } from '../fileFailure';
 import type { FileFacts, Reader } from '../fileSource';
 import { parentPath } from '../paths';
 import { piecesOf } from '../readers';
+import { scratchFor } from '../scratch';
 import { connectData, passivePort, upload } from './data';
 import type { Wire } from './logIn';
 import { stat } from './looking';
@@ -11,16 +12,51 @@ import { prepare } from './reading';
 import { demand, refusal } from './refusals';
 
 const OTHERS_BITS = 0o066;
+const [SET_USER, SET_GROUP, GROUP_RUNS] = [0o4000, 0o2000, 0o010];
 
 /** In place, which keeps the owner, group, ACL and links: FTP can neither read them all nor give them to a new file. */
 export async function overwrite(wire: Wire, path: string, bytes: Uint8Array): Promise<FileFacts> {
-    const [old, port] = await prepare(wire, path);
+    const [old, offered] = await prepare(wire, path);
     assertReadable(path, old, Infinity);
+    const { mode = 0 } = old;
+    const isSetId = mode & SET_USER || (mode & SET_GROUP && mode & GROUP_RUNS);
+    if (isSetId) await assertCanRestore(wire, path, mode);
+    const port = isSetId ? await passivePort(wire) : offered;
     const facts = await store(wire, port, path, piecesOf(bytes), wire.control.pipelines);
     if (old.mode === undefined || facts.mode === old.mode) return facts;
     // Some servers put a new file in the old one's place, and a write clears the set-user bit.
     const isRestored = (await wire.control.ask(`${chmod(old.mode)} ${wire.names.path(path)}`)).isDone;
     return isRestored ? { ...facts, mode: old.mode } : facts;
+}
+
+/** A write clears the set-user and set-group bits, so the server must be able to set them again. */
+async function assertCanRestore(wire: Wire, path: string, mode: number): Promise<void> {
+    if (await canSetMode(wire, path, mode)) return;
+    throw new Failure(
+        'other',
+        `${quotedName(path)} was not saved: over FTP it would lose its set-user or set-group bit. ` +
+            'Save it over SFTP, or clear that bit first.',
+    );
+}
+
+/** Some servers leave bits out and report success, so an empty file goes first. */
+async function canSetMode(wire: Wire, path: string, mode: number): Promise<boolean> {
+    if (wire.isVsftpd) return false;
+    const sets = async (file: string): Promise<boolean> =>
+        (await wire.control.ask(`${chmod(mode)} ${wire.names.path(file)}`)).isDone &&
+        (await stat(wire, file))?.mode === mode;
+    const { staged } = scratchFor(path, 'mode');
+    const clear = (): Promise<unknown> => wire.control.ask(`DELE ${wire.names.path(staged)}`);
+    try {
+        await clear();
+        await store(wire, await passivePort(wire), staged, piecesOf(NO_BYTES));
+        return (await sets(staged)) && (await sets(path));
+    } catch (error) {
+        if (isFailure(error, 'unreachable')) throw error;
+        return false;
+    } finally {
+        await clear();
+    }
 }
 
 export async function receive(wire: Wire, path: string, content: Reader, mode?: number): Promise<FileFacts> {
