@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { linkSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { FILE_SERVERS, type FileServer } from '../../testing/servers';
 import { forThisTest } from '../ssh/testing/startLogins';
@@ -78,6 +78,15 @@ describe.each(['SFTP', 'FTP', 'FTPS', 'SMB'] as const)('%s', (type) => {
         expect(await store(at('a'), bytesOf('new'), { version })).toMatchObject({ outcome: 'stored' });
         await expect.poll(treeOnDisk).toEqual({ a: 'new' });
         expect(asked).toHaveLength(questions);
+    });
+
+    it('keeps the hard links of a file that a large upload replaces', async () => {
+        const { given, createFile, at, pathOnDisk } = await startOnServer(server);
+        await given({ a: 'old' });
+        linkSync(pathOnDisk('a'), pathOnDisk('b'));
+        const large = randomBytes(3_000_000);
+        await createFile(at(''), 'a', large, 'replace');
+        expect(large.equals(readFileSync(pathOnDisk('b')))).toBe(true);
     });
 
     // SMB's names are always UTF-16.

@@ -48,7 +48,9 @@ export interface SaveWays {
      * finishes even if the link drops. Resolves to null, with the file unchanged, if that is impossible.
      */
     copyOver?(request: SwapRequest): Promise<FileFacts | null>;
-    /** Present where those two can stop halfway. The core notes that state, and finishes a file that it finds so. */
+    /** Whether the file has other hard links, or an ACL that the source can see. Null if it cannot tell. */
+    hasTies?(path: string): Promise<boolean | null>;
+    /** Present where `swap` and `copyOver` can stop halfway. The core notes that state, and finishes a file that it finds so. */
     halfway?: Halfway;
     /** Whether `overwrite` empties the file first, so that a crash leaves only a beginning of the content. */
     cutsFirst?: boolean | 'perhaps';

@@ -1,4 +1,4 @@
-import { Failure, isFailure } from '../failure';
+import { Failure } from '../failure';
 import { chooseDestination, type Destination, isRealFolder } from './destination';
 import { quotedName } from './fileFailure';
 import type { OnExisting } from './fileService';
@@ -6,6 +6,7 @@ import type { FileFacts, FileSource, Reader } from './fileSource';
 import { build, createFile, removeOrigin } from './operations';
 import { baseName, joinPath, parentPath } from './paths';
 import { piecesOf } from './readers';
+import { keepMode, MAX_SAVED_BYTES, takesSave } from './replacing';
 import type { Site } from './site';
 import { type Item, severalAtOnce, summaryOf, survey } from './survey';
 import type { Progress } from './transfers';
@@ -13,8 +14,6 @@ import type { Progress } from './transfers';
 /** A file's set-user and set-group bits stay behind, since the copy has another owner. */
 const FILE_BITS = 0o777;
 const OWNER_BITS = 0o700;
-/** A save shows no progress and cannot be cancelled, so only a file up to this size replaces another by one. */
-const MAX_SAVED_BYTES = 2 * 2 ** 20;
 
 export interface Delivery {
     site: Site;
@@ -39,7 +38,7 @@ export interface Placed {
 export async function transferBytes(delivery: Delivery, bytes: Uint8Array): Promise<Placed> {
     const { site, to, onExisting, progress } = delivery;
     progress.setTotal(bytes.length);
-    const saved = await saveOver(delivery, bytes.length, async () => bytes);
+    const saved = await saveOver(delivery, await replacedFile(delivery), bytes.length, async () => bytes);
     if (saved) return saved;
     const destination = await progress.unlessCancelled(() => chooseDestination(site.source, to, false, onExisting));
     const mode = destination.occupant?.kind === 'file' ? destination.occupant.mode : undefined;
@@ -58,7 +57,8 @@ export async function transfer(request: TransferRequest): Promise<Placed> {
     const items = levels.flat();
     const ways = items.map((item) => wayOf(request, item));
     const read = async (): Promise<Uint8Array> => (await origin.read(path, MAX_SAVED_BYTES)).bytes;
-    const saved = ways[0] === 'file' && !isMove && (await saveOver(request, items[0]!.size, read));
+    const old = ways[0] === 'file' && !isMove ? await replacedFile(request) : null;
+    const saved = await saveOver(request, old, items[0]!.size, read);
     if (saved) return saved;
     const files = items.filter((_, index) => ways[index] === 'file');
     const links = items.filter((_, index) => ways[index] === 'link');
@@ -84,7 +84,7 @@ export async function transfer(request: TransferRequest): Promise<Placed> {
         await each(files, async ({ below, mode }) => {
             const reader = await origin.openReader(path + below);
             const content: Reader = { next: () => choosing.then(() => reader.next()), close: () => reader.close() };
-            const sent = await sendFile(request, content, staged + below, mode, below === '');
+            const sent = await sendFile(request, content, staged + below, old?.mode ?? mode, below === '');
             if (below === '') facts = sent;
         });
         // After the files, so that nothing is ever written through a link.
@@ -103,13 +103,21 @@ export async function transfer(request: TransferRequest): Promise<Placed> {
     return { name, facts };
 }
 
-/** Replaces a file as a save does, so that it keeps its mode, owner and links. Null where that does not apply. */
-async function saveOver(delivery: Delivery, size: number, read: () => Promise<Uint8Array>): Promise<Placed | null> {
-    const { site, to, onExisting, progress } = delivery;
-    if (onExisting !== 'replace' || size > MAX_SAVED_BYTES || (await site.source.stat(to))?.kind !== 'file')
-        return null;
+async function replacedFile({ site, to, onExisting }: Delivery): Promise<FileFacts | null> {
+    const old = onExisting === 'replace' ? await site.source.stat(to) : null;
+    return old?.kind === 'file' ? old : null;
+}
+
+/** Replaces a file as a save does, so that it keeps its mode, owner and links. Null where a new file will do. */
+async function saveOver(
+    { site, to, progress }: Delivery,
+    old: FileFacts | null,
+    size: number,
+    read: () => Promise<Uint8Array>,
+): Promise<Placed | null> {
+    if (!old || !(await takesSave(site, to, old, size))) return null;
     const bytes = await progress.unlessCancelled(read);
-    return { name: await site.saves.run(() => createFile(site, to, bytes, onExisting)) };
+    return { name: await site.saves.run(() => createFile(site, to, bytes, 'replace')) };
 }
 
 function wayOf({ site, path }: TransferRequest, { kind, linkTarget, below }: Item): 'file' | 'folder' | 'link' {
@@ -140,14 +148,6 @@ async function sendFile(
     const facts = await site.source.receive(to, counted, mode, replaced).finally(() => reader.close());
     if (mode === undefined || facts?.mode === mode) return facts;
     await keepMode(site.source, to, mode);
-}
-
-/** Some disks have no modes, and refuse them. */
-export async function keepMode(source: FileSource, path: string, mode: number | undefined): Promise<void> {
-    if (mode === undefined) return;
-    await source.setMode?.(path, mode).catch((error: unknown) => {
-        if (isFailure(error, 'unreachable')) throw error;
-    });
 }
 
 /** Two sources may be one disk. The origin then sees the copy inside itself, or beside itself and about to replace it. */

@@ -19,6 +19,7 @@ const COPY_METADATA =
 
 export const saveWays: SaveWays = {
     swap: (request) => concerning(request.path, () => swap(request)),
+    hasTies: (path) => concerning(path, async () => (await stat(toRaw(path))).nlink > 1),
     overwrite: (path, bytes) => concerning(path, () => overwrite(path, bytes)),
 };
 

@@ -5,7 +5,7 @@ import type { FileFacts, FileSource } from '../fileSource';
 import { baseName, isPlainName, joinPath, parentPath } from '../paths';
 import { existingFacts } from '../saveFile';
 import { unlessBarred } from '../scratch';
-import { keepMode } from '../transfer';
+import { keepMode } from '../replacing';
 import type { Wire } from './logIn';
 import { linksIn, list, listedPart, realFolder, stat } from './looking';
 import { demand, refusal } from './refusals';

@@ -54,6 +54,7 @@ export function routedSource(route: Route): FileSource {
         saveWays: {
             swap: (request) => route('shell', async ({ saveWays }) => saveWays?.swap?.(request) ?? null),
             copyOver: (request) => route('shell', async ({ saveWays }) => saveWays?.copyOver?.(request) ?? null),
+            hasTies: (path) => route('sftp', ({ saveWays }) => saveWays!.hasTies!(path)),
             // Whichever way this login takes, an earlier one may have taken SFTP.
             halfway: UNCUT_COPY,
             overwrite: (path, bytes) => route('shell', ({ saveWays }) => saveWays!.overwrite(path, bytes)),

@@ -71,6 +71,7 @@ export function spelledSource(source: FileSource, spelling: Spelling): FileSourc
         setMode: (path, mode) => at(path, (raw) => source.setMode!(raw, mode)),
         saveWays: {
             halfway: ways.halfway,
+            hasTies: (path) => at(path, (raw) => ways.hasTies!(raw)),
             swap: (request) => at(request.path, (path) => ways.swap!({ ...request, path }), MAY_CREATE),
             copyOver: (request) => at(request.path, (path) => ways.copyOver!({ ...request, path })),
             overwrite: (path, bytes) => at(path, (raw) => ways.overwrite(raw, bytes)),

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { chmodSync, readlinkSync, statSync, symlinkSync } from 'node:fs';
+import { chmodSync, chownSync, linkSync, readlinkSync, statSync, symlinkSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
+import { canSwitchUsers } from '../../../testing/servers';
 import { bytesOf } from '../../testing/startFiles';
 import type { FileLocation } from '../fileRef';
 import { SERVERS, sharedServer, startRemoteFiles } from './testing/startRemoteFiles';
@@ -64,6 +65,26 @@ describe.each(['OpenSSH', 'SFTP alone', 'Dropbear without SFTP'] as const)('%s',
         await createFile(at(''), 'live.env', bytesOf('picked'), 'replace');
         expect(text('app.env')).toBe('picked');
         expect([readlinkSync(path('live.env')), statSync(path('app.env')).mode & 0o777]).toEqual(['app.env', 0o600]);
+    });
+
+    it('changes only the content of a file that a large upload replaces', async () => {
+        const { given, copy, createFile, platform, path, own, text, names, at } = await startRemoteFiles(server());
+        await given({ hard: 'old', private: 'old', target: 'old', theirs: 'old' });
+        linkSync(path('hard'), path('twin'));
+        symlinkSync('target', path('soft'));
+        own();
+        chmodSync(path('private'), 0o600);
+        chmodSync(path('theirs'), 0o666);
+        if (canSwitchUsers) chownSync(path('theirs'), 0, 0);
+        platform.putFile('/large', LARGE);
+        const kept = () =>
+            names().map((name) => ['mode', 'uid', 'gid', 'nlink'].map((key) => statSync(path(name))[key]));
+        const before = kept();
+
+        await expect(createFile(at(''), 'hard', new Uint8Array(2 ** 26), 'replace')).rejects.toThrow('Delete it first');
+        for (const name of ['hard', 'private', 'soft', 'theirs']) await copy(local('large'), at(''), name, 'replace');
+        await expect.poll(kept).toEqual(before);
+        expect(names().filter((name) => text(name) !== LARGE)).toEqual([]);
     });
 
     it('leaves nothing of a transfer that is cancelled or cut, and replaces nothing unasked', async () => {

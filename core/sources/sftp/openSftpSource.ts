@@ -4,7 +4,7 @@ import { copyOver } from './copyOver';
 import { list, realPath, stat } from './facts';
 import { openReader, read } from './reading';
 import { about } from './refusals';
-import { swap } from './swap';
+import { hasTies, swap } from './swap';
 import { copy, createFolder, createLink, remove, rename, setMode } from './tree';
 import { UNCUT_COPY } from './uncutCopy';
 import { Wire } from './wire';
@@ -56,6 +56,7 @@ export async function openSftpSource(remote: RemoteFs): Promise<FileSource & { c
         saveWays: {
             swap: (request) => run(request.path, (live) => swap(live, request)),
             copyOver: (request) => run(request.path, (live) => copyOver(live, request)),
+            hasTies: onPath(hasTies),
             halfway: UNCUT_COPY,
             overwrite: onPath(overwrite),
         },

@@ -21,6 +21,16 @@ export function swap(wire: Wire, request: SwapRequest): Promise<FileFacts | null
     });
 }
 
+export async function hasTies(wire: Wire, path: string): Promise<boolean | null> {
+    return tiesAmong(await listAround(wire, path), path);
+}
+
+function tiesAmong(names: Name[] | null, path: string): boolean | null {
+    const name = names?.find(({ filename }) => filename === baseName(path));
+    const details = name && detailsOf(name);
+    return details ? details.links !== 1 || details.hasAcl : null;
+}
+
 function listAround(wire: Wire, path: string): Promise<Name[] | null> {
     return inFlight(unlessRefused(namesIn(wire, parentPath(path))));
 }
@@ -62,9 +72,7 @@ async function replaceByRename(
 
     const staged = await stage(save, { path, mode: mode & 0o600, after });
     const [attributes, names] = await Promise.all([staged?.filled, listing, writable, save.checked]);
-    const name = names?.find(({ filename }) => filename === baseName(target));
-    const details = name && detailsOf(name);
-    if (!attributes || details?.links !== 1 || details.hasAcl) return null;
+    if (!attributes || tiesAmong(names, target) !== false) return null;
     const facts = factsOf(wire, attributes);
     if (attributes.uid !== uid || attributes.gid !== gid || facts.mode !== earlyMode) return null;
     await Promise.all([

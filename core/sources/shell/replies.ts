@@ -44,6 +44,11 @@ export function parseDescription(output: Uint8Array): FileFacts {
     return parseFacts(followed || own, link);
 }
 
+/** How many hard links, from the same output. */
+export function parseLinkCount(output: Uint8Array): number {
+    return Number(toNames(output).split('/')[2]);
+}
+
 /** From the output of `list`: the facts of all entries, those of the links' targets, then each link and its text. */
 export function parseListing(output: Uint8Array, folder: string): (FileFacts & { name: string })[] {
     const [own = '', followed = '', ...links] = toNames(output).split('\0');

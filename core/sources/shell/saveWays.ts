@@ -1,6 +1,6 @@
 import type { FileFacts, SaveWays, SwapRequest } from '../fileSource';
 import { Conflict } from '../version';
-import { outputOf, parseDescription } from './replies';
+import { outputOf, parseDescription, parseLinkCount } from './replies';
 import type { ShellPool } from './shellPool';
 import { STATUS } from './status';
 
@@ -36,6 +36,11 @@ export function shellSaveWays(shells: ShellPool): SaveWays {
     return {
         swap: async (request) => (neverSwaps && request.expected !== 'absent' ? null : save('swap', request)),
         copyOver: (request) => save('copy_over', request),
+        hasTies: (path) =>
+            shells.use(
+                async (shell) =>
+                    parseLinkCount(outputOf(await shell.send({ operation: 'describe', args: [path] }), path)) !== 1,
+            ),
         // Two requests, so that a write that was cut short is never padded to its full length.
         overwrite: (path, bytes) =>
             shells.use(async (shell) => {
