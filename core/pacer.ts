@@ -1,3 +1,5 @@
+import { pause } from './async/timer';
+
 const TURN_MS = 12;
 
 /**
@@ -8,7 +10,7 @@ export function createPacer(turnMs = TURN_MS): () => Promise<void> {
     let rested = Date.now();
     return async () => {
         if (Date.now() - rested < turnMs) return;
-        await new Promise<void>((resolve) => setTimeout(resolve));
+        await pause();
         rested = Date.now();
     };
 }

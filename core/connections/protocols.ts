@@ -5,7 +5,7 @@ export const CONNECTION_TYPES = ['SSH', 'SFTP', 'FTP', 'FTPS', 'SMB'] as const;
 export type ConnectionType = (typeof CONNECTION_TYPES)[number];
 
 export const SSH_PORT = 22;
-export const IMPLICIT_TLS_PORT = 990;
+const IMPLICIT_TLS_PORT = 990;
 
 const PROTOCOLS: Record<ConnectionType, { source: SourceKind; port: number }> = {
     SSH: { source: 'sftp', port: SSH_PORT },

@@ -1,5 +1,6 @@
 import { isFailure } from '../failure';
 import { isRealFolder } from '../sources/destination';
+import { hasBytesAt } from '../text/bytes';
 import { refusalNaming, type Repo } from './repo';
 import { clashesIn, contentOf, differingPaths, isSame, type Item, MODES, pathsOf, type Snapshot } from './snapshot';
 import { type Conflict, type Staging, withStaging } from './staging';
@@ -80,8 +81,7 @@ export async function place(
 
 /** A crash can leave only the beginning of a new file. */
 async function begins(repo: Repo, start: Uint8Array, item: Item | undefined): Promise<boolean> {
-    const whole = await contentOf(repo, item);
-    return start.every((byte, index) => byte === whole[index]);
+    return hasBytesAt(await contentOf(repo, item), 0, start);
 }
 
 /** Resolves to the paths whose content would be lost, and fills `found` with the files that may be replaced. */

@@ -1,3 +1,4 @@
+import { pause } from '../async/timer';
 import { Failure } from '../failure';
 import { fileFailure } from '../sources/fileFailure';
 import { putInPlace, withScratch } from '../sources/scratch';
@@ -119,7 +120,7 @@ export async function push(repo: Repo, remote: Remote): Outcome<'push'> {
         if (stopped) return stopped;
         if (!(error instanceof git.Errors.GitPushError)) throw error;
         // The library hands over the server's last words after it has failed.
-        await new Promise<void>((resume) => setTimeout(resume));
+        await pause();
         const { error: unpacking, refs } = error.data.result;
         const reason = unpacking ?? refs[localRef(branch)]?.error;
         // Someone else pushed while this push was on its way.
@@ -151,7 +152,7 @@ async function fetch({ git, at }: Repo, remote: Remote): Promise<string | null> 
             if (last === (last = phase + share)) return;
             remote.report({ phase, share });
             // Indexing a pack is all computation, so the screen needs a turn to draw.
-            return new Promise<void>((resume) => setTimeout(resume));
+            return pause();
         },
     });
     if (fetchHead) await git.readCommit({ ...at, oid: fetchHead });

@@ -30,7 +30,7 @@ export function createVisit(local: Place, serverOf: (source: SourceKind, connect
     };
 }
 
-export function notConnected(): Failure {
+function notConnected(): Failure {
     return new Failure('unreachable', 'This source is not connected.');
 }
 

@@ -5,7 +5,7 @@ import { codeOf, Failure, type FailureCode, messageOf } from '../failure';
 import type { LoginStep } from './loginService';
 
 /** Only one whose code is `unreachable` is worth another try without the user. */
-export class LoginFailure extends Failure {
+class LoginFailure extends Failure {
     constructor(
         code: FailureCode,
         message: string,

@@ -1,3 +1,4 @@
+import { pause } from '../async/timer';
 import { Failure } from '../failure';
 import type { Dialling, Network, Socket } from '../network';
 import type { Channel, RemoteFs, TerminalSize } from '../sources/remoteFs';
@@ -84,7 +85,7 @@ export class Session implements RemoteFs, Network {
         const protocol = transport.client._protocol;
         // Dropbear 2022.83 closes a session that has no program yet if another program ends just then.
         if (transport.client._remoteVer?.includes('dropbear') && Date.now() - this.lastEnd < SETTLE_MS) {
-            await new Promise<void>((resolve) => setTimeout(resolve, SETTLE_MS));
+            await pause(SETTLE_MS);
         }
 
         const started = transport.request<Channel>((resolve, reject) => {

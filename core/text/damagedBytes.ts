@@ -11,3 +11,10 @@ export function markOfByte(byte: number): string {
 export function byteOfMark(codePoint: number): number | null {
     return codePoint >= FIRST_MARK ? codePoint - FIRST_MARK : null;
 }
+
+/** `U+00A0` for a character, and `A0` for a damaged byte. */
+export function codeLabel(codePoint: number): string {
+    const byte = byteOfMark(codePoint);
+    const digits = (byte ?? codePoint).toString(16).toUpperCase();
+    return byte === null ? `U+${digits.padStart(4, '0')}` : digits.padStart(2, '0');
+}

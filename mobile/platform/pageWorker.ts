@@ -1,3 +1,4 @@
+import { pause } from '@text-editor/core/async/timer';
 import type { JobRequest } from '@text-editor/core/worker/jobs';
 import { createWorker } from '@text-editor/core/worker/worker';
 import type { FromWorkerPage, ToWorkerPage } from '@text-editor/pages/worker/messages';
@@ -48,7 +49,7 @@ async function postJob({ name, input }: JobRequest, post: Post): Promise<void> {
     const { rest, pieces } = takeApart(input);
     for (const [index, piece] of pieces.entries()) {
         // The screens get a turn between pieces.
-        if (index > 0) await new Promise((resolve) => setTimeout(resolve));
+        if (index > 0) await pause();
         post({ type: 'piece', base64: fromByteArray(piece) });
     }
     post({ type: 'job', request: { name, input: rest } });

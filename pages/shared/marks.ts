@@ -7,15 +7,13 @@ import {
     ViewPlugin,
     type ViewUpdate,
 } from '@codemirror/view';
-import { byteOfMark, DAMAGED_BYTE_MARK } from '@text-editor/core/text/damagedBytes';
-
-const hex = (value: number, digits: number): string => value.toString(16).toUpperCase().padStart(digits, '0');
+import { byteOfMark, codeLabel, DAMAGED_BYTE_MARK } from '@text-editor/core/text/damagedBytes';
 
 function drawMark(codePoint: number): HTMLElement {
     const byte = byteOfMark(codePoint);
     const mark = document.createElement('span');
     mark.className = 'cm-mark';
-    mark.textContent = byte === null ? `U+${hex(codePoint, 4)}` : hex(byte, 2);
+    mark.textContent = codeLabel(codePoint);
     mark.title = `${byte === null ? 'Control character' : 'Damaged byte'} ${mark.textContent}`;
     mark.setAttribute('role', 'img');
     mark.setAttribute('aria-label', mark.title);

@@ -1,7 +1,6 @@
-import { joinBytes } from '../../text/bytes';
 import { assertReadable, quotedName } from '../fileFailure';
 import type { FileFacts, Reader } from '../fileSource';
-import { forEachPiece } from '../readers';
+import { readAll } from '../readers';
 import { connectData, download, passivePort } from './data';
 import type { Wire } from './logIn';
 import { sizeOf, stat } from './looking';
@@ -47,11 +46,5 @@ export async function read(
     path: string,
     maxBytes: number,
 ): Promise<{ facts: FileFacts; bytes: Uint8Array }> {
-    const content = await openContent(wire, path, maxBytes);
-    const pieces: Uint8Array[] = [];
-    await forEachPiece(content, (piece) => pieces.push(piece));
-    const joined = joinBytes(pieces);
-    // A plain array, where a socket may have given a Buffer.
-    const bytes = new Uint8Array(joined.buffer, joined.byteOffset, joined.length);
-    return { facts: { ...content.facts, size: bytes.length }, bytes };
+    return readAll(await openContent(wire, path, maxBytes), path, maxBytes);
 }

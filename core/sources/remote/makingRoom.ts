@@ -1,3 +1,4 @@
+import { pause } from '../../async/timer';
 import { isFailure } from '../../failure';
 import type { Link, Links, LinkStatus } from '../../ssh/link';
 import type { Channel, RemoteFs } from '../remoteFs';
@@ -17,7 +18,7 @@ export function makingRoom(remote: RemoteFs, makeRoom: () => boolean): RemoteFs 
                 hasMadeRoom = makeRoom() || hasMadeRoom;
                 if (!hasMadeRoom) throw error;
             }
-            await new Promise<void>((resolve) => setTimeout(resolve, wait));
+            await pause(wait);
         }
         return start();
     }

@@ -1,6 +1,6 @@
-import { joinBytes } from '../../text/bytes';
 import { assertReadable } from '../fileFailure';
 import type { FileFacts, Reader } from '../fileSource';
+import { readAll } from '../readers';
 import { factsOf } from './facts';
 import { asBuffer, OPEN, openAndStart, spareHandle } from './handles';
 import type { Handle } from './loadSftp.cjs';
@@ -98,16 +98,5 @@ export async function read(
     maxBytes: number,
 ): Promise<{ facts: FileFacts; bytes: Uint8Array }> {
     const reader = await openReader(wire, path, maxBytes);
-    const facts = { ...reader.facts, size: 0 };
-    const pieces: Uint8Array[] = [];
-    try {
-        for (let piece = await reader.next(); piece; piece = await reader.next()) {
-            pieces.push(piece);
-            facts.size += piece.length;
-            assertReadable(path, facts, maxBytes);
-        }
-    } finally {
-        reader.close();
-    }
-    return { facts, bytes: joinBytes(pieces) };
+    return readAll(reader, path, maxBytes).finally(() => reader.close());
 }

@@ -19,7 +19,7 @@ const CAUSE_BYTES = 8192;
 /** The fields of one file's facts, between slashes. Its name, which starts with `./`, takes two. */
 const FIELDS = 10;
 
-export function failureOf({ status, output }: Reply, path: string): Failure {
+function failureOf({ status, output }: Reply, path: string): Failure {
     if (status === STATUS.exists) return fileFailure('exists', path);
     if (status === STATUS.notAFile) return fileFailure('not-a-file', path);
     const message = lastLine(toText(output.subarray(-CAUSE_BYTES)));

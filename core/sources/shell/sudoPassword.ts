@@ -6,7 +6,7 @@ import type { RemoteFs } from '../remoteFs';
 export const SUDO_MEMORY_MS = 5 * 60_000;
 
 /** The password that sudo last took on one login. It is held in memory only. */
-export class SudoPassword {
+class SudoPassword {
     /** One sudo starts at a time, so that the user is asked once. */
     readonly turns = createQueue();
     private held: { password: string; until: number } | null = null;

@@ -19,7 +19,7 @@ export const COMMAND = {
     set: 17,
 };
 export const FLAG = { reply: 1, async: 2, related: 4, signed: 8 };
-export const HEADER_BYTES = 64;
+const HEADER_BYTES = 64;
 export const SIGNATURE_OFFSET = 48;
 
 const PROTOCOL = u8(0xfe, 0x53, 0x4d, 0x42);

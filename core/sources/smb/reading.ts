@@ -1,9 +1,9 @@
 import { isFailure } from '../../failure';
-import { joinBytes, NO_BYTES } from '../../text/bytes';
+import { NO_BYTES } from '../../text/bytes';
 import { assertReadable } from '../fileFailure';
 import type { FileFacts, Reader } from '../fileSource';
 import { isPlainName } from '../paths';
-import { forEachPiece } from '../readers';
+import { readAll } from '../readers';
 import { CREDIT_BYTES, SERVER } from './link';
 import type { Reply } from './messages';
 import { contentOf, entriesOf, type Entry, factsOf } from './replies';
@@ -110,11 +110,5 @@ export async function readFile(
     maxBytes: number,
 ): Promise<{ facts: FileFacts; bytes: Uint8Array }> {
     const reader = await openReader(shares, path, maxBytes);
-    const pieces: Uint8Array[] = [];
-    await forEachPiece(reader, (piece) => pieces.push(piece)).finally(reader.close);
-    // A lone piece is a view of a whole frame, which must not travel on with it.
-    const bytes = pieces.length === 1 ? pieces[0]!.slice() : joinBytes(pieces);
-    const facts = { ...reader.facts, size: bytes.length };
-    assertReadable(path, facts, maxBytes);
-    return { facts, bytes };
+    return readAll(reader, path, maxBytes).finally(reader.close);
 }

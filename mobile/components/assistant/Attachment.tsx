@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { counted } from '@/components/ui/counted';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -13,7 +14,7 @@ export function Attachment({ text, children }: { text: string; children?: ReactN
         <View style={[styles.card, { backgroundColor: colors.card }]}>
             <View style={styles.words}>
                 <Text variant="caption" tone="supporting">
-                    {`Selection, ${lines === 1 ? '1 line' : `${lines} lines`}`}
+                    {`Selection, ${counted(lines, 'line')}`}
                 </Text>
                 <Text variant="code" numberOfLines={2}>
                     {text.slice(0, PREVIEW_LENGTH).trim()}

@@ -1,7 +1,7 @@
 import { type DriveInfo, driveRoot, ON_DEVICE } from '@text-editor/core/cloud/cloudService';
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
-import { counted } from '@/components/files/fileWords';
+import { counted } from '@/components/ui/counted';
 import { Group } from '@/components/ui/Group';
 import { ask, attempt } from '@/components/ui/overlays';
 import { GUTTER } from '@/constants/theme';

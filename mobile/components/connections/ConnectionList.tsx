@@ -8,8 +8,8 @@ import {
 import { usesSsh } from '@text-editor/core/connections/protocols';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { counted } from '@/components/files/fileWords';
 import { Button } from '@/components/ui/Button';
+import { counted } from '@/components/ui/counted';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Group } from '@/components/ui/Group';
 import type { MenuItem } from '@/components/ui/menuItems';

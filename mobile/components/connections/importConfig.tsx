@@ -2,6 +2,7 @@ import type { ConnectionService } from '@text-editor/core/connections/connection
 import { readSshConfig } from '@text-editor/core/connections/sshConfig';
 import { Failure } from '@text-editor/core/failure';
 import { decodeFile } from '@text-editor/core/text/decodeFile';
+import { counted } from '@/components/ui/counted';
 import { showSheet, toast } from '@/components/ui/overlays';
 import { type PickedDocument, pickDocuments } from '@/platform/pickDocuments';
 import { ImportSheet, type ImportRequest } from './ImportSheet';
@@ -30,7 +31,5 @@ export async function importConfig(connections: ConnectionService): Promise<void
     const request = await showSheet<ImportRequest>((close) => <ImportSheet config={config} onClose={close} />);
     if (!request) return;
     const added = await connections.importHosts(request.hosts, request.choices);
-    toast(
-        added === 0 ? 'These hosts are saved already' : `Added ${added} ${added === 1 ? 'connection' : 'connections'}`,
-    );
+    toast(added === 0 ? 'These hosts are saved already' : `Added ${counted(added, 'connection')}`);
 }

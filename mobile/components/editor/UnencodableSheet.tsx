@@ -1,9 +1,9 @@
-import { byteOfMark } from '@text-editor/core/text/damagedBytes';
+import { byteOfMark, codeLabel } from '@text-editor/core/text/damagedBytes';
 import { type Encoding, encodingLabel } from '@text-editor/core/text/encodings';
 import type { Cursor, Unencodable } from '@text-editor/core/text/textFormat';
 import type { ReactNode } from 'react';
-import { counted } from '@/components/files/fileWords';
 import { Button } from '@/components/ui/Button';
+import { counted } from '@/components/ui/counted';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
@@ -22,12 +22,11 @@ interface Props {
 const MOST_ROWS = 100;
 
 const codeOf = (character: string): number => character.codePointAt(0) ?? 0;
-const hex = (value: number, digits: number): string => value.toString(16).toUpperCase().padStart(digits, '0');
 
 /** With its code, since the character may be invisible or look like one that fits. */
 function nameOf(character: string): string {
-    const byte = byteOfMark(codeOf(character));
-    return byte === null ? `${character}  U+${hex(codeOf(character), 4)}` : `Damaged byte ${hex(byte, 2)}`;
+    const code = codeOf(character);
+    return byteOfMark(code) === null ? `${character}  ${codeLabel(code)}` : `Damaged byte ${codeLabel(code)}`;
 }
 
 /** Lists the characters that block a save. */

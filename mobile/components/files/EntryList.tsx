@@ -2,12 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import type { FileEntry } from '@text-editor/core/sources/fileRef';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { counted } from '@/components/ui/counted';
 import { ListCell } from '@/components/ui/ListCell';
 import { Text } from '@/components/ui/Text';
 import { GUTTER } from '@/constants/theme';
 import type { Listing } from '@/hooks/useListing';
 import { useTheme } from '@/hooks/useTheme';
-import { counted } from './fileWords';
 import { Waiting } from './Waiting';
 
 interface Props {

@@ -1,14 +1,11 @@
 import { addressLabel } from '@text-editor/core/connections/address';
 import type { Connection } from '@text-editor/core/connections/connection';
 import type { FileEntry } from '@text-editor/core/sources/fileRef';
+import { counted } from '@/components/ui/counted';
 
 const UNITS = ['KB', 'MB', 'GB', 'TB'];
 const TIME = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
 const DAY = new Intl.DateTimeFormat(undefined, { year: 'numeric', month: 'short', day: 'numeric' });
-
-export function counted(count: number, noun: string, plural = `${noun}s`): string {
-    return `${count.toLocaleString()} ${count === 1 ? noun : plural}`;
-}
 
 /** One entry by its name, and several by their number. */
 export function named(entries: { name: string }[]): string {

@@ -1,9 +1,9 @@
 import type { GitStatus } from '@text-editor/core/git/gitEngine';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { counted } from '@/components/files/fileWords';
 import { Button } from '@/components/ui/Button';
 import { ChoiceButton } from '@/components/ui/ChoiceButton';
+import { counted } from '@/components/ui/counted';
 import { GUTTER } from '@/constants/theme';
 import { WorkProgress } from './WorkProgress';
 

@@ -3,7 +3,7 @@ import { notSaved } from '@text-editor/core/documents/notSaved';
 import { Failure } from '@text-editor/core/failure';
 import type { Repository } from '@text-editor/core/git/gitEngine';
 import { quotedName } from '@text-editor/core/sources/fileFailure';
-import { counted } from '@/components/files/fileWords';
+import { counted } from '@/components/ui/counted';
 import { holds } from './gitState';
 
 export function unsavedTabs({ documents }: WorkspaceState, repository: Repository): DocumentInfo[] {

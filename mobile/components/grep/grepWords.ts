@@ -1,11 +1,11 @@
 import { type FileHits, MAX_HITS, type ReplaceReport } from '@text-editor/core/grep/grepService';
 import { isWithin, joinPath } from '@text-editor/core/sources/paths';
-import { counted } from '../files/fileWords';
+import { counted } from '@/components/ui/counted';
 import type { Results } from './grepState';
 
 export const CAP_REACHED = `The search stopped at the limit of ${MAX_HITS.toLocaleString()} matches`;
 
-export function countedMatches(count: number): string {
+function countedMatches(count: number): string {
     return counted(count, 'match', 'matches');
 }
 

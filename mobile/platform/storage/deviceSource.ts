@@ -1,3 +1,4 @@
+import { pause } from '@text-editor/core/async/timer';
 import { assertReadable, fileFailure } from '@text-editor/core/sources/fileFailure';
 import type { FileFacts, FileSource } from '@text-editor/core/sources/fileSource';
 import { parentPath } from '@text-editor/core/sources/paths';
@@ -105,7 +106,7 @@ export async function describeItems(items: [name: string, item: File | Directory
     const entries = [];
     for (const [index, [name, item]] of items.entries()) {
         if (item.exists) entries.push({ name, ...factsOf(item) });
-        if (index % BATCH === BATCH - 1) await new Promise((resolve) => setTimeout(resolve));
+        if (index % BATCH === BATCH - 1) await pause();
     }
     return entries;
 }

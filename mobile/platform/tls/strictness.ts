@@ -2,7 +2,7 @@
 import { hasBytesAt } from '@text-editor/core/text/bytes';
 import type { HandshakeMessage } from './loadTls.cjs';
 
-export const TLS_1_2 = 0x0303;
+const TLS_1_2 = 0x0303;
 export const TLS_1_3 = 0x0304;
 export const RECORD = { headerBytes: 5, alert: 21, data: 23 };
 

@@ -1,6 +1,7 @@
 import type { FindStatus } from '@text-editor/pages/editor/find/findStatus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { counted } from '@/components/ui/counted';
 import { Text } from '@/components/ui/Text';
 import { useEditorStatus } from '@/hooks/useEditorStatus';
 
@@ -10,7 +11,7 @@ function countText(status: FindStatus): string {
     const { count, current, replaced } = status;
     if (replaced !== undefined) return `${replaced.toLocaleString()} replaced`;
     if (count === 0) return 'No matches';
-    const matches = count === 1 ? '1 match' : `${count.toLocaleString()} matches`;
+    const matches = counted(count, 'match', 'matches');
     return current === null ? matches : `${current.toLocaleString()} of ${matches}`;
 }
 

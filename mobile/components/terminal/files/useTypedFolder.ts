@@ -1,3 +1,4 @@
+import { pause } from '@text-editor/core/async/timer';
 import { messageOf } from '@text-editor/core/failure';
 import type { FileEntry } from '@text-editor/core/sources/fileRef';
 import { locate } from '@text-editor/core/terminal/locate';
@@ -30,7 +31,7 @@ export function useTypedFolder({ connectionId, folder }: TerminalInfo, typed: st
         async function look(): Promise<void> {
             const location = await locate(files, await shellFolder(files, { connectionId, folder }), typed);
             learn({ path: location.path });
-            await new Promise<void>((resolve) => setTimeout(resolve, PAUSE_MS));
+            await pause(PAUSE_MS);
             if (wanted) learn({ entries: await files.list(location) });
         }
         look().catch((error: unknown) => learn({ error: messageOf(error) }));

@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { counted } from '@/components/ui/counted';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterField } from '@/components/ui/FilterField';
 import { IconButton } from '@/components/ui/IconButton';
@@ -27,8 +28,6 @@ const LONGEST_ROW = 2000;
 /** A longer list opens at its newest line. */
 const SCREENFUL = 20;
 
-const countOf = ({ length }: unknown[]): string => `${length.toLocaleString()} ${length === 1 ? 'line' : 'lines'}`;
-
 /** The scrollback as a list. Its actions take the selected lines, or else all that the search leaves. */
 export function HistorySheet({ title, lines, onClose }: Props): ReactNode {
     const { colors, code } = useTheme();
@@ -45,7 +44,7 @@ export function HistorySheet({ title, lines, onClose }: Props): ReactNode {
 
     async function copy(): Promise<void> {
         if (!(await setStringAsync(takenText()))) throw new Error('The clipboard refused the text.');
-        toast(`Copied ${countOf(taken)}`);
+        toast(`Copied ${counted(taken.length, 'line')}`);
     }
 
     async function openAsDocument(): Promise<void> {
@@ -58,7 +57,7 @@ export function HistorySheet({ title, lines, onClose }: Props): ReactNode {
     const footer = (
         <>
             <Text variant="caption" tone="supporting" centered aria-live="polite">
-                {countOf(taken)}
+                {counted(taken.length, 'line')}
                 {selecting ? hint : !none && '. Tap one to select it.'}
             </Text>
             <View style={styles.actions}>
