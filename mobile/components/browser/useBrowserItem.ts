@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { MenuItem } from '@/components/ui/menuItems';
+import type { MenuItem } from '@/components/ui/menu/menuItems';
 
 export function useBrowserItem(): MenuItem {
     const navigation = useNavigation();

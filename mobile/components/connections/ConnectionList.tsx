@@ -12,7 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { counted } from '@/components/ui/counted';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Group } from '@/components/ui/Group';
-import type { MenuItem } from '@/components/ui/menuItems';
+import type { MenuItem } from '@/components/ui/menu/menuItems';
 import { ask, attempt } from '@/components/ui/overlays';
 import { Row } from '@/components/ui/Row';
 import { GUTTER } from '@/constants/theme';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { keepFocus } from '@/components/keyboard/keepFocus';
 import { IconButton } from '@/components/ui/IconButton';
-import { Menu } from '@/components/ui/Menu';
+import { Menu } from '@/components/ui/menu/Menu';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { TOUCH_TARGET, WIDE_LAYOUT } from '@/constants/theme';

@@ -1,5 +1,5 @@
 import { shortcutText } from '@/components/keyboard/shortcutKeys';
-import type { MenuItem } from '@/components/ui/menuItems';
+import type { MenuItem } from '@/components/ui/menu/menuItems';
 import { newWindow } from '@/platform/newWindow';
 
 /** Empty where the app has one window. */

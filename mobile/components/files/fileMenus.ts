@@ -1,6 +1,6 @@
 import type { Settings } from '@text-editor/core/settings/settings';
 import { type FileEntry, type FileLocation, isOnServer } from '@text-editor/core/sources/fileRef';
-import type { MenuItem } from '@/components/ui/menuItems';
+import type { MenuItem } from '@/components/ui/menu/menuItems';
 import type { FileActions } from './useFileActions';
 
 export function addMenu(folder: FileLocation, actions: FileActions): MenuItem[] {

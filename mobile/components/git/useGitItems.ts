@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import { useCallback } from 'react';
-import type { MenuItem } from '@/components/ui/menuItems';
+import type { MenuItem } from '@/components/ui/menu/menuItems';
 import { useServices } from '@/hooks/useServices';
 import { holds, loadRepositories, useGit } from './gitState';
 

@@ -1,6 +1,6 @@
 import { canPreview } from '@text-editor/core/preview/previewService';
 import { create } from 'zustand';
-import type { MenuItem } from '@/components/ui/menuItems';
+import type { MenuItem } from '@/components/ui/menu/menuItems';
 import { focusedDocument, useWorkspace } from '@/hooks/useWorkspace';
 
 export type PreviewLayout = 'beside' | 'below' | 'alone';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { MenuItem } from '@/components/ui/menuItems';
+import type { MenuItem } from '@/components/ui/menu/menuItems';
 import { WIDE_LAYOUT } from '@/constants/theme';
 import { useServers } from '@/hooks/useServers';
 import { useTerminalPane } from './paneState';

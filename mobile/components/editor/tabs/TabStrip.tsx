@@ -2,7 +2,7 @@ import { focusedTabId } from '@text-editor/core/documents/documentService';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { keepFocus } from '@/components/keyboard/keepFocus';
-import { MenuButton } from '@/components/ui/MenuButton';
+import { MenuButton } from '@/components/ui/menu/MenuButton';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { driveOf } from '@/hooks/useDrive';
 import { useServers } from '@/hooks/useServers';

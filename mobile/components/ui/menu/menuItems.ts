@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import type { IconName } from './icons';
+import type { IconName } from '../icons';
 
 export interface MenuItem {
     label: string;

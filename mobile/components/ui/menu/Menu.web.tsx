@@ -1,9 +1,9 @@
 import type { MouseEvent, ReactNode } from 'react';
 import { View } from 'react-native';
+import { showSheet } from '../overlayStack';
+import { Touchable } from '../Touchable';
 import type { MenuItem, MenuProps } from './menuItems';
 import { type Anchor, MenuPopover } from './MenuPopover.web';
-import { showSheet } from './overlayStack';
-import { Touchable } from './Touchable';
 
 export function Menu({ label, items, trigger = 'tap', style, children }: MenuProps): ReactNode {
     async function open(anchor: Anchor): Promise<void> {

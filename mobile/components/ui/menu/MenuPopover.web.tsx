@@ -10,12 +10,12 @@ import {
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GUTTER } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { Icon } from './Icon';
-import type { IconName } from './icons';
-import { Layer } from './Layer';
+import { Icon } from '../Icon';
+import type { IconName } from '../icons';
+import { Layer } from '../Layer';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import type { MenuItem } from './menuItems';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 export type Anchor = Pick<DOMRect, 'left' | 'right' | 'top' | 'bottom'>;
 

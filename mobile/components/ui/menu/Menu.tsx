@@ -3,7 +3,7 @@ import { Platform, processColor, StyleSheet, View } from 'react-native';
 import ContextMenu, { type ContextMenuAction } from 'react-native-context-menu-view';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { ICONS } from './icons';
+import { ICONS } from '../icons';
 import type { MenuItem, MenuProps } from './menuItems';
 
 /** iOS draws dividers between nameless submenus that are shown in line. */

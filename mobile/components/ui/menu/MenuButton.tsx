@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { RoundIcon, type RoundIconProps } from './IconButton';
+import { RoundIcon, type RoundIconProps } from '../IconButton';
 import { Menu } from './Menu';
 import type { MenuProps } from './menuItems';
 
