@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useLayoutEffect, useState } from 'react';
+import { Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { useTerminalPane } from '@/components/terminal/paneState';
 import { TerminalDock } from '@/components/terminal/TerminalDock';
 import { Icon } from '@/components/ui/Icon';
@@ -14,6 +16,10 @@ import { FilesScreen } from '@/screens/FilesScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { TerminalScreen } from '@/screens/TerminalScreen';
 import type { TabRoutes } from './routes';
+
+// Otherwise a tab that is not in front is detached or gets `display: none`, for which iOS destroys its WebView.
+// The stack uses native screens regardless.
+enableScreens(false);
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -35,6 +41,14 @@ const TabIcon = memo(function TabIcon({ tab, focused, theme }: TabIconProps): Re
     );
 });
 
+/** A field on a tab that is left would keep the phone's keyboard. This runs before the next tab's effects ask for it. */
+function FieldRelease({ tab }: { tab: number }): null {
+    useLayoutEffect(() => {
+        if (Platform.OS !== 'web') Keyboard.dismiss();
+    }, [tab]);
+    return null;
+}
+
 function tabToStartOn(): keyof TabRoutes {
     if (useWorkspace.getState().workspace.tabIds.length > 0) return 'Editor';
     // A reloaded window finds its shells still running.
@@ -55,10 +69,9 @@ export function TabNavigator(): ReactElement {
         <Tabs.Navigator
             initialRouteName={startTab}
             backBehavior="firstRoute"
-            // A detached WebView may be put to sleep.
-            detachInactiveScreens={false}
             layout={({ state, children }) => (
                 <TerminalDock tab={state.routes[state.index]?.name} bottom={barHeight}>
+                    <FieldRelease tab={state.index} />
                     {children}
                 </TerminalDock>
             )}
