@@ -13,6 +13,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';
+import { usePlainPunctuation } from './usePlainPunctuation';
 
 interface Props extends Omit<TextInputProps, 'style'> {
     label: string;
@@ -32,6 +33,7 @@ interface Props extends Omit<TextInputProps, 'style'> {
 export function TextField({ label, compact, pill, error, icon, trailing, code, style, ...props }: Props): ReactNode {
     const { colors, dark } = useTheme();
     const [focused, setFocused] = useState(false);
+    const plainPunctuation = usePlainPunctuation(props);
     const restingBorder = focused ? colors.accent : colors.control;
     return (
         <View style={[styles.field, style]}>
@@ -61,6 +63,7 @@ export function TextField({ label, compact, pill, error, icon, trailing, code, s
                     spellCheck={false}
                     smartInsertDelete={false}
                     {...props}
+                    {...(Platform.OS === 'ios' && !props.autoCorrect && !props.secureTextEntry && plainPunctuation)}
                     onFocus={(event) => {
                         setFocused(true);
                         props.onFocus?.(event);
