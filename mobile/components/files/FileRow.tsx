@@ -1,6 +1,6 @@
 import { type FileEntry, isOnServer } from '@text-editor/core/sources/fileRef';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Menu } from '@/components/ui/menu/Menu';
 import type { MenuItem } from '@/components/ui/menu/menuItems';
@@ -24,6 +24,9 @@ interface Props {
     menu?: MenuItem[];
 }
 
+/** Android opens a menu after 400 ms, which is sooner than React Native's own long press. */
+const MENU_HOLD_MS = Platform.select({ android: 400 });
+
 export function FileRow({ entry, onPress, disabled, selected, menu }: Props): ReactNode {
     const { colors } = useTheme();
     const selectable = selected !== undefined;
@@ -45,6 +48,7 @@ export function FileRow({ entry, onPress, disabled, selected, menu }: Props): Re
             onPress={onPress}
             // Otherwise the press that opened Android's menu would also count as a tap.
             onLongPress={menu && (() => undefined)}
+            delayLongPress={MENU_HOLD_MS}
             style={[styles.row, menu && styles.besideButton]}
         >
             <FileIcon name={entry.name} isFolder={entry.kind === 'folder'} />
