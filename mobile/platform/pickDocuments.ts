@@ -1,5 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { randomUUID } from 'react-native-quick-crypto';
 
 export interface PickedDocument {
     name: string;
@@ -11,9 +13,12 @@ export interface PickedDocument {
 
 /** Shows the system's document picker. Resolves to no documents if the user cancels. */
 export async function pickDocuments(): Promise<PickedDocument[]> {
-    const { assets } = await getDocumentAsync({ multiple: true });
+    // iOS makes a copy itself, which the module would copy again and leave behind, even that of a private key.
+    const copyToCacheDirectory = Platform.OS !== 'ios';
+    const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory });
     return (assets ?? []).map(({ name, uri }) => {
         const copy = new File(uri);
+        if (!copyToCacheDirectory) copy.moveSync(new File(Paths.cache, randomUUID()));
         return { name, size: copy.size, read: () => copy.bytes(), release: () => copy.delete() };
     });
 }
