@@ -2,7 +2,7 @@ import { writeLines } from './account';
 import { Machine } from './machine';
 import { libraryFolder, programsRoot } from './programs';
 import { freePort, HOST } from './sshServer';
-import type { FtpServer } from './vsftpd';
+import { type FtpServer, untilListening } from './vsftpd';
 
 export const proftpdRoot = (): string => programsRoot(['proftpd-core']);
 
@@ -16,5 +16,7 @@ export async function startProftpd(): Promise<FtpServer> {
     ]);
     const environment = ['env', `LD_LIBRARY_PATH=${root}${libraryFolder()}`, `PATH=${root}/usr/sbin:/usr/sbin`];
     await machine.serve([...environment, 'proftpd', '-n', '-c', machine.path('proftpd.conf')], 'STARTUP');
+    // It logs that line before it listens.
+    await untilListening(machine, HOST, port);
     return { ...machine.account, host: HOST, port, stop: () => machine.stop() };
 }
