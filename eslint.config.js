@@ -14,6 +14,27 @@ const forbidImports = (files, group) => ({
 });
 const workspace = (name) => [`@text-editor/${name}/*`, `../**/${name}/*`];
 
+/** Core's folders from the top down, as docs/development/architecture.md has them. */
+const CORE_LAYERS = [
+    'windows|host',
+    'assistant|browser|checks|cloud|diagnostics|git|grep|preview|terminal|versions',
+    'documents',
+    'sources',
+    'ssh|connections|keys',
+    'text|search|settings|storage|targets|http|async',
+];
+const forbidCallsUpwards = CORE_LAYERS.slice(1).map((layer, index) => {
+    // The functions of sources/paths.ts depend on nothing, so any layer may call them.
+    const regex = `^(\\.\\./)+(${CORE_LAYERS.slice(0, index + 1).join('|')})/(?!paths$)`;
+    return {
+        files: layer.split('|').map((folder) => `core/${folder}/**/*.ts`),
+        ignores: TESTS,
+        rules: {
+            '@typescript-eslint/no-restricted-imports': ['error', { patterns: [{ regex, allowTypeImports: true }] }],
+        },
+    };
+});
+
 export default defineConfig(
     globalIgnores(['**/dist/', '**/.cache/', '**/.expo/', 'mobile/android/', 'mobile/ios/', 'test-results/']),
     js.configs.recommended,
@@ -41,6 +62,7 @@ export default defineConfig(
         ['core/**'],
         [...['mobile', 'desktop', 'pages'].flatMap(workspace), 'react', 'react-*', 'expo*', 'node:*'],
     ),
+    forbidCallsUpwards,
     forbidImports(
         ['pages/**/*.ts'],
         [...['mobile', 'desktop'].flatMap(workspace), 'react', 'react-*', 'expo*', 'node:*'],
