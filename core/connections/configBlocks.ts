@@ -15,6 +15,7 @@ export interface ConfigBlock {
 
 function anyOf(patterns: string[]): (name: string) => boolean {
     const tests = patterns.map((pattern) => {
+        if (!/[*?]/.test(pattern)) return (name: string) => name === pattern;
         const escaped = pattern.replace(/[\\^$.+()[\]{}|]/g, '\\$&').replace(/\?/g, '.');
         return fitsInOrder(`^${escaped}$`.split(/\*+/));
     });
