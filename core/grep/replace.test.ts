@@ -67,7 +67,7 @@ describe('in files', () => {
         ['порт', 'ibm866'],
         ['다시', 'euc-kr'],
         ['设置', 'gbk'],
-        ['łącze', 'windows-1250'],
+        ['Größe', 'cp850'],
     ] as const)(
         'lists %s in a short file in %s, which is guessed wrongly, and leaves it alone',
         async (word, encoding) => {

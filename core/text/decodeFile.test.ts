@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { markOfByte } from './damagedBytes';
-import { looksBinary } from './decodeFile';
+import { decodeFile, looksBinary } from './decodeFile';
 import { iconv, open, PROSE, raw, save, shown, utf8 } from './testing/files';
 
 const CODE = 'server { listen 80; root /var/www; }\n'.repeat(200);
@@ -148,4 +148,18 @@ it('takes a NUL in the first 8 KB for binary', () => {
     expect(looksBinary(raw(`${'a'.repeat(8191)}\0`))).toBe(true);
     expect(looksBinary(raw(`${'a'.repeat(8192)}\0`))).toBe(false);
     expect(looksBinary(raw('\xef\xbb\xbf\0'))).toBe(true);
+});
+
+it.each([
+    ['Zapisz plik ustawień, żeby zmiany zaczęły działać na łączu.', 'windows-1250', 'iso-8859-2'],
+    ['Zapisz plik ustawień, żeby zmiany zaczęły działać na łączu.', 'iso-8859-2', 'windows-1250'],
+    ['Uložte soubor s nastavením a spusťte server znovu, až se vše změní.', 'iso-8859-2', 'windows-1250'],
+    ['Άνοιξε το αρχείο των ρυθμίσεων και ξεκίνησε τον διακομιστή.', 'windows-1253', 'iso-8859-7'],
+    ['Άνοιξε το αρχείο των ρυθμίσεων και ξεκίνησε τον διακομιστή.', 'iso-8859-7', 'windows-1253'],
+] as const)('“%s” in %s is told from %s, which is offered', (text, encoding, twin) => {
+    const file = decodeFile(iconv(utf8(text), 'utf-8', encoding), {
+        defaultEncoding: 'utf-8',
+        defaultLineEnding: 'LF',
+    });
+    expect([file.text.toString(), file.notice.alternatives[0]]).toEqual([text, twin]);
 });

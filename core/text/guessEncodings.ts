@@ -17,6 +17,12 @@ const MAX_LEAD_IN = 80;
 /** The detector does not score a multi-byte encoding on ten characters or fewer, so a short sample is repeated. */
 const MIN_SCORED_SIZE = 64;
 
+/** `signs` are what the twin's text shows when read as ISO: “ą” as “š” among Polish letters, and “Ά” as a quote. */
+const WINDOWS_TWINS: Partial<Record<Encoding, { encoding: Encoding; signs: RegExp[] }>> = {
+    'iso-8859-2': { encoding: 'windows-1250', signs: [/[šĽ]/, /[łężŁĘŻ]/, /^[^ąśź]*$/] },
+    'iso-8859-7': { encoding: 'windows-1253', signs: [/(?:^|\s)’[α-ω]/] },
+};
+
 /** The first lines that are not ASCII. The others, such as code around a comment, only mislead the detector. */
 export function* sampleOf(bytes: Uint8Array): Steps<Uint8Array> {
     const lines: Uint8Array[] = [];
@@ -61,9 +67,20 @@ export function* guessEncodings(sample: Uint8Array): Steps<Guess[]> {
         yield;
         yield* codecInSteps(encoding);
         const reading = readSample(sample, encoding);
-        if (reading !== null) guesses.push({ encoding, confidence: match.confidence, reading });
+        if (reading === null) continue;
+        const guess = { encoding, confidence: match.confidence, reading };
+        guesses.push(...withWindowsTwin(guess, sample));
     }
     return guesses.sort((a, b) => b.confidence - a.confidence);
+}
+
+/** The detector names a Windows encoding only for bytes that its ISO twin lacks, though the two differ in others too. */
+function withWindowsTwin(guess: Guess, sample: Uint8Array): Guess[] {
+    const twin = WINDOWS_TWINS[guess.encoding];
+    const reading = twin && readSample(sample, twin.encoding);
+    if (!twin || !reading || reading === guess.reading) return [guess];
+    const other = { ...guess, encoding: twin.encoding, reading };
+    return twin.signs.every((sign) => sign.test(guess.reading)) ? [other, guess] : [guess, other];
 }
 
 function* bestMatch(recognisers: Recogniser[], input: DetectorInput): Steps<Match | null> {
