@@ -80,7 +80,7 @@ export function Key(props: Props): ReactNode {
                         numberOfLines={1}
                         adjustsFontSizeToFit
                         maxFontSizeMultiplier={1.3}
-                        style={legend.length === 1 && styles.character}
+                        style={[legend.length === 1 && styles.character, legend.length > 4 && styles.word]}
                     >
                         {legend}
                     </Text>
@@ -105,5 +105,6 @@ const styles = StyleSheet.create({
     growing: { flex: 1 },
     snug: { paddingHorizontal: 0 },
     lock: { position: 'absolute', bottom: 4, width: 18, height: 2.5, borderRadius: 2 },
+    word: { fontSize: 12 },
     character: { fontSize: 18, lineHeight: 24 },
 });

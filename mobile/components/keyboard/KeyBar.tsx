@@ -1,4 +1,4 @@
-import { type ReactNode, startTransition, useRef, useState } from 'react';
+import { type ReactNode, startTransition, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { keepFocus } from './keepFocus';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** Room for a legend of four letters. */
-const NARROWEST_KEY = 46;
+const NARROWEST_KEY = 45;
 
 /** A row of keys that never takes the focus. As the last child of a `KeyboardFrame` it sits on the keyboard. */
 export function KeyBar({ label, runs, pinned, below }: Props): ReactNode {
@@ -26,6 +26,7 @@ export function KeyBar({ label, runs, pinned, below }: Props): ReactNode {
     const [room, setRoom] = useState(0);
     // So that the row ends with a whole key.
     const keyWidth = room < NARROWEST_KEY ? null : room / Math.floor(room / NARROWEST_KEY);
+    useEffect(() => void row.current?.scrollTo({ x: 0, animated: false }), [keyWidth]);
 
     function showMore(): void {
         const { x, atEnd } = scrolled.current;
