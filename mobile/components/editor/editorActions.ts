@@ -46,7 +46,7 @@ export interface EditorActions extends Record<PlainAction, () => void> {
 export function createEditorActions(tools: FlowTools): EditorActions {
     const { documents, settings, editor } = tools;
     let latest: Promise<unknown> = Promise.resolve();
-    const start = (work: () => Promise<unknown>): void => void (latest = attempt(work));
+    const start = (work: () => Promise<unknown>, quiet = false): void => void (latest = attempt(work, { quiet }));
     const onDocument = (flow: (tools: FlowTools, document: DocumentInfo) => Promise<unknown>) => (): void => {
         const document = focusedDocument(useWorkspace.getState());
         if (document) start(() => flow(tools, document));
@@ -72,7 +72,11 @@ export function createEditorActions(tools: FlowTools): EditorActions {
         newFile: () => start(() => newFile(tools)),
         newWindow: () => newWindow?.(),
         openFile: () => start(() => openFile(tools)),
-        save: onDocument((_, { id }) => save(tools, id)),
+        save() {
+            const document = focusedDocument(useWorkspace.getState());
+            // The status bar shows an upload, and unlike the progress mark it covers no text.
+            if (document) start(() => save(tools, document.id), document.fileRef.connectionId !== undefined);
+        },
         saveAs: onDocument(saveAs),
         showTab: (id) => start(() => documents.show(id)),
         nextTab: onDocument((_, document) => stepTab(tools, document, 1)),
