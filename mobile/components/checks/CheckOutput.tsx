@@ -56,7 +56,7 @@ export function CheckOutput({ output, path, maxHeight, onOpen }: Props): ReactNo
         return [...all.slice(0, MAX_LINES / 2), gap, ...all.slice(-MAX_LINES / 2)];
     }, [output, path]);
     return (
-        <ScrollView keyboardShouldPersistTaps="always" style={[styles.scroller, { maxHeight }]}>
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="always" style={[styles.scroller, { maxHeight }]}>
             <View style={styles.lines}>
                 {lines.map((pieces, index) => (
                     <Line key={index} pieces={pieces} onOpen={onOpen} />
