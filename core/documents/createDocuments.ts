@@ -79,9 +79,9 @@ export function createDocuments(shared: SharedDocuments, emit: Emit): WindowDocu
 
     function markOvertaken(saved: OpenDocument): void {
         for (const other of everyWindow) {
-            if (other.parts.tabs.has(saved.id)) continue;
+            const by = other.parts.tabs.has(saved.id) ? 'tab' : 'window';
             for (const twin of other.parts.tabs.showing(saved.fileRef)) {
-                if (twin.loaded) twin.overtakenAt = twin.buffer.version;
+                if (twin !== saved && twin.loaded) twin.overtaken = { version: twin.buffer.version, by };
             }
         }
     }
@@ -99,8 +99,9 @@ export function createDocuments(shared: SharedDocuments, emit: Emit): WindowDocu
                     tabs.closeCleanTwins(document);
                     markOvertaken(document);
                 }
-                const overtaken = saved.outcome === 'changed' && document.overtakenAt === document.buffer.version;
-                return overtaken ? { ...saved, inAnotherWindow: true } : saved;
+                const { overtaken, buffer } = document;
+                const known = saved.outcome === 'changed' && overtaken && overtaken.version === buffer.version;
+                return known ? { ...saved, savedInAnother: overtaken.by } : saved;
             } finally {
                 document.uploads -= uploads;
             }

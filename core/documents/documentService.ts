@@ -102,7 +102,7 @@ export interface SaveOptions {
 export type SaveResult =
     | { outcome: 'saved' }
     /** Nothing was written. The file changed or vanished since it was read, or Save as found the name taken. */
-    | { outcome: 'changed' | 'deleted' | 'exists'; inAnotherWindow?: true }
+    | { outcome: 'changed' | 'deleted' | 'exists'; savedInAnother?: 'tab' | 'window' }
     /** Nothing was written. `characters` lists the first of `total`. */
     | { outcome: 'unencodable'; characters: Unencodable[]; total: number };
 

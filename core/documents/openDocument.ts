@@ -31,8 +31,8 @@ export class OpenDocument {
     uploads = 0;
     /** There has been a login since the last save began. */
     linkReturned = false;
-    /** The version that it had when another window last saved its file. */
-    overtakenAt: string | null | undefined;
+    /** The version that it had when another copy last saved its file, and where that copy was. */
+    overtaken: { version: string | null | undefined; by: 'tab' | 'window' } | undefined;
 
     private generation = 1;
     private revision = 0;

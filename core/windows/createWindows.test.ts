@@ -63,12 +63,21 @@ test('the second save of a file says that another window saved it, and only then
     const { disk, one, two } = await twoWindows();
     const [first, second] = [await one.type('/a', '1'), await two.type('/a', '2')];
     expect(await one.documents.save(first)).toEqual({ outcome: 'saved' });
-    expect(await two.documents.save(second)).toEqual({ outcome: 'changed', inAnotherWindow: true });
+    expect(await two.documents.save(second)).toEqual({ outcome: 'changed', savedInAnother: 'window' });
     expect(await two.documents.storedText(at('/a'))).toBe('a1');
 
     await two.documents.save(second, { overwrite: true });
     disk.putFile('/a', 'from outside');
     expect(await two.documents.save(second)).toEqual({ outcome: 'changed' });
+});
+
+test('with both copies in one window, the second save says that another tab saved it', async () => {
+    const { one, two } = await twoWindows();
+    const [first, second] = [await one.type('/a', '1'), await two.type('/a', '2')];
+    two.leave();
+    await waitOutGrace();
+    await one.documents.save(first);
+    expect(await one.documents.save(second)).toEqual({ outcome: 'changed', savedInAnother: 'tab' });
 });
 
 test('of two saves at the same moment, one is refused', async () => {

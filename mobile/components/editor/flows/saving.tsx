@@ -78,7 +78,7 @@ async function askWayOut(
         case 'denied':
             return (await offerSudo('Save', options.as ?? fileRef)) ? { ...options, sudo: true } : null;
         case 'changed': {
-            const cause = refusal.inAnotherWindow ? 'Another window saved' : 'Something else changed';
+            const cause = refusal.savedInAnother ? `Another ${refusal.savedInAnother} saved` : 'Something else changed';
             const answer = await ask({
                 title: `${quotedName(fileRef.path)} has changed`,
                 message: `${cause} the file after you opened it. Overwriting loses those changes.`,
