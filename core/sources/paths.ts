@@ -52,9 +52,14 @@ export function nameProblem(name: string): string | null {
     return null;
 }
 
+/** `notes` for `notes.txt` and for `notes.tar.gz`. */
+export function stemOf(name: string, isFolder: boolean): string {
+    return isFolder ? name : name.replace(/(?<=.)(\.tar)?\.[^.\s]{1,16}$/u, '');
+}
+
 /** `notes 2.txt` for `notes.txt`, shortened if the number would make it too long. */
 export function numberedName(name: string, number: number, isFolder: boolean): string {
-    const extension = isFolder ? '' : (/(?<=.)(\.tar)?\.[^.\s]{1,16}$/u.exec(name)?.[0] ?? '');
+    const extension = name.slice(stemOf(name, isFolder).length);
     const stem = [...name.slice(0, name.length - extension.length)];
     const numbered = (): string => `${stem.join('')} ${number}${extension}`;
     while (isTooLong(numbered())) stem.pop();

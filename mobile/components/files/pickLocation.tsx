@@ -1,8 +1,10 @@
 import type { FileEntry, FileLocation } from '@text-editor/core/sources/fileRef';
-import { joinPath, nameProblem } from '@text-editor/core/sources/paths';
-import { type ReactNode, useState } from 'react';
+import { joinPath, nameProblem, stemOf } from '@text-editor/core/sources/paths';
+import { type ReactNode, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { showSheet } from '@/components/ui/overlays';
+import { selectStart } from '@/components/ui/selectStart';
 import { TextField } from '@/components/ui/TextField';
 import { locationAt } from './folderTrail';
 import { LocationPicker, type PickerStart } from './LocationPicker';
@@ -47,6 +49,7 @@ function SaveTargetPicker({
     name,
     onClose,
 }: SaveTarget & { onClose: (file: FileLocation | null) => void }): ReactNode {
+    const input = useRef<TextInput>(null);
     const [typed, setTyped] = useState(name);
     const [error, setError] = useState<string | null>(null);
 
@@ -76,7 +79,8 @@ function SaveTargetPicker({
                         label="Name"
                         value={typed}
                         error={error}
-                        selectTextOnFocus
+                        ref={input}
+                        onFocus={() => typed === name && selectStart(input.current, stemOf(name, false).length)}
                         returnKeyType="done"
                         onChangeText={type}
                         onSubmitEditing={() => submit(folder, entries)}

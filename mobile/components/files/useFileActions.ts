@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { connectionName } from '@text-editor/core/connections/connection';
 import { Failure } from '@text-editor/core/failure';
 import type { FileEntry, FileLocation } from '@text-editor/core/sources/fileRef';
+import { stemOf } from '@text-editor/core/sources/paths';
 import { MAX_READ_BYTES } from '@text-editor/core/sources/saveFile';
 import { ask, attempt, toast } from '@/components/ui/overlays';
 import { useConnection } from '@/hooks/useConnection';
@@ -129,14 +130,16 @@ export function useFileActions(folder: FileLocation): FileActions {
         },
         permissions: (entry) => change(() => editPermissions(entry)),
         remove: (entries) => change(() => remove(entries)),
-        rename: (entry) =>
-            change(() =>
-                askName({ title: 'Rename', initial: entry.name, confirm: 'Rename' }, (name) =>
+        rename(entry) {
+            const selectedLength = stemOf(entry.name, entry.kind === 'folder').length;
+            return change(() =>
+                askName({ title: 'Rename', initial: entry.name, selectedLength, confirm: 'Rename' }, (name) =>
                     placeSafely(files, folder, { ...entry, name }, (onExisting) =>
                         files.move(entry, folder, name, onExisting),
                     ),
                 ),
-            ),
+            );
+        },
         share: (file) => attempt(async () => shareFile(file.name, await files.read(file))),
         compare: (left, right) => navigation.navigate('Compare', { left: { file: left }, right: { file: right } }),
         async newFile() {

@@ -1,9 +1,10 @@
 import { messageOf } from '@text-editor/core/failure';
-import { type ReactNode, useState } from 'react';
-import type { InputModeOptions } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import type { InputModeOptions, TextInput } from 'react-native';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { useOverlays } from './overlayStack';
+import { selectStart } from './selectStart';
 import { TextField } from './TextField';
 
 export interface TextQuestion {
@@ -11,6 +12,8 @@ export interface TextQuestion {
     message?: string;
     label: string;
     initial?: string;
+    /** How much of `initial` typing replaces, if not all of it. */
+    selectedLength?: number;
     placeholder?: string;
     inputMode?: InputModeOptions;
     /** The label of the button that accepts the text. */
@@ -23,7 +26,18 @@ interface Props extends TextQuestion {
     onClose: (text: string | null) => void;
 }
 
-export function TextDialog({ title, message, initial = '', confirm, validate, onClose, ...field }: Props): ReactNode {
+export function TextDialog(props: Props): ReactNode {
+    const {
+        title,
+        message,
+        initial = '',
+        selectedLength = initial.length,
+        confirm,
+        validate,
+        onClose,
+        ...field
+    } = props;
+    const input = useRef<TextInput>(null);
     const [text, setText] = useState(initial);
     const [error, setError] = useState<string | null>(null);
 
@@ -54,8 +68,8 @@ export function TextDialog({ title, message, initial = '', confirm, validate, on
             <TextField
                 {...field}
                 autoFocus
-                // A browser selects a moment late, which would take in the first letters typed.
-                selectTextOnFocus={initial !== ''}
+                ref={input}
+                onFocus={() => text === initial && selectStart(input.current, selectedLength)}
                 value={text}
                 error={error}
                 returnKeyType="done"

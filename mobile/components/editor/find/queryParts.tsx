@@ -1,7 +1,8 @@
 import type { SearchQuery } from '@text-editor/core/search/searchQuery';
 import type { ReactNode } from 'react';
-import { Platform, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
+import { selectStart } from '@/components/ui/selectStart';
 
 export const EMPTY_QUERY = { pattern: '', replacement: '', regex: false, caseSensitive: false, wholeWord: false };
 
@@ -16,8 +17,7 @@ const TOGGLES = [
 
 export function focusAndSelect(field: TextInput, text: string): void {
     field.focus();
-    if (Platform.OS === 'web') (field as unknown as HTMLInputElement).select();
-    else field.setSelection(0, text.length);
+    selectStart(field, text.length);
 }
 
 interface Props {
