@@ -1,5 +1,6 @@
 import { chmodSync, readdirSync, renameSync, statSync } from 'node:fs';
 import type { App } from './support/app';
+import { pick } from './support/menus';
 import { expect, test } from './support/test';
 
 async function connectFolder(app: App, name: string) {
@@ -69,6 +70,12 @@ test('copies to the on-device drive, whose files outlast a Disconnect', async ({
     await app.button('Disconnect On-device drive').click();
     await app.button('Connect On-device drive').click();
     await app.button('On-device drive').click();
-    await app.button('plan.txt').click();
-    await expect(app.text('plan.txt')).toHaveText('kept');
+    await pick(app, 'Actions for plan.txt', 'Rename');
+    await page.keyboard.type('outline\n');
+    await app.button('outline.txt').click();
+    await expect(app.text('outline.txt')).toHaveText('kept');
+
+    await app.tab('Files').click();
+    await app.button('Back').click();
+    await expect(source('Cloud drives')).toBeChecked();
 });

@@ -29,9 +29,11 @@ interface Props extends Place {
     listing: Listing;
     actions: FileActions;
     onSelect: () => void;
+    /** Goes up, and from the top of a source to the list that it is in. */
+    onLeave: () => void;
 }
 
-export function FolderHeader({ folder, home, onVisit, listing, actions, onSelect }: Props): ReactNode {
+export function FolderHeader({ folder, home, onVisit, listing, actions, onSelect, onLeave }: Props): ReactNode {
     const { files } = useServices();
     const settings = useSettings();
     const changeSettings = useChangeSettings();
@@ -95,9 +97,13 @@ export function FolderHeader({ folder, home, onVisit, listing, actions, onSelect
             title={atHome ? 'Files' : folderName(folder, home)}
             subtitle={connection ? describeServer(connection) : folder.path === '/' ? undefined : drive?.displayName}
             leading={
-                !atHome &&
-                canGoUp(folder, home) && (
-                    <IconButton icon="back" label="Enclosing folder" variant="tonal" onPress={goUp} />
+                !atHome && (
+                    <IconButton
+                        icon="back"
+                        label={canGoUp(folder, home) ? 'Enclosing folder' : 'Back'}
+                        variant="tonal"
+                        onPress={onLeave}
+                    />
                 )
             }
             trailing={

@@ -118,7 +118,13 @@ export function FolderView(place: Place): ReactNode {
                     }
                 />
             ) : (
-                <FolderHeader {...place} listing={listing} actions={actions} onSelect={() => select([])} />
+                <FolderHeader
+                    {...place}
+                    listing={listing}
+                    actions={actions}
+                    onSelect={() => select([])}
+                    onLeave={leave}
+                />
             )}
             {atHome ? (
                 <SourceSwitcher shown="Local" home={home} />
