@@ -1,5 +1,6 @@
 import type { AssistantSetup, SetupForm } from '@text-editor/core/assistant/assistantService';
 import { type ComponentProps, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useKeepsSecrets } from '@/components/connections/useKeepsSecrets';
 import { useSubmit } from '@/hooks/useSubmit';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +9,7 @@ import { ask, attempt } from '@/components/ui/overlays';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { GUTTER } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 
 export function SetupSheet({ saved, onClose }: { saved: AssistantSetup; onClose: () => void }): ReactNode {
@@ -50,13 +52,16 @@ export function SetupSheet({ saved, onClose }: { saved: AssistantSetup; onClose:
             }
             footer={<Button label="Save" variant="filled" disabled={submit.busy} onPress={save} />}
         >
-            <TextField
-                {...field('endpoint')}
-                label="Endpoint"
-                inputMode="url"
-                placeholder="https://api.example.com/v1"
-            />
-            <TextField {...field('model')} label="Model" />
+            <View style={styles.pair}>
+                <TextField
+                    {...field('endpoint')}
+                    label="Endpoint"
+                    inputMode="url"
+                    placeholder="https://api.example.com/v1"
+                    style={styles.endpoint}
+                />
+                <TextField {...field('model')} label="Model" style={styles.model} />
+            </View>
             <TextField
                 {...field('key')}
                 secureTextEntry
@@ -71,3 +76,10 @@ export function SetupSheet({ saved, onClose }: { saved: AssistantSetup; onClose:
         </Sheet>
     );
 }
+
+const styles = StyleSheet.create({
+    // They share a line where it is wide enough, which keeps the key in view on a phone on its side.
+    pair: { flexDirection: 'row', flexWrap: 'wrap', gap: GUTTER },
+    endpoint: { flexGrow: 2, flexBasis: 260 },
+    model: { flexGrow: 1, flexBasis: 160 },
+});
