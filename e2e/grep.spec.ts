@@ -121,7 +121,7 @@ test('an open tab is edited in place of its file, unsaved text included', async 
     await expectSaid(app, /^3 matches in 2 files/);
     await field(app, 'Replace with').fill('bar');
     await replace(app, '3 matches in 2 files');
-    await expectSaid(app, '1 open tab changed');
+    await expectSaid(app, '1 open tab has changes');
     expect([app.read('closed.txt'), app.read('open.txt')]).toEqual(['bar\n', 'foo\n']);
 
     await app.button('Back').click();

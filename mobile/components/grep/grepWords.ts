@@ -33,7 +33,8 @@ export function describeReplacing({ request, state }: Results, replacement: stri
 export function describeReplaced({ matches, changedFiles, openFiles }: ReplaceReport): string {
     if (changedFiles === 0) return 'Nothing was replaced.';
     const replaced = `Replaced ${countedMatches(matches)} in ${counted(changedFiles, 'file')}.`;
-    return openFiles === 0 ? replaced : `${replaced} ${counted(openFiles, 'open tab')} changed, and still to be saved.`;
+    if (openFiles === 0) return replaced;
+    return `${replaced} ${counted(openFiles, 'open tab has', 'open tabs have')} changes that are not saved yet.`;
 }
 
 export function pathFrom(folder: string, path: string): string {
