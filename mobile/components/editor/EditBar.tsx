@@ -4,6 +4,7 @@ import { Key } from '@/components/keyboard/Key';
 import { KeyBar } from '@/components/keyboard/KeyBar';
 import { useSides } from '@/components/terminal/useSides';
 import { useEditorStatus } from '@/hooks/useEditorStatus';
+import { useServers } from '@/hooks/useServers';
 import type { EditorHandle } from './editorHandle';
 
 const ARROWS = [
@@ -34,14 +35,16 @@ function HistoryKey({ editor, label }: { editor: EditorHandle; label: 'Undo' | '
 
 const EditKeys = memo(function EditKeys({ editor }: { editor: EditorHandle }): ReactNode {
     const { showTerminal } = useSides();
+    const anyTerminal = useServers(({ terminals }) => terminals.length > 0);
+    // A phone shows the first six, or five beside the terminal's key.
     const editing = (
         <>
             <Key label="Tab" icon="tab" onPress={() => editor.run('tab')} />
-            <HistoryKey label="Undo" editor={editor} />
-            <HistoryKey label="Redo" editor={editor} />
             {ARROWS.map(({ command, label }) => (
                 <Key key={command} repeats label={label} icon={command} onPress={() => editor.run(command)} />
             ))}
+            <HistoryKey label="Undo" editor={editor} />
+            <HistoryKey label="Redo" editor={editor} />
             <Key label="Outdent" icon="outdent" onPress={() => editor.run('outdent')} />
             <Key label="Home" onPress={() => editor.run('lineStart')} />
             <Key label="End" onPress={() => editor.run('lineEnd')} />
@@ -56,7 +59,7 @@ const EditKeys = memo(function EditKeys({ editor }: { editor: EditorHandle }): R
             runs={[editing, ...characters]}
             pinned={
                 <>
-                    <Key flat label="Switch to terminal" icon="terminal" onPress={showTerminal} />
+                    {anyTerminal && <Key flat label="Switch to terminal" icon="terminal" onPress={showTerminal} />}
                     <Key flat label="Hide keyboard" icon="hideKeyboard" onPress={editor.blur} />
                 </>
             }
