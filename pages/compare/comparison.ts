@@ -51,7 +51,10 @@ export class Comparison {
             }),
             EditorState.readOnly.of(true),
             EditorView.editable.of(false),
-            EditorView.contentAttributes.of({ 'aria-label': side === 'left' ? 'Left text' : 'Right text' }),
+            EditorView.contentAttributes.of({
+                'aria-label': side === 'left' ? 'Left text' : 'Right text',
+                tabindex: '0',
+            }),
         ];
         // The merge view only aligns. Its own marks walk every line of a difference at each scroll, and run on over
         // equal lines between two differences, so it is told of them only once it has been built.

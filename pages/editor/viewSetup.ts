@@ -75,6 +75,6 @@ export function viewExtensions(setup: ViewSetup): Extension {
         codeTheme(appearance),
         languageSetup(setup),
         indentUnit.of(indent ?? ' '.repeat(appearance.tabWidth)),
-        EditorView.contentAttributes.of({ 'aria-label': `Text of ${info.name}` }),
+        EditorView.contentAttributes.of({ 'aria-label': `Text of ${info.name}`, tabindex: '0' }),
     ];
 }

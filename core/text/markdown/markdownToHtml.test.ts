@@ -8,8 +8,8 @@ const table = (head, body) =>
     `<table><thead><tr>${head}</tr></thead>${body ? `<tbody><tr>${body}</tr></tbody>` : ''}</table>`;
 const link = (url, text = url) => `<a href="${url}">${text}</a>`;
 const AB = '<th>a</th><th>b</th>';
-const UNCHECKED = '<input disabled="" type="checkbox">';
-const CHECKED = '<input checked="" disabled="" type="checkbox">';
+const UNCHECKED = '<input disabled="" type="checkbox" aria-label="Done">';
+const CHECKED = '<input checked="" disabled="" type="checkbox" aria-label="Done">';
 
 describe.each(
     Object.entries({

@@ -85,7 +85,7 @@ class HtmlWriter {
         const [first] = children;
         const task = first?.kind === 'paragraph' && TASK_MARKER.exec(first.lines[0] ?? '');
         if (task) {
-            const box = `<input${task[1] === ' ' ? '' : ' checked=""'} disabled="" type="checkbox">`;
+            const box = `<input${task[1] === ' ' ? '' : ' checked=""'} disabled="" type="checkbox" aria-label="Done">`;
             first.lines[0] = box + task.input.slice('[ ]'.length);
         }
         let atLineStart = false;

@@ -19,7 +19,7 @@ export function WorkProgress({ children }: { children?: ReactNode }): ReactNode 
     const share = typeof progress?.share === 'number' ? ` ${Math.floor(progress.share * 100)}%` : '';
     return (
         <View style={styles.line}>
-            <ActivityIndicator color={colors.supporting} />
+            <ActivityIndicator aria-hidden color={colors.supporting} />
             <View role="status" style={styles.words}>
                 <Text variant="label" numberOfLines={1}>
                     {work.label}

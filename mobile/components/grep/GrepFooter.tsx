@@ -36,7 +36,7 @@ export function GrepFooter(): ReactNode {
                 {(searching || writing === 'replace') && cancel}
                 {writing ? (
                     <View style={[styles.main, styles.progress]}>
-                        <ActivityIndicator color={colors.supporting} />
+                        <ActivityIndicator aria-hidden color={colors.supporting} />
                         <Text role="status">{WRITING[writing]}</Text>
                     </View>
                 ) : (

@@ -76,6 +76,7 @@ export const DraggableTab = memo(function DraggableTab({ id, index, strip, ...lo
         <Animated.View onLayout={({ nativeEvent }) => onWidth(id, nativeEvent.layout.width)} style={motion}>
             <TabFace
                 {...look}
+                id={id}
                 drag={
                     DRAGS_AT_ONCE
                         ? gesture.activeOffsetX([-SLOP, SLOP])

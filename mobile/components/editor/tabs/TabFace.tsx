@@ -20,6 +20,7 @@ export interface TabLook {
 }
 
 interface Props extends TabLook {
+    id: string;
     drag: PanGesture;
     onSelect: () => void;
     onClose: () => void;
@@ -27,13 +28,15 @@ interface Props extends TabLook {
     onMove: (step: number) => void;
 }
 
+export const tabElementId = (documentId: string): string => `file-tab-${documentId}`;
+
 const MOVES = [
     { name: 'earlier', label: 'Move left' },
     { name: 'later', label: 'Move right' },
 ];
 
 export function TabFace(props: Props): ReactNode {
-    const { name, folder, server, sudo, dirty, selected, lifted, drag, onSelect, onClose, onMove } = props;
+    const { id, name, folder, server, sudo, dirty, selected, lifted, drag, onSelect, onClose, onMove } = props;
     const { dark, colors } = useTheme();
     const raised = { backgroundColor: dark ? colors.control : colors.card };
     const hints = [dirty && UNSAVED, folder && `In ${folder}`, server && `On ${server}`, sudo && 'With sudo'];
@@ -42,6 +45,7 @@ export function TabFace(props: Props): ReactNode {
             {(selected || lifted) && <View style={[styles.pill, raised, lifted && styles.lifted]} />}
             <GestureDetector gesture={drag} touchAction="pan-x">
                 <Touchable
+                    id={tabElementId(id)}
                     role="tab"
                     aria-label={name}
                     aria-selected={selected}

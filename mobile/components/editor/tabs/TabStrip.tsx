@@ -13,6 +13,7 @@ import { serverOf } from '../remote/serverOf';
 import { DraggableTab } from './DraggableTab';
 import { useScrollLock } from './dragPointer';
 import { folderHint } from './folderHint';
+import { tabElementId } from './TabFace';
 import { tabName } from './tabName';
 import { useStrip } from './useStrip';
 
@@ -60,11 +61,11 @@ export function TabStrip({ actions }: { actions: EditorActions }): ReactNode {
 
     return (
         <View {...keepFocus} style={styles.bar}>
+            {/* A tab list may hold only tabs, so it names them from outside and leaves out their Close buttons. */}
+            <View role="tablist" aria-label="Open files" aria-owns={tabs.map(({ id }) => tabElementId(id)).join(' ')} />
             <ScrollView
                 ref={strip}
                 horizontal
-                role="tablist"
-                aria-label="Open files"
                 showsHorizontalScrollIndicator={false}
                 keyboardShouldPersistTaps="always"
                 scrollEventThrottle={16}

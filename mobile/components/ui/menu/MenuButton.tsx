@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { TOUCH_TARGET } from '@/constants/theme';
 import { RoundIcon, type RoundIconProps } from '../IconButton';
 import { Menu } from './Menu';
 import type { MenuProps } from './menuItems';
@@ -8,7 +9,7 @@ type Props = Pick<MenuProps, 'label' | 'items'> & Partial<RoundIconProps>;
 /** An icon button that opens a menu. */
 export function MenuButton({ label, items, icon = 'more', variant }: Props): ReactNode {
     return (
-        <Menu label={label} items={items}>
+        <Menu label={label} items={items} style={{ borderRadius: TOUCH_TARGET / 2 }}>
             <RoundIcon icon={icon} variant={variant} />
         </Menu>
     );
