@@ -17,6 +17,7 @@ async function fillSetup(app: App) {
     await field(app, 'Model').fill('small');
     await field(app, 'AI key').fill(KEY);
     await dialogButton(app, 'Save').click();
+    await expect(app.page.getByText('AI settings saved')).toBeVisible();
     await expect(app.page.getByRole('button', { name: 'AI key' })).toContainText('Saved');
 }
 

@@ -5,7 +5,7 @@ import { useKeepsSecrets } from '@/components/connections/useKeepsSecrets';
 import { useSubmit } from '@/hooks/useSubmit';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { ask, attempt } from '@/components/ui/overlays';
+import { ask, attempt, toast } from '@/components/ui/overlays';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
@@ -19,7 +19,13 @@ export function SetupSheet({ saved, onClose }: { saved: AssistantSetup; onClose:
     const [form, setForm] = useState<SetupForm>({ endpoint: saved.endpoint, model: saved.model, key: '' });
     const changed = form.endpoint !== saved.endpoint || form.model !== saved.model || form.key !== '';
 
-    const save = (): void => submit.run('key', async () => (await assistant.configure(form)) ?? onClose());
+    const save = (): void => submit.run('key', async () => (await assistant.configure(form)) ?? finish());
+
+    // Coming from the chat, the rows that would show the change are out of view.
+    function finish(): void {
+        onClose();
+        toast('AI settings saved');
+    }
 
     const field = (name: keyof SetupForm): Partial<ComponentProps<typeof TextField>> => ({
         value: form[name],
@@ -69,6 +75,7 @@ export function SetupSheet({ saved, onClose }: { saved: AssistantSetup; onClose:
                 placeholder={saved.hasKey ? `Saved for ${new URL(saved.endpoint).host}` : undefined}
             />
             <Text variant="caption" tone="supporting">
+                The endpoint must speak the chat-completions format.{' '}
                 {keepsSecrets
                     ? 'The key is kept in secure storage, and is not shown again.'
                     : 'There is no keychain here, so the key lasts until you exit the app.'}
