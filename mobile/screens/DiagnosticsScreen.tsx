@@ -37,7 +37,7 @@ export function DiagnosticsScreen(): ReactNode {
                     log && <IconButton icon="share" label="Share log" onPress={() => void attempt(() => share(log))} />
                 }
             />
-            <ScrollView contentContainerStyle={[styles.groups, { paddingBottom: bottom + GUTTER }]}>
+            <ScrollView tabIndex={0} contentContainerStyle={[styles.groups, { paddingBottom: bottom + GUTTER }]}>
                 {log === null && <EmptyState title="The log is off" message="Turn on “Keep a log” in Settings." />}
                 {log && (
                     <Group note="The ID is random. The log holds no file names, servers, user names, text or passwords.">

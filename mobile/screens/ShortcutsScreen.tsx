@@ -36,7 +36,10 @@ export function ShortcutsScreen(): ReactNode {
     return (
         <View style={[styles.screen, { backgroundColor: colors.sheet, paddingLeft: left, paddingRight: right }]}>
             <Header title="Keyboard shortcuts" leading={<BackButton />} style={styles.column} />
-            <ScrollView contentContainerStyle={[styles.column, styles.groups, { paddingBottom: bottom + GUTTER }]}>
+            <ScrollView
+                tabIndex={0}
+                contentContainerStyle={[styles.column, styles.groups, { paddingBottom: bottom + GUTTER }]}
+            >
                 {GROUPS.map((name) => (
                     <Group key={name} label={name}>
                         {OFFERED.filter(({ group }) => group === name).map((shortcut) => (

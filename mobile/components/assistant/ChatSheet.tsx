@@ -74,6 +74,7 @@ export function ChatSheet({ docId, selectedText, onClose }: Props): ReactNode {
             <ScrollView
                 ref={list}
                 role="log"
+                tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 keyboardDismissMode="interactive"
                 onLayout={() => (asked || error) && showLatest()}

@@ -47,6 +47,7 @@ export function LogList({ id, status, onRetry }: { id: string; status: GitStatus
         <FlashList
             role="list"
             aria-label="Log"
+            tabIndex={0}
             data={commits}
             keyExtractor={(commit) => commit.id}
             renderItem={({ item }) => <CommitRow commit={item} />}

@@ -6,7 +6,7 @@ import { useAppearance } from '@/hooks/useTheme';
 
 /** A few lines of code, drawn as the editor would with the present settings. */
 export function CodeSample(): ReactNode {
-    const { colors, fontSize, tabWidth, showInvisibles } = useAppearance();
+    const { colors, fontSize, tabWidth, softWrap, showInvisibles } = useAppearance();
     const space = showInvisibles ? '·' : ' ';
     const tokens: [string, keyof CodeColors][] = [
         ['def', 'keyword'],
@@ -22,7 +22,13 @@ export function CodeSample(): ReactNode {
         ['"', 'string'],
     ];
     return (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.area}>
+        <ScrollView
+            horizontal={!softWrap}
+            scrollEnabled={!softWrap}
+            tabIndex={softWrap ? -1 : 0}
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.area}
+        >
             <Text allowFontScaling={false} style={{ fontFamily: CODE_FONT, fontSize, lineHeight: fontSize * 1.5 }}>
                 {tokens.map(([text, role], index) => (
                     <Text key={index} style={{ color: colors[role] }}>
