@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { messageOf } from '../failure';
 import type { SecretStore } from '../platform';
-import { deserialize, serialize, type Storage, StoredRecord } from '../storage/storedRecord';
+import { deserializeOrNull, serialize, type Storage, StoredRecord } from '../storage/storedRecord';
 import type { SetupForm, SetupProblem } from './assistantService';
 import { parseEndpoint } from './endpoint';
 
@@ -54,13 +54,7 @@ export class SetupStore {
     }
 
     private async keyFor(origin: string): Promise<string> {
-        const text = await this.secrets.get(KEY_NAME);
-        try {
-            const secret = deserialize(text ?? '', secretSchema);
-            return secret.origin === origin ? secret.key : '';
-        } catch {
-            // A key that is absent or damaged is asked for again.
-            return '';
-        }
+        const secret = deserializeOrNull((await this.secrets.get(KEY_NAME)) ?? '', secretSchema);
+        return secret?.origin === origin ? secret.key : '';
     }
 }

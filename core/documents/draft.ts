@@ -1,5 +1,6 @@
 import { messageOf } from '../failure';
-import type { BlobStore } from '../platform';
+import type { BlobStore, Platform } from '../platform';
+import { isDamagedCopy } from '../sources/version';
 import { createTurns, inTurns, type Steps } from '../steps';
 import { deserialize, serialize, type Storage, StoredRecord } from '../storage/storedRecord';
 import { decodeFileInSteps } from '../text/decodeFile';
@@ -51,10 +52,12 @@ export class Draft {
     }
 
     /** Null if the draft cannot be read. It is then set aside. */
-    async restore(): Promise<OpenDocument | null> {
+    async restore(hasher: Pick<Platform, 'sha256'>): Promise<OpenDocument | null> {
         const stored = await this.record.load();
         if (!stored) return null;
-        const bytes = await this.blobs.read(stored.base.key);
+        const copy = await this.blobs.read(stored.base.key);
+        // A save would put its damage in the file, as the version would still match.
+        const bytes = copy && (await isDamagedCopy(hasher, copy, stored.version)) ? null : copy;
         const segments: (string | null)[] = [];
         const pace = createTurns();
         for (const key of stored.segmentKeys) segments.push(await this.storage.store.get(key).finally(pace));

@@ -1,8 +1,8 @@
 import { messageOf } from '../failure';
-import type { BlobStore } from '../platform';
+import type { BlobStore, Platform } from '../platform';
 import { quotedName } from '../sources/fileFailure';
 import { BrokenSeal } from '../storage/sealed';
-import { SET_ASIDE, type Storage } from '../storage/storedRecord';
+import { SET_ASIDE, setBlobAside, type Storage } from '../storage/storedRecord';
 import { textBlobs } from '../storage/textBlobs';
 import { Draft, DRAFT_SUFFIX } from './draft';
 import type { OpenDocument } from './openDocument';
@@ -12,10 +12,11 @@ import type { StoredTab } from './storedShapes';
 const SEALED = '.sealed';
 const PART_ENDING = /\.[^.]+\.part$/;
 
-/** Two views of one store. */
+/** Two views of one store, and the hash that checks a copy of a file in it. */
 export interface DraftBlobs {
     plain: BlobStore;
     sealed: BlobStore;
+    sha256: Platform['sha256'];
 }
 
 const documentIdOf = (name: string): string => name.replace(SEALED, '');
@@ -37,7 +38,7 @@ export class Drafts {
             if (!key.endsWith(DRAFT_SUFFIX)) continue;
             const name = key.slice(0, -DRAFT_SUFFIX.length);
             try {
-                const document = await this.draftOf(name).restore();
+                const document = await this.draftOf(name).restore(this.blobs);
                 if (document) documents.push(document);
             } catch (error) {
                 if (!name.endsWith(SEALED)) throw error;
@@ -83,17 +84,12 @@ export class Drafts {
 
     /** A sealed draft whose key is gone is set aside. One that a locked keychain withholds waits for the next start. */
     private async giveUp(name: string, error: unknown, tab: StoredTab | undefined): Promise<void> {
-        const { plain } = this.blobs;
         const gone = error instanceof BrokenSeal;
         const file = tab ? quotedName(tab.fileRef.path) : 'a file';
         const cause = gone ? 'It was opened with sudo, so they were encrypted, and the key is gone.' : messageOf(error);
         this.drafts.delete(name);
         this.storage.report(`Could not restore the unsaved changes to ${file}. ${cause}`);
-        const key = name + DRAFT_SUFFIX;
-        const bytes = gone && (await plain.read(key));
-        if (!bytes) return;
-        await plain.write(key + SET_ASIDE + this.storage.randomId(), bytes);
-        await plain.remove(key);
+        if (gone) await setBlobAside(this.blobs.plain, name + DRAFT_SUFFIX, this.storage.randomId());
     }
 
     private draftOf(name: string): Draft {

@@ -38,7 +38,11 @@ export interface SharedDocuments {
 export async function loadSharedDocuments(context: DocumentsContext): Promise<SharedDocuments> {
     const { platform, storage, files, book, settings, everyWindow } = context;
     const history = await FileHistory.load(storage);
-    const blobs = { plain: platform.drafts, sealed: sealed(platform.drafts, platform.secrets, platform.randomBytes) };
+    const blobs = {
+        plain: platform.drafts,
+        sealed: sealed(platform.drafts, platform.secrets, platform.randomBytes),
+        sha256: platform.sha256,
+    };
     const recovery = await Recovery.restore(storage, blobs, history);
     const origins = new Origins(book);
     const reader = new DocumentReader(files, settings, history, origins);

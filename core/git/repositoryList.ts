@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { Failure } from '../failure';
 import type { SecretStore } from '../platform';
 import { createQueue } from '../queue';
-import { deserialize, serialize, type Storage, StoredRecord } from '../storage/storedRecord';
+import { deserializeOrNull, serialize, type Storage, StoredRecord } from '../storage/storedRecord';
 import type { GitCredentials, Repository } from './gitEngine';
 
 const listSchema = z.array(
@@ -65,7 +65,7 @@ export class RepositoryList {
 
     async credentialsOf({ credentialRef }: Repository): Promise<GitCredentials | null> {
         const stored = credentialRef && (await this.secrets.get(credentialRef));
-        return stored ? deserialize(stored, credentialsSchema) : null;
+        return stored ? deserializeOrNull(stored, credentialsSchema) : null;
     }
 }
 

@@ -1,11 +1,12 @@
-import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
+import { utf8fromString, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { z } from 'zod';
 import type { WindowContext } from '../createWindowServices';
 import { locationSchema } from '../documents/storedShapes';
 import { Failure } from '../failure';
-import type { BlobStore } from '../platform';
+import type { BlobStore, Platform } from '../platform';
+import { isDamagedCopy } from '../sources/version';
 import { sealed } from '../storage/sealed';
-import { deserialize, serialize } from '../storage/storedRecord';
+import { deserialize, serialize, setBlobAside } from '../storage/storedRecord';
 import { joinBytes } from '../text/bytes';
 import { createPacer } from '../pacer';
 
@@ -44,10 +45,12 @@ const ownersByRun = new WeakMap<object, Map<number, UndoCopies>>();
  */
 export class UndoCopies {
     private readonly stores: Record<'plain' | 'sealed', BlobStore>;
+    private readonly platform: Platform;
     private readonly owners: Map<number, UndoCopies>;
 
     constructor({ platform, everyWindow, onClose }: WindowContext) {
         const { undo, secrets, randomBytes } = platform;
+        this.platform = platform;
         this.stores = { plain: undo, sealed: sealed(undo, secrets, randomBytes) };
         this.owners = ownersByRun.get(everyWindow) ?? new Map<number, UndoCopies>();
         ownersByRun.set(everyWindow, this.owners);
@@ -80,12 +83,21 @@ export class UndoCopies {
         return (await this.sorted()).last;
     }
 
+    /** A copy that is damaged is set aside. */
     async read(key: string): Promise<UndoCopy> {
         const blob = await this.stores[key.endsWith('.sealed') ? 'sealed' : 'plain'].read(key);
         if (!blob) throw new Failure('not-found', 'the copy is gone');
         const end = blob.indexOf(LINE_FEED);
-        const note = deserialize(utf8toString(end < 0 ? blob : blob.subarray(0, end)), noteSchema);
-        return { note, bytes: end < 0 ? null : blob.subarray(end + 1) };
+        const bytes = end < 0 ? null : blob.subarray(end + 1);
+        try {
+            const note = deserialize(utf8toStringLoose(bytes ? blob.subarray(0, end) : blob), noteSchema);
+            if (bytes && (await isDamagedCopy(this.platform, bytes, note.before)))
+                throw new Error('the data is damaged');
+            return { note, bytes };
+        } catch (error) {
+            await setBlobAside(this.stores.plain, key, this.platform.randomId());
+            throw error;
+        }
     }
 
     remove(key: string): Promise<void> {

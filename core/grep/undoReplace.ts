@@ -95,6 +95,8 @@ async function restoreSaved({ note, bytes }: UndoCopy, inverse: ChangeSet, conte
     const { base } = await documents.parts.reader.decode(content);
     const hash = await hashOfText(platform, base.text);
     if (hash !== note.after) return hash === note.before;
-    const former = bytes ?? editedBytes(base, inverse);
+    const copied = bytes && (await documents.parts.reader.decode({ ...content, bytes })).base.text;
+    const isIntact = copied && (await hashOfText(platform, copied)) === note.before;
+    const former = isIntact ? bytes : editedBytes(base, inverse);
     return (await files.store(note.file, former, { version: content.version })).outcome === 'stored';
 }

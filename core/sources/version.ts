@@ -14,6 +14,15 @@ export async function versionOf({ sha256 }: Pick<Site, 'sha256'>, bytes: Uint8Ar
     return `${bytes.length}:${await sha256(bytes)}`;
 }
 
+/** Whether a stored copy is no longer the content that a version was made from. */
+export async function isDamagedCopy(
+    site: Pick<Site, 'sha256'>,
+    bytes: Uint8Array,
+    version?: string | null,
+): Promise<boolean> {
+    return /^\d+:[\da-f]{64}$/.test(version ?? '') && (await versionOf(site, bytes)) !== version;
+}
+
 /**
  * Rejects with a `Conflict` unless the file is as expected. A file that already holds the `saving` version is no
  * conflict. Resolves to the content, if it had to be read.

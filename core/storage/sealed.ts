@@ -4,6 +4,7 @@ import { Failure } from '../failure';
 import type { BlobStore, SecretStore } from '../platform';
 import { inTurns, type Steps } from '../steps';
 import { joinBytes } from '../text/bytes';
+import { DAMAGED_COPY } from './chunkedSecrets';
 
 /** A sealed value is one of these bytes, a nonce, then XChaCha20-Poly1305 ciphertext: one, or one for each piece. */
 const WHOLE = 1;
@@ -13,6 +14,7 @@ const PIECE_BYTES = 16 * 1024;
 const TAG_BYTES = 16;
 const NONCE_BYTES = 24;
 const KEY_BYTES = 32;
+const KEY_TEXT = /^[\da-f]{64}$/;
 const KEY_NAME = 'sealing-key';
 
 /** A sealed value that cannot be opened: its key is gone, or it was altered. */
@@ -54,7 +56,8 @@ const keys = new WeakMap<SecretStore, Promise<Uint8Array>>();
 export function sealed(blobs: BlobStore, secrets: SecretStore, randomBytes: (count: number) => Uint8Array): BlobStore {
     async function findOrMakeKey(): Promise<Uint8Array> {
         const stored = await secrets.get(KEY_NAME);
-        if (stored !== null) return hexToBytes(stored);
+        if (stored !== null && KEY_TEXT.test(stored)) return hexToBytes(stored);
+        if (stored !== null) await secrets.set(KEY_NAME + DAMAGED_COPY, stored);
         const key = randomBytes(KEY_BYTES);
         await secrets.set(KEY_NAME, bytesToHex(key));
         return key;

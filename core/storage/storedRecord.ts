@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { messageOf } from '../failure';
-import type { RecordStore } from '../platform';
+import type { BlobStore, RecordStore } from '../platform';
 
 /** Rises when stored data changes in a way that an earlier release would misread. */
 const FORMAT = 1;
@@ -31,6 +31,23 @@ export function deserialize<T>(text: string, schema: z.ZodType<T>): T {
         throw new Error('the data is damaged', { cause });
     }
     throw new Error('the data is from a newer version of the app');
+}
+
+/** For a value that can be asked for again. */
+export function deserializeOrNull<T>(text: string, schema: z.ZodType<T>): T | null {
+    try {
+        return deserialize(text, schema);
+    } catch {
+        return null;
+    }
+}
+
+/** Moves a blob to a key that nothing reads or removes. */
+export async function setBlobAside(blobs: BlobStore, key: string, id: string): Promise<void> {
+    const bytes = await blobs.read(key);
+    if (!bytes) return;
+    await blobs.write(key + SET_ASIDE + id, bytes);
+    await blobs.remove(key);
 }
 
 /** One checked and versioned value under one key. What cannot be read is set aside, never overwritten. */

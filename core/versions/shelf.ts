@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { Failure } from '../failure';
 import type { BlobStore, Platform } from '../platform';
-import { sealed } from '../storage/sealed';
-import { type Storage, StoredRecord } from '../storage/storedRecord';
+import { isDamagedCopy } from '../sources/version';
+import { BrokenSeal, sealed } from '../storage/sealed';
+import { SET_ASIDE, setBlobAside, type Storage, StoredRecord } from '../storage/storedRecord';
 import { textBlobs } from '../storage/textBlobs';
 import { sameBytes } from '../text/bytes';
 import { withinLimits } from './limits';
@@ -14,7 +15,16 @@ const entrySchema = z.object({
     id: z.string(),
     file: serverFileSchema,
     sealed: z.boolean(),
-    versions: z.array(z.object({ id: z.string(), occasion: z.enum(OCCASIONS), at: z.number(), size: z.int() })),
+    /** A plain copy is checked against its `version`. A sealed one needs none. */
+    versions: z.array(
+        z.object({
+            id: z.string(),
+            occasion: z.enum(OCCASIONS),
+            at: z.number(),
+            size: z.int(),
+            version: z.string().optional(),
+        }),
+    ),
 });
 type Entry = z.infer<typeof entrySchema>;
 
@@ -25,9 +35,16 @@ export interface Copy {
     at: number;
 }
 
+/** A damaged copy must not keep new ones from being made. */
+function unlessBroken(error: unknown): null {
+    if (error instanceof BrokenSeal) return null;
+    throw error;
+}
+
 /** The stored copies, and the record that lists them. Calls must not overlap. */
 export class Shelf {
     private entries: Entry[] = [];
+    private lostTheList = false;
     private readonly record: StoredRecord<Entry[]>;
     private readonly sealedBlobs: BlobStore;
 
@@ -35,13 +52,26 @@ export class Shelf {
         private readonly platform: Platform,
         storage: Storage,
     ) {
-        this.record = new StoredRecord(storage, 'versions', z.array(entrySchema), 'the earlier versions of files');
+        const report = (message: string): void => {
+            this.lostTheList = true;
+            storage.report(message);
+        };
+        this.record = new StoredRecord(
+            { ...storage, report },
+            'versions',
+            z.array(entrySchema),
+            'the earlier versions of files',
+        );
         this.sealedBlobs = sealed(platform.versions, platform.secrets, (count) => platform.randomBytes(count));
     }
 
     /** Also clears what has expired, what a crash left unlisted, and what was sealed with a key that did not last. */
     async load(): Promise<void> {
         const entries = (await this.record.load()) ?? [];
+        if (this.lostTheList) {
+            for (const key of await this.keys())
+                await setBlobAside(this.platform.versions, key, this.platform.randomId());
+        }
         const keyIsGone = entries.some((entry) => entry.sealed) && !(await this.platform.secrets.lasts());
         this.entries = entries;
         await this.commit(entries.filter((entry) => !(entry.sealed && keyIsGone)));
@@ -53,8 +83,12 @@ export class Shelf {
 
     async read(file: ServerFile, id: string): Promise<Uint8Array> {
         const entry = this.find(file);
-        const bytes = entry?.versions.some((version) => version.id === id) && (await this.blobsOf(entry).read(id));
+        const listed = entry?.versions.find((version) => version.id === id);
+        const bytes = entry && listed && (await this.blobsOf(entry).read(id));
         if (!bytes) throw new Failure('other', 'That version is no longer kept.');
+        if (bytes.length !== listed.size || (await isDamagedCopy(this.platform, bytes, listed.version))) {
+            throw new Failure('other', 'The stored copy of that version is damaged.');
+        }
         return bytes;
     }
 
@@ -71,10 +105,16 @@ export class Shelf {
         if (secret && !entry.sealed) entry = await this.seal(entry);
         const blobs = this.blobsOf(entry);
         const [newest] = entry.versions;
-        const newestBytes = newest?.size === bytes.length && (await blobs.read(newest.id));
+        const newestBytes = newest?.size === bytes.length && (await blobs.read(newest.id).catch(unlessBroken));
         if (newestBytes && sameBytes(newestBytes, bytes)) return;
 
-        const added = { id: this.platform.randomId(), occasion, at, size: bytes.length };
+        const added = {
+            id: this.platform.randomId(),
+            occasion,
+            at,
+            size: bytes.length,
+            ...(!entry.sealed && { version }),
+        };
         await blobs.write(added.id, bytes);
         if (!former) await textBlobs(blobs).set(entry.id, version);
         await this.put({ ...entry, versions: [added, ...entry.versions] });
@@ -82,7 +122,7 @@ export class Shelf {
 
     async lastSaved(file: ServerFile): Promise<string | null> {
         const entry = this.find(file);
-        return entry ? textBlobs(this.blobsOf(entry)).get(entry.id) : null;
+        return entry ? textBlobs(this.blobsOf(entry)).get(entry.id).catch(unlessBroken) : null;
     }
 
     async noteSaved(file: ServerFile, version: string): Promise<void> {
@@ -120,7 +160,7 @@ export class Shelf {
         const entry = {
             ...(await sealCopy(open)),
             sealed: true,
-            versions: await Promise.all(open.versions.map(sealCopy)),
+            versions: await Promise.all(open.versions.map((each) => sealCopy({ ...each, version: undefined }))),
         };
         await this.put(entry);
         return entry;
@@ -136,7 +176,10 @@ export class Shelf {
         if (kept.length > 0 || this.entries.length > 0) await this.record.save(kept);
         this.entries = kept;
         const listed = new Set(kept.flatMap((entry) => [entry, ...entry.versions].map(({ id }) => id)));
-        const { versions } = this.platform;
-        for (const key of await versions.keys()) if (!listed.has(key)) await versions.remove(key);
+        for (const key of await this.keys()) if (!listed.has(key)) await this.platform.versions.remove(key);
+    }
+
+    private async keys(): Promise<string[]> {
+        return (await this.platform.versions.keys()).filter((key) => !key.includes(SET_ASIDE));
     }
 }

@@ -57,6 +57,16 @@ function start(platform = createMemoryPlatform(), server = createMemoryPlatform(
 
 afterEach(() => vi.useRealTimers());
 
+test('a copy that was damaged in place is not rolled back to', async () => {
+    const { open, save, service, platform, server } = start();
+    await open('one');
+    await save('two');
+    const [{ id }] = await service.list(FILE);
+    await platform.versions.write(id, new Uint8Array(3));
+    await expect(service.rollBack(FILE, id)).rejects.toThrow('The stored copy of that version is damaged.');
+    expect(server.getText(FILE.path)).toBe('two');
+});
+
 test('viewing, an unchanged save and local files store nothing', async () => {
     const run = start();
     await run.open('one');

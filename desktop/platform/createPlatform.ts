@@ -42,7 +42,7 @@ function sha256(content: Uint8Array | string): string {
 
 function recordsIn(files: BlobStore): RecordStore {
     // A record's key is any text. One that would not make a file name on every disk is hashed.
-    const fileName = (key: string): string => (/^[a-z][a-z\d.-]{0,59}$/.test(key) ? key : sha256(key));
+    const fileName = (key: string): string => (/^[a-z][a-z\d.-]{0,99}$/.test(key) ? key : sha256(key));
     return {
         async get(key) {
             const bytes = await files.read(fileName(key));
