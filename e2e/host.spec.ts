@@ -42,7 +42,11 @@ test('refuses a request with no token, from another origin or under another name
     expect(await socketStatus(origin, [token], { origin: 'null' })).toBe(403);
     expect(await socketStatus(origin, [token], { headers: { host: `site.example:${port}` } })).toBe(403);
     expect(await socketStatus(origin, [token], { origin })).toBe(101);
+    expect(await socketStatus(origin, [token], { origin: `http://${hostname}:${Number(port) - 1}` })).toBe(403);
     expect(await statusOf(origin, 'POST')).toBe(401);
+    expect(await statusOf(origin, 'POST', { authorization: `Bearer ${'0'.repeat(token.length)}` })).toBe(401);
+    expect(await statusOf(origin, 'POST', { authorization: `Bearer ${token}`, origin: 'null' })).toBe(403);
+    expect(await statusOf(`${origin}/host.json`, 'GET')).toBe(404);
     expect(await statusOf(origin, 'GET', { host: `site.example:${port}` })).toBe(403);
     expect(await statusOf(`${origin}/..%2fmain.js`, 'GET')).toBe(404);
     expect(statSync(`${app.dataDir}/host.json`).mode & 0o777).toBe(0o600);
