@@ -16,7 +16,8 @@ const FILES: FileSpec[] = [
     { name: 'hard-linked.txt', lines: 10_000, mode: 0o600, lineEnding: '\n', twin: 'twin.txt' },
 ];
 const FOLDER = 'soak';
-const PATIENCE_MS = 30_000;
+/** Long enough for a login that a cut left hanging to time out, and for another. */
+const PATIENCE_MS = 60_000;
 
 /** Tries until `check` passes, for what the app does in the background. */
 export async function eventually<T>(check: () => T | Promise<T>): Promise<T> {
