@@ -1,7 +1,8 @@
 import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -12,6 +13,9 @@ import { ServicesContext } from '@/hooks/useServices';
 import { useStartup } from '@/hooks/useStartup';
 import { useTheme, useThemedSystemParts } from '@/hooks/useTheme';
 import { RootNavigator } from '@/navigation/RootNavigator';
+
+// The launch screen stays until there is something to show in its place.
+void SplashScreen.preventAutoHideAsync();
 
 export function App(): ReactElement {
     const { dark, colors } = useTheme();
@@ -32,9 +36,13 @@ export function App(): ReactElement {
 function Screens(): ReactElement | null {
     const { services, outage } = useStartup();
     const [fontLoaded, fontError] = useFonts({ [CODE_FONT]: JetBrainsMono_400Regular });
+    const ready = services !== null && (fontLoaded || fontError !== null);
+    useEffect(() => {
+        if (ready || outage) SplashScreen.hide();
+    }, [ready, outage]);
 
     if (outage) return <EmptyState {...outage} />;
-    if (!services || !(fontLoaded || fontError)) return null;
+    if (!ready) return null;
     return (
         <ServicesContext value={services}>
             <RootNavigator />
