@@ -1,9 +1,9 @@
 import type { BlobStore } from '@text-editor/core/platform';
-import { joinPath } from '@text-editor/core/sources/paths';
 import { createQueue } from '@text-editor/core/queue';
 import { Directory, File } from 'expo-file-system';
 import { concerning, toFailure, writeNew } from './nativeFiles';
-import { nameIn, storageUri } from './uris';
+import { makePrivateFolder } from './privateFolder';
+import { nameIn, uriBelow } from './uris';
 
 // A move deletes its destination first. So a value is written as `key~part`, renamed to `key~whole`, and only then
 // moved over `key`: whatever step a crash interrupts, the names tell what to do.
@@ -12,8 +12,9 @@ const WHOLE = '~whole';
 
 /** A folder of the app's own, outside the user's, with a file for each key. */
 export async function openBlobFolder(folder: string): Promise<BlobStore> {
-    const uriOf = (name: string): string => storageUri(joinPath(folder, name));
-    const directory = new Directory(storageUri(folder));
+    const address = await concerning(folder, () => makePrivateFolder(folder));
+    const uriOf = (name: string): string => uriBelow(address, name);
+    const directory = new Directory(address);
     const queue = createQueue();
     const inTurn = <T>(work: () => T | Promise<T>): Promise<T> => queue.run(() => concerning(folder, work));
 
@@ -43,7 +44,6 @@ export async function openBlobFolder(folder: string): Promise<BlobStore> {
         }
     }
 
-    await inTurn(() => directory.create({ intermediates: true, idempotent: true }));
     return {
         keys: () => inTurn(keys),
         read: (key) =>

@@ -66,6 +66,13 @@ it('keeps the old or the new draft after a crash at any step', async () => {
     expect([...seen]).toEqual(['old draft', 'new draft']);
 });
 
+it('finds the drafts that an earlier build kept beside the user’s folder', async () => {
+    device.reset();
+    device.items.set('/app/files/drafts', null).set('/app/files/drafts/a', bytesOf('draft'));
+    expect(await (await createPlatform()).drafts.read('a')).toEqual(bytesOf('draft'));
+    expect(privateFiles()).toHaveLength(1);
+});
+
 it('names a full disk, and keeps the old file and the old draft', async () => {
     const { given, edit, tree, platform } = await startFiles(await install());
     await given({ a: 'old' });

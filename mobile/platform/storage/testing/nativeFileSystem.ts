@@ -28,7 +28,7 @@ export const device = {
     stepsLeft: Infinity,
     reset() {
         Object.assign(device, {
-            items: new Map([CONTAINER, CACHE].map((path) => [path, null])),
+            items: new Map([parentPath(CONTAINER), CONTAINER, CACHE].map((path) => [path, null])),
             capacity: Infinity,
             stepsLeft: Infinity,
         });
@@ -65,7 +65,8 @@ function pathOf(uri: string) {
         const id = decodeURIComponent(uri.slice(TREE.length).split('/')[2]!);
         return drive.ids ? drive.ids[Number(id.slice('doc='.length))]! : id.replace('primary:', '/');
     }
-    const path = decodeURIComponent(uri.replace(/^file:\/\/|\/$/g, ''));
+    // Any other provider's files lie in a folder of its name.
+    const path = decodeURIComponent(uri.replace(/^file:\/\/|^content:\/|\/$/g, ''));
     return isIos ? path.normalize('NFD') : path;
 }
 
@@ -215,7 +216,9 @@ class FileSystemDirectory extends Item {
         return device.items.get(this.path) === null && !isBarred(this.path);
     }
 
-    create(options?: { idempotent?: boolean }) {
+    create(options?: { idempotent?: boolean; intermediates?: boolean }) {
+        if (options?.intermediates && !device.items.has(parentPath(this.path)))
+            new FileSystemDirectory(uriOf(parentPath(this.path))).create(options);
         if (this.exists && options?.idempotent) return;
         if (device.items.has(this.path)) throw new Error('it already exists');
         requireParent(this.path);
