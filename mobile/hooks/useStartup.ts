@@ -9,6 +9,7 @@ import { queueEditRequest } from '@/components/terminal/files/editRequests';
 import { attempt, toast } from '@/components/ui/overlays';
 import type { Outage } from '@/platform/appListeners';
 import { startServices } from '@/platform/startServices';
+import { followLinks } from './followLinks';
 import { deliverTerminalOutput } from './terminalOutput';
 import { useLinkUpkeep } from './useLinkUpkeep';
 import { useServers } from './useServers';
@@ -69,6 +70,7 @@ export function useStartup(): { services: Services | null; outage: Outage | null
         return () => subscription.remove();
     }, [services, outage]);
 
+    useEffect(() => followLinks(), []);
     useLinkUpkeep(outage ? null : services);
 
     return { services, outage };

@@ -1,33 +1,26 @@
-import { addressLabel, isServerUrl, parseServerUrl } from '@text-editor/core/connections/address';
+import { addressLabel } from '@text-editor/core/connections/address';
 import { sourceOf } from '@text-editor/core/connections/protocols';
 import { isFailure } from '@text-editor/core/failure';
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import type { Target } from '@text-editor/core/targets/target';
 import { useEffect, useEffectEvent } from 'react';
-import { Linking } from 'react-native';
 import { create } from 'zustand';
+import { keepCopy } from '@/components/files/keepCopy';
 import { ask, attempt } from '@/components/ui/overlays';
+import type { PickedDocument } from '@/platform/pickDocuments';
 import { useOpenFile } from './useOpenFile';
 import { useOpenTerminal } from './useOpenTerminal';
 import { useServices } from './useServices';
 import { useShowFiles } from './useShowFiles';
 
-const useWaitingTargets = create<{ targets: Target[] }>(() => ({ targets: [] }));
+/** `handed`: a document from another app's "Open in". */
+type Arrival = Target | { kind: 'handed'; document: PickedDocument };
+
+const useWaitingTargets = create<{ targets: Arrival[] }>(() => ({ targets: [] }));
 
 /** Targets can arrive before the screens exist, so they wait here. */
-export function queueTargets(targets: Target[]): void {
+export function queueTargets(targets: Arrival[]): void {
     useWaitingTargets.setState((waiting) => ({ targets: [...waiting.targets, ...targets] }));
-}
-
-/** Queues the link that started the app, and each later one until the result is called. */
-function followLinks(): () => void {
-    async function queueLink(link: string | Promise<string | null>): Promise<void> {
-        const url = await link;
-        if (url && isServerUrl(url)) queueTargets([{ kind: 'server', ...parseServerUrl(url), unconfirmed: true }]);
-    }
-    void attempt(() => queueLink(Linking.getInitialURL()));
-    const subscription = Linking.addEventListener('url', ({ url }) => void attempt(() => queueLink(url)));
-    return () => subscription.remove();
 }
 
 /** Shows each waiting target in turn. */
@@ -60,7 +53,7 @@ export function useTargets(): void {
         else await openFile(location, { create: true });
     }
 
-    const show = useEffectEvent(async (target: Target) => {
+    const show = useEffectEvent(async (target: Arrival) => {
         switch (target.kind) {
             case 'file':
                 await openFile(target.file, { goTo: target.cursor, create: true });
@@ -68,12 +61,16 @@ export function useTargets(): void {
             case 'folder':
                 showFiles({ folder: target.folder });
                 break;
+            case 'handed': {
+                const copy = await attempt(() => keepCopy(files, target.document));
+                if (copy) await openFile(copy);
+                break;
+            }
             case 'server':
                 await attempt(() => connect(target));
         }
         useWaitingTargets.setState(({ targets }) => ({ targets: targets.slice(1) }));
     });
-    useEffect(() => followLinks(), []);
     useEffect(() => {
         if (next) void show(next);
     }, [next]);

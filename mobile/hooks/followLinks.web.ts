@@ -1,0 +1,2 @@
+/** On desktop, targets come from the command line. */
+export const followLinks = (): void => {};
