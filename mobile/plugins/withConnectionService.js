@@ -1,7 +1,6 @@
 // Declares the foreground service that platform/holdConnections.android.ts starts.
-const { mkdirSync, writeFileSync } = require('node:fs');
-const path = require('node:path');
-const { AndroidConfig, withAndroidManifest, withDangerousMod, withPlugins } = require('expo/config-plugins');
+const { AndroidConfig, withAndroidManifest, withPlugins } = require('expo/config-plugins');
+const { withResource } = require('./withResource');
 
 const SERVICE = 'com.asterinet.react.bgactions.RNBackgroundActionsTask';
 // React Native takes a wake lock for as long as a background task runs.
@@ -32,20 +31,9 @@ const withService = (config) =>
         return mod;
     });
 
-const withIcon = (config) =>
-    withDangerousMod(config, [
-        'android',
-        (mod) => {
-            const folder = path.join(mod.modRequest.platformProjectRoot, 'app/src/main/res/drawable');
-            mkdirSync(folder, { recursive: true });
-            writeFileSync(path.join(folder, 'ic_connection.xml'), ICON);
-            return mod;
-        },
-    ]);
-
 module.exports = (config) =>
     withPlugins(config, [
         withService,
-        withIcon,
+        [withResource, { file: 'drawable/ic_connection.xml', content: ICON }],
         [AndroidConfig.Permissions.withPermissions, PERMISSIONS.map((name) => `android.permission.${name}`)],
     ]);
