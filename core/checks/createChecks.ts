@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { createQueue } from '../async/queue';
 import { checked } from '../connections/connection';
 import type { ConnectionBook } from '../connections/connectionService';
 import { isFailure, messageOf } from '../failure';
-import { createQueue } from '../queue';
 import type { Publish } from '../serversState';
 import { type FileLocation, locationId } from '../sources/fileRef';
 import type { DocumentFiles } from '../sources/fileService';

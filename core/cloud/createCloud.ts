@@ -1,6 +1,6 @@
+import { createQueue, type Queue } from '../async/queue';
 import { Failure, isFailure } from '../failure';
 import type { Platform } from '../platform';
-import { createQueue, type Queue } from '../queue';
 import type { Publish } from '../serversState';
 import type { Files } from '../sources/createFiles';
 import type { Place } from '../sources/site';

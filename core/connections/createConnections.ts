@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { createQueue } from '../async/queue';
 import { Failure } from '../failure';
 import type { SecretStore } from '../platform';
-import { createQueue } from '../queue';
 import type { Publish } from '../serversState';
 import { type Storage, StoredRecord } from '../storage/storedRecord';
 import {

@@ -1,5 +1,5 @@
+import { createQueue } from '../async/queue';
 import { Failure, messageOf } from '../failure';
-import { createQueue } from '../queue';
 import type { SettingsService } from '../settings/settings';
 import { deserialize, serialize, type Storage } from '../storage/storedRecord';
 import type { DiagnosticsService } from './diagnosticsService';

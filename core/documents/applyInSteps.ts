@@ -1,6 +1,6 @@
 import { ChangeDesc, ChangeSet, Text } from '@codemirror/state';
+import { endsStep, type Steps } from '../async/steps';
 import { applyChanges } from '../search/bulkChanges';
-import { endsStep, type Steps } from '../steps';
 import { BLOCK_SIZE } from '../text/bytes';
 
 /** A `ChangeSet` as JSON: lengths that are kept, and for each change the length that goes and the lines that come. */

@@ -1,4 +1,4 @@
-import { atOnce, inTurns, type Steps } from '../steps';
+import { atOnce, inTurns, type Steps } from '../async/steps';
 
 interface Job {
     steps: Steps<void>;

@@ -1,7 +1,7 @@
 import { ChangeSet } from '@codemirror/state';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { atOnce } from '../steps';
+import { atOnce } from '../async/steps';
 import { composeInSteps } from './composeInSteps';
 
 const change = fc.tuple(fc.nat(8), fc.nat(3), fc.nat(3));

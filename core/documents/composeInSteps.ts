@@ -1,5 +1,5 @@
 import { ChangeDesc } from '@codemirror/state';
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 
 const NUMBERS_PER_STEP = 4096;
 const KEPT = -1;

@@ -1,7 +1,7 @@
+import { atOnce, inTurns, urgently } from '../async/steps';
 import { Failure } from '../failure';
 import type { Emit } from '../services';
 import type { FileLocation } from '../sources/fileRef';
-import { atOnce, inTurns, urgently } from '../steps';
 import { sliceInSteps } from '../text/sliceInSteps';
 import { DocumentOpener } from './documentOpener';
 import type { DocumentParts, WindowDocuments } from './documentParts';

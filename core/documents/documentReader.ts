@@ -1,10 +1,10 @@
 import type { Text } from '@codemirror/state';
+import { inTurns } from '../async/steps';
 import { Failure, isFailure } from '../failure';
 import type { SettingsService } from '../settings/settings';
 import type { FileLocation, FileRef } from '../sources/fileRef';
 import type { DocumentFiles, LoadedFile } from '../sources/fileService';
 import { parentPath } from '../sources/paths';
-import { inTurns } from '../steps';
 import { decodeFileInSteps, type DecodeOptions } from '../text/decodeFile';
 import type { Encoding } from '../text/encodings';
 import type { FileHistory } from './fileHistory';

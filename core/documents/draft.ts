@@ -1,7 +1,7 @@
+import { createTurns, inTurns, type Steps } from '../async/steps';
 import { messageOf } from '../failure';
 import type { BlobStore, Platform } from '../platform';
 import { isDamagedCopy } from '../sources/version';
-import { createTurns, inTurns, type Steps } from '../steps';
 import { deserialize, serialize, type Storage, StoredRecord } from '../storage/storedRecord';
 import { decodeFileInSteps } from '../text/decodeFile';
 import type { ChangeParts } from './applyInSteps';

@@ -1,5 +1,5 @@
 import { type ChangeDesc, ChangeSet, type Text } from '@codemirror/state';
-import { endsStep, type Steps } from '../steps';
+import { endsStep, type Steps } from '../async/steps';
 import { composeInSteps } from './composeInSteps';
 
 const FEW_EDITS = 64;

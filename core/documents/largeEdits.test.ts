@@ -1,6 +1,6 @@
 import { ChangeSet, Text } from '@codemirror/state';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { atOnce } from '../steps';
+import { atOnce } from '../async/steps';
 import { parseParts } from './applyInSteps';
 import { startWith } from './testing/editorRun';
 

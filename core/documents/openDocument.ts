@@ -1,8 +1,8 @@
 import type { ChangeSet } from '@codemirror/state';
+import { createQueue } from '../async/queue';
+import type { Steps } from '../async/steps';
 import { Failure } from '../failure';
 import type { FileRef } from '../sources/fileRef';
-import { createQueue } from '../queue';
-import type { Steps } from '../steps';
 import { type Language, languageOf } from '../text/languages';
 import { sliceInSteps } from '../text/sliceInSteps';
 import { type ChangeParts, parseParts } from './applyInSteps';

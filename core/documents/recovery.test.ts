@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest';
+import { atOnce } from '../async/steps';
 import { Failure } from '../failure';
-import { atOnce } from '../steps';
 import { codecInSteps } from '../text/codecs/codecOf';
 import { ENCODING_IDS } from '../text/encodings';
 import { at, startWith } from './testing/editorRun';

@@ -1,6 +1,6 @@
+import { createQueue } from '../async/queue';
 import { Failure, messageOf } from '../failure';
 import type { Storage } from '../storage/storedRecord';
-import { createQueue } from '../queue';
 import { type DraftBlobs, Drafts } from './drafts';
 import type { FileHistory } from './fileHistory';
 import { Tabs } from './tabs';

@@ -1,5 +1,5 @@
 import type { Text } from '@codemirror/state';
-import { inTurns, type Steps } from '../steps';
+import { inTurns, type Steps } from '../async/steps';
 import type { DecodedFile } from '../text/decodeFile';
 import { convertedFormat, encodeFileInSteps, savedFile } from '../text/encodeFile';
 import { sameText } from '../text/sameText';

@@ -1,5 +1,5 @@
+import { inTurns, rest } from '../async/steps';
 import { Failure } from '../failure';
-import { inTurns, rest } from '../steps';
 import { type DecodeOptions, decodeTextInSteps, looksBinary } from '../text/decodeFile';
 import { place } from './checkOut';
 import type { FilePair } from './gitEngine';

@@ -1,7 +1,7 @@
+import { createQueue, type Queue } from '../async/queue';
 import type { WindowDocuments } from '../documents/documentParts';
 import { Failure, messageOf } from '../failure';
 import type { Platform } from '../platform';
-import { createQueue, type Queue } from '../queue';
 import type { Emit } from '../services';
 import type { SettingsService } from '../settings/settings';
 import { fileFailure, quotedName } from '../sources/fileFailure';

@@ -1,6 +1,6 @@
+import { createQueue } from '../async/queue';
 import type { WindowContext } from '../createWindowServices';
 import { Failure } from '../failure';
-import { createQueue } from '../queue';
 import type { GrepService } from './grepService';
 import { Replace } from './replace';
 import { Search } from './search';

@@ -1,5 +1,5 @@
 import type { ChangeSet } from '@codemirror/state';
-import { atOnce } from '../steps';
+import { atOnce } from '../async/steps';
 import { Failure } from '../failure';
 import type { DecodedFile } from '../text/decodeFile';
 import { isWide } from '../text/detectEncoding';

@@ -1,5 +1,6 @@
 import type { Text } from '@codemirror/state';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import { inTurns, rest } from '../async/steps';
 import type { WindowContext } from '../createWindowServices';
 import { applyInSteps, type ChangeParts } from '../documents/applyInSteps';
 import { Failure, isFailure, messageOf } from '../failure';
@@ -7,7 +8,6 @@ import type { Platform } from '../platform';
 import { changeSetOf, inverseParts } from '../search/bulkChanges';
 import type { SearchQuery } from '../search/searchQuery';
 import { versionOf } from '../sources/version';
-import { inTurns, rest } from '../steps';
 import { codecOf } from '../text/codecs/codecOf';
 import { encodeBlocks } from '../text/encodeBlocks';
 import { sliceInSteps } from '../text/sliceInSteps';

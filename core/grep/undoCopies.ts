@@ -1,5 +1,6 @@
 import { utf8fromString, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { z } from 'zod';
+import { createPacer } from '../async/pacer';
 import type { WindowContext } from '../createWindowServices';
 import { locationSchema } from '../documents/storedShapes';
 import { Failure } from '../failure';
@@ -8,7 +9,6 @@ import { isDamagedCopy } from '../sources/version';
 import { sealed } from '../storage/sealed';
 import { deserialize, serialize, setBlobAside } from '../storage/storedRecord';
 import { joinBytes } from '../text/bytes';
-import { createPacer } from '../pacer';
 
 const MAX_UNDO_BYTES = 256 * 2 ** 20;
 

@@ -1,4 +1,5 @@
 import { ChangeSet } from '@codemirror/state';
+import { createPacer } from '../async/pacer';
 import type { WindowContext } from '../createWindowServices';
 import { MAX_FILE_BYTES } from '../documents/documentReader';
 import { messageOf } from '../failure';
@@ -6,7 +7,6 @@ import { BrokenSeal } from '../storage/sealed';
 import { editedBytes } from './editedBytes';
 import type { GrepService, Skipped } from './grepService';
 import { editTab, followOpenFiles, loadedOf, type OpenFile } from './openFiles';
-import { createPacer } from '../pacer';
 import { endsTheRun, hashOfText } from './replace';
 import type { UndoCopies, UndoCopy } from './undoCopies';
 

@@ -1,9 +1,9 @@
+import { createQueue, type Queue } from '../async/queue';
+import { inTurns, type Steps } from '../async/steps';
 import type { DocumentInfo, DocumentService } from '../documents/documentService';
 import { Failure } from '../failure';
-import { createQueue, type Queue } from '../queue';
 import { type FileLocation, locationId } from '../sources/fileRef';
 import { joinPath, parentPath } from '../sources/paths';
-import { inTurns, type Steps } from '../steps';
 import { BLOCK_SIZE } from '../text/bytes';
 import { markdownToHtml } from '../text/markdown/markdownToHtml';
 import { type AssetParts, Assets, NOT_CONNECTED } from './assets';

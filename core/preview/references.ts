@@ -1,4 +1,4 @@
-import { inTurns, REST, type Steps } from '../steps';
+import { inTurns, REST, type Steps } from '../async/steps';
 import { guardLoops } from './guardLoops';
 import { loadCssParser, loadHtmlParser } from './loadParsers.cjs';
 

@@ -1,7 +1,7 @@
+import { createQueue } from '../async/queue';
 import { Failure, messageOf } from '../failure';
 import type { Emit } from '../services';
 import { type Storage, StoredRecord } from '../storage/storedRecord';
-import { createQueue } from '../queue';
 import { DEFAULT_SETTINGS, type SettingsService, settingsSchema } from './settings';
 
 export async function createSettings(storage: Storage, emit: Emit): Promise<SettingsService> {

@@ -1,6 +1,6 @@
+import { createQueue } from '../async/queue';
 import type { Drives } from '../cloud/createCloud';
 import type { Platform } from '../platform';
-import { createQueue } from '../queue';
 import type { Publish } from '../serversState';
 import { sealed } from '../storage/sealed';
 import { createFileService } from './createFileService';

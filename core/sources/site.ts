@@ -1,6 +1,6 @@
+import type { Queue } from '../async/queue';
 import type { CloudProvider } from '../cloud/cloudProvider';
 import type { Platform } from '../platform';
-import type { Queue } from '../queue';
 import type { FileSource } from './fileSource';
 import type { Journal } from './journal';
 

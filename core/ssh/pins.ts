@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { createQueue } from '../async/queue';
 import { Failure, messageOf } from '../failure';
-import { createQueue } from '../queue';
 import { type Storage, StoredRecord } from '../storage/storedRecord';
 import type { HostKey, PinnedHost } from './loginService';
 

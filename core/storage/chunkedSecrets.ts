@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { createQueue } from '../async/queue';
 import type { SecretStore } from '../platform';
-import { createQueue } from '../queue';
 import { deserializeOrNull, serialize } from './storedRecord';
 
 /** A system's store for secrets. Each call is all or nothing, but takes only a short value. */

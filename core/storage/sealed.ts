@@ -1,8 +1,8 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
+import { inTurns, type Steps } from '../async/steps';
 import { Failure } from '../failure';
 import type { BlobStore, SecretStore } from '../platform';
-import { inTurns, type Steps } from '../steps';
 import { joinBytes } from '../text/bytes';
 import { DAMAGED_COPY } from './chunkedSecrets';
 

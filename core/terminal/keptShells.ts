@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { createQueue } from '../async/queue';
 import { messageOf } from '../failure';
-import { createQueue } from '../queue';
 import type { RemoteFs } from '../sources/remoteFs';
 import { type Storage, StoredRecord } from '../storage/storedRecord';
 import { endSessionCommand } from './launcher';

@@ -1,6 +1,6 @@
 import { analyse } from 'chardet';
 import { describe, expect, test } from 'vitest';
-import { atOnce } from '../steps';
+import { atOnce } from '../async/steps';
 import { BLOCK_SIZE } from './bytes';
 import { codecOf } from './codecs/codecOf';
 import { decodeText } from './decodeFile';

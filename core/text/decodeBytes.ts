@@ -1,5 +1,5 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
-import { atOnce, type Steps } from '../steps';
+import { atOnce, type Steps } from '../async/steps';
 import { BLOCK_SIZE, SLOW_BLOCK_SIZE, skipAscii } from './bytes';
 import type { Codec } from './codecs/codec';
 

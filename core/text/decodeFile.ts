@@ -1,5 +1,5 @@
 import { Text } from '@codemirror/state';
-import { atOnce, type Steps } from '../steps';
+import { atOnce, type Steps } from '../async/steps';
 import { codecOf } from './codecs/codecOf';
 import type { Spellings } from './codecs/spellOut';
 import { bomSize, decodeAs, type Detection, detectEncoding, encodingOfBom, isWide } from './detectEncoding';

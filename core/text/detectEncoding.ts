@@ -1,4 +1,4 @@
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 import { hasBytesAt, skipAscii } from './bytes';
 import { codecInSteps, codecOf } from './codecs/codecOf';
 import { decodeBlocks, decodeBytes, type DecodedBytes } from './decodeBytes';

@@ -1,5 +1,5 @@
 import type { Text } from '@codemirror/state';
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 import { BLOCK_SIZE, joinBytes, NO_BYTES } from './bytes';
 import type { Target } from './spliceFile';
 

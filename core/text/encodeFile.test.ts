@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { atOnce } from '../steps';
+import { atOnce } from '../async/steps';
 import { markOfByte } from './damagedBytes';
 import { convertedFormat, savedFile } from './encodeFile';
 import { open, raw, save, saveAsNew, shown, utf8 } from './testing/files';

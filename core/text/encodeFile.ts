@@ -1,5 +1,5 @@
 import type { ChangeDesc, Text } from '@codemirror/state';
-import { atOnce, noSteps, type Steps } from '../steps';
+import { atOnce, noSteps, type Steps } from '../async/steps';
 import { joinBytes } from './bytes';
 import { codecInSteps, codecOf } from './codecs/codecOf';
 import type { Spellings } from './codecs/spellOut';

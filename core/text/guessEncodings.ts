@@ -1,4 +1,4 @@
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 import { BLOCK_SIZE, joinBytes, skipAscii } from './bytes';
 import { codecInSteps, codecOf } from './codecs/codecOf';
 import { type Encoding, ENCODING_IDS } from './encodings';

@@ -1,5 +1,5 @@
 import { type ChangeDesc, ChangeSet, type Text } from '@codemirror/state';
-import { endsStep, forEachInSteps, sortInSteps, type Steps } from '../steps';
+import { endsStep, forEachInSteps, sortInSteps, type Steps } from '../async/steps';
 import type { KeptRange, Passage } from './commonText';
 import { returningText, type Rewrite } from './returningText';
 

@@ -1,4 +1,4 @@
-import { endsStep, forEachInSteps, type Steps } from '../steps';
+import { endsStep, forEachInSteps, type Steps } from '../async/steps';
 import { hasBytesAt, joinBytes } from './bytes';
 import type { ByteRange, Codec } from './codecs/codec';
 import { LINE_BREAKS, LINE_ENDINGS, type LineEnding } from './lineEndings';

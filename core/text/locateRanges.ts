@@ -1,5 +1,5 @@
 import type { Text } from '@codemirror/state';
-import { endsStep, sortInSteps, type Steps } from '../steps';
+import { endsStep, sortInSteps, type Steps } from '../async/steps';
 import type { ByteRange, Codec } from './codecs/codec';
 import type { KeptRange } from './commonText';
 import { lineBreakFinder } from './lineBreaks';

@@ -1,4 +1,4 @@
-import { endsStep, type Steps } from '../steps';
+import { endsStep, type Steps } from '../async/steps';
 import { hasBytesAt, skipAscii, SLOW_BLOCK_SIZE } from './bytes';
 import type { Character, Codec } from './codecs/codec';
 import type { Spellings } from './codecs/spellOut';

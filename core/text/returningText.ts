@@ -1,4 +1,4 @@
-import { endsStep, forEachInSteps, type Steps } from '../steps';
+import { endsStep, forEachInSteps, type Steps } from '../async/steps';
 import { type KeptRange, type Passage, traceCommonText } from './commonText';
 
 export interface Rewrite {

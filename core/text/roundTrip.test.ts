@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { atOnce } from '../steps';
+import { atOnce } from '../async/steps';
 import { codecOf } from './codecs/codecOf';
 import { DAMAGED_BYTE_MARK } from './damagedBytes';
 import { savedFile } from './encodeFile';

@@ -1,6 +1,6 @@
 import { Text } from '@codemirror/state';
 import { expect, test } from 'vitest';
-import { atOnce } from '../steps';
+import { atOnce } from '../async/steps';
 import { BLOCK_SIZE } from './bytes';
 import { sameText } from './sameText';
 

@@ -1,5 +1,5 @@
 import type { Text } from '@codemirror/state';
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 import { BLOCK_SIZE } from './bytes';
 
 /** `one.eq(other)`. It skips the branches that the two trees share, which after a Replace all and its undo is none. */

@@ -1,5 +1,5 @@
 import type { ChangeDesc, Text } from '@codemirror/state';
-import { endsStep, forEachInSteps, type Steps } from '../steps';
+import { endsStep, forEachInSteps, type Steps } from '../async/steps';
 import { BLOCK_SIZE, NO_BYTES } from './bytes';
 import type { Codec, Piece } from './codecs/codec';
 import { codecOf } from './codecs/codecOf';

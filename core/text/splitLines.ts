@@ -1,4 +1,4 @@
-import type { Steps } from '../steps';
+import type { Steps } from '../async/steps';
 import type { LineEnding } from './lineEndings';
 
 /** `onlyEnding` is known for the two usual kinds of file, which need no regular expression to split. */

@@ -1,5 +1,5 @@
 import type { Text } from '@codemirror/state';
-import { endsStep, type Steps } from '../steps';
+import { endsStep, type Steps } from '../async/steps';
 import type { Codec } from './codecs/codec';
 import { forEachSpecial, type Spellings } from './codecs/spellOut';
 import { DAMAGED_BYTE_MARK } from './damagedBytes';

@@ -1,11 +1,11 @@
+import { createQueue } from '../async/queue';
+import { inTurns } from '../async/steps';
 import type { ConnectionBook } from '../connections/connectionService';
 import { type FailureCode, isFailure, messageOf } from '../failure';
 import type { Platform } from '../platform';
-import { createQueue } from '../queue';
 import { type FileLocation, isOnServer } from '../sources/fileRef';
 import type { DocumentFiles, Expectation, LoadedFile, StoreResult } from '../sources/fileService';
 import type { Storage } from '../storage/storedRecord';
-import { inTurns } from '../steps';
 import { sameBytes } from '../text/bytes';
 import { decodeFileInSteps } from '../text/decodeFile';
 import { sliceInSteps } from '../text/sliceInSteps';

@@ -1,3 +1,4 @@
+import { createQueue } from '../async/queue';
 import type { Timer } from '../async/timer';
 import { createSharedServices } from '../createSharedServices';
 import { createWindowServices } from '../createWindowServices';
@@ -6,7 +7,6 @@ import type { WindowDocuments } from '../documents/documentParts';
 import type { OpenDocument } from '../documents/openDocument';
 import { loadSharedDocuments } from '../documents/sharedDocuments';
 import type { Platform } from '../platform';
-import { createQueue } from '../queue';
 import type { Emit, Services } from '../services';
 import { quotedName } from '../sources/fileFailure';
 import type { LoginService } from '../ssh/loginService';

@@ -1,5 +1,5 @@
+import { createQueue } from '../async/queue';
 import { Failure } from '../failure';
-import { createQueue } from '../queue';
 import type { JobReply, JobRequest, Jobs } from './jobs';
 
 type Input<Name extends keyof Jobs> = Parameters<Jobs[Name]> extends [infer Value, ...unknown[]] ? Value : null;

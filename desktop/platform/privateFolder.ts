@@ -1,7 +1,7 @@
+import { createQueue } from '@text-editor/core/async/queue';
 import { chmod, mkdir, open, readdir, readFile, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { BlobStore } from '@text-editor/core/platform';
-import { createQueue } from '@text-editor/core/queue';
 import { fill, syncPath, withFile } from './durable';
 import { concerning, unless } from './systemFailure';
 

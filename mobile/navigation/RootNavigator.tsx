@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { Transfers } from '@/components/files/Transfers';
 import { LoginPrompts } from '@/components/login/LoginPrompts';
-import { OverlayHost } from '@/components/ui/OverlayHost';
+import { OverlayHost } from '@/components/ui/overlay/OverlayHost';
 import { useTheme } from '@/hooks/useTheme';
 import { BrowserScreen } from '@/screens/BrowserScreen';
 import { CompareScreen } from '@/screens/CompareScreen';

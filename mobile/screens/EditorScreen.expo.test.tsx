@@ -3,7 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { EMPTY_WORKSPACE } from '@text-editor/core/documents/workspace';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { OverlayHost } from '@/components/ui/OverlayHost';
+import { OverlayHost } from '@/components/ui/overlay/OverlayHost';
 import { useEditorStatus } from '@/hooks/useEditorStatus';
 import { ServicesContext } from '@/hooks/useServices';
 import { useWorkspace } from '@/hooks/useWorkspace';

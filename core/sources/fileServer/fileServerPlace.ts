@@ -1,6 +1,6 @@
+import { createQueue } from '../../async/queue';
 import { accountLabel } from '../../connections/address';
 import { Failure } from '../../failure';
-import { createQueue } from '../../queue';
 import type { Links, LinkStatus } from '../../ssh/link';
 import { HeldLink, PATIENCE_MS } from '../remote/heldLink';
 import type { ServerTools } from '../remote/server';

@@ -1,8 +1,8 @@
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
+import { createQueue } from '../../async/queue';
 import type { Timer } from '../../async/timer';
 import { Failure, messageOf } from '../../failure';
 import type { Socket } from '../../network';
-import { createQueue } from '../../queue';
 import { loadParsers } from './loadParsers.cjs';
 import type { Names } from './names';
 

@@ -1,4 +1,4 @@
-import { createQueue, type Queue } from '../../queue';
+import { createQueue, type Queue } from '../../async/queue';
 import { joinBytes } from '../../text/bytes';
 import type { FileServerLogin, FileServerSession, OpenFileServer } from '../fileServer/fileServer';
 import { assertReadable } from '../fileFailure';

@@ -1,7 +1,7 @@
+import { createQueue } from '../../async/queue';
 import type { ConnectionBook } from '../../connections/connectionService';
 import { Failure, isFailure } from '../../failure';
 import type { Platform } from '../../platform';
-import { createQueue } from '../../queue';
 import type { Links, LinkStatus } from '../../ssh/link';
 import type { FileSource } from '../fileSource';
 import type { Journal, Scope } from '../journal';

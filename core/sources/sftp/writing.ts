@@ -1,4 +1,4 @@
-import { createTurns } from '../../steps';
+import { createTurns } from '../../async/steps';
 import { fileFailure } from '../fileFailure';
 import type { FileFacts, Reader } from '../fileSource';
 import { factsOf, PERMISSION_BITS, typeOf } from './facts';

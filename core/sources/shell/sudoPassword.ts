@@ -1,5 +1,5 @@
+import { createQueue } from '../../async/queue';
 import type { Timer } from '../../async/timer';
-import { createQueue } from '../../queue';
 import type { RemoteFs } from '../remoteFs';
 
 /** As sudo's own `timestamp_timeout`. */

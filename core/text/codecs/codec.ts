@@ -1,4 +1,4 @@
-import type { Steps } from '../../steps';
+import type { Steps } from '../../async/steps';
 import { markOfByte } from '../damagedBytes';
 
 /** The smallest run of bytes that means something: a character, a damaged code, or an escape, which has no text. */

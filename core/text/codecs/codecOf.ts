@@ -1,4 +1,4 @@
-import { REST, type Steps } from '../../steps';
+import { REST, type Steps } from '../../async/steps';
 import type { Encoding } from '../encodings';
 import type { Codec } from './codec';
 import { iso2022jp } from './iso2022jp';

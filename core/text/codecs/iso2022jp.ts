@@ -1,5 +1,5 @@
 import { createMultibyteDecoder } from '@exodus/bytes/multi-byte.js';
-import { atOnce, endsStep, type Steps } from '../../steps';
+import { atOnce, endsStep, type Steps } from '../../async/steps';
 import { joinBytes } from '../bytes';
 import { decodeBlocks } from '../decodeBytes';
 import { type Character, type CharacterReader, characterOf, type Codec, orNull, type Piece } from './codec';

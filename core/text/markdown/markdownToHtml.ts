@@ -1,4 +1,4 @@
-import type { Steps } from '../../steps';
+import type { Steps } from '../../async/steps';
 import type { Block, Item, List } from './blocks';
 import { escapeHtml, REPLACEMENT, sourceToHtml } from './characters';
 import { inlineToHtml } from './inlineToHtml';

@@ -1,4 +1,4 @@
-import type { Steps } from '../../steps';
+import type { Steps } from '../../async/steps';
 import type { Block, Item, Leaf, List, Paragraph, Quote } from './blocks';
 import {
     closesFence,

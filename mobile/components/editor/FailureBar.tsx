@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { keepFocus } from '@/components/keyboard/keepFocus';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { useOverlays } from '@/components/ui/overlayStack';
+import { useOverlays } from '@/components/ui/overlay/overlayStack';
 import { Text } from '@/components/ui/Text';
 import { GUTTER } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';

@@ -2,7 +2,7 @@ import type { HeldKey } from '@text-editor/pages/editor/messages';
 import { type KeyPress, type Shortcut, type ShortcutId, typedText } from '@text-editor/pages/shared/shortcuts';
 import { typeCharacter } from '@/components/terminal/input';
 import { useTerminalPane } from '@/components/terminal/paneState';
-import { useOverlays } from '@/components/ui/overlayStack';
+import { useOverlays } from '@/components/ui/overlay/overlayStack';
 import type { EditorHandle } from './editorHandle';
 
 export const covered = (): boolean => useOverlays.getState().overlays.length > 0;

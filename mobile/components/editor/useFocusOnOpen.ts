@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusedTabId } from '@text-editor/core/documents/documentService';
 import { useEffect, useRef } from 'react';
 import { Platform, TextInput } from 'react-native';
-import { useOverlays } from '@/components/ui/overlayStack';
+import { useOverlays } from '@/components/ui/overlay/overlayStack';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { EditorHandle } from './editorHandle';
 

@@ -2,7 +2,7 @@ import type { TerminalInfo } from '@text-editor/core/terminal/terminalService';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardFrame } from '@/components/keyboard/KeyboardFrame';
-import { useOverlays } from '@/components/ui/overlayStack';
+import { useOverlays } from '@/components/ui/overlay/overlayStack';
 import { useServers } from '@/hooks/useServers';
 import { ComposeLine } from './ComposeLine';
 import { LinkNotice } from './LinkNotice';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Overlay } from './Overlay';
+import { Overlay } from './overlay/Overlay';
 import { Text } from './Text';
 
 interface Props {

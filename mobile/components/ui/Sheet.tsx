@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GUTTER, TOUCH_TARGET, WIDE_LAYOUT } from '@/constants/theme';
 import { IconButton } from './IconButton';
-import { Overlay } from './Overlay';
+import { Overlay } from './overlay/Overlay';
 import { Text } from './Text';
 
 interface Props {

@@ -3,7 +3,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import type { InputModeOptions, TextInput } from 'react-native';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
-import { useOverlays } from './overlayStack';
+import { useOverlays } from './overlay/overlayStack';
 import { selectStart } from './selectStart';
 import { TextField } from './TextField';
 

@@ -1,7 +1,7 @@
 import { Failure } from '@text-editor/core/failure';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
-import { OverlayHost } from './OverlayHost';
+import { OverlayHost } from './overlay/OverlayHost';
 import { ask, askText, attempt } from './overlays';
 
 jest.mock('./Icon', () => ({ Icon: () => null }));

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { Button } from './Button';
 import { type Choice, ChoiceSheet } from './ChoiceSheet';
 import { Dialog } from './Dialog';
-import { showSheet, useOverlays } from './overlayStack';
+import { showSheet, useOverlays } from './overlay/overlayStack';
 import { TextDialog, type TextQuestion } from './TextDialog';
 
 export { showSheet };

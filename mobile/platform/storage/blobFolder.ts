@@ -1,5 +1,5 @@
+import { createQueue } from '@text-editor/core/async/queue';
 import type { BlobStore } from '@text-editor/core/platform';
-import { createQueue } from '@text-editor/core/queue';
 import { Directory, File } from 'expo-file-system';
 import { concerning, toFailure, writeNew } from './nativeFiles';
 import { makePrivateFolder } from './privateFolder';

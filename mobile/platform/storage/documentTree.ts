@@ -1,5 +1,5 @@
+import { createQueue } from '@text-editor/core/async/queue';
 import { Failure } from '@text-editor/core/failure';
-import { createQueue } from '@text-editor/core/queue';
 import { assertReadable, fileFailure } from '@text-editor/core/sources/fileFailure';
 import type { FileSource } from '@text-editor/core/sources/fileSource';
 import { baseName, joinPath, parentPath } from '@text-editor/core/sources/paths';

@@ -3,7 +3,7 @@ import { chmodSync, chownSync, mkdtempSync, readFileSync, writeFileSync } from '
 import { onTestFinished } from 'vitest';
 import { secure } from '../../../../desktop/platform/secure';
 import type { FtpServer } from '../../../../testing/servers';
-import { createQueue } from '../../../queue';
+import { createQueue } from '../../../async/queue';
 import { loopbackNetwork } from '../../../testing/loopbackNetwork';
 import { createMemoryPlatform } from '../../../testing/memoryPlatform';
 import type { FileServerLogin } from '../../fileServer/fileServer';

@@ -1,4 +1,4 @@
-import { atOnce } from '../../../steps';
+import { atOnce } from '../../../async/steps';
 import { markdownToHtml } from '../markdownToHtml';
 
 export const toHtml = (text) => atOnce(markdownToHtml(text));

@@ -1,6 +1,6 @@
 import type { MouseEvent, ReactNode } from 'react';
 import { View } from 'react-native';
-import { showSheet } from '../overlayStack';
+import { showSheet } from '../overlay/overlayStack';
 import { Touchable } from '../Touchable';
 import type { MenuItem, MenuProps } from './menuItems';
 import { type Anchor, MenuPopover } from './MenuPopover.web';

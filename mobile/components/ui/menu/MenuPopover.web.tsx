@@ -12,7 +12,7 @@ import { GUTTER } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon } from '../Icon';
 import type { IconName } from '../icons';
-import { Layer } from '../Layer';
+import { Layer } from '../overlay/Layer';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import type { MenuItem } from './menuItems';

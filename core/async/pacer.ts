@@ -1,4 +1,4 @@
-import { pause } from './async/timer';
+import { pause } from './timer';
 
 const TURN_MS = 12;
 

@@ -3,10 +3,10 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, TOUCH_TARGET } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { Icon } from './Icon';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { useOverlays } from './overlayStack';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 /** The toast and the progress mark. They sit under the header, where neither a keyboard nor a bar covers them. */
 export function Notices({ children }: { children?: ReactNode }): ReactNode {
