@@ -34,7 +34,9 @@ describe('files over SFTP alone', () => {
         expect(await roundTrips(async () => (entries = await source.list(folder)))).toBe(2);
         const entry = (wanted) => entries.find(({ name }) => name === wanted);
         expect(entries).toHaveLength(5000);
-        expect(entry('mine')).toMatchObject({ kind: 'file', size: 3, mode: 0o640, owner: server.username });
+        // Without root the account is an alias, whose name sshd's built-in SFTP server does not find.
+        const owner = canSwitchUsers ? server.username : `${server.uid}`;
+        expect(entry('mine')).toMatchObject({ kind: 'file', size: 3, mode: 0o640, owner });
         expect(entry('here')).toMatchObject({ kind: 'folder', linkTarget: '.' });
         expect(entry('broken')).toMatchObject({ kind: 'other', linkTarget: 'gone' });
     });
