@@ -9,6 +9,11 @@ interface NativeSockets extends NativeModule {
     pause(id: number): void;
     resume(id: number): void;
     destroy(id: number): void;
+    /** On Android, the one call that rejects an unknown id. The others crash. */
+    getPeerCertificate(id: number): Promise<unknown>;
+    listen(id: number, options: { host: string; port: number }): void;
+    /** For a server. */
+    close(id: number): void;
 }
 
 export interface SocketListeners {
@@ -18,16 +23,18 @@ export interface SocketListeners {
     end(): void;
     close(): void;
     error(event: { error?: string | null }): void;
+    listening(): void;
+    connection(event: { info: { id: number } }): void;
 }
 
 /** A function, because reading the module is what starts it. */
 export const nativeSockets = (): NativeSockets => NativeModules.TcpSockets as NativeSockets;
 
 /** Passes on one socket's events, until the returned function is called. */
-export function listen(id: number, listeners: SocketListeners): () => void {
+export function listen(id: number, listeners: Partial<SocketListeners>): () => void {
     const emitter = new NativeEventEmitter(nativeSockets());
-    const subscriptions = Object.entries(listeners).map(([name, listener]: [string, (event: object) => void]) =>
-        emitter.addListener(name, (event: { id: number }) => event.id === id && listener(event)),
+    const subscriptions = Object.entries(listeners).map(([name, listener]) =>
+        emitter.addListener(name, (event: { id: number }) => event.id === id && listener(event as never)),
     );
     return () => subscriptions.forEach((subscription) => subscription.remove());
 }

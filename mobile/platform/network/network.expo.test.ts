@@ -1,13 +1,15 @@
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import { network } from './network';
 
-const METHODS = ['connect', 'setNoDelay', 'write', 'pause', 'resume', 'destroy', 'addListener', 'removeListeners'];
+const METHODS = 'connect setNoDelay write pause resume destroy listen close addListener removeListeners'.split(' ');
+const onAndroid = Platform.OS === 'android';
 const settle = () => jest.advanceTimersByTimeAsync(0);
 let native;
 
 beforeEach(() => {
     jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] });
     native = NativeModules.TcpSockets = Object.fromEntries(METHODS.map((name) => [name, jest.fn()]));
+    native.getPeerCertificate = jest.fn().mockRejectedValue(new Error('No socket with id'));
 });
 
 function dial() {
@@ -115,10 +117,48 @@ test('closes a cancelled dial only once the native side knows it', async () => {
     const { dialling, emit } = dial();
     dialling.cancel();
     await expect(dialling.socket).rejects.toThrow('cancelled');
+    await settle();
     expect(native.destroy).not.toHaveBeenCalled();
 
     emit('connect');
     expect(native.destroy).toHaveBeenCalledTimes(1);
+});
+
+test("frees Android's thread from a cancelled dial that hangs", async () => {
+    native.getPeerCertificate.mockResolvedValue({});
+    const { dialling, id, emit } = dial();
+    dialling.cancel();
+    await expect(dialling.socket).rejects.toThrow('cancelled');
+    await settle();
+    expect(native.destroy).toHaveBeenCalledTimes(onAndroid ? 1 : 0);
+
+    emit('error', { error: 'Socket closed' });
+    emit('close');
+    expect(native.destroy.mock.calls).toEqual([[id]]);
+    expect(native.listen).not.toHaveBeenCalled();
+});
+
+test('makes Android drop a closed socket, by way of a server that takes no callers', async () => {
+    const { socket, id, emit } = await open();
+    socket.destroy();
+    await settle();
+    expect(native.listen).not.toHaveBeenCalled();
+
+    emit('close');
+    expect(native.listen.mock.calls).toEqual(onAndroid ? [[id, { host: '127.0.0.1', port: 0 }]] : []);
+    if (!onAndroid) return;
+
+    emit('error', { error: 'Attempted to write to closed socket' });
+    emit('listening');
+    emit('connection', { info: { id: 7 } });
+    expect(native.destroy.mock.calls).toEqual([[id], [7]]);
+    expect(native.close).not.toHaveBeenCalled();
+
+    await jest.advanceTimersByTimeAsync(500);
+    expect(native.close.mock.calls).toEqual([[id]]);
+    emit('close');
+    emit('connection', { info: { id: 8 } });
+    expect([native.listen.mock.calls.length, native.destroy.mock.calls.length]).toEqual([1, 2]);
 });
 
 const ANDROID = 'failed to connect to /192.0.2.1 (port 22) from /:: (port 40000) after 16000ms';

@@ -1,6 +1,8 @@
 import { joinBytes } from '@text-editor/core/text/bytes';
+import { Platform } from 'react-native';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import { Duplex } from 'readable-stream';
+import { freeThreadsOnClose } from './freeThreads';
 import { listen, nativeSockets } from './nativeSockets';
 import { socketError } from './socketError';
 
@@ -13,7 +15,8 @@ const LINGER_MS = 1000;
 
 type Done = (error?: Error | null) => void;
 
-let nextId = 0;
+/** A server numbers its callers from 1,000 times its own id, which from here on is never the id of a socket of ours. */
+let nextId = 1_000_000;
 
 /** A native TCP socket as a Node stream. Write to it only after `connect`. */
 export class TcpStream extends Duplex {
@@ -22,6 +25,7 @@ export class TcpStream extends Duplex {
     private readonly native = nativeSockets();
     private readonly stopListening: () => void;
     private link: 'dialling' | 'open' | 'closed' = 'dialling';
+    private dialAborted = false;
     private readingPaused = false;
     private batch: Uint8Array[] = [];
     /** Bytes taken from the writer that the system has not yet accepted. */
@@ -66,7 +70,7 @@ export class TcpStream extends Duplex {
     }
 
     _destroy(error: Error | null, done: Done): void {
-        // Android crashes if told to close a socket that it has not yet registered, so a dial is left to finish.
+        if (this.link === 'dialling' && Platform.OS === 'android') void this.abortDial();
         if (this.link === 'open') {
             const timer = setTimeout(() => this.close(), LINGER_MS);
             this.whenDrained(() => {
@@ -75,6 +79,17 @@ export class TcpStream extends Duplex {
             });
         }
         done(error);
+    }
+
+    /** Frees the dial's thread. Closing a socket that the module has not yet registered would crash it, so ask first. */
+    private async abortDial(): Promise<void> {
+        const registered = await this.native.getPeerCertificate(this.id).then(
+            () => true,
+            () => false,
+        );
+        if (!registered || this.link !== 'dialling') return;
+        this.dialAborted = true;
+        this.native.destroy(this.id);
     }
 
     private onConnect(remoteAddress?: string): void {
@@ -126,9 +141,11 @@ export class TcpStream extends Duplex {
         if (this.link === 'closed') return;
         // Android's reading thread would otherwise wait for ever.
         this._read();
+        const wasOpen = this.link === 'open';
         this.link = 'closed';
         this.stopListening();
-        this.native.destroy(this.id);
+        if (wasOpen && Platform.OS === 'android') freeThreadsOnClose(this.id);
+        if (wasOpen || !this.dialAborted) this.native.destroy(this.id);
         this.onWritten(this.unwritten);
     }
 }
