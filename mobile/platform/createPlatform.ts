@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Platform } from '@text-editor/core/platform';
 import { createHash, randomFillSync, randomUUID } from 'react-native-quick-crypto';
 import { http } from './http';
@@ -7,15 +6,13 @@ import { pageWorker } from './pageWorker';
 import { openBlobFolder } from './storage/blobFolder';
 import { openDeviceSource } from './storage/deviceSource';
 import { openPickedFolder } from './storage/pickedFolder';
+import { openRecords } from './storage/records';
 import { openSecureStores } from './storage/secureStores';
 import { secure } from './tls/secure';
 
 export async function createPlatform(): Promise<Platform> {
     return {
-        records: {
-            get: (key) => AsyncStorage.getItem(key),
-            set: (key, value) => AsyncStorage.setItem(key, value),
-        },
+        records: await openRecords(),
         ...openSecureStores(),
         worker: pageWorker,
         network,
