@@ -1,6 +1,8 @@
 import { Failure } from '@text-editor/core/failure';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { Overlay } from './overlay/Overlay';
 import { OverlayHost } from './overlay/OverlayHost';
 import { ask, askText, attempt } from './overlays';
 
@@ -42,4 +44,18 @@ test('slow work shows progress, then its failure; a cancellation shows nothing',
     await act(async () => fail(new Failure('disk-full', 'The disk is full.')));
     expect(screen.queryByText('Working…')).toBeNull();
     expect(screen.getByRole('alert')).toHaveTextContent('The disk is full.');
+});
+
+test.each([
+    ['bottom', { paddingLeft: 30, paddingRight: 48, paddingBottom: 24 }],
+    ['center', { paddingBottom: 24 }],
+])("a panel at the %s stays clear of the system's bars on a phone on its side", (placement, clearance) => {
+    render(
+        <SafeAreaInsetsContext value={{ top: 0, left: 30, right: 48, bottom: 24 }}>
+            <Overlay label="Sheet" placement={placement} onClose={() => {}} />
+        </SafeAreaInsetsContext>,
+    );
+
+    const styles = screen.UNSAFE_getAllByType(View).map(({ props }) => StyleSheet.flatten(props.style));
+    expect(styles).toContainEqual(expect.objectContaining(clearance));
 });

@@ -33,7 +33,14 @@ export function Overlay({ label, onClose, placement, guarded, style, children }:
         <Layer label={label} onClose={onClose}>
             <Animated.View style={[styles.fill, { backgroundColor: colors.scrim, opacity: shown }]}>
                 <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-                    <View style={[styles.fill, styles[placement], { paddingTop: insets.top + GUTTER }]}>
+                    <View
+                        style={[
+                            styles.fill,
+                            styles[placement],
+                            { paddingTop: insets.top + GUTTER },
+                            !atBottom && { paddingBottom: Math.max(insets.bottom, GUTTER) },
+                        ]}
+                    >
                         <Pressable
                             accessible={false}
                             tabIndex={-1}
@@ -43,7 +50,14 @@ export function Overlay({ label, onClose, placement, guarded, style, children }:
                         <Animated.View
                             style={[
                                 styles.panel,
-                                atBottom && [styles.docked, { paddingBottom: insets.bottom }],
+                                atBottom && [
+                                    styles.docked,
+                                    {
+                                        paddingBottom: insets.bottom,
+                                        paddingLeft: insets.left,
+                                        paddingRight: insets.right,
+                                    },
+                                ],
                                 { backgroundColor: colors.sheet, transform: [{ translateY }] },
                                 style,
                             ]}
