@@ -113,16 +113,17 @@ export class Lane {
         const fault = dice.pick<Fault>(
             relay ? ['kills', 'kills', 'cuts', 'cuts', 'reloads'] : ['kills', 'kills', 'reloads'],
         );
+        const start = performance.now();
         const stop = new AbortController();
         // A call that the fault ends may fail. A wrong answer is the app's failure.
         const working = work(stop.signal).catch((error) =>
             stop.signal.aborted && !(error instanceof AssertionError) ? null : error,
         );
         const delay = (ms * dice.below(1100)) / 1000;
-        await sleep(delay);
+        await (fault === 'cuts' && this.saving && !bed.page && dice.oneIn(2) ? this.cutInUpload() : sleep(delay));
 
         const at = performance.now();
-        this.steps.push(`${fault} after ${Math.round(delay)} ms`);
+        this.steps.push(`${fault} after ${Math.round(at - start)} ms`);
         counts[fault]++;
         if (this.saving) counts.midSave++;
         stop.abort();
@@ -134,6 +135,15 @@ export class Lane {
         if (failure instanceof Error) throw failure;
         if (fault === 'kills') await bed.startAgain().then(() => bed.editor.load(bed.host.url));
         return { fault, at };
+    }
+
+    /** A file's bytes take so small a part of a save's time that a cut by the clock seldom splits them. */
+    private async cutInUpload(): Promise<void> {
+        const { relay } = this.bed.server!;
+        const bytes = 1 + this.dice.below(150_000);
+        const end = relay.bytes.toServer + bytes;
+        relay.cutAfter(bytes, 'toServer');
+        while (this.saving && relay.bytes.toServer < end) await sleep(1);
     }
 
     /** Half of the cuts leave the server out of reach for a moment. */
