@@ -1,4 +1,5 @@
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { TOLERATED_SOCKETS } from './freeThreads';
 import { network } from './network';
 
 const METHODS = 'connect setNoDelay write pause resume destroy listen close addListener removeListeners'.split(' ');
@@ -138,7 +139,20 @@ test("frees Android's thread from a cancelled dial that hangs", async () => {
     expect(native.listen).not.toHaveBeenCalled();
 });
 
-test('makes Android drop a closed socket, by way of a server that takes no callers', async () => {
+async function openAndClose() {
+    const { socket, emit } = await open();
+    socket.destroy();
+    await settle();
+    emit('close');
+}
+
+test('makes Android drop closed sockets once they pile up, by way of a server that takes no callers', async () => {
+    await openAndClose();
+    expect(native.listen).not.toHaveBeenCalled();
+    for (let count = 0; count < TOLERATED_SOCKETS; count++) await openAndClose();
+    native.listen.mockClear();
+    native.destroy.mockClear();
+
     const { socket, id, emit } = await open();
     socket.destroy();
     await settle();
