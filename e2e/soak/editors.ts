@@ -34,6 +34,8 @@ export class LinkEditor implements Editor {
 
     async text(file: ModelFile) {
         const { documents } = this.client.services;
+        // A tab with a draft needs no login, and without one nothing is repaired.
+        await documents.storedText(this.locate(file));
         const opened = await documents.open(this.locate(file));
         assert(opened.outcome === 'opened', `${file.spec.name} opened as binary.`);
         this.ids.set(file, opened.id);
