@@ -35,6 +35,8 @@ export interface Transfer {
     doneBytes: number;
     /** Null while a folder is being measured. */
     totalBytes: number | null;
+    /** It is being written as a save is, which counts no bytes and cannot be stopped. */
+    isSaving?: true;
 }
 
 export interface LoadedFile {

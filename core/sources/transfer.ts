@@ -116,8 +116,13 @@ async function saveOver(
     read: () => Promise<Uint8Array>,
 ): Promise<Placed | null> {
     if (!old || !(await takesSave(site, to, old, size))) return null;
+    progress.setTotal(size);
     const bytes = await progress.unlessCancelled(read);
-    return { name: await site.saves.run(() => createFile(site, to, bytes, 'replace')) };
+    const name = await site.saves.run(async () => {
+        progress.beginSave();
+        return createFile(site, to, bytes, 'replace');
+    });
+    return { name };
 }
 
 function wayOf({ site, path }: TransferRequest, { kind, linkTarget, below }: Item): 'file' | 'folder' | 'link' {

@@ -10,6 +10,8 @@ export interface Progress {
     advance(bytes: number): void;
     /** Does not start `work` after a cancel, and stops waiting for it at one. */
     unlessCancelled<T>(work: () => Promise<T>): Promise<T>;
+    /** Throws after a cancel. Later ones are ignored, so that they hide no failure of the save. */
+    beginSave(): void;
 }
 
 export interface Transfers {
@@ -35,6 +37,7 @@ export function createTransfers(publish: Publish, randomId: () => string): Trans
             const waiting = new Set<(reason: Failure) => void>();
             let cancelled: Failure | null = null;
             function cancel(): void {
+                if (shown.isSaving) return;
                 cancelled = new Failure('cancelled', `The transfer of “${name}” was cancelled.`);
                 for (const reject of waiting) reject(cancelled);
             }
@@ -49,6 +52,11 @@ export function createTransfers(publish: Publish, randomId: () => string): Trans
                     advance(bytes) {
                         shown.doneBytes += bytes;
                         timer ??= setTimeout(show, PUBLISH_EVERY_MS);
+                    },
+                    beginSave() {
+                        if (cancelled) throw cancelled;
+                        shown.isSaving = true;
+                        show();
                     },
                     // Not a race with one lasting promise, which would keep every piece of the file in memory.
                     unlessCancelled: (step) =>

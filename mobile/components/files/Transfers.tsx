@@ -36,18 +36,46 @@ export function Transfers(): ReactNode {
         return (
             <Touchable aria-label="Show transfers" onPress={unfoldTransfers} style={[raised, styles.mark]}>
                 <ActivityIndicator color={colors.accent} />
-                <Text variant="label">{percentOf(transfers)}%</Text>
+                <Text variant="label">
+                    {transfers.some(({ isSaving }) => isSaving) ? 'Replacing…' : `${percentOf(transfers)}%`}
+                </Text>
             </Touchable>
         );
     }
     return (
         <View style={[raised, styles.card]}>
             <View style={styles.fill}>
-                {transfers.map((transfer) => (
-                    <TransferLine key={transfer.id} transfer={transfer} />
-                ))}
+                {transfers.map((transfer) => {
+                    const Line = transfer.isSaving ? SavingLine : TransferLine;
+                    return <Line key={transfer.id} transfer={transfer} />;
+                })}
             </View>
             <IconButton icon="chevronUp" label="Hide transfers" onPress={() => useFolded.setState(true)} />
+        </View>
+    );
+}
+
+function SavingLine({ transfer: { name, totalBytes } }: { transfer: Transfer }): ReactNode {
+    const { colors } = useTheme();
+    const size = formatSize(totalBytes ?? 0);
+    const words = `Replacing its content with ${size}. This cannot be cancelled, and other files there wait for it.`;
+    return (
+        <View
+            role="progressbar"
+            aria-label={name}
+            aria-valuetext={words}
+            accessible
+            style={[styles.line, styles.saving]}
+        >
+            <ActivityIndicator aria-hidden color={colors.accent} />
+            <View style={styles.fill}>
+                <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
+                    {name}
+                </Text>
+                <Text variant="caption" tone="supporting">
+                    {words}
+                </Text>
+            </View>
         </View>
     );
 }
@@ -100,6 +128,7 @@ const styles = StyleSheet.create({
     },
     mark: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-end', gap: 8, paddingHorizontal: 12 },
     line: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 10 },
+    saving: { gap: 12 },
     track: { height: 4, marginVertical: 4, borderRadius: 2, overflow: 'hidden' },
     fill: { flex: 1 },
 });
