@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { type AddressInfo, createServer, type Socket } from 'node:net';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { freePort, type SshServer, startOpenSsh } from '../../testing/servers';
+import { freePort, type SshServer, startOpenSsh, startRelay } from '../../testing/servers';
 import type { ConnectionForm } from '../connections/connection';
 import { createMemoryPlatform } from '../testing/memoryPlatform';
 import { createWindows } from '../windows/createWindows';
@@ -26,6 +26,19 @@ async function listen(serve: (socket: Socket) => void): Promise<number> {
 
 test('a name that is not found', async () => {
     expect(await diagnose({ host: 'nowhere.invalid' })).toMatch(/^name: The name nowhere.invalid was not found/);
+});
+
+test('a password typed for a test serves that account’s next login, and is not stored', async () => {
+    const app = await startLogins(server);
+    const relay = await forThisTest(startRelay(server.port));
+    const passwordsAsked = () => app.kinds().filter((kind) => kind === 'password').length;
+    expect(await app.logins.test({ form: await app.form(), password: '' })).toEqual({ ok: true });
+    await app.share(await app.save({ port: relay.port })).connect();
+    expect(passwordsAsked()).toBe(2);
+
+    const id = await app.save();
+    await app.share(id).connect();
+    expect([passwordsAsked(), await app.connections.hasPassword(id)]).toEqual([2, false]);
 });
 
 test('a closed port', async () => {

@@ -2,7 +2,7 @@ import type { ConnectionBook } from '../connections/connectionService';
 import { type ConnectionForm, connectionName } from '../connections/connection';
 import { Failure } from '../failure';
 import type { Attempt } from './attempt';
-import type { CredentialSources } from './credentials';
+import type { CredentialSources, LoginMemory } from './credentials';
 import { type Route, savedPassword } from './route';
 import { type LiveLogin, SharedLogin } from './sharedLogin';
 import type { Timing } from './timing';
@@ -26,6 +26,8 @@ export class LoginPool<Session extends LiveLogin> {
     private readonly logins = new Map<string, SharedLogin<Session>>();
     /** Outlives the logins, so that opening another terminal does not try a refused password again. */
     private readonly refused = new Map<string, Set<string>>();
+    /** The password that was typed for the last test and worked. That account's next login takes it over. */
+    private tested: { account: string; password: string } | null = null;
 
     constructor(
         private readonly protocol: Protocol<Session>,
@@ -45,7 +47,13 @@ export class LoginPool<Session extends LiveLogin> {
         const releaseJump = this.holdJump(route);
         const login = new SharedLogin<Session>(route, {
             timing: this.timing,
-            logIn: (current, attempt, memory) => this.logIn(current, attempt, { memory }),
+            logIn: (current, attempt, memory) => {
+                if (this.tested?.account === current.account) {
+                    memory.password = this.tested.password;
+                    this.tested = null;
+                }
+                return this.logIn(current, attempt, { memory });
+            },
             onStatus: () => this.count(),
             onEnd: () => {
                 this.logins.delete(route.key);
@@ -63,8 +71,11 @@ export class LoginPool<Session extends LiveLogin> {
         const given = (password ?? (await saved?.get())) || undefined;
         const releaseJump = this.holdJump(route);
         try {
-            const sources = { memory: {}, given, saved: password === undefined ? saved : null };
+            const memory: LoginMemory = {};
+            const sources = { memory, given, saved: password === undefined ? saved : null };
             const session = await this.logIn(route, attempt, sources);
+            const typed = given === undefined ? memory.password : undefined;
+            this.tested = typed === undefined ? null : { account: route.account, password: typed };
             await Promise.resolve(this.protocol.examine?.(session, attempt, route.form)).finally(() =>
                 session.transport.logOut(),
             );
