@@ -20,6 +20,10 @@ test.each([
     expect(globFilter(glob).takesFile(path)).toBe(isTaken);
 });
 
+test.each(['*.+(js|ts)', '!*.@(log|bak)'])('%s is refused, and not taken as text', (glob) => {
+    expect(() => globFilter(glob)).toThrow('{js,ts}');
+});
+
 test('many stars match what they do in one expression', () => {
     const property = fc.property(spelt(...'***?ab.', '[ab]', '[!a]', '\\*'), spelt(...'aab.*'), (glob, name) => {
         const whole = `x${glob}`;

@@ -65,6 +65,8 @@ function matchersOf(pattern: string): Minimatch[] {
     if (choices > MAX_CHOICES) throw new Failure('invalid-input', 'The glob has too many choices in braces.');
     if (/\{[^{},]*\.\.[^{},]*\}/.test(pattern))
         throw new Failure('invalid-input', 'In a glob, write a range as [1-9].');
+    // Taken as text, it would silently exclude nothing.
+    if (/\([^()|]*\|/.test(pattern)) throw new Failure('invalid-input', 'In a glob, write choices as {js,ts}.');
     const rooted = /\/./.test(pattern) ? pattern.replace(/^\.?\//, '') : `**/${pattern}`;
     const options = { dot: true, nocomment: true, nonegate: true, noext: true, platform: 'linux' } as const;
     // `src/*` is for what is in `src` itself, and `*.js` is not for all in a folder named `chart.js`.
