@@ -79,6 +79,7 @@ for (const kind of ['openSsh', 'dropbear'] as const) {
 
         await relay.restore();
         await expect(app.button('Save now')).toBeVisible({ timeout: 20_000 });
+        expect(await failure(app).count()).toBe(0);
         expect(file.read()).toBe(original);
 
         const { connections } = relay;

@@ -44,13 +44,17 @@ export async function save(tools: FlowTools, id: string, options: SaveOptions = 
     if (!document) return false;
     const result = await trySave(tools, document, options);
     if (result.outcome === 'saved') {
-        // The news of an earlier failure would now mislead.
-        if (useOverlays.getState().toast?.message.startsWith('Not saved')) useOverlays.setState({ toast: null });
+        dropNotSaved();
         AccessibilityInfo.announceForAccessibility('Saved');
         return true;
     }
     const retry = await oneQuestion(id, () => askWayOut(tools, document, options, result));
     return retry !== null && save(tools, id, retry);
+}
+
+/** For when the news of an earlier failure would mislead. */
+export function dropNotSaved(): void {
+    if (useOverlays.getState().toast?.message.startsWith('Not saved')) useOverlays.setState({ toast: null });
 }
 
 export async function saveAs(tools: FlowTools, document: DocumentInfo): Promise<boolean> {

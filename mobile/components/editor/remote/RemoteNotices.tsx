@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { DriveNotice } from '@/components/cloud/DriveNotice';
 import { useKeepsSecrets } from '@/components/connections/useKeepsSecrets';
 import { Chip } from '@/components/ui/Chip';
 import { useServers } from '@/hooks/useServers';
 import { focusedDocument, useWorkspace } from '@/hooks/useWorkspace';
 import type { EditorActions } from '../editorActions';
+import { dropNotSaved } from '../flows/saving';
 import { NoticeBar } from './NoticeBar';
 import { connectionOf, serverOf } from './serverOf';
 
@@ -14,10 +15,20 @@ function FleetingDraftNotice(): ReactNode {
     return useKeepsSecrets() ? null : <NoticeBar label="Draft notice" message={message} />;
 }
 
+/** A failed save is old news once its server is back, or it is being tried again. */
+function watchFailedSave(): () => void {
+    return useWorkspace.subscribe((now, was) => {
+        const document = focusedDocument(now);
+        if (document && document.upload !== 'unfinished' && was.documents[document.id]?.upload === 'unfinished')
+            dropNotSaved();
+    });
+}
+
 /** What stands between the focused file's text and its server. */
 export function RemoteNotices({ actions }: { actions: EditorActions }): ReactNode {
     const document = useWorkspace(focusedDocument);
     const connections = useServers((servers) => servers.connections);
+    useEffect(watchFailedSave, []);
     if (document?.fileRef.source === 'cloud') return <DriveNotice location={document.fileRef} />;
     if (!document?.origin) return null;
 
