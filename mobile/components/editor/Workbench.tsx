@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ShortcutId } from '@text-editor/pages/shared/shortcuts';
 import { type ReactNode, type Ref, useDeferredValue, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CheckPanel } from '@/components/checks/CheckPanel';
 import { usePreview } from '@/components/preview/previewState';
 import { WithPreview } from '@/components/preview/WithPreview';
+import { FailureBar } from '@/components/ui/overlay/FailureBar';
 import { WIDE_LAYOUT } from '@/constants/theme';
 import { useEditorStatus } from '@/hooks/useEditorStatus';
 import { useWorkspace } from '@/hooks/useWorkspace';
@@ -11,7 +13,6 @@ import { EditBar } from './EditBar';
 import type { EditorActions } from './editorActions';
 import type { EditorHandle } from './editorHandle';
 import { EncodingNoticeBar } from './EncodingNoticeBar';
-import { FailureBar } from './FailureBar';
 import { FindPanel } from './find/FindPanel';
 import { useFindPanel } from './find/findPanelState';
 import { RemoteNotices } from './remote/RemoteNotices';
@@ -55,7 +56,7 @@ export function Workbench({ editor, editorRef, actions, onShortcut }: Props): Re
             <WithPreview editor={editor} roomy={withTabs}>
                 <Panes editorRef={editorRef} onShortcut={onShortcut} />
             </WithPreview>
-            {withBars && roomy && <FailureBar />}
+            {withBars && roomy && <EditorFailures />}
             {editing && (roomy || !finding) && (
                 <CheckPanel actions={actions} height={height} onJump={() => editor.focus()} />
             )}
@@ -64,6 +65,11 @@ export function Workbench({ editor, editorRef, actions, onShortcut }: Props): Re
             {editor && <EditBar editor={editor} />}
         </View>
     );
+}
+
+/** Apart, so that a change of screen redraws nothing else. */
+function EditorFailures(): ReactNode {
+    return <FailureBar onShow={useIsFocused()} />;
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 }, tabs: { minHeight: TAB_STRIP_HEIGHT } });

@@ -2,6 +2,7 @@ import type { TerminalInfo } from '@text-editor/core/terminal/terminalService';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardFrame } from '@/components/keyboard/KeyboardFrame';
+import { FailureBar } from '@/components/ui/overlay/FailureBar';
 import { useOverlays } from '@/components/ui/overlay/overlayStack';
 import { useServers } from '@/hooks/useServers';
 import { ComposeLine } from './ComposeLine';
@@ -33,6 +34,7 @@ export function TerminalPane({ terminal, inFront }: Props): ReactNode {
     const composing = useTerminalPane((pane) => pane.composing);
     const active = useTerminalPane(({ placement, side }) => placement !== 'hidden' && side === 'terminal');
     const barsShown = useTerminalPane(({ placement, side }) => placement !== 'beside' || side === 'terminal');
+    const alone = useTerminalPane(({ placement }) => placement === 'full');
     const covered = useOverlays(({ overlays }) => overlays.length > 0);
     const prompting = useServers(({ prompts }) => prompts.length > 0);
     const keysInTransit = useTerminalPane((pane) => pane.keysInTransit);
@@ -55,6 +57,7 @@ export function TerminalPane({ terminal, inFront }: Props): ReactNode {
                 <View style={styles.fill}>
                     <TerminalSurface ref={keepHandle} terminalId={terminal.id} onSwitchToEditor={showEditor} />
                 </View>
+                <FailureBar onShow={alone && inFront && size.height >= ROOM_FOR.header} />
                 {!open && <LinkNotice terminal={terminal} />}
                 {handle && composing && <ComposeLine handle={handle} open={open} hasKeyboard={hasKeyboard} />}
                 {/* Hidden and not dropped, as mounting the keys would delay each return to the terminal. */}

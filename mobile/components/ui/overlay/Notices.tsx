@@ -12,8 +12,8 @@ import { useOverlays } from './overlayStack';
 export function Notices({ children }: { children?: ReactNode }): ReactNode {
     const { colors } = useTheme();
     const { top } = useSafeAreaInsets();
-    const { toast, docked, busy, overlays } = useOverlays();
-    const shownElsewhere = toast?.failed && docked && overlays.length === 0;
+    const { toast, docks, busy, overlays } = useOverlays();
+    const shownElsewhere = toast?.failed && docks > 0 && overlays.length === 0;
     const pill = [styles.pill, { backgroundColor: colors.text }];
     return (
         <View style={[styles.area, { top: top + 104 }]}>

@@ -6,8 +6,8 @@ interface OverlayState {
     /** The last is in front. */
     overlays: { id: number; content: ReactNode }[];
     toast: { message: string; failed: boolean } | null;
-    /** The screen on show has a place of its own for a failure's toast. */
-    docked: boolean;
+    /** How many places for a failure's toast are on show. */
+    docks: number;
     /** How many slow pieces of work are under way. */
     busy: number;
     /** The dialog in front has its answer, and is checking it. */
@@ -17,7 +17,7 @@ interface OverlayState {
 export const useOverlays = create<OverlayState>(() => ({
     overlays: [],
     toast: null,
-    docked: false,
+    docks: 0,
     busy: 0,
     checking: false,
 }));

@@ -1,22 +1,21 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { keepFocus } from '@/components/keyboard/keepFocus';
-import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
-import { useOverlays } from '@/components/ui/overlay/overlayStack';
-import { Text } from '@/components/ui/Text';
 import { GUTTER } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { useOverlays } from './overlayStack';
 
-/** The editor's place for a failure's toast, which stays too long to float over the text. */
-export function FailureBar(): ReactNode {
+/** A screen's own place for a failure's toast, which stays too long to float over text. */
+export function FailureBar({ onShow }: { onShow: boolean }): ReactNode {
     const { colors } = useTheme();
-    const onShow = useIsFocused();
     const failure = useOverlays(({ toast, overlays }) => (toast?.failed && overlays.length === 0 ? toast : null));
     useEffect(() => {
-        useOverlays.setState({ docked: onShow });
-        return () => useOverlays.setState({ docked: false });
+        if (!onShow) return;
+        useOverlays.setState(({ docks }) => ({ docks: docks + 1 }));
+        return () => useOverlays.setState(({ docks }) => ({ docks: docks - 1 }));
     }, [onShow]);
     if (!onShow || !failure) return null;
 
