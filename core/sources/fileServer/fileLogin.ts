@@ -10,13 +10,17 @@ export const PROBE_MS = 4000;
 /** An FTP, FTPS or SMB session as the connections to its server share it. */
 export class FileLogin implements LiveLogin {
     private readonly listeners: ((failure: Failure) => void)[] = [];
-    private isOpen = true;
+    private failure: Failure | null = null;
     private calls = 0;
     private lastUse = Date.now();
     private probing: Promise<void> | null = null;
 
     readonly transport = {
-        onClose: (listener: (failure: Failure) => void): void => void this.listeners.push(listener),
+        onClose: (listener: (failure: Failure) => void): void => {
+            // The link may have closed before anyone listened, as while the password was being stored.
+            if (this.failure) void Promise.resolve(this.failure).then(listener);
+            else this.listeners.push(listener);
+        },
         logOut: (): void => this.close('The connection was closed.'),
     };
 
@@ -41,12 +45,12 @@ export class FileLogin implements LiveLogin {
     async isAlive(): Promise<boolean> {
         if (Date.now() - this.lastUse > TRUSTED_IDLE_MS) this.probe();
         await this.probing;
-        return this.isOpen;
+        return !this.failure;
     }
 
     /** Calls under way find out by themselves, and a probe would only wait behind them. */
     probe(): void {
-        if (this.calls > 0 || !this.isOpen) return;
+        if (this.calls > 0 || this.failure) return;
         const timer = setTimeout(() => this.close('The server stopped answering.'), PROBE_MS);
         this.probing = this.run(() => this.roundTrip())
             .then(
@@ -62,9 +66,9 @@ export class FileLogin implements LiveLogin {
     }
 
     private close(reason: string): void {
-        if (!this.isOpen) return;
-        this.isOpen = false;
+        if (this.failure) return;
+        const failure = (this.failure = new Failure('unreachable', reason));
         this.session.close();
-        for (const listener of this.listeners) listener(new Failure('unreachable', reason));
+        for (const listener of this.listeners) listener(failure);
     }
 }

@@ -56,6 +56,18 @@ test('a password typed after the server hung up is used on a new connection', as
     expect(app.kinds()).toEqual(['password']);
 });
 
+test('a link that closes while its password is being stored is replaced', async () => {
+    const { server, app, files, platform } = await startFileServer({ type: 'SMB' });
+    const { set } = platform.secrets;
+    app.user = () => ({ values: [PASSWORD], remember: true });
+    platform.secrets.set = async (...entry) => {
+        server.hangUp();
+        await set(...entry);
+    };
+    expect(await files.tree()).toEqual({ 'a.txt': 'one' });
+    expect([app.kinds(), server.received.length]).toEqual([['password'], 2]);
+});
+
 test('a closed link comes back by itself, but never with a question', async () => {
     const { server, app, files, id } = await startFileServer();
     const logins = vi.fn();
