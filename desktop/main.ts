@@ -30,6 +30,8 @@ async function openDataFolder(dataDir: string): Promise<void> {
 }
 
 async function main(): Promise<void> {
+    // Overwrites the arguments that other programs see, where an address may hold a password.
+    process.title = 'text-editor';
     const { window, port, dataDir, targets } = await readCommandLine(process.argv.slice(2), process.cwd());
     await openDataFolder(dataDir);
     const running = await handOver(dataDir, targets);

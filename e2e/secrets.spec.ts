@@ -6,7 +6,7 @@ import { completion, startChatServer } from '@text-editor/core/assistant/testing
 import { BLANK_CONNECTION } from '@text-editor/core/connections/connection';
 import type { FileLocation } from '@text-editor/core/sources/fileRef';
 import { runProgram, startGitServer } from '../testing/servers';
-import { HOST_SCRIPT } from './support/host';
+import { HOST_SCRIPT, startHost } from './support/host';
 import { type HostClient, joinHost } from './support/hostClient';
 import { canSwitchUsers, expect, test } from './support/servers';
 import { findProcess, readTrace, spawnTraced, traceRunning } from './support/trace';
@@ -163,4 +163,12 @@ test('no secret reaches a file, the log, the host’s output, or a program’s a
         chat.stop();
         await Promise.all([exited, git.stop()]);
     }
+});
+
+test('a password in an address does not stay in the host’s own arguments', async ({ app, servers }) => {
+    const { host, port } = await servers.fileServer('FTP');
+    const { pid, stop } = await startHost(app.dataDir, [`ftp://tester:${SECRETS.inAddress}@${host}:${port}/`]);
+    const shown = readFileSync(`/proc/${pid}/cmdline`, 'utf8');
+    await stop();
+    expect(shown.replaceAll('\0', '')).toBe('text-editor');
 });
