@@ -62,6 +62,7 @@ export async function createSharedServices(platform: Platform, storage: Storage,
         visit,
         journalOf,
         transfers,
+        repairServer,
         runCommand,
         terminalLinks,
         followTerminals,
@@ -88,6 +89,10 @@ export async function createSharedServices(platform: Platform, storage: Storage,
     const onServers = { storage, book: connections.book, files: documentFiles };
     const checks = await createChecks({ ...onServers, runCommand, publish });
     const versions = createVersions({ ...onServers, platform, onSaved: checks.afterSave });
+
+    for (const connection of servers.connections) {
+        void repairServer(connection).then((warnings) => warnings.forEach((warning) => storage.report(warning)));
+    }
 
     const everyWindow = new Set<WindowDocuments>();
     const services: SharedServices = {

@@ -1,5 +1,6 @@
 import { createQueue } from '../async/queue';
 import type { Drives } from '../cloud/createCloud';
+import type { Connection } from '../connections/connection';
 import type { Platform } from '../platform';
 import type { Publish } from '../serversState';
 import { sealed } from '../storage/sealed';
@@ -8,6 +9,7 @@ import type { DocumentFiles, FileService } from './fileService';
 import { createJournals } from './journal';
 import { createVisit, toRef, type Visit } from './places';
 import { createServers, type ServerAccess, type Servers } from './remote/createServers';
+import { repairAtStart } from './remote/repairAtStart';
 import { repairFiles } from './repair';
 import type { Site } from './site';
 import { storeFile } from './storeFile';
@@ -20,6 +22,8 @@ export interface Files extends Pick<Servers, 'runCommand' | 'terminalLinks' | 'f
     visit: Visit;
     journalOf: ReturnType<typeof createJournals>;
     transfers: Transfers;
+    /** Call at start-up. Resolves to a warning for each file that has to wait for the user. */
+    repairServer(connection: Connection): Promise<string[]>;
 }
 
 /** Call once per platform: each place first repairs what the last run left unfinished, and its calls wait for that. */
@@ -78,5 +82,16 @@ export function createFiles(
     };
 
     const { runCommand, terminalLinks, followTerminals } = servers;
-    return { service, documentFiles, visit, journalOf, transfers, runCommand, terminalLinks, followTerminals };
+    const repairServer: Files['repairServer'] = (connection) => repairAtStart(connection, servers, journalOf);
+    return {
+        service,
+        documentFiles,
+        visit,
+        journalOf,
+        transfers,
+        repairServer,
+        runCommand,
+        terminalLinks,
+        followTerminals,
+    };
 }

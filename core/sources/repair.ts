@@ -14,10 +14,24 @@ export async function repairFiles(site: Site): Promise<void> {
             await finishSave(site, note).catch(() => {});
             continue;
         }
-        const isReachable = await site.source.stat(parentPath(note.path)).catch(() => null);
-        if (isReachable) await clearNoted(site, note.id, () => repair(site, note));
-        else if (isOverdue(note)) await site.journal.drop(note.id);
+        await attempt(site, note);
     }
+}
+
+/**
+ * Tries again the writes in place that a login could not finish, as while the server kept the lock of the session
+ * that was cut. Call it in the queue of saves. Never rejects.
+ */
+export async function finishWrites(site: Site, onlyPath?: string): Promise<void> {
+    for (const note of await site.journal.notes()) {
+        if (note.kind === 'overwrite' && (onlyPath ?? note.path) === note.path) await attempt(site, note);
+    }
+}
+
+async function attempt(site: Site, note: Note): Promise<void> {
+    const isReachable = await site.source.stat(parentPath(note.path)).catch(() => null);
+    if (isReachable) await clearNoted(site, note.id, () => repair(site, note));
+    else if (isOverdue(note)) await site.journal.drop(note.id);
 }
 
 /** Finishes a file that is exactly in the halfway state that was noted. Anyone else's content is left. */

@@ -1,5 +1,6 @@
 import { isFailure } from '../failure';
 import type { Expectation } from './fileService';
+import { finishWrites } from './repair';
 import { saveFile, type Saved } from './saveFile';
 import type { Site } from './site';
 import { Conflict, versionOf } from './version';
@@ -10,6 +11,7 @@ export async function storeFile(site: Site, path: string, bytes: Uint8Array, exp
     const { journal } = site;
     const saving = await versionOf(site, bytes);
     if (!site.isRemote) return saveFile(site, path, bytes, expected, saving);
+    await finishWrites(site, path);
     const save = (expecting: Expectation): Promise<Saved> =>
         saveFile(site, path, bytes, expecting, saving, noteHalfway);
 

@@ -60,7 +60,7 @@ export function createLinks<Session extends LiveLogin>(
                 return status;
             },
             onStatus: (listener) => void listeners.push(listener),
-            async connect() {
+            async connect({ mayAsk } = { mayAsk: true }) {
                 if (!removalListeners.has(onRemoved)) throw new Failure('cancelled', 'The connection was closed.');
                 let joined;
                 try {
@@ -69,7 +69,7 @@ export function createLinks<Session extends LiveLogin>(
                     stop(messageOf(error));
                     throw error;
                 }
-                return joined.login.connect(joined.route, true);
+                return joined.login.connect(joined.route, mayAsk);
             },
             cancel: () => stop('The login was cancelled.'),
             release() {

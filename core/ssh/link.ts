@@ -13,7 +13,7 @@ export interface Link<Remote = RemoteFs> {
     readonly status: LinkStatus<Remote>;
     onStatus(listener: (status: LinkStatus<Remote>) => void): void;
     /** Resolves at once if the link is up to where the connection now leads. Otherwise logs in, asking as needed. */
-    connect(): Promise<Remote>;
+    connect(options?: { mayAsk: boolean }): Promise<Remote>;
     /** Stops waiting for a login, until the next `connect`. The login ends unless others share it. */
     cancel(): void;
     release(): void;

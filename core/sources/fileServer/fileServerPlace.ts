@@ -4,9 +4,11 @@ import { Failure } from '../../failure';
 import type { Links, LinkStatus } from '../../ssh/link';
 import { HeldLink, PATIENCE_MS } from '../remote/heldLink';
 import type { ServerTools } from '../remote/server';
-import { repairFiles } from '../repair';
+import { finishWrites, repairFiles } from '../repair';
 import type { Place, Site } from '../site';
 import { type FileLogin, PROBE_MS } from './fileLogin';
+
+const REPAIR_AGAIN_MS = 15_000;
 
 export interface FileServerTools extends Pick<ServerTools, 'sha256' | 'randomId' | 'journalOf' | 'onReachable'> {
     fileLinks: Links<FileLogin>;
@@ -50,6 +52,16 @@ export class FileServerPlace implements Place {
         const journal = journalOf({ connectionId: this.connectionId, server: accountLabel(login.server) });
         const site = { source: login.session, journal, sha256, randomId, isRemote: true, saves: this.saves };
         if ((await journal.notes()).length > 0) await login.run(() => repairFiles(site));
+        await this.repairLater(login, site);
         return site;
+    }
+
+    /** A server that did not hear of a cut keeps that session's lock for minutes. */
+    private async repairLater(login: FileLogin, site: Site): Promise<void> {
+        if (!(await site.journal.notes()).some(({ kind }) => kind === 'overwrite')) return;
+        setTimeout(() => {
+            if (this.current?.login !== login) return;
+            void site.saves.run(() => login.run(() => finishWrites(site)).then(() => this.repairLater(login, site)));
+        }, REPAIR_AGAIN_MS);
     }
 }

@@ -18,6 +18,8 @@ export interface Servers extends Pick<DocumentFiles, 'onReachable' | 'keepOpen'>
     /** Throws unless the connection is still of the location's kind. */
     placeOf(source: FileLocation['source'], connectionId: string): Place;
     isUp(source: FileLocation['source'], connectionId: string): boolean;
+    /** Resolves once the login has made its repairs. Fails rather than ask the user anything. */
+    logInQuietly(source: FileLocation['source'], connectionId: string): Promise<void>;
     runCommand: RunCommand;
     /** The links that terminals should use: where a server limits sessions, idle file sessions make room for these. */
     terminalLinks: Links;
@@ -67,6 +69,12 @@ export function createServers(given: ServerAccess & Omit<ServerTools, 'pushy' | 
         }
     }
 
+    async function logInQuietly(source: FileLocation['source'], connectionId: string): Promise<void> {
+        const place = placeOf(source, connectionId);
+        await place.link.logInQuietly();
+        await place.use(false, async () => {});
+    }
+
     function pushy(remote: RemoteFs): RemoteFs {
         const makeRoom = (): boolean => [...servers.values()].some((server) => server.makeRoom(remote));
         const login = pushyLogins.get(remote) ?? makingRoom(remote, makeRoom);
@@ -106,6 +114,7 @@ export function createServers(given: ServerAccess & Omit<ServerTools, 'pushy' | 
     return {
         placeOf,
         isUp,
+        logInQuietly,
         runCommand,
         terminalLinks: adaptedLinks(given.links, pushy),
         onReachable: (listener) => void listeners.push(listener),

@@ -24,16 +24,13 @@ export class HeldLink<Remote> {
     ) {}
 
     /** Logs in if need be, and keeps the login until `work` has ended. */
-    async withLogin<T>(work: (remote: Remote) => Promise<T>, patience = PATIENCE_MS): Promise<T> {
-        this.calls++;
-        try {
-            return await work(await this.connect(this.share(), patience));
-        } finally {
-            this.calls--;
-            clearTimeout(this.idleTimer);
-            this.idleTimer = setTimeout(() => this.setHold('recent use', false), IDLE_MS);
-            this.setHold('recent use', true);
-        }
+    withLogin<T>(work: (remote: Remote) => Promise<T>, patience = PATIENCE_MS): Promise<T> {
+        return this.during(async () => work(await this.connect(this.share(), patience)));
+    }
+
+    /** Fails rather than ask the user anything. */
+    logInQuietly(): Promise<Remote> {
+        return this.during(() => this.share().connect({ mayAsk: false }));
     }
 
     isUp(): boolean {
@@ -49,6 +46,18 @@ export class HeldLink<Remote> {
         else this.holds.delete(hold);
         if (isHeld) this.share();
         else if (this.holds.size === 0 && this.calls === 0) this.release();
+    }
+
+    private async during<T>(call: () => Promise<T>): Promise<T> {
+        this.calls++;
+        try {
+            return await call();
+        } finally {
+            this.calls--;
+            clearTimeout(this.idleTimer);
+            this.idleTimer = setTimeout(() => this.setHold('recent use', false), IDLE_MS);
+            this.setHold('recent use', true);
+        }
     }
 
     private share(): Link<Remote> {

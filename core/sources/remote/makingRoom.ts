@@ -43,7 +43,7 @@ export function adaptedLinks(links: Links, adapt: (remote: RemoteFs) => RemoteFs
                 return adapted(link.status);
             },
             onStatus: (listener) => link.onStatus((status) => listener(adapted(status))),
-            connect: () => link.connect().then(adapt),
+            connect: (options) => link.connect(options).then(adapt),
         };
     }
     return { ...links, share };

@@ -62,10 +62,8 @@ function withResolvers() {
 export async function startFileServer(changes: Partial<ConnectionForm> = {}, password?: string) {
     const server = createServer();
     const platform = createMemoryPlatform();
-    const app = await startLogins(
-        { password: PASSWORD },
-        { platform, clients: { ftp: server.open, smb: server.open } },
-    );
+    const clients = { ftp: server.open, smb: server.open };
+    const app = await startLogins({ password: PASSWORD }, { platform, clients });
     const form: ConnectionForm = {
         ...BLANK_CONNECTION,
         type: 'FTPS',
@@ -79,5 +77,11 @@ export async function startFileServer(changes: Partial<ConnectionForm> = {}, pas
     const home = { source: form.type.toLowerCase(), connectionId: id, path: await server.tree.home() };
     const files = withShortcuts(services, platform, home, server.tree);
     await files.given({ 'a.txt': 'one' });
-    return { server, app, files, form, id, platform };
+    /** The next run of the app, up to its repairs. */
+    async function restart() {
+        const next = await startLogins({ password: PASSWORD }, { platform, clients });
+        const { service, repairServer } = createFiles(platform, next);
+        return { app: next, files: service, warnings: await repairServer(next.book.get(id)) };
+    }
+    return { server, app, files, form, id, platform, restart };
 }
