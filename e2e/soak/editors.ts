@@ -14,6 +14,8 @@ export interface Editor {
     edit(file: ModelFile, replacement: Replacement): Promise<void>;
     /** Resolves once the app has confirmed the save. */
     save(file: ModelFile, stop?: AbortSignal): Promise<void>;
+    /** Whether the app has reported such a problem since the window was loaded. */
+    hasSaid(words: RegExp): Promise<boolean>;
     close(): Promise<void>;
 }
 
@@ -34,7 +36,7 @@ export class LinkEditor implements Editor {
 
     async text(file: ModelFile) {
         const { documents } = this.client.services;
-        // A tab with a draft needs no login, and without one nothing is repaired.
+        // The user's login. A repair waits for it if the app has no password, or its own try was cut.
         await documents.storedText(this.locate(file));
         const opened = await documents.open(this.locate(file));
         assert(opened.outcome === 'opened', `${file.spec.name} opened as binary.`);
@@ -49,6 +51,10 @@ export class LinkEditor implements Editor {
     async save(file: ModelFile) {
         const { outcome } = await this.client.services.documents.save(this.ids.get(file)!);
         assert(outcome === 'saved', `False conflict: the save of ${file.spec.name} ended as "${outcome}".`);
+    }
+
+    async hasSaid(words: RegExp) {
+        return this.client.problems.some((problem) => words.test(problem));
     }
 
     async close() {
@@ -92,6 +98,10 @@ export class PageEditor implements Editor {
         const isOver = async () => stop?.aborted || !(await mark.isVisible());
         await expect.poll(isOver, { timeout: 30_000, intervals: [10] }).toBe(true);
         stop?.throwIfAborted();
+    }
+
+    hasSaid(words: RegExp) {
+        return this.page.getByText(words).isVisible();
     }
 
     close() {

@@ -1,6 +1,6 @@
 import assert, { AssertionError } from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Failure } from '@text-editor/core/failure';
+import { isFailure } from '@text-editor/core/failure';
 import { type Bed, eventually } from './bed';
 import { Dice } from './dice';
 import type { ModelFile } from './modelFile';
@@ -133,8 +133,22 @@ export class Lane {
         else counts.repaired += bed.files.filter((file) => !file.isWhole()).length;
         const failure = await working;
         if (failure instanceof Error) throw failure;
-        if (fault === 'kills') await bed.startAgain().then(() => bed.editor.load(bed.host.url));
+        if (fault === 'kills') await this.restart();
         return { fault, at };
+    }
+
+    /** Before the user has done anything, a file that was left half written is repaired, or the app warns of it. */
+    private async restart(): Promise<void> {
+        const { bed } = this;
+        await bed.startAgain();
+        await bed.editor.load(bed.host.url);
+        for (const file of bed.files) {
+            const warning = new RegExp(`“${file.spec.name}” .* may be partly written`);
+            await eventually(async () => {
+                const isHandled = file.isWhole() || (await bed.editor.hasSaid(warning));
+                assert(isHandled, `Damaged file: ${file.spec.name} was left half written, with no warning.`);
+            });
+        }
     }
 
     /** A file's bytes take so small a part of a save's time that a cut by the clock seldom splits them. */
@@ -183,17 +197,17 @@ export class Lane {
         file.checkFile();
     }
 
-    /** A save may join a login that an earlier cut has doomed. The app says so, and the user saves again. */
-    private async insist(file: ModelFile, stop?: AbortSignal, triesLeft = 5): Promise<void> {
+    /** A save may join a login that an earlier cut has doomed. The app says so, and a second save must work. */
+    private async insist(file: ModelFile, stop?: AbortSignal): Promise<void> {
         try {
             await this.bed.editor.save(file, stop);
         } catch (error) {
-            if (stop?.aborted || !(error instanceof Failure) || triesLeft === 0) throw error;
+            if (stop?.aborted || !isFailure(error, 'unreachable')) throw error;
             this.steps.push(`${error.code}: ${error.message}`);
             this.counts.retried++;
             await sleep(300);
             stop?.throwIfAborted();
-            await this.insist(file, stop, triesLeft - 1);
+            await this.bed.editor.save(file, stop);
         }
     }
 
