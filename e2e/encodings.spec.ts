@@ -86,6 +86,11 @@ test('reopening a dirty file asks first, and the choice is remembered', async ({
     await app.button('Open file').click();
     await page.getByRole('dialog').getByText('jp.txt').click();
     await expect(app.button('Encoding: CP437')).toBeVisible();
+
+    await fromMenu(app, 'Reopen with encoding');
+    await expect(page.getByRole('dialog').getByRole('radio', { name: 'CP437', checked: true })).toBeInViewport();
+    await page.getByRole('dialog').getByLabel('Filter', { exact: true }).fill('o');
+    await expect(page.getByRole('dialog').getByRole('radio').first()).toBeInViewport();
 });
 
 test('the notice offers another encoding, and damaged bytes survive a save', async ({ app, page }) => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CARD_RADIUS, GUTTER } from '@/constants/theme';
 import { Icon } from './Icon';
@@ -16,9 +16,10 @@ interface Props {
     onPress?: () => void;
     /** A control at the right, for a row that is not pressed itself. */
     children?: ReactNode;
+    ref?: Ref<View>;
 }
 
-export function Row({ label, detail, value, checked, onPress, children }: Props): ReactNode {
+export function Row({ label, detail, value, checked, onPress, children, ref }: Props): ReactNode {
     const isChoice = checked !== undefined;
     const content = (
         <>
@@ -38,9 +39,15 @@ export function Row({ label, detail, value, checked, onPress, children }: Props)
             {children}
         </>
     );
-    if (!onPress) return <View style={[styles.row, styles.wrapping]}>{content}</View>;
+    if (!onPress)
+        return (
+            <View ref={ref} style={[styles.row, styles.wrapping]}>
+                {content}
+            </View>
+        );
     return (
         <Touchable
+            ref={ref}
             feedback="fill"
             role={isChoice ? 'radio' : 'button'}
             aria-checked={checked}
