@@ -6,6 +6,7 @@ import { useServices } from '@/hooks/useServices';
 import type { TabRoutes } from '@/navigation/routes';
 import { onReturn } from '@/platform/onReturn';
 import type { EditorHandle } from './editorHandle';
+import { followWaitingPlaces } from './waitingPlaces';
 
 /** Follows the route: goes to the place that it names, and catches up with the files on coming to the front. */
 export function useEditorRoute(editor: EditorHandle | null): void {
@@ -23,6 +24,7 @@ export function useEditorRoute(editor: EditorHandle | null): void {
     useEffect(() => {
         if (goTo) editor?.goTo(goTo);
     }, [editor, goTo]);
+    useEffect(() => followWaitingPlaces((cursor) => editor?.goTo(cursor)), [editor]);
 
     useEffect(() => {
         if (!editor || !inFront) return;
