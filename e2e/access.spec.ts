@@ -76,3 +76,11 @@ test("a writer's screens meet WCAG 2.2 AA", async ({ app, page }) => {
     await page.getByRole('heading', { name: 'Keyboard shortcuts' }).waitFor();
     await expectAccessible(page, 'Shortcuts');
 });
+
+test('the Tab key stays out of the screens behind the one on show', async ({ app, page }) => {
+    await app.edit({ 'a.txt': 'text' });
+    await app.tab('Files').click();
+    await app.button('Actions for a.txt').focus();
+    await page.keyboard.press('Tab');
+    await expect(app.tab('Files')).toBeFocused();
+});

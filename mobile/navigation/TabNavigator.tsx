@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactElement, useLayoutEffect, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { useTerminalPane } from '@/components/terminal/paneState';
@@ -49,6 +50,16 @@ function FieldRelease({ tab }: { tab: number }): null {
     return null;
 }
 
+/** In a browser, the Tab key would otherwise reach a screen behind the one on show, and type into its file. */
+function InertBehind({ children }: { children: ReactElement }): ReactElement {
+    const webProps = { inert: !useIsFocused() };
+    return (
+        <View {...webProps} style={StyleSheet.absoluteFill}>
+            {children}
+        </View>
+    );
+}
+
 function tabToStartOn(): keyof TabRoutes {
     if (useWorkspace.getState().workspace.tabIds.length > 0) return 'Editor';
     // A reloaded window finds its shells still running.
@@ -75,6 +86,7 @@ export function TabNavigator(): ReactElement {
                     {children}
                 </TerminalDock>
             )}
+            screenLayout={({ children }) => (Platform.OS === 'web' ? <InertBehind>{children}</InertBehind> : children)}
             screenOptions={({ route }) => ({
                 headerShown: false,
                 tabBarHideOnKeyboard: true,
