@@ -39,11 +39,11 @@ const EditKeys = memo(function EditKeys({ editor }: { editor: EditorHandle }): R
     // A phone shows the first six, or five beside the terminal's key.
     const editing = (
         <>
-            <Key label="Tab" icon="tab" onPress={() => editor.run('tab')} />
+            <HistoryKey label="Undo" editor={editor} />
             {ARROWS.map(({ command, label }) => (
                 <Key key={command} repeats label={label} icon={command} onPress={() => editor.run(command)} />
             ))}
-            <HistoryKey label="Undo" editor={editor} />
+            <Key label="Tab" icon="tab" onPress={() => editor.run('tab')} />
             <HistoryKey label="Redo" editor={editor} />
             <Key label="Outdent" icon="outdent" onPress={() => editor.run('outdent')} />
             <Key label="Home" onPress={() => editor.run('lineStart')} />
