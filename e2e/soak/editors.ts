@@ -87,14 +87,14 @@ export class PageEditor implements Editor {
     }
 
     async edit({ spec }: ModelFile, { insert }: Replacement) {
-        await this.app.text(spec.name).press('Control+End');
-        await this.page.keyboard.insertText(insert);
+        await this.unlessGone(this.app.text(spec.name).press('Control+End'));
+        await this.unlessGone(this.page.keyboard.insertText(insert));
     }
 
     async save({ spec }: ModelFile, stop?: AbortSignal) {
         const mark = dirtyMark(this.app, spec.name);
-        await mark.waitFor();
-        await this.page.keyboard.press('Control+s');
+        await this.unlessGone(mark.waitFor());
+        await this.unlessGone(this.page.keyboard.press('Control+s'));
         const isOver = async () => stop?.aborted || !(await mark.isVisible());
         await expect.poll(isOver, { timeout: 30_000, intervals: [10] }).toBe(true);
         stop?.throwIfAborted();
@@ -106,5 +106,14 @@ export class PageEditor implements Editor {
 
     close() {
         return this.page.context().close();
+    }
+
+    /** Input that is on its way to the editor's frame when a fault removes the frame is never answered. */
+    private unlessGone(step: Promise<void>) {
+        return new Promise<void>((resolve, reject) => {
+            const gone = () => reject(new Error('The editor’s frame is gone.'));
+            this.page.once('framedetached', gone);
+            void step.then(resolve, reject).finally(() => this.page.off('framedetached', gone));
+        });
     }
 }
