@@ -12,7 +12,8 @@ async function start() {
     const stores = sampleStores();
     const app = await startOn(stores);
     onTestFinished(() => {
-        expect(app.problems).toEqual([]);
+        // Its journal holds a save that was cut short.
+        expect(app.problems).toEqual([expect.stringMatching(/^“hosts” on Web may be partly written/)]);
         expect(
             Object.values(stores)
                 .flatMap((store) => [...store.keys()])
