@@ -33,6 +33,7 @@ test('acceptance check 4: a replace changes three files, and undo restores the t
     const texts = () => Object.keys(files).map((name) => app.read(`site/${name}`));
     app.write('outside.txt', 'foo');
     await startInFolder(app, files);
+    await expect(app.button('a.txt')).toBeVisible();
     await app.page.keyboard.press('Control+Shift+F');
     await expect(field(app, 'Pattern')).toBeFocused();
     await expect(replaceButton(app)).toBeDisabled();

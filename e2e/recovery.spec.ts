@@ -6,9 +6,10 @@ import { expect, test } from './support/test';
 function drafts(app: App) {
     const folder = path.join(app.dataDir, 'drafts');
     try {
-        return readdirSync(folder).map((name) => readFileSync(path.join(folder, name), 'utf8'));
+        const finished = readdirSync(folder).filter((name) => !name.endsWith('~'));
+        return finished.map((name) => readFileSync(path.join(folder, name), 'utf8'));
     } catch {
-        // The folder is not there yet, or a write is under way.
+        // The folder is not there yet, or a draft has just been removed.
         return [];
     }
 }
