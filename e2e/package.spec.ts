@@ -37,6 +37,7 @@ test('the packed project installs a command that edits a file and opens a termin
 
     await test.step('grep finds the worker script', async () => {
         await app.tab('Files').click();
+        await expect(app.button('a.txt')).toBeVisible();
         await page.keyboard.press('Control+Shift+F');
         await app.button('Regex').click();
         await page.getByRole('textbox', { name: 'Pattern', exact: true }).fill('cat\\d+');
