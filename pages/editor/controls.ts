@@ -1,4 +1,5 @@
 import { runScopeHandlers } from '@codemirror/view';
+import { pause } from '@text-editor/core/async/timer';
 import { type KeyPress, typedText } from '../shared/shortcuts';
 import type { EditorCommand } from './commands';
 import type { Desk } from './desk';
@@ -84,7 +85,7 @@ export class Controls {
     async settle(): Promise<void> {
         const { focusedPane, tabs, reporter } = this.desk;
         if (focusedPane.view && commitComposition(focusedPane.view)) {
-            await new Promise((resolve) => setTimeout(resolve, COMPOSITION_DELAY_MS));
+            await pause(COMPOSITION_DELAY_MS);
         }
         await Promise.all([...tabs.values()].filter(({ typeAhead }) => !typeAhead.empty).map((tab) => tab.arrived()));
         await this.finder.settled();

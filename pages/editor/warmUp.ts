@@ -1,3 +1,4 @@
+import { pause } from '@text-editor/core/async/timer';
 import type { Appearance } from '../shared/appearance';
 import { PaneView } from './paneView';
 import { Tab } from './tab';
@@ -33,7 +34,7 @@ export async function warmUp(appearance: Appearance, idle: () => boolean): Promi
     for (let round = 0; round < ROUNDS; round++) {
         const tab = new Tab(INFO, appearance, listener);
         tab.beginReading({ id: INFO.id, pass: round });
-        await new Promise((resolve) => window.setTimeout(resolve));
+        await pause();
         if (!idle()) return;
         document.body.append(pane.dom);
         tab.addSlice(HEAD, SAMPLE);
