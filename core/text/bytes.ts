@@ -15,6 +15,11 @@ export function sameBytes(one: Uint8Array, other: Uint8Array): boolean {
     return one.length === other.length && hasBytesAt(one, 0, other);
 }
 
+/** The same memory as a plain `Uint8Array`, where it may be a `Buffer`. */
+export function plainView(bytes: Uint8Array): Uint8Array {
+    return new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
+}
+
 export function joinBytes(pieces: Uint8Array[]): Uint8Array {
     const filled = pieces.filter(({ length }) => length > 0);
     if (filled.length <= 1) return filled[0] ?? NO_BYTES;

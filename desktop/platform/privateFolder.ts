@@ -2,6 +2,7 @@ import { createQueue } from '@text-editor/core/async/queue';
 import { chmod, mkdir, open, readdir, readFile, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { BlobStore } from '@text-editor/core/platform';
+import { plainView } from '@text-editor/core/text/bytes';
 import { fill, syncPath, withFile } from './durable';
 import { concerning, unless } from './systemFailure';
 
@@ -41,7 +42,7 @@ export async function openPrivateFolder(folder: string): Promise<BlobStore> {
 
     async function read(path: string): Promise<Uint8Array | null> {
         const content = await unless(['ENOENT'], readFile(path));
-        return content && new Uint8Array(content.buffer, content.byteOffset, content.length);
+        return content && plainView(content);
     }
 
     return {

@@ -1,5 +1,5 @@
 // On TCP each frame follows its length, in four bytes with the greatest first.
-import { joinBytes } from '../../text/bytes';
+import { joinBytes, plainView } from '../../text/bytes';
 import { malformed } from './fields';
 
 /** Well past anything that we ask for. */
@@ -21,8 +21,8 @@ export function frameSplitter(take: (frame: Uint8Array) => void): (chunk: Uint8A
     let held = 0;
     let needed = 4;
     return (chunk) => {
-        // A plain view, since a Buffer's own methods differ.
-        chunks.push(new Uint8Array(chunk.buffer, chunk.byteOffset, chunk.length));
+        // A Buffer's own methods differ.
+        chunks.push(plainView(chunk));
         held += chunk.length;
         while (held >= needed) {
             const bytes = joinBytes(chunks);

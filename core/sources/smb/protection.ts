@@ -1,7 +1,7 @@
 // Keys, signing and encryption, after MS-SMB2 3.1.4.
 import { equalBytes } from '@noble/ciphers/utils.js';
 import { Failure } from '../../failure';
-import { joinBytes } from '../../text/bytes';
+import { joinBytes, plainView } from '../../text/bytes';
 import { ascii, Fields, malformed, u16, u32, u64, u8, zeros } from './fields';
 import { loadCrypto } from './loadCrypto.cjs';
 import { DIALECT, FLAG, type Reply, SIGNATURE_OFFSET } from './messages';
@@ -115,7 +115,7 @@ export class Protection {
             cipher.setAAD(fields.bytes(20, SEAL_BYTES - 20), { plaintextLength: sealed.length });
             const plain = cipher.update(sealed);
             cipher.final();
-            return new Uint8Array(plain.buffer, plain.byteOffset, plain.length);
+            return plainView(plain);
         } catch {
             throw tampered();
         }

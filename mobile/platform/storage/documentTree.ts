@@ -5,11 +5,11 @@ import type { FileSource } from '@text-editor/core/sources/fileSource';
 import { baseName, joinPath, parentPath } from '@text-editor/core/sources/paths';
 import { forEachPiece, piecesOf } from '@text-editor/core/sources/readers';
 import { MAX_READ_BYTES } from '@text-editor/core/sources/saveFile';
-import { joinBytes } from '@text-editor/core/text/bytes';
+import { joinBytes, plainView } from '@text-editor/core/text/bytes';
 import { Directory, File, FileMode } from 'expo-file-system';
 import { describeItems, factsOf } from './deviceSource';
 import { createNamer, documentId, type Item } from './documentNames';
-import { concerning, plainView, writeOver } from './nativeFiles';
+import { concerning, writeOver } from './nativeFiles';
 
 /** For any other type, a provider adds its extension to the name. */
 const ANY_TYPE = 'application/octet-stream';

@@ -1,5 +1,6 @@
 import { Failure, messageOf } from '@text-editor/core/failure';
 import { fileFailure, otherFailure } from '@text-editor/core/sources/fileFailure';
+import { plainView } from '@text-editor/core/text/bytes';
 import { File, Paths } from 'expo-file-system';
 
 /** Below this, a write that failed is put down to a full disk. */
@@ -22,13 +23,8 @@ export function toFailure(error: unknown, path: string): Failure {
     return isFull ? fileFailure('disk-full', path) : otherFailure(path, cause);
 }
 
-/**
- * The same memory as a plain `Uint8Array`. Expo tells an array's kind by the name of its constructor, and the `Buffer`
- * that SSH and Git give would end the app.
- */
-export function plainView(bytes: Uint8Array): Uint8Array {
-    return new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
-}
+// Pass every write a `plainView`. Expo tells an array's kind by the name of its constructor, and the `Buffer` that SSH
+// and Git give would end the app.
 
 /** Writes a file that does not exist yet. */
 export function writeNew(uri: string, bytes: Uint8Array): void {

@@ -1,7 +1,8 @@
 import type { Reader } from '@text-editor/core/sources/fileSource';
 import { forEachPiece, PIECE_BYTES } from '@text-editor/core/sources/readers';
+import { plainView } from '@text-editor/core/text/bytes';
 import { File, FileMode } from 'expo-file-system';
-import { concerning, plainView, writeNew } from './nativeFiles';
+import { concerning, writeNew } from './nativeFiles';
 
 export function openReader(path: string, uri: string): Reader {
     const handle = new File(uri).open(FileMode.ReadOnly);
